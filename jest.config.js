@@ -1,0 +1,17 @@
+const UNCOMPILED =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@kingstinct|nativewind|uuid';
+
+module.exports = {
+  preset: 'jest-expo',
+  testEnvironment: './test/environment.js',
+  roots: ['src', 'test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 60_000,
+  setupFilesAfterEnv: ['./test/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    '^(expo-sqlite|expo-crypto)$': '<rootDir>/test/stand-ins/$1.ts',
+  },
+};
