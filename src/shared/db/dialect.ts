@@ -1,0 +1,51 @@
+import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
+import {
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+} from 'kysely';
+
+/** Hands its one connection out in turn, so no other query can slip into a transaction. */
+function turnTakingDriver(sqlite: SQLiteDatabase): Driver {
+  const connection: DatabaseConnection = {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
+      return { rows: await sqlite.getAllAsync<Row>(sql, parameters as SQLiteBindValue[]) };
+    },
+    streamQuery() {
+      throw new Error('expo-sqlite does not stream');
+    },
+  };
+  let lastTurn = Promise.resolve();
+  const endOfTurns: (() => void)[] = [];
+
+  return {
+    init: async () => undefined,
+    async acquireConnection() {
+      const previous = lastTurn;
+      lastTurn = new Promise((resolve) => endOfTurns.push(resolve));
+      await previous;
+      return connection;
+    },
+    releaseConnection: async () => endOfTurns.shift()?.(),
+    beginTransaction: () => sqlite.execAsync('begin immediate'),
+    commitTransaction: () => sqlite.execAsync('commit'),
+    async rollbackTransaction() {
+      // SQLite has already rolled back after a full disk; asking again would hide that error.
+      if (await sqlite.isInTransactionAsync()) await sqlite.execAsync('rollback');
+    },
+    destroy: () => sqlite.closeAsync(),
+  };
+}
+
+export function expoSqliteDialect(sqlite: SQLiteDatabase): Dialect {
+  return {
+    createDriver: () => turnTakingDriver(sqlite),
+    createAdapter: () => new SqliteAdapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}

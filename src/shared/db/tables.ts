@@ -1,0 +1,115 @@
+import type { Generated, Kysely, Transaction } from 'kysely';
+
+import type { RecordKind } from '@/shared/records/record';
+
+/** JSON text. */
+type Json = string;
+
+interface RecordColumns {
+  id: string;
+  updatedAt: string;
+  /** 1 until the sync server has this version. */
+  unsent: Generated<0 | 1>;
+}
+
+interface Profiles extends RecordColumns {
+  name: string;
+  unitGlucose: string;
+  unitWeight: string;
+  locked: 0 | 1;
+  targets: Json;
+  createdAt: string;
+}
+
+interface Readings extends RecordColumns {
+  rowKey: Generated<number>;
+  profileId: string;
+  type: string;
+  takenAt: string;
+  valuesJson: Json;
+  context: string | null;
+  meal: string | null;
+  hoursAfter: number | null;
+  note: string | null;
+  tags: Json;
+  tagsUpdatedAt: string;
+  source: string;
+  sourceId: string | null;
+  // The rest derive from the columns above, so that SQLite can filter, sort and aggregate.
+  day: string;
+  instant: number;
+  /** The main number in its stored unit; systolic for pressure; null for HI and LO. */
+  amount: number | null;
+  /** Diastolic. */
+  secondAmount: number | null;
+  offScale: string | null;
+  tagKeys: Json;
+  searchText: string | null;
+}
+
+/** Kept by triggers: one row for each tag of each reading, in time order. */
+interface ReadingTags {
+  profileId: string;
+  tagKey: string;
+  day: string;
+  instant: number;
+  rowKey: number;
+  name: string;
+}
+
+/** Kept by triggers. */
+interface TagCounts {
+  profileId: string;
+  tagKey: string;
+  uses: number;
+}
+
+interface Medicines extends RecordColumns {
+  profileId: string;
+  name: string;
+  strength: string;
+  times: Json;
+  days: Json;
+  startDate: string;
+  endDate: string | null;
+  active: 0 | 1;
+  schedules: Json;
+}
+
+interface DoseEvents extends RecordColumns {
+  profileId: string;
+  medicineId: string;
+  day: string;
+  slotId: string;
+  scheduledAt: string;
+  status: string;
+  actedAt: string | null;
+  snoozeUntil: string | null;
+}
+
+interface Deletions extends RecordColumns {
+  kind: RecordKind;
+  profileId: string;
+}
+
+/** What stays on this phone and never enters a backup or sync. */
+interface LocalState {
+  key: string;
+  profileId: string | null;
+  value: Json;
+}
+
+export interface Tables {
+  profiles: Profiles;
+  readings: Readings;
+  readingTags: ReadingTags;
+  tagCounts: TagCounts;
+  medicines: Medicines;
+  doseEvents: DoseEvents;
+  deletions: Deletions;
+  localState: LocalState;
+}
+
+export type Db = Kysely<Tables>;
+/** Inside a transaction use only this handle: the plain one waits for the transaction to end. */
+export type Trx = Transaction<Tables>;

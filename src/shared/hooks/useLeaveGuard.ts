@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { confirm } from '@/shared/ui/confirm';
+
+/**
+ * Asks before Back, a swipe or Close throws typed text away.
+ * Returns the function that leaves without asking, for use after a save.
+ */
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): () => void {
+  const navigation = useNavigation();
+  const finished = useRef(false);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (!finished.current) {
+      const discard = await confirm({
+        title: 'Discard your changes?',
+        message: 'What you typed has not been saved.',
+        action: 'Discard',
+        cancel: 'Keep editing',
+        destructive: true,
+      });
+      if (!discard) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return () => {
+    if (finished.current) return;
+    finished.current = true;
+    navigation.goBack();
+  };
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+interface ChoiceProps {
+  label: string;
+  picked: boolean;
+  onPress: () => void;
+  /** A `button` opens something; the other two are picked directly. */
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: IconName;
+  spokenLabel?: string;
+}
+
+/** An outlined pill that tints when picked. */
+export function Choice({
+  label,
+  picked,
+  onPress,
+  role = 'radio',
+  icon,
+  spokenLabel,
+}: ChoiceProps): ReactElement {
+  const colour = picked ? 'link' : 'ink';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : picked}
+      aria-label={spokenLabel ?? label}
+      onPress={() => onPress()}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-hero border px-4 py-1 ${picked ? 'border-link bg-tint' : 'border-line bg-card'}`}
+    >
+      {icon && <Icon name={icon} size={16} colour={colour} />}
+      <ThemedText
+        size="detail"
+        weight={picked ? 'strong' : 'regular'}
+        colour={colour}
+        className="shrink"
+      >
+        {label}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+/** Turns a table of labels into options, in the table's order. */
+export const optionsOf = <Value extends string>(labels: Record<Value, string>): Option<Value>[] =>
+  (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+
+interface GroupProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** One line that scrolls sideways to the screen's edges, instead of wrapping. */
+  scrolls?: boolean;
+}
+
+export function ChoiceGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  scrolls,
+}: GroupProps<Value>): ReactElement {
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-2 ${scrolls ? 'px-5' : 'flex-wrap'}`}
+    >
+      {options.map((option) => (
+        <Choice
+          key={option.label}
+          label={option.label}
+          picked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!scrolls) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-5 shrink-0 grow-0"
+    >
+      {group}
+    </ScrollView>
+  );
+}

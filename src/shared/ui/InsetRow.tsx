@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/shared/utils/tone';
+
+import { Icon, IconTile, type IconName } from './Icon';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+interface RowText {
+  icon?: IconName;
+  tone?: Tone;
+  title: ReactNode;
+  subtitle?: ReactNode;
+}
+
+function RowContent({ icon, tone, title, subtitle }: RowText): ReactElement {
+  return (
+    <>
+      {icon && <IconTile name={icon} tone={tone} />}
+      <View className="flex-1">
+        <ThemedText>{title}</ThemedText>
+        {subtitle ? (
+          <ThemedText size="detail" colour="soft">
+            {subtitle}
+          </ThemedText>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+const BOX = 'min-h-16 flex-row items-center gap-3 rounded-card bg-inset px-3 py-2';
+
+interface InsetRowProps extends RowText {
+  onPress?: () => void;
+  /** A badge or a button of its own. It drops below the text when both do not fit. */
+  trailing?: ReactNode;
+  /** Shown under the row, in line with its text. */
+  children?: ReactNode;
+}
+
+export function InsetRow({ onPress, trailing, children, ...text }: InsetRowProps): ReactElement {
+  const Body = onPress ? Touchable : View;
+  return (
+    <View className="rounded-card bg-inset px-3 py-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <Body
+          {...(onPress && { onPress })}
+          className="min-h-12 shrink grow basis-[10.5rem] flex-row items-center gap-3"
+        >
+          <RowContent {...text} />
+        </Body>
+        {trailing}
+      </View>
+      {children ? <View className={text.icon ? 'pl-13' : ''}>{children}</View> : null}
+    </View>
+  );
+}
+
+/** A row that leads somewhere. Its title is its accessible name. */
+export function LinkRow({
+  onPress,
+  ...text
+}: RowText & { title: string; subtitle?: string; onPress: () => void }): ReactElement {
+  return (
+    <Touchable
+      aria-label={text.title}
+      accessibilityHint={text.subtitle}
+      onPress={() => onPress()}
+      className={BOX}
+    >
+      <RowContent {...text} />
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+interface ToggleRowProps extends RowText {
+  title: string;
+  subtitle?: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+  disabled?: boolean;
+}
+
+/** A switch whose whole row is the touch target. */
+export function ToggleRow({ on, onChange, disabled, ...text }: ToggleRowProps): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={on}
+      aria-label={text.title}
+      accessibilityHint={text.subtitle}
+      disabled={disabled}
+      onPress={() => onChange(!on)}
+      className={BOX}
+    >
+      <RowContent {...text} />
+      <View
+        className={`h-8 w-13 justify-center rounded-full px-1 ${on ? 'items-end bg-link' : 'items-start bg-outline'}`}
+      >
+        <View className="h-6 w-6 items-center justify-center rounded-full bg-card">
+          {on && <Icon name="check" size={14} colour="link" />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { explainError } from '@/shared/utils/errors';
+
+import { ActionButton } from './ActionButton';
+import { Notice } from './Notice';
+import { usePalette } from './theme/useTheme';
+
+export function Waiting(): ReactElement {
+  return <ActivityIndicator aria-label="Loading" className="p-6" color={usePalette().link} />;
+}
+
+interface Props<Result> {
+  query: Pick<UseQueryResult<Result>, 'data' | 'error'> & { refetch: () => unknown };
+  children: (result: Result) => ReactNode;
+}
+
+/** Shows a query's result, a spinner while it first loads, or its failure with a way to retry. */
+export function Loaded<Result>({ query, children }: Props<Result>): ReactNode {
+  if (query.error) {
+    return (
+      <Notice tone="red" text={explainError(query.error)}>
+        <ActionButton compact label="Try again" onPress={query.refetch} />
+      </Notice>
+    );
+  }
+  return query.data === undefined ? <Waiting /> : children(query.data);
+}
