@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import type { Stored } from '@/shared/records/record';
+import {
+  idSchema,
+  markerSchema,
+  notDeletedSchema,
+  optional,
+  stampSchema,
+  textSchema,
+} from '@/shared/records/schemas';
+
+import type { Profile } from './profile';
+import { DEFAULT_TARGETS, sugarTargetFaults } from './targets';
+
+const positive = z.number().positive();
+
+const targetsSchema = z
+  .object({
+    sysMax: positive.default(DEFAULT_TARGETS.sysMax),
+    diaMax: positive.default(DEFAULT_TARGETS.diaMax),
+    glucoseFastingMin: positive.default(DEFAULT_TARGETS.glucoseFastingMin),
+    glucoseFastingMax: positive.default(DEFAULT_TARGETS.glucoseFastingMax),
+    glucosePostMax: positive.default(DEFAULT_TARGETS.glucosePostMax),
+    glucoseBeforeMealMax: optional(positive),
+    glucoseTwoHourMax: optional(positive),
+    glucoseBedtimeMax: optional(positive),
+    weightGoal: optional(positive),
+    waterGoalMl: positive.default(DEFAULT_TARGETS.waterGoalMl),
+  })
+  .refine(
+    (targets) => Object.keys(sugarTargetFaults(targets)).length === 0,
+    'Sugar targets must lie between 54 and 250 mg/dL, each maximum above the minimum',
+  );
+
+export const profileSchema = z.object({
+  id: idSchema,
+  name: textSchema(200).refine((name) => name.trim() !== '', 'A profile needs a name'),
+  unitGlucose: z.enum(['mgdl', 'mmol']),
+  unitWeight: z.enum(['kg', 'lb']),
+  locked: z.boolean().default(false),
+  targets: targetsSchema.prefault({}),
+  createdAt: stampSchema,
+  updatedAt: stampSchema,
+  deleted: notDeletedSchema,
+}) satisfies z.ZodType<Profile>;
+
+export const storedProfileSchema: z.ZodType<Stored<Profile>> = z.discriminatedUnion('deleted', [
+  profileSchema,
+  markerSchema
+    .omit({ profileId: true })
+    .transform((marker) => ({ ...marker, profileId: marker.id })),
+]);

@@ -1,0 +1,79 @@
+import type { Targets } from '@/features/profiles/domain/targets';
+
+import type { Category, Danger, Standing } from '../category';
+import { ladderBands, ladderRules, type Band, type Ladder } from '../ladder';
+import type { NumberKey, ReadingValues, SugarSlot } from '../reading';
+import type { Rule } from '../rules';
+import type { Scale, Units } from '../scale';
+
+export interface NumberField {
+  key: NumberKey;
+  label: string;
+  scale(units: Units): Scale;
+  optional?: boolean;
+}
+
+/** The target in stored units. A missing end is open. */
+export interface TargetBand {
+  low?: number;
+  high?: number;
+}
+
+/** Everything that the form, History, charts, reports, CSV and import know about one type. */
+export interface ReadingKind {
+  label: string;
+  icon:
+    | 'droplet'
+    | 'heart'
+    | 'user'
+    | 'activity'
+    | 'coffee'
+    | 'percent'
+    | 'layers'
+    | 'wind'
+    | 'edit-2'
+    | 'shopping-bag'
+    | 'map';
+  /** The first field is the one that is charted and averaged. */
+  fields: readonly [NumberField, ...NumberField[]];
+  /** Charted and averaged beside the first, and written after it as in "135/85". */
+  pairedWith?: NumberKey;
+  /** Values that are not numbers. */
+  extras?: readonly Exclude<keyof ReadingValues, NumberKey>[];
+  /** `summed`: a day's entries add up. `single`: a day has one entry, its total. */
+  perDay?: 'summed' | 'single';
+  /** A fault between fields that are each within their limits. */
+  conflict?(values: ReadingValues): { key: NumberKey; message: string } | undefined;
+  /** Where none holds, the reading is Logged. */
+  categoryRules?(targets: Targets): Rule<Category>[];
+  /** Only where the standing does not follow from the category. */
+  standingRules?(targets: Targets): Rule<Standing>[];
+  /** Personal targets never change these. */
+  dangerRules?: readonly Rule<Danger>[];
+  /** The categories with their ranges, to explain a chip. */
+  bands?(targets: Targets, units: Units, slot: SugarSlot): Band[];
+  /** For charts: one band, or for a pair one for each number. */
+  targetBands?(targets: Targets, slot: SugarSlot): TargetBand[];
+  /** Words that the category alone would hide. */
+  remark?(values: ReadingValues): string | undefined;
+}
+
+export function numberField(
+  key: NumberKey,
+  label: string,
+  scale: Scale,
+  optional: boolean = false,
+): NumberField {
+  return { key, label, optional, scale: () => scale };
+}
+
+/** The rules and explanation of a type whose categories are fixed ranges of one number. */
+export function fixedRanges(
+  field: NumberField,
+  ladder: Ladder,
+): Pick<ReadingKind, 'categoryRules' | 'bands'> {
+  return {
+    categoryRules: () => ladderRules(ladder),
+    bands: (_, units) => ladderBands(ladder, field.scale(units)),
+  };
+}

@@ -1,0 +1,89 @@
+import type { Category, Standing } from './category';
+
+/** A number in its stored unit, with the diastolic beside it for pressure. */
+export interface Amounts {
+  amount: number;
+  secondAmount?: number;
+}
+
+/** The figures of some readings of one type. */
+export interface Summary {
+  /** HI and LO are counted here and in the categories, and in none of the numbers. */
+  count: number;
+  /** How many of the readings have a number. */
+  measured: number;
+  offScale: { HI: number; LO: number };
+  /** Unset when no reading has a number. */
+  numbers?: {
+    average: Amounts;
+    /** For pressure, the readings with the lowest and highest systolic. */
+    lowest: Amounts;
+    highest: Amounts;
+    sum: number;
+    /** The sample standard deviation; 0 for one reading. */
+    deviation: number;
+  };
+  categories: Partial<Record<Category, number>>;
+  standings: Record<Standing, number>;
+}
+
+/** What SQLite adds up for the readings that share a category and a standing. */
+export interface Subtotal {
+  category: Category;
+  standing: Standing | null;
+  offScale: 'HI' | 'LO' | null;
+  count: number;
+  measured: number;
+  sum: number;
+  squares: number;
+  secondSum: number | null;
+  /** See `PAIR_BASE`. */
+  lowest: number | null;
+  highest: number | null;
+}
+
+/** A pair travels through min and max as amount × PAIR_BASE + second, which keeps it together. */
+export const PAIR_BASE = 1000;
+
+export function summaryOf(subtotals: readonly Subtotal[]): Summary {
+  const total = (of: (subtotal: Subtotal) => number | null): number =>
+    subtotals.reduce((sum, subtotal) => sum + (of(subtotal) ?? 0), 0);
+  const countWhere = (key: 'standing' | 'offScale', value: string): number =>
+    total((subtotal) => (subtotal[key] === value ? subtotal.count : 0));
+
+  const categories: Summary['categories'] = {};
+  for (const { category, count } of subtotals)
+    categories[category] = (categories[category] ?? 0) + count;
+  const measured = total((subtotal) => subtotal.measured);
+  const summary: Summary = {
+    count: total((subtotal) => subtotal.count),
+    measured,
+    offScale: { HI: countWhere('offScale', 'HI'), LO: countWhere('offScale', 'LO') },
+    categories,
+    standings: {
+      below: countWhere('standing', 'below'),
+      within: countWhere('standing', 'within'),
+      above: countWhere('standing', 'above'),
+    },
+  };
+  if (measured === 0) return summary;
+
+  const paired = subtotals.some(({ secondSum }) => secondSum !== null);
+  const unpack = (packed: number): Amounts =>
+    paired
+      ? { amount: Math.floor(packed / PAIR_BASE), secondAmount: packed % PAIR_BASE }
+      : { amount: packed };
+  const sum = total((subtotal) => subtotal.sum);
+  const spread = Math.max(0, total(({ squares }) => squares) - sum ** 2 / measured);
+  summary.numbers = {
+    average: {
+      amount: sum / measured,
+      secondAmount: paired ? total(({ secondSum }) => secondSum) / measured : undefined,
+    },
+    lowest: unpack(Math.min(...subtotals.map(({ lowest }) => lowest ?? Infinity))),
+    highest: unpack(Math.max(...subtotals.map(({ highest }) => highest ?? -Infinity))),
+    sum,
+    deviation: measured > 1 ? Math.sqrt(spread / (measured - 1)) : 0,
+  };
+  return summary;
+}

@@ -1,0 +1,38 @@
+import { characterCount, foldCase } from '@/shared/utils/text';
+
+export const MAX_TAG_LENGTH = 40;
+export const MAX_TAGS_PER_READING = 20;
+
+export const cleanTag = (typed: string): string =>
+  typed
+    .replace(/[\s\0-\x1f]+/g, ' ')
+    .trim()
+    .normalize('NFC');
+
+/** Two spellings are the same tag when their keys are equal. */
+export const tagKey = (tag: string): string => foldCase(cleanTag(tag));
+
+export const hasTag = (tags: readonly string[], tag: string): boolean =>
+  tags.some((other) => tagKey(other) === tagKey(tag));
+
+export const withoutTag = (tags: readonly string[], tag: string): string[] =>
+  tags.filter((other) => tagKey(other) !== tagKey(tag));
+
+/** Cleans each tag and drops blanks and repeats; the first spelling stays. */
+export function tidyTags(tags: readonly string[]): string[] {
+  const byKey = new Map<string, string>();
+  for (const tag of tags.map(cleanTag)) {
+    const key = foldCase(tag);
+    if (tag && !byKey.has(key)) byKey.set(key, tag);
+  }
+  return [...byKey.values()];
+}
+
+/** Why these tidy tags cannot go on one reading. */
+export function tagsProblem(tags: readonly string[]): string | undefined {
+  if (tags.length > MAX_TAGS_PER_READING)
+    return `A reading can have at most ${MAX_TAGS_PER_READING} tags`;
+  if (tags.some((tag) => characterCount(tag) > MAX_TAG_LENGTH))
+    return `A tag can have at most ${MAX_TAG_LENGTH} characters`;
+  return undefined;
+}

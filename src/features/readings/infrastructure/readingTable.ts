@@ -1,0 +1,61 @@
+import type { Selectable } from 'kysely';
+
+import { recordTable } from '@/shared/db/recordTable';
+import type { Tables } from '@/shared/db/tables';
+import { dayOf } from '@/shared/utils/days';
+import { foldForSearch } from '@/shared/utils/text';
+
+import { factsOf } from '../domain/assess';
+import type { Reading, ReadingValues } from '../domain/reading';
+import { tagKey } from '../domain/tags';
+
+export type ReadingRow = Selectable<Tables['readings']>;
+
+export const readingFromRow = (row: ReadingRow): Reading => ({
+  id: row.id,
+  profileId: row.profileId,
+  type: row.type as Reading['type'],
+  takenAt: row.takenAt,
+  values: JSON.parse(row.valuesJson) as ReadingValues,
+  context: (row.context ?? undefined) as Reading['context'],
+  meal: (row.meal ?? undefined) as Reading['meal'],
+  hoursAfter: (row.hoursAfter ?? undefined) as Reading['hoursAfter'],
+  note: row.note ?? undefined,
+  tags: JSON.parse(row.tags) as string[],
+  tagsUpdatedAt: row.tagsUpdatedAt,
+  source: row.source as Reading['source'],
+  sourceId: row.sourceId ?? undefined,
+  updatedAt: row.updatedAt,
+  deleted: false,
+});
+
+export const readingTable = recordTable<Reading, 'readings'>('readings', {
+  fromRow: readingFromRow,
+  toRow(reading) {
+    const { amount, secondAmount, offScale } = factsOf(reading);
+    const words = [reading.note ?? '', ...reading.tags].join('\n');
+    return {
+      id: reading.id,
+      profileId: reading.profileId,
+      type: reading.type,
+      takenAt: reading.takenAt,
+      valuesJson: JSON.stringify(reading.values),
+      context: reading.context ?? null,
+      meal: reading.meal ?? null,
+      hoursAfter: reading.hoursAfter ?? null,
+      note: reading.note ?? null,
+      tags: JSON.stringify(reading.tags),
+      tagsUpdatedAt: reading.tagsUpdatedAt,
+      source: reading.source,
+      sourceId: reading.sourceId ?? null,
+      updatedAt: reading.updatedAt,
+      day: dayOf(reading.takenAt),
+      instant: Date.parse(reading.takenAt),
+      amount: amount ?? null,
+      secondAmount: secondAmount ?? null,
+      offScale: offScale ?? null,
+      tagKeys: JSON.stringify(reading.tags.map(tagKey)),
+      searchText: words ? foldForSearch(words) : null,
+    };
+  },
+});

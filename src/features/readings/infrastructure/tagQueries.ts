@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+
+import type { Db } from '@/shared/db/tables';
+import type { Day } from '@/shared/utils/days';
+
+export interface TagUse {
+  key: string;
+  /** As spelled on the earliest reading that has it. */
+  name: string;
+  uses: number;
+  lastDay: Day;
+  lastInstant: number;
+}
+
+const SAME_TAG = sql`from readingTags where profileId = tagCounts.profileId and tagKey = tagCounts.tagKey`;
+const LAST = sql`${SAME_TAG} order by day desc, instant desc limit 1`;
+
+/** A profile's tags, the most used first. */
+export async function listTags(db: Db, profileId: string): Promise<TagUse[]> {
+  const query = sql<TagUse>`
+    select tagKey as key, uses, (select name ${SAME_TAG} order by day, instant limit 1) as name,
+      (select day ${LAST}) as lastDay, (select instant ${LAST}) as lastInstant
+    from tagCounts where profileId = ${profileId} order by uses desc, tagKey`;
+  return (await query.execute(db)).rows;
+}

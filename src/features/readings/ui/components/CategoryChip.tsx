@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { Badge } from '@/shared/ui/Badge';
+import { BottomSheet } from '@/shared/ui/BottomSheet';
+import { ThemedText } from '@/shared/ui/ThemedText';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import { categoryOf, type Assessable } from '../../domain/assess';
+import { CATEGORIES } from '../../domain/category';
+import { KINDS } from '../../domain/kinds';
+import type { Band } from '../../domain/ladder';
+import { describeSlot, unitsOf } from '../../domain/wording';
+
+export function BandList({ bands }: { bands: readonly Band[] }): ReactElement {
+  return (
+    <View className="gap-2">
+      {bands.map(({ category, range }) => (
+        <View key={category} className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Badge {...CATEGORIES[category]} />
+          <ThemedText size="detail" className="shrink">
+            {range}
+          </ThemedText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function BandsSheet({
+  reading,
+  onClose,
+}: {
+  reading: Assessable;
+  onClose: () => void;
+}): ReactElement {
+  const profile = useOpenProfile();
+  const kind = KINDS[reading.type];
+  const bands = kind.bands?.(profile.targets, unitsOf(reading, profile), reading) ?? [];
+  return (
+    <BottomSheet
+      title={[kind.label, describeSlot(reading)].filter(Boolean).join(' · ')}
+      onClose={onClose}
+    >
+      <BandList bands={bands} />
+      <ThemedText size="detail" colour="soft">
+        {bands.length > 0
+          ? 'These are names of ranges, not a diagnosis. Your clinic’s own targets go in Settings, under Target ranges.'
+          : 'This reading has no target to compare with, so it is only logged.'}
+      </ThemedText>
+    </BottomSheet>
+  );
+}
+
+/** A reading's category. A tap explains the ranges in use. */
+export function CategoryChip({ reading }: { reading: Assessable }): ReactElement {
+  const { label, tone } = CATEGORIES[categoryOf(reading, useOpenProfile().targets)];
+  const [explaining, setExplaining] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}. Explain the ranges`}
+        onPress={() => setExplaining(true)}
+        className="min-h-12 max-w-full justify-center"
+      >
+        <Badge label={label} tone={tone} />
+      </Touchable>
+      {explaining && <BandsSheet reading={reading} onClose={() => setExplaining(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import fc from 'fast-check';
+
+fc.configureGlobal({ seed: 20270106 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@expo/vector-icons/Feather', () => 'Feather');
+
+afterEach(() => {
+  globalThis.setTimeZone('UTC');
+  jest.useRealTimers();
+});

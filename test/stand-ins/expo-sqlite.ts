@@ -1,0 +1,37 @@
+import initSqlJs from 'sql.js';
+
+const engine = initSqlJs();
+
+/** expo-sqlite's async API on real SQLite in memory, optionally starting from a database file. */
+export async function openInMemory(file?: Uint8Array) {
+  const sqlite = new (await engine).Database(file);
+  return {
+    sqlite,
+    async execAsync(source: string) {
+      sqlite.exec(source);
+    },
+    async getAllAsync(source: string, parameters = []) {
+      const statement = sqlite.prepare(source, parameters);
+      try {
+        const rows = [];
+        while (statement.step()) rows.push(statement.getAsObject());
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+    async isInTransactionAsync() {
+      try {
+        sqlite.exec('begin; rollback');
+        return false;
+      } catch {
+        return true;
+      }
+    },
+    async closeAsync() {
+      sqlite.close();
+    },
+  };
+}
+
+export const openDatabaseAsync = () => openInMemory();
