@@ -1,0 +1,111 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigation,
+  useRoute,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { OwnerButton } from '@/features/profiles/ui/components/OwnerButton';
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { Waiting } from '@/shared/ui/Loaded';
+import { LogbookOwnerContext } from '@/shared/ui/PageHeader';
+import { usePalette, useScheme } from '@/shared/ui/theme/useTheme';
+
+import { CrashBoundary } from './CrashBoundary';
+import { Home } from './Home';
+import { navigationRef, useWantedNavigation } from './navigateFor';
+import { PAGE_PATHS, TAB_PATHS, type PageRoutes, type StackRoutes, type TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+import { useWiring } from './useWiring';
+import type { Screens } from './wiring/wiring';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const PAGES = Object.keys(PAGE_PATHS) as (keyof PageRoutes)[];
+const OWNER = <OwnerButton />;
+const TITLE = { formatter: () => 'BP Sugar Logbook' };
+
+// Paths are for browsers. On a phone no other app can open a screen by link.
+const LINKING: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: TAB_PATHS }, ...PAGE_PATHS } },
+};
+
+function WiredScreen(): ReactElement {
+  const { name, params } = useRoute();
+  const Wired = useWiring()?.screens[name as keyof Screens] as ComponentType | undefined;
+  return Wired ? <Wired {...params} /> : <Waiting />;
+}
+
+function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  // A browser would let the keyboard wander into a tab that is out of sight.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View className="flex-1" style={hidden && { visibility: 'hidden' }}>
+      <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+        {children}
+      </CrashBoundary>
+    </View>
+  );
+}
+
+const framed = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenFrame>{children}</ScreenFrame>
+);
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={framed}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="History" component={WiredScreen} />
+      <Tab.Screen name="Charts" component={WiredScreen} />
+      <Tab.Screen name="Medicines" component={WiredScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const palette = usePalette();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...base,
+    colors: { ...base.colors, background: palette.page, primary: palette.link },
+  };
+  const [ready, setReady] = useState(false);
+  useWantedNavigation(useOpenProfile().id, ready);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={LINKING}
+      documentTitle={TITLE}
+      onReady={() => setReady(true)}
+    >
+      <LogbookOwnerContext value={OWNER}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Group screenLayout={framed}>
+            {PAGES.map((name) => (
+              <Stack.Screen key={name} name={name} component={WiredScreen} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </LogbookOwnerContext>
+    </NavigationContainer>
+  );
+}

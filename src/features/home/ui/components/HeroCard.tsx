@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { KINDS } from '@/features/readings/domain/kinds';
+import { CONTEXTS, type LoggedReading } from '@/features/readings/domain/reading';
+import type { Amounts, Summary } from '@/features/readings/domain/summary';
+import {
+  describeValue,
+  detailsOf,
+  formatAmounts,
+  headlineOf,
+  mainScale,
+  unitsOf,
+} from '@/features/readings/domain/wording';
+import { CategoryChip } from '@/features/readings/ui/components/CategoryChip';
+import { Figures, type Figure } from '@/shared/ui/Figures';
+import { ThemedText } from '@/shared/ui/ThemedText';
+import { Touchable } from '@/shared/ui/Touchable';
+import { nameDay } from '@/shared/utils/dateWords';
+import { clockOf, dayOf, type Day } from '@/shared/utils/days';
+
+interface Props {
+  reading: LoggedReading;
+  week: Summary;
+  today: Day;
+}
+
+function WeekFigures({ reading, week }: Omit<Props, 'today'>): ReactElement | null {
+  const units = unitsOf(reading, useOpenProfile());
+  if (!week.numbers) return null;
+  const { type, context = 'random' } = reading;
+  const figure = (
+    label: string,
+    { amount, secondAmount }: Amounts,
+    offScale?: 'HI' | 'LO',
+  ): Figure =>
+    offScale && week.offScale[offScale] > 0
+      ? { label, value: offScale }
+      : {
+          label,
+          value: formatAmounts(type, units, amount, secondAmount),
+          unit: mainScale(type, units).unit,
+        };
+  return (
+    <Figures
+      figures={[
+        figure(
+          `${type === 'glucose' ? CONTEXTS[context] : 'Average'}, 7 days`,
+          week.numbers.average,
+        ),
+        figure('Lowest', week.numbers.lowest, 'LO'),
+        figure('Highest', week.numbers.highest, 'HI'),
+      ]}
+    />
+  );
+}
+
+export function HeroCard({ reading, week, today }: Props): ReactElement {
+  const navigation = useNavigation();
+  const profile = useOpenProfile();
+  const { label } = KINDS[reading.type];
+  const { figure, unit } = headlineOf(reading, profile);
+  const day = dayOf(reading.takenAt);
+  const when = `${day === today ? '' : `${nameDay(day, today)}, `}${clockOf(reading.takenAt)}`;
+  return (
+    <View className="rounded-hero bg-card px-5 py-4 shadow-low">
+      <ThemedText size="detail" colour="soft">
+        {[label, ...detailsOf(reading, profile), when].join(' · ')}
+      </ThemedText>
+      <View className="mb-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Touchable
+          aria-label={`${label} ${describeValue(reading, profile)}. Edit`}
+          onPress={() => navigation.navigate('EditReading', { id: reading.id })}
+          className="max-w-full flex-row flex-wrap items-baseline gap-x-2"
+        >
+          <ThemedText size="hero">{figure}</ThemedText>
+          <ThemedText size="detail" colour="soft">
+            {unit}
+          </ThemedText>
+        </Touchable>
+        <CategoryChip reading={reading} />
+      </View>
+      <WeekFigures reading={reading} week={week} />
+    </View>
+  );
+}
