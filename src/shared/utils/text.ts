@@ -21,6 +21,12 @@ export function foldForSearch(text: string): string {
 export const searchWords = (query: string): string[] =>
   foldForSearch(query).split(/\s+/).filter(Boolean);
 
+/** Tells which texts a search finds. An empty search finds them all. */
+export function matcherFor(query: string): (text: string) => boolean {
+  const words = searchWords(query);
+  return (text) => words.every((word) => foldForSearch(text).includes(word));
+}
+
 /** Counts an emoji as one, where `length` counts two. */
 export const characterCount = (text: string): number => Array.from(text).length;
 

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+
+import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Loaded } from '@/shared/ui/Loaded';
+import { FieldLabel, TextField } from '@/shared/ui/TextField';
+import { matcherFor } from '@/shared/utils/text';
+
+import { TAG_MATCHES, type TagFilter } from '../../domain/filter';
+import { hasTag, tidyTags, withoutTag } from '../../domain/tags';
+import { FilterPill, firstAndMore } from './FilterPill';
+import { TagPills } from './TagPills';
+import { useTags } from './useTags';
+
+const MEANINGS: Record<TagFilter['match'], string> = {
+  any: 'Readings with at least one of the tags you pick',
+  all: 'Readings with every tag you pick',
+  without: 'Readings with none of the tags you pick',
+};
+
+interface Props {
+  value: TagFilter | undefined;
+  onChange: (value: TagFilter | undefined) => void;
+}
+
+function TagChoices({ value, onChange, known }: Props & { known: string[] }): ReactElement {
+  const [search, setSearch] = useState('');
+  // The way to match can be chosen before any tag is.
+  const [match, setMatch] = useState(value?.match ?? 'any');
+  const picked = value?.names ?? [];
+  // A tag that was renamed or deleted since it was picked must still be there to unpick.
+  const all = tidyTags([...known, ...picked]);
+  const found = all.filter(matcherFor(search));
+
+  function change(next: TagFilter): void {
+    setMatch(next.match);
+    onChange(next.names.length > 0 ? next : undefined);
+  }
+
+  if (all.length === 0) {
+    return <EmptyState icon="tag" text="No tags yet. Add one to a reading and it shows here." />;
+  }
+  return (
+    <>
+      <ChoiceGroup
+        label="Match"
+        options={optionsOf(TAG_MATCHES)}
+        value={match}
+        onChange={(next) => change({ match: next, names: picked })}
+      />
+      <TextField
+        label="Search tags"
+        labelInside
+        icon="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={search}
+        onChangeText={setSearch}
+      />
+      <FieldLabel text={found.length > 0 ? MEANINGS[match] : 'No tag matches your search'} />
+      <TagPills
+        label="Your tags"
+        names={found}
+        picked={picked}
+        onPress={(name) =>
+          change({
+            match,
+            names: hasTag(picked, name) ? withoutTag(picked, name) : [...picked, name],
+          })
+        }
+      />
+    </>
+  );
+}
+
+function LoadedChoices(props: Props): ReactElement {
+  return (
+    <Loaded query={useTags()}>
+      {(tags) => <TagChoices {...props} known={tags.map(({ name }) => name)} />}
+    </Loaded>
+  );
+}
+
+function pillLabel({ match, names }: TagFilter): string | undefined {
+  const tags = firstAndMore(names);
+  const needsNoWord = match !== 'without' && names.length === 1;
+  return !tags || needsNoWord ? tags : `${TAG_MATCHES[match]} ${tags}`;
+}
+
+export function TagFilterChoice({ value, onChange }: Props): ReactElement {
+  return (
+    <FilterPill
+      title="Tags"
+      unset="Any tag"
+      chosen={value && pillLabel(value)}
+      onClear={() => onChange(undefined)}
+    >
+      <LoadedChoices value={value} onChange={onChange} />
+    </FilterPill>
+  );
+}
