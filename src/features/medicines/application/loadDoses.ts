@@ -1,0 +1,19 @@
+import type { Db } from '@/shared/db/tables';
+
+import { dosesBetween, type DayRange, type Dose } from '../domain/dose';
+import type { Medicine } from '../domain/medicine';
+import { doseEventsBetween } from '../infrastructure/doseEventTable';
+import { listMedicines } from '../infrastructure/medicineTable';
+
+export interface Cabinet {
+  medicines: Medicine[];
+  doses: Dose[];
+}
+
+/** All of a profile's medicines, and their doses on these days. */
+export async function loadDoses(db: Db, profileId: string, range: DayRange): Promise<Cabinet> {
+  const medicines = await listMedicines(db, profileId);
+  if (medicines.length === 0) return { medicines, doses: [] };
+  const events = await doseEventsBetween(db, profileId, range);
+  return { medicines, doses: dosesBetween(medicines, events, range) };
+}

@@ -1,0 +1,51 @@
+import type { Selectable } from 'kysely';
+
+import { recordTable } from '@/shared/db/recordTable';
+import type { Db, Tables } from '@/shared/db/tables';
+
+import type { Answer, DayRange, DoseEvent } from '../domain/dose';
+
+const fromRow = (row: Selectable<Tables['doseEvents']>): DoseEvent => ({
+  id: row.id,
+  profileId: row.profileId,
+  medicineId: row.medicineId,
+  day: row.day,
+  slotId: row.slotId,
+  scheduledAt: row.scheduledAt,
+  status: row.status as Answer,
+  actedAt: row.actedAt ?? undefined,
+  snoozeUntil: row.snoozeUntil ?? undefined,
+  updatedAt: row.updatedAt,
+  deleted: false,
+});
+
+export const doseEventTable = recordTable<DoseEvent, 'doseEvents'>('doseEvents', {
+  fromRow,
+  toRow: (event) => ({
+    id: event.id,
+    profileId: event.profileId,
+    medicineId: event.medicineId,
+    day: event.day,
+    slotId: event.slotId,
+    scheduledAt: event.scheduledAt,
+    status: event.status,
+    actedAt: event.actedAt ?? null,
+    snoozeUntil: event.snoozeUntil ?? null,
+    updatedAt: event.updatedAt,
+  }),
+});
+
+export async function doseEventsBetween(
+  db: Db,
+  profileId: string,
+  { from, to }: DayRange,
+): Promise<DoseEvent[]> {
+  const rows = await db
+    .selectFrom('doseEvents')
+    .selectAll()
+    .where('profileId', '=', profileId)
+    .where('day', '>=', from)
+    .where('day', '<=', to)
+    .execute();
+  return rows.map(fromRow);
+}
