@@ -1,0 +1,87 @@
+import { sql, type RawBuilder } from 'kysely';
+
+import type { ReadingFilter } from '@/features/readings/domain/filter';
+import type { LoggedReading } from '@/features/readings/domain/reading';
+import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
+import { readingsAt } from '@/features/readings/infrastructure/readingQueries';
+import { DAY_TOTAL } from '@/features/readings/infrastructure/rulesSql';
+import type { Db } from '@/shared/db/tables';
+
+import {
+  DAY_MINUTES,
+  MAX_POINTS,
+  type Axis,
+  type Measure,
+  type StretchAverage,
+} from '../domain/series';
+
+/** One row for each day that has a matching reading: its last one, with the day's total as the amount. */
+export function dayTotalsSql(db: Db, owner: Owner, filter: ReadingFilter): RawBuilder<unknown> {
+  return sql`(
+    select rowKey, max(instant), profileId, type, day, day || 'T12:00' as takenAt,
+      ${DAY_TOTAL} as amount, null as secondAmount, null as offScale
+    from ${matchingReadings(db, owner, filter).selectAll()} as readings group by day)`;
+}
+
+const MINUTE_OF_DAY = sql`(substr(takenAt, 12, 2) * 60 + substr(takenAt, 15, 2))`;
+
+const minuteSql = ({ firstDay }: Axis): RawBuilder<unknown> =>
+  firstDay
+    ? sql`((unixepoch(day) - unixepoch(${firstDay})) / 86400 * ${sql.lit(DAY_MINUTES)} + ${MINUTE_OF_DAY})`
+    : MINUTE_OF_DAY;
+
+/** The row key rides in the low bits of the number, so that one pass finds every extreme's row. */
+const rowWith = (extreme: 'min' | 'max', column: string): RawBuilder<unknown> =>
+  sql`${sql.raw(extreme)}(cast(${sql.id(column)} * 1000 as integer) << 32 | rowKey) & 0xffffffff`;
+
+const EXTREME_ROWS = sql`json_array(
+  ${rowWith('min', 'amount')}, ${rowWith('max', 'amount')},
+  ${rowWith('min', 'secondAmount')}, ${rowWith('max', 'secondAmount')},
+  max(iif(offScale = 'HI', rowKey, null)), max(iif(offScale = 'LO', rowKey, null)))`;
+
+interface StretchRow extends Omit<StretchAverage, 'secondAmount'> {
+  count: number;
+  secondAmount: number | null;
+  extremeRows: string;
+}
+
+export async function readSeries(
+  db: Db,
+  owner: Owner,
+  filter: ReadingFilter,
+  axis: Axis,
+  measure: Measure,
+): Promise<{ thinned: boolean; readings: LoggedReading[]; averages: StretchAverage[] }> {
+  const source =
+    measure === 'dayTotal'
+      ? dayTotalsSql(db, owner, filter)
+      : matchingReadings(db, owner, filter).selectAll();
+  const drawable = sql`from ${source} where amount is not null or offScale is not null`;
+  const minute = minuteSql(axis);
+  // Stretches are counted from the end of the axis, so that the latest one is whole.
+  const { rows } = await sql<StretchRow>`
+    select count(*) as count, count(amount) as measured, avg(iif(amount is null, null, ${minute})) as minute,
+      avg(amount) as amount, avg(secondAmount) as secondAmount, ${EXTREME_ROWS} as extremeRows
+    ${drawable}
+    group by (${sql.lit(axis.span - 1)} - ${minute}) / ${sql.lit(axis.stretch)} order by 3`.execute(
+    db,
+  );
+
+  const thinned = rows.reduce((sum, { count }) => sum + count, 0) > MAX_POINTS;
+  const extremes = `[${rows.map(({ extremeRows }) => extremeRows).join()}]`;
+  const rowKeys = thinned
+    ? sql`select atom from json_tree(${extremes})`
+    : sql`select rowKey ${drawable}`;
+  return {
+    thinned,
+    readings: await readingsAt(db, rowKeys, true),
+    averages: rows
+      .filter(({ measured }) => measured > 0)
+      .map(({ minute, measured, amount, secondAmount }) => ({
+        minute,
+        measured,
+        amount,
+        secondAmount: secondAmount ?? undefined,
+      })),
+  };
+}

@@ -1,0 +1,30 @@
+import type { SugarContext } from '@/features/readings/domain/reading';
+import { formatInUnit, withUnit, type Scale } from '@/features/readings/domain/scale';
+import type { Summary } from '@/features/readings/domain/summary';
+import { roundTo } from '@/shared/utils/numbers';
+
+export interface ContextFigures {
+  context: SugarContext;
+  summary: Summary;
+  /** The same context's average in the period before, in mg/dL. */
+  previousAverage?: number;
+}
+
+/** The difference of two stored averages as they are shown, so that the person's own sum agrees. */
+export function shownChange(from: number, to: number, scale: Scale): number {
+  const shown = (stored: number): number => roundTo(scale.fromStored(stored), scale.decimals);
+  return roundTo(shown(to) - shown(from), scale.decimals);
+}
+
+/** "6 mg/dL lower than the week before". Undefined unless both periods have a number. */
+export function describeChange(
+  { summary, previousAverage }: ContextFigures,
+  scale: Scale,
+  periodName: string,
+): string | undefined {
+  if (previousAverage === undefined || !summary.numbers) return undefined;
+  const change = shownChange(previousAverage, summary.numbers.average.amount, scale);
+  if (change === 0) return `the same as the ${periodName} before`;
+  const size = withUnit(formatInUnit(Math.abs(change), scale), scale.unit);
+  return `${size} ${change > 0 ? 'higher' : 'lower'} than the ${periodName} before`;
+}

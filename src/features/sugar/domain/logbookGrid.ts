@@ -1,0 +1,85 @@
+import { daysIn, type DayRange } from '@/features/readings/domain/period';
+import {
+  MEALS,
+  slotFor,
+  type Meal,
+  type ReadingEntry,
+  type SugarSlot,
+} from '@/features/readings/domain/reading';
+import { describeSlot } from '@/features/readings/domain/wording';
+import { addDays, dayOf, type Day } from '@/shared/utils/days';
+
+export interface GridColumn {
+  /** "Fasting", "After lunch", "Other". */
+  label: string;
+  /** What a reading added in this column starts with. */
+  slot: SugarSlot;
+  /** In mg/dL, without HI and LO. Unset when the column has no number. */
+  average?: number;
+}
+
+export interface GridRow<Entry> {
+  day: Day;
+  /** One cell for each column; a cell's readings are in time order. */
+  cells: Entry[][];
+}
+
+export interface LogbookGrid<Entry> {
+  /** Only the columns in use. */
+  columns: GridColumn[];
+  /** Every day of the range, oldest first, also those without readings. */
+  rows: GridRow<Entry>[];
+}
+
+export const STANDING_ARROWS = { below: '↓', within: '', above: '↑' };
+
+// Naming the meal is optional. Those readings get columns of their own, since a guess could be
+// wrong and an average over before and after would hide both.
+const SLOTS: SugarSlot[] = [
+  { context: 'fasting' },
+  ...[...(Object.keys(MEALS) as Meal[]), undefined].flatMap((meal): SugarSlot[] => [
+    { context: 'beforeMeal', meal },
+    { context: 'afterMeal', meal },
+  ]),
+  { context: 'bedtime' },
+  { context: 'random' },
+];
+
+function columnLabel(slot: SugarSlot): string {
+  const { context, meal } = slotFor('glucose', slot);
+  return (context !== 'random' && describeSlot({ context, meal })) || 'Other';
+}
+
+function averageOf(readings: readonly ReadingEntry[]): number | undefined {
+  const numbers = readings.flatMap(({ values }) => values.mgdl ?? []);
+  return numbers.length > 0
+    ? numbers.reduce((sum, mgdl) => sum + mgdl, 0) / numbers.length
+    : undefined;
+}
+
+/** Lays out the sugar readings of a range, which come oldest first, as days by columns. */
+export function logbookGrid<Entry extends ReadingEntry>(
+  readings: readonly Entry[],
+  range: DayRange,
+): LogbookGrid<Entry> {
+  const filed = new Map<string, Map<Day, Entry[]>>();
+  for (const reading of readings) {
+    const label = columnLabel(reading);
+    const day = dayOf(reading.takenAt);
+    const column = filed.get(label) ?? new Map<Day, Entry[]>();
+    const cell = column.get(day) ?? [];
+    cell.push(reading);
+    filed.set(label, column.set(day, cell));
+  }
+
+  const columns = SLOTS.flatMap((slot) => {
+    const label = columnLabel(slot);
+    const column = filed.get(label);
+    return column ? [{ label, slot, average: averageOf([...column.values()].flat()) }] : [];
+  });
+  const rows = Array.from({ length: daysIn(range) }, (_, index) => {
+    const day = addDays(range.from, index);
+    return { day, cells: columns.map(({ label }) => filed.get(label)?.get(day) ?? []) };
+  });
+  return { columns, rows };
+}
