@@ -2,9 +2,10 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import type { LoggedReading } from '@/features/readings/domain/reading';
+import { summaryOf, type Subtotal, type Summary } from '@/features/readings/domain/summary';
 import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
 import { readingsAt } from '@/features/readings/infrastructure/readingQueries';
-import { DAY_TOTAL } from '@/features/readings/infrastructure/rulesSql';
+import { categorySql, DAY_TOTAL, standingSql } from '@/features/readings/infrastructure/rulesSql';
 import type { Db } from '@/shared/db/tables';
 
 import {
@@ -16,7 +17,7 @@ import {
 } from '../domain/series';
 
 /** One row for each day that has a matching reading: its last one, with the day's total as the amount. */
-export function dayTotalsSql(db: Db, owner: Owner, filter: ReadingFilter): RawBuilder<unknown> {
+function dayTotalsSql(db: Db, owner: Owner, filter: ReadingFilter): RawBuilder<unknown> {
   return sql`(
     select rowKey, max(instant), profileId, type, day, day || 'T12:00' as takenAt,
       ${DAY_TOTAL} as amount, null as secondAmount, null as offScale
@@ -84,4 +85,14 @@ export async function readSeries(
         secondAmount: secondAmount ?? undefined,
       })),
   };
+}
+
+/** A summary that counts and averages days, by their totals, in place of readings. */
+export async function summariseDays(db: Db, owner: Owner, filter: ReadingFilter): Promise<Summary> {
+  const { rows } = await sql<Subtotal>`
+    select ${categorySql(owner.targets, filter.types)} as category, ${standingSql(owner.targets, filter.types)} as standing,
+      offScale, count(*) as count, count(*) as measured, total(amount) as sum, total(amount * amount) as squares,
+      null as secondSum, min(amount) as lowest, max(amount) as highest
+    from ${dayTotalsSql(db, owner, filter)} as readings group by 1, 2`.execute(db);
+  return summaryOf(rows);
 }

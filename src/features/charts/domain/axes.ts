@@ -1,0 +1,65 @@
+import { daysIn, type DayRange } from '@/features/readings/domain/period';
+import type { Scale } from '@/features/readings/domain/scale';
+import { formatDay } from '@/shared/utils/dateWords';
+import { addDays } from '@/shared/utils/days';
+
+import { DAY_MINUTES, type ChartPoint } from './series';
+
+/** In the unit shown. HI and LO are drawn at the ends, clear of every number. */
+export interface ValueAxis {
+  bottom: number;
+  top: number;
+}
+
+/** Spans the points and the target limits, which are in the stored unit. It is never empty. */
+export function valueAxis(
+  points: readonly ChartPoint[],
+  limits: readonly number[],
+  scale: Scale,
+): ValueAxis {
+  const stored = points.flatMap(({ amount, secondAmount }) =>
+    [amount ?? [], secondAmount ?? []].flat(),
+  );
+  const values = [...stored, ...limits].map(scale.fromStored);
+  const [lowest, highest] =
+    values.length > 0 ? [Math.min(...values), Math.max(...values)] : [scale.min, scale.max];
+  // Equal readings still get room for labels that differ.
+  const margin = Math.max((highest - lowest) / 12, highest / 100, 2 * 10 ** -scale.decimals);
+  const room = (end: string): number =>
+    points.some(({ offScale }) => offScale === end) ? 2 * margin : margin;
+  return { bottom: Math.max(0, lowest - room('LO')), top: highest + room('HI') };
+}
+
+export interface Tick {
+  minute: number;
+  label: string;
+}
+
+export const CLOCK_TICKS: Tick[] = ['00', '06', '12', '18', '24'].map((hour) => ({
+  minute: Number(hour) * 60,
+  label: `${hour}:00`,
+}));
+
+/** Clock times for a day, weekdays for a week, dates for a month and months beyond that. */
+export function periodTicks(range: DayRange): Tick[] {
+  const length = daysIn(range);
+  if (length === 1) return CLOCK_TICKS;
+  const days = Array.from({ length }, (_, index) => ({ index, day: addDays(range.from, index) }));
+  const [pattern, marked] =
+    length <= 7
+      ? ['ddd', days]
+      : length <= 62
+        ? ['D MMM', days.filter(({ index }) => (length - 1 - index) % 7 === 0)]
+        : ['MMM', days.filter(({ day }) => day.endsWith('-01'))];
+  return marked.map(({ index, day }) => ({
+    minute: (index + 0.5) * DAY_MINUTES,
+    label: formatDay(day, pattern),
+  }));
+}
+
+/** Leaves out ticks, evenly and counting from the last, until they are at least `gap` minutes apart. */
+export function spacedTicks(ticks: readonly Tick[], gap: number): Tick[] {
+  const distances = ticks.slice(1).map(({ minute }, index) => minute - (ticks[index]?.minute ?? 0));
+  const every = Math.max(1, Math.ceil(gap / Math.min(...distances)));
+  return ticks.filter((_, index) => (ticks.length - 1 - index) % every === 0);
+}
