@@ -1,12 +1,18 @@
 const LATIN_WITHOUT_MARKS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe' };
 
+// Normalising is slow on phones, and most text does not need it.
+const ASCII = /^[\0-\x7f]*$/;
+
 /** Removes differences of case and of Unicode spelling. */
 export function foldCase(text: string): string {
-  return text.toUpperCase().toLowerCase().replace(/ς/g, 'σ').normalize('NFC');
+  if (ASCII.test(text)) return text.toLowerCase();
+  // Upper case unites ß with ss; lower case before it brings the capital ẞ along.
+  return text.toLowerCase().toUpperCase().toLowerCase().replace(/ς/g, 'σ').normalize('NFC');
 }
 
 /** Also removes accents, from Latin letters only: in other scripts the marks change the word. */
 export function foldForSearch(text: string): string {
+  if (ASCII.test(text)) return text.toLowerCase();
   return foldCase(text)
     .normalize('NFD')
     .replace(/([a-zøæ])[\u0300-\u036f]+/g, '$1')

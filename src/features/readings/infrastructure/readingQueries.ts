@@ -131,6 +131,18 @@ export async function countReadings(db: Db, owner: Owner, filter: ReadingFilter)
   return row?.count ?? 0;
 }
 
+export async function idsOfReadings(
+  db: Db,
+  owner: Owner,
+  filter: ReadingFilter,
+): Promise<string[]> {
+  // One JSON value crosses from SQLite far quicker than a row for each id.
+  const { ids } = await matchingReadings(db, owner, filter)
+    .select(sql<string>`json_group_array(id)`.as('ids'))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(ids) as string[];
+}
+
 export async function findReading(
   db: Db,
   profileId: string,

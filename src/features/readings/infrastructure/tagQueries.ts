@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { listOf } from '@/shared/db/bulk';
 import type { Db } from '@/shared/db/tables';
 import type { Day } from '@/shared/utils/days';
 
@@ -22,4 +23,17 @@ export async function listTags(db: Db, profileId: string): Promise<TagUse[]> {
       (select day ${LAST}) as lastDay, (select instant ${LAST}) as lastInstant
     from tagCounts where profileId = ${profileId} order by uses desc, tagKey`;
   return (await query.execute(db)).rows;
+}
+
+/** The tags on any of these readings, the most common first. */
+export async function tagsOnReadings(
+  db: Db,
+  profileId: string,
+  ids: readonly string[],
+): Promise<string[]> {
+  const query = sql<{ name: string }>`
+    select min(readings.tags ->> tag.key) as name from readings, json_each(readings.tagKeys) as tag
+    where readings.id in ${listOf(ids)} and +readings.profileId = ${profileId}
+    group by tag.value order by count(*) desc, tag.value`;
+  return (await query.execute(db)).rows.map(({ name }) => name);
 }

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Loaded } from '@/shared/ui/Loaded';
-import { FieldLabel, TextField } from '@/shared/ui/TextField';
+import { SearchBox } from '@/shared/ui/SearchBox';
+import { FieldLabel } from '@/shared/ui/TextField';
 import { matcherFor } from '@/shared/utils/text';
 
 import { TAG_MATCHES, type TagFilter } from '../../domain/filter';
@@ -48,15 +49,7 @@ function TagChoices({ value, onChange, known }: Props & { known: string[] }): Re
         value={match}
         onChange={(next) => change({ match: next, names: picked })}
       />
-      <TextField
-        label="Search tags"
-        labelInside
-        icon="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchBox label="Search tags" value={search} onChange={setSearch} />
       <FieldLabel text={found.length > 0 ? MEANINGS[match] : 'No tag matches your search'} />
       <TagPills
         label="Your tags"
