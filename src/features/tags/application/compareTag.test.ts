@@ -1,0 +1,89 @@
+import { testLogbook } from '@test/database';
+import { aProfile, aReading, randomReadings } from '@test/logbooks';
+
+import { describeComparison, describeOffScale } from '../domain/comparison';
+import { compareTag } from './compareTag';
+
+const TAGGED = ['Ate out'];
+const sugars = (context, tags, ...amounts) =>
+  amounts.map((mgdl) => aReading({ context, tags, values: { mgdl } }));
+const pressures = (tags, ...pairs) =>
+  pairs.map(([sys, dia]) => aReading({ type: 'bp', tags, values: { sys, dia } }));
+const afterMeals = [
+  ...sugars('afterMeal', TAGGED, 164, 152, 204),
+  ...sugars('afterMeal', [], 128, 118, 137, 146, 124, 131),
+];
+
+async function sentences(readings, profile = aProfile()) {
+  const { db } = await testLogbook({ profiles: [profile, aProfile({ name: 'Other' })], readings });
+  const comparisons = await compareTag(db, profile, 'ate out');
+  return comparisons.flatMap((one) =>
+    [describeComparison(one, 'ate out', profile), describeOffScale(one) ?? []].flat(),
+  );
+}
+
+test('sugar is compared within one context and one profile', async () => {
+  const foreign = aReading({
+    profileId: aProfile({ name: 'Other' }).id,
+    context: 'afterMeal',
+    tags: TAGGED,
+  });
+  expect(await sentences([...afterMeals, ...sugars('fasting', [], 80, 85, 90), foreign])).toEqual([
+    'After meal, tagged ate out: 173 (3 readings); others: 131 (6)',
+  ]);
+});
+
+test('averages are in the person’s unit', async () => {
+  expect(await sentences(afterMeals, aProfile({ unitGlucose: 'mmol' }))).toEqual([
+    'After meal, tagged ate out: 9.6 (3 readings); others: 7.3 (6)',
+  ]);
+});
+
+test('both numbers of a pressure are averaged', async () => {
+  const readings = [
+    ...pressures(TAGGED, [140, 90], [150, 92], [145, 88]),
+    ...pressures(['other'], [120, 80], [122, 78], [124, 76]),
+  ];
+  expect(await sentences(readings)).toEqual([
+    'Blood pressure, tagged ate out: 145/90 (3 readings); others: 122/78 (3)',
+  ]);
+});
+
+test('with fewer than three on either side only the counts are given', async () => {
+  const readings = [
+    ...sugars('fasting', TAGGED, 100, 110),
+    ...sugars('fasting', [], 90, 91, 92),
+    ...sugars('random', TAGGED, 100, 110),
+    ...sugars(undefined, TAGGED, 120),
+  ];
+  expect(await sentences(readings)).toEqual([
+    'Fasting, tagged ate out: 2 readings; others: 3. Comparing needs 3 on each side.',
+    'Random, tagged ate out: 3 readings; others: 0. Comparing needs 3 on each side.',
+  ]);
+});
+
+test('HI and LO are named and never averaged', async () => {
+  const high = aReading({ context: 'afterMeal', tags: TAGGED, values: { offScale: 'HI' } });
+  expect(await sentences([...afterMeals, high])).toEqual([
+    'After meal, tagged ate out: 173 (3 readings); others: 131 (6)',
+    'Not in these figures: 1 tagged reading and 0 others that showed HI or LO.',
+  ]);
+});
+
+test('the figures within some dates equal a naive calculation', async () => {
+  const readings = randomReadings({ count: 600, lastDay: '2026-03-01' });
+  const { db, profile } = await testLogbook({ readings });
+  const comparisons = await compareTag(db, profile, 'ate out', { from: '2026-01-15' });
+  expect(comparisons).toHaveLength(6);
+  for (const { type, context, tagged, others } of comparisons) {
+    for (const side of [tagged, others]) {
+      const amounts = readings
+        .filter((one) => one.type === type && one.takenAt >= '2026-01-15')
+        .filter((one) => type === 'bp' || (one.context ?? 'random') === context)
+        .filter((one) => one.tags.includes('ate out') === (side === tagged))
+        .flatMap(({ values }) => values.mgdl ?? values.sys ?? []);
+      expect(side.count).toBe(amounts.length);
+      expect(side.average.amount).toBeCloseTo(amounts.reduce((a, b) => a + b) / amounts.length);
+    }
+  }
+});

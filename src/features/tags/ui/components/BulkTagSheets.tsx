@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+
+import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import { quoted } from '@/features/readings/domain/filterWords';
+import { cleanTag, tagKey, tidyTags } from '@/features/readings/domain/tags';
+import { tagsOnReadings } from '@/features/readings/infrastructure/tagQueries';
+import { TagPills } from '@/features/readings/ui/filter/TagPills';
+import { useTags } from '@/features/readings/ui/filter/useTags';
+import { useDb } from '@/shared/hooks/useDb';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Loaded } from '@/shared/ui/Loaded';
+import { countOf } from '@/shared/utils/numbers';
+import { matcherFor } from '@/shared/utils/text';
+
+import { addTag, removeTag } from '../../application/changeTags';
+import { nameProblem } from '../../domain/tagEdits';
+import { useTagChange } from '../useTagChange';
+import { ChangeSheet } from './ChangeSheet';
+import { TagNameField } from './TagNameField';
+
+interface Props {
+  ids: readonly string[];
+  onClose: () => void;
+  onDone: () => void;
+}
+
+export function AddTagSheet({ ids, onClose, onDone }: Props): ReactElement {
+  const db = useDb();
+  const profile = useOpenProfile();
+  const changer = useTagChange(onDone);
+  const [typed, setTyped] = useState('');
+  const known = tidyTags([...(useTags().data ?? []).map(({ name }) => name)]);
+  const name = known.find((tag) => tagKey(tag) === tagKey(typed)) ?? cleanTag(typed);
+  const ready = !nameProblem(name);
+
+  const add = (tag: string): void =>
+    changer.run(
+      (onProgress) => addTag(db, profile, ids, tag, onProgress),
+      (readings) => `Added ${quoted(tag)} to ${readings}`,
+    );
+
+  return (
+    <ChangeSheet
+      title={`Add a tag to ${countOf(ids.length, 'reading')}`}
+      changer={changer}
+      button={{ label: 'Add', disabled: !ready, onPress: () => add(name) }}
+      onClose={onClose}
+    >
+      <TagNameField
+        label="Type a tag, or tap one"
+        value={typed}
+        onChange={setTyped}
+        onSubmit={() => ready && add(name)}
+      />
+      <TagPills label="Tags to add" names={known.filter(matcherFor(typed))} onPress={add} />
+    </ChangeSheet>
+  );
+}
+
+export function RemoveTagSheet({ ids, onClose, onDone }: Props): ReactElement {
+  const db = useDb();
+  const profile = useOpenProfile();
+  const changer = useTagChange(onDone);
+  // Joined, a long selection makes a key that is quick to compare.
+  const tags = useProfileQuery(['tagsOn', ids.join()], () => tagsOnReadings(db, profile.id, ids));
+
+  const remove = (tag: string): void =>
+    changer.run(
+      (onProgress) => removeTag(db, profile, ids, tag, onProgress),
+      (readings) => `Removed ${quoted(tag)} from ${readings}`,
+    );
+
+  return (
+    <ChangeSheet
+      title={`Remove a tag from ${countOf(ids.length, 'reading')}`}
+      changer={changer}
+      onClose={onClose}
+    >
+      <Loaded query={tags}>
+        {(names) =>
+          names.length > 0 ? (
+            <TagPills label="Tags to remove" names={names} onPress={remove} />
+          ) : (
+            <EmptyState icon="tag" text="There are no tags on what you selected." />
+          )
+        }
+      </Loaded>
+    </ChangeSheet>
+  );
+}

@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import { KINDS } from '@/features/readings/domain/kinds';
+import { periodEnding, type Period } from '@/features/readings/domain/period';
+import { mainScale } from '@/features/readings/domain/wording';
+import { useCurrentDay } from '@/shared/hooks/useClock';
+import { ChoiceGroup, type Option } from '@/shared/ui/Choice';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Loaded } from '@/shared/ui/Loaded';
+import { ThemedText } from '@/shared/ui/ThemedText';
+
+import { compareTag } from '../../application/compareTag';
+import {
+  averagesOf,
+  describeComparison,
+  describeOffScale,
+  type Comparison,
+} from '../../domain/comparison';
+
+const SPANS: Option<Period | undefined>[] = [
+  { value: undefined, label: 'All dates' },
+  { value: 'year', label: '365 days' },
+  { value: 'month', label: '30 days' },
+];
+
+/** Two bars from zero, which repeat the sentence for the eye. */
+function Bars({ tagged, others }: { tagged: number; others: number }): ReactElement {
+  const bars = [
+    { label: 'Tagged', amount: tagged, fill: 'bg-link' },
+    { label: 'Others', amount: others, fill: 'bg-outline' },
+  ];
+  return (
+    <View aria-hidden className="gap-1 pt-1">
+      {bars.map(({ label, amount, fill }) => (
+        <View key={label} className="flex-row items-center gap-2">
+          <ThemedText size="caption" colour="soft" className="w-[3.5rem]">
+            {label}
+          </ThemedText>
+          <View className="flex-1">
+            <View
+              className={`h-2 rounded-full ${fill}`}
+              style={{ width: `${(100 * amount) / Math.max(tagged, others)}%` }}
+            />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function ComparisonRow({ comparison, tag }: { comparison: Comparison; tag: string }): ReactElement {
+  const profile = useOpenProfile();
+  const { type } = comparison;
+  const averages = averagesOf(comparison);
+  const leftOut = describeOffScale(comparison);
+  return (
+    <View className="gap-1 rounded-card bg-inset p-3">
+      <ThemedText size="caption" colour="soft">
+        {KINDS[type].label}
+        {averages && ` · average in ${mainScale(type, profile).unit}`}
+      </ThemedText>
+      <ThemedText size={averages ? 'body' : 'detail'} colour={averages ? 'ink' : 'soft'}>
+        {describeComparison(comparison, tag, profile)}
+      </ThemedText>
+      {averages && <Bars tagged={averages[0].amount} others={averages[1].amount} />}
+      {leftOut && (
+        <ThemedText size="caption" colour="soft">
+          {leftOut}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+function ComparisonList({ all, tag }: { all: Comparison[]; tag: string }): ReactElement {
+  if (all.length === 0) {
+    return (
+      <EmptyState
+        icon="bar-chart-2"
+        text="No sugar or pressure readings have this tag in these dates."
+      />
+    );
+  }
+  const ordered = [...all.filter(averagesOf), ...all.filter((one) => !averagesOf(one))];
+  return (
+    <>
+      {ordered.map((one) => (
+        <ComparisonRow key={one.context ?? one.type} comparison={one} tag={tag} />
+      ))}
+      <ThemedText size="detail" colour="soft">
+        Many things move a reading. A difference here does not show its cause.
+      </ThemedText>
+    </>
+  );
+}
+
+export function TagComparison({ tag }: { tag: string }): ReactElement {
+  const today = useCurrentDay();
+  const [span, setSpan] = useState<Period>();
+  const range = span && periodEnding(span, today);
+  const query = useProfileQuery(['compareTag', tag, range], (db, profile) =>
+    compareTag(db, profile, tag, range),
+  );
+  return (
+    <>
+      <ThemedText role="heading" aria-level={3} weight="strong" className="pt-2">
+        With and without this tag
+      </ThemedText>
+      <ChoiceGroup label="Dates to compare" options={SPANS} value={span} onChange={setSpan} />
+      <Loaded query={query}>{(all) => <ComparisonList all={all} tag={tag} />}</Loaded>
+    </>
+  );
+}
