@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from 'react';
+
+import { ReadingRow } from '@/features/readings/ui/components/ReadingRow';
+import { CardSlice } from '@/shared/ui/CardSlice';
+import { ThemedText } from '@/shared/ui/ThemedText';
+import { dayOf, type Day } from '@/shared/utils/days';
+import { searchWords } from '@/shared/utils/text';
+
+import { dayHeading, type Entry } from '../../domain/entries';
+import { Annotations } from './Annotations';
+
+interface Props extends Entry {
+  today: Day;
+  search: string;
+  /** Unset while not selecting. */
+  selected: boolean | undefined;
+  onOpen: (id: string) => void;
+  onToggle: (id: string) => void;
+  onTagPress: (tag: string) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
+  const { reading, first, last, today, search, selected, onOpen, onToggle, onTagPress } = props;
+  const selecting = selected !== undefined;
+  const press = (): void => (selecting ? onToggle : onOpen)(reading.id);
+  return (
+    <CardSlice first={first} last={last}>
+      {first && (
+        <ThemedText role="heading" aria-level={2} size="detail" colour="soft">
+          {dayHeading(dayOf(reading.takenAt), today)}
+        </ThemedText>
+      )}
+      <ReadingRow
+        reading={reading}
+        icon={selecting ? (selected ? 'check-square' : 'square') : undefined}
+        onPress={press}
+      >
+        {(reading.note !== undefined || reading.tags.length > 0) && (
+          <Annotations
+            reading={reading}
+            words={searchWords(search)}
+            onPress={press}
+            onTagPress={selecting ? undefined : onTagPress}
+          />
+        )}
+      </ReadingRow>
+    </CardSlice>
+  );
+});
