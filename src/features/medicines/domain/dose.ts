@@ -4,6 +4,7 @@ import {
   addDays,
   clockOf,
   HOUR_MS,
+  localDay,
   localInstant,
   MINUTE_MS,
   type ClockTime,
@@ -62,10 +63,22 @@ export const doseName = ({ medicineId, day, slotId }: DoseKey): string =>
 export const isSettled = ({ event }: Dose): boolean =>
   event !== undefined && event.status !== 'snoozed';
 
+const isOver = ({ dueAt }: Dose, now: number): boolean => now >= dueAt + MISSED_AFTER_MS;
+
 export function statusOf(dose: Dose, now: number): DoseStatus {
-  if (!isSettled(dose) && now >= dose.dueAt + MISSED_AFTER_MS) return 'missed';
+  if (!isSettled(dose) && isOver(dose, now)) return 'missed';
   return dose.event?.status ?? 'pending';
 }
+
+/** Today's doses, and last night's until they would count as missed. */
+export function todaysDoses(doses: readonly Dose[], now: number): Dose[] {
+  const today = localDay(now);
+  return doses.filter((dose) => dose.day === today || (dose.day < today && !isOver(dose, now)));
+}
+
+/** Nothing rings for a medicine that is no longer taken, or for a dose of days ago. */
+export const canSnooze = (dose: Dose, now: number): boolean =>
+  !isSettled(dose) && dose.medicine.active && dose.day >= addDays(localDay(now), -1);
 
 function withEvent(medicine: Medicine, event: DoseEvent, planned?: Dose): Dose {
   // A snoozed dose follows a change of time; one that is settled stays where it was answered.

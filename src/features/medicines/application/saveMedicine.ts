@@ -1,0 +1,85 @@
+import { commit } from '@/shared/db/commit';
+import type { Db, Trx } from '@/shared/db/tables';
+import { newId } from '@/shared/records/newId';
+import { markDeleted, nextStamp } from '@/shared/records/record';
+import { checked } from '@/shared/records/schemas';
+import { localDay } from '@/shared/utils/days';
+import { Refusal } from '@/shared/utils/errors';
+
+import { stateOf, type Medicine } from '../domain/medicine';
+import { draftOf, faultsOf, type MedicineDraft } from '../domain/medicineDraft';
+import { medicineSchema } from '../domain/medicineSchema';
+import { reschedule, wallTime } from '../domain/schedule';
+import { findMedicine, medicineTable } from '../infrastructure/medicineTable';
+
+export type MedicineKey = Pick<Medicine, 'id' | 'profileId'>;
+
+function valid(draft: MedicineDraft): MedicineDraft {
+  const [fault] = Object.values(faultsOf(draft));
+  if (fault) throw new Refusal(fault);
+  return draft;
+}
+
+async function store(
+  trx: Trx,
+  before: MedicineKey & Partial<Medicine>,
+  draft: MedicineDraft,
+): Promise<Medicine> {
+  const medicine = checked(medicineSchema, {
+    ...before,
+    name: draft.name.trim(),
+    strength: draft.strength.trim(),
+    ...reschedule(before.schedules ?? [], draft, draft.times, wallTime(Date.now())),
+    updatedAt: nextStamp(before.updatedAt),
+  });
+  await medicineTable.put(trx, [medicine]);
+  return medicine;
+}
+
+function revise(
+  db: Db,
+  { id, profileId }: MedicineKey,
+  change: (current: MedicineDraft) => MedicineDraft,
+): Promise<Medicine> {
+  return commit(db, async (trx) => {
+    const stored = await findMedicine(trx, profileId, id);
+    if (!stored) throw new Refusal('This medicine has been deleted.');
+    return store(trx, stored, change(draftOf(stored)));
+  });
+}
+
+export const addMedicine = (db: Db, profileId: string, draft: MedicineDraft): Promise<Medicine> =>
+  commit(db, (trx) => store(trx, { id: newId(), profileId }, valid(draft)));
+
+/** Writes only the given fields, so a change that arrived meanwhile is kept. */
+export const editMedicine = (
+  db: Db,
+  key: MedicineKey,
+  changes: Partial<MedicineDraft>,
+): Promise<Medicine> => revise(db, key, (current) => valid({ ...current, ...changes }));
+
+export const pauseMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
+  revise(db, key, (current) => ({ ...current, active: false }));
+
+export const stopMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
+  revise(db, key, (current) => {
+    const today = localDay();
+    const startDate = current.startDate < today ? current.startDate : today;
+    return { ...current, active: false, startDate, endDate: today };
+  });
+
+/** A paused medicine keeps its end date. A stopped one starts again without one. */
+export const resumeMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
+  revise(db, key, (current) => ({
+    ...current,
+    active: true,
+    endDate: stateOf(current, localDay()) === 'stopped' ? undefined : current.endDate,
+  }));
+
+/** Its doses go with it. */
+export function deleteMedicine(db: Db, { id, profileId }: MedicineKey): Promise<void> {
+  return commit(db, async (trx) => {
+    const stored = await findMedicine(trx, profileId, id);
+    if (stored) await medicineTable.put(trx, [markDeleted(stored)]);
+  });
+}

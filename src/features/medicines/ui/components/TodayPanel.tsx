@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Panel } from '@/shared/ui/Panel';
+import { ThemedText } from '@/shared/ui/ThemedText';
+
+import { doseName, todaysDoses, type Dose } from '../../domain/dose';
+import { DoseRow } from './DoseRow';
+
+interface Props extends Pick<ComponentProps<typeof Panel>, 'action'> {
+  doses: readonly Dose[];
+  now: number;
+}
+
+export function TodayPanel({ doses, now, action }: Props): ReactElement {
+  const todays = todaysDoses(doses, now);
+  return (
+    <Panel title="Today’s medicines" action={action}>
+      {todays.map((dose) => (
+        <DoseRow key={doseName(dose)} dose={dose} now={now} />
+      ))}
+      {todays.length === 0 && <ThemedText colour="soft">No doses today.</ThemedText>}
+    </Panel>
+  );
+}

@@ -1,0 +1,31 @@
+import { AppState } from 'react-native';
+
+import { lockChanged } from '@/features/profiles/application/access';
+import { committed } from '@/shared/db/commit';
+import type { Db } from '@/shared/db/tables';
+import { HOUR_MS } from '@/shared/utils/days';
+
+import { replanReminders } from './replanReminders';
+
+const PLANNED_FROM = ['profiles', 'medicines', 'doseEvents'] as const;
+
+/** Plans now, and again whenever the plan may be out of date. Returns the function that stops. */
+export function keepPlanning(db: Db): () => void {
+  const replan = (): void => void replanReminders(db);
+  const stopCommits = committed.listen((kinds) => {
+    if (PLANNED_FROM.some((kind) => kinds.has(kind))) replan();
+  });
+  const stopLocks = lockChanged.listen(replan);
+  const returning = AppState.addEventListener('change', (state) => {
+    if (state === 'active') replan();
+  });
+  // A page can stay open for longer than the plan lasts.
+  const timer = setInterval(replan, HOUR_MS);
+  replan();
+  return () => {
+    stopCommits();
+    stopLocks();
+    returning.remove();
+    clearInterval(timer);
+  };
+}

@@ -1,0 +1,71 @@
+import { create } from 'zustand';
+
+import { hasPin } from '@/features/profiles/application/access';
+import type { Profile } from '@/features/profiles/domain/profile';
+import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
+import type { Db } from '@/shared/db/tables';
+import { explainError } from '@/shared/utils/errors';
+import { createPort } from '@/shared/utils/port';
+
+import { planReminders } from '../domain/plan';
+import type { Reminder } from '../domain/reminder';
+import { canRing, reminderScheduler, type ReminderAccess } from './reminderScheduler';
+
+/** With `locked`, no text may say anything about the person's health. */
+export type Addressee = Pick<Profile, 'id' | 'name' | 'locked'>;
+
+/** Gives a profile's reminders, including the first that lies beyond the planned days. */
+export type ReminderSource = (db: Db, addressee: Addressee, now: number) => Promise<Reminder[]>;
+
+export const reminderSources = createPort<readonly ReminderSource[]>('reminder sources');
+
+/** How the last planning went. Empty until there has been one. */
+export const usePlanning = create<{ access?: ReminderAccess; problem?: string }>(() => ({}));
+
+async function wantedReminders(db: Db, now: number): Promise<Reminder[]> {
+  const wanted: Reminder[] = [];
+  for (const { id, name, ...profile } of await listProfiles(db)) {
+    // A lock that cannot be read counts as a lock.
+    const locked = profile.locked || (await hasPin(id).catch(() => true));
+    for (const source of reminderSources.get()) {
+      wanted.push(...(await source(db, { id, name, locked }, now)));
+    }
+  }
+  return wanted;
+}
+
+async function replanNow(db: Db): Promise<void> {
+  try {
+    const scheduler = reminderScheduler.get();
+    const access = await scheduler.access();
+    const wanted = canRing(access) ? await wantedReminders(db, Date.now()) : [];
+    await scheduler.replanAll(planReminders(wanted, Date.now(), scheduler.limit));
+    usePlanning.setState({ access, problem: undefined });
+  } catch (error) {
+    usePlanning.setState({ problem: explainError(error) });
+  }
+}
+
+let latest = Promise.resolve();
+let waitingFor: Db | undefined;
+
+/**
+ * Plans for every profile. Runs never overlap, and calls made during one share the next.
+ * A failure is kept in `usePlanning` for the screens to show.
+ */
+export function replanReminders(db: Db): Promise<void> {
+  if (waitingFor === db) return latest;
+  waitingFor = db;
+  latest = latest.then(() => {
+    waitingFor = undefined;
+    return replanNow(db);
+  });
+  return latest;
+}
+
+/** Asks for notifications if the system still lets it, and plans with the answer. */
+export async function allowReminders(db: Db): Promise<void> {
+  const scheduler = reminderScheduler.get();
+  if ((await scheduler.access()) === 'unasked') await scheduler.requestAccess();
+  await replanReminders(db);
+}

@@ -1,0 +1,33 @@
+import type { Day } from '@/shared/utils/days';
+
+export const DOSE_ACTIONS = { taken: 'Taken', skipped: 'Skipped', snoozed: 'Snooze' };
+export type DoseAction = keyof typeof DOSE_ACTIONS;
+
+/** Some of one day's doses. */
+export interface DoseSubject {
+  kind: 'doses';
+  profileId: string;
+  day: Day;
+  ids: string[];
+}
+
+/** The sugar form's slot, which a reminder carries without reading it. */
+export type TestSlot = object;
+
+export type Subject =
+  DoseSubject | { kind: 'sugarTest'; profileId: string; slot: TestSlot } | { kind: 'notice' };
+
+export interface Reminder {
+  /** Names one ring: a snoozed or moved dose gets a new id. */
+  id: string;
+  at: number;
+  title: string;
+  body: string;
+  subject: Subject;
+}
+
+export interface ReminderResponse {
+  reminderId: string;
+  subject: Subject;
+  action: DoseAction | 'open';
+}

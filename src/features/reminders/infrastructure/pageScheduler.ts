@@ -1,0 +1,49 @@
+import { create } from 'zustand';
+
+import { sameData } from '@/shared/utils/canonicalJson';
+import { createSignal } from '@/shared/utils/signal';
+
+import type { ReminderScheduler } from '../application/reminderScheduler';
+import type { Reminder, ReminderResponse } from '../domain/reminder';
+
+/** The reminders that came due while this page was open, and are still unanswered. */
+export const useRinging = create<{ ringing: Reminder[] }>(() => ({ ringing: [] }));
+
+export const pageResponse = createSignal<ReminderResponse>();
+
+let plan: readonly Reminder[] = [];
+let listeningSince = Infinity;
+const closed = new Set<string>();
+
+function ringWhatIsDue(): void {
+  const now = Date.now();
+  const ringing = plan.filter(({ id, at }) => at > listeningSince && at <= now && !closed.has(id));
+  if (!sameData(ringing, useRinging.getState().ringing)) useRinging.setState({ ringing });
+}
+
+/** A browser cannot schedule notifications, so the open page shows them itself. */
+export const pageScheduler: ReminderScheduler = {
+  limit: Infinity,
+  needsOpenPage: true,
+  access: async () => 'allowed',
+  requestAccess: async () => undefined,
+  openSettings: async () => undefined,
+  async replanAll(next) {
+    plan = next;
+    ringWhatIsDue();
+  },
+  async cancel(id) {
+    closed.add(id);
+    ringWhatIsDue();
+  },
+  onResponse(listener) {
+    listeningSince = Date.now();
+    // One long timer would ring late after the computer has slept.
+    const timer = setInterval(ringWhatIsDue, 1000);
+    const stop = pageResponse.listen(listener);
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
+  },
+};

@@ -1,0 +1,1 @@
+export { pageScheduler as scheduler } from './pageScheduler';
