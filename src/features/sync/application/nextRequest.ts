@@ -1,0 +1,55 @@
+import type { Db, Trx } from '@/shared/db/tables';
+import type { RecordKind } from '@/shared/records/record';
+
+import { syncedProfileIds, type Account } from '../domain/account';
+import {
+  BYTES_PER_REQUEST,
+  countRecords,
+  noRecords,
+  RECORDS_PER_REQUEST,
+  type SyncRequest,
+} from '../domain/protocol';
+import { RECORD_KINDS, type RecordLists } from '../domain/recordRules';
+import { accountState, followsCursor, signedInAccount } from '../infrastructure/accountState';
+import { RECORD_TABLES } from '../infrastructure/recordTables';
+import { liveIds } from '../infrastructure/unsentFlags';
+
+// UTF-8 needs at most three bytes for each.
+const CHARACTERS_PER_REQUEST = BYTES_PER_REQUEST / 3;
+
+/** Parents first, so that the server never meets a child before its parent. */
+async function unsentRecords(db: Db, profileIds: string[], limit: number): Promise<RecordLists> {
+  const lists = noRecords();
+  async function add<Kind extends RecordKind>(kind: Kind, profileId: string): Promise<void> {
+    const room = limit - countRecords(lists);
+    if (room > 0) lists[kind].push(...(await RECORD_TABLES[kind].unsent(db, profileId, room)));
+  }
+  for (const kind of RECORD_KINDS) for (const profileId of profileIds) await add(kind, profileId);
+  const fits = limit === 1 || JSON.stringify(lists).length < CHARACTERS_PER_REQUEST;
+  return fits ? lists : unsentRecords(db, profileIds, Math.ceil(limit / 2));
+}
+
+/** Starts again from 0 when a profile has missed part of what the cursor has passed. */
+async function cursorFor(trx: Trx, account: Account): Promise<number> {
+  let { cursor } = account;
+  for (const profileId of await liveIds(trx, 'profiles')) {
+    if (!account.choices[profileId] || (await followsCursor.read(trx, profileId))) continue;
+    cursor = 0;
+    await followsCursor.write(trx, true, profileId);
+    await accountState.write(trx, { ...account, cursor });
+  }
+  return cursor;
+}
+
+export async function nextRequest(trx: Trx, account: Account): Promise<SyncRequest> {
+  return {
+    cursor: await cursorFor(trx, account),
+    ...(await unsentRecords(trx, syncedProfileIds(account), RECORDS_PER_REQUEST)),
+  };
+}
+
+export async function hasUnsent(db: Db): Promise<boolean> {
+  const account = await signedInAccount(db);
+  if (!account) return false;
+  return countRecords(await unsentRecords(db, syncedProfileIds(account), 1)) > 0;
+}

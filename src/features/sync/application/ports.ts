@@ -1,0 +1,38 @@
+import { Refusal } from '@/shared/utils/errors';
+import { createPort } from '@/shared/utils/port';
+
+import type { GoogleProof, SignInReply, SyncReply, SyncRequest } from '../domain/protocol';
+
+/** The server no longer accepts the token. */
+export class SessionEnded extends Refusal {
+  constructor() {
+    super('This phone was signed out of sync. Your logbook is still here. Sign in to sync again.');
+  }
+}
+
+/** The server lacks something that this phone believes it has sent. */
+export class OutOfStep extends Refusal {
+  constructor() {
+    super('The server and this phone could not be brought into step. Try again later.');
+  }
+}
+
+export interface SyncClient {
+  signIn(proof: GoogleProof): Promise<SignInReply>;
+  sync(token: string, request: SyncRequest): Promise<SyncReply>;
+  signOut(token: string): Promise<void>;
+  deleteAccount(token: string): Promise<void>;
+}
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Gives undefined when the person cancels. */
+export type AskGoogle = () => Promise<GoogleProof | undefined>;
+
+export const syncClient = createPort<SyncClient>('sync client');
+export const tokenStore = createPort<TokenStore>('token store');
+export const askGoogle = createPort<AskGoogle>('Google sign-in');

@@ -1,0 +1,57 @@
+import { commit } from '@/shared/db/commit';
+import type { Db } from '@/shared/db/tables';
+import { newId } from '@/shared/records/newId';
+import { Refusal } from '@/shared/utils/errors';
+
+import { syncedProfileIds, type Account } from '../domain/account';
+import { accountState, signedInAccount } from '../infrastructure/accountState';
+import { liveIds } from '../infrastructure/unsentFlags';
+import { storeChoice } from './chooseProfile';
+import { askGoogle, syncClient, tokenStore } from './ports';
+import { leaveSession } from './session';
+import { forgetSyncProblem, syncNow, useSyncActivity } from './syncNow';
+
+/**
+ * Turns sync on for the open profile, and for those that synced with this same account before.
+ * A profile deleted while signed out is fetched again, not deleted from the account.
+ * Gives false when the person cancels.
+ */
+export async function signIn(db: Db, openProfileId?: string): Promise<boolean> {
+  const proof = await askGoogle.get()();
+  if (!proof) return false;
+  const { token, userId, email } = await syncClient.get().signIn(proof);
+  await tokenStore.get().write(token);
+  await commit(db, async (trx) => {
+    const before = await accountState.read(trx);
+    const here = await liveIds(trx, 'profiles');
+    const resumed = before?.userId === userId ? syncedProfileIds(before) : [];
+    const choices = Object.fromEntries(
+      resumed.filter((id) => here.has(id)).map((id) => [id, true]),
+    );
+    const account: Account = { userId, email, signInId: newId(), cursor: 0, choices };
+    if (openProfileId) await storeChoice(trx, account, openProfileId, true);
+    else await accountState.write(trx, account);
+  });
+  forgetSyncProblem();
+  return true;
+}
+
+export async function signOut(db: Db): Promise<void> {
+  const account = await signedInAccount(db);
+  if (account) await leaveSession(db, account.signInId);
+  forgetSyncProblem();
+}
+
+/** Brings an account's logbooks to a phone that has none. If none arrives, it stays signed out. */
+export async function signInOnNewPhone(db: Db): Promise<void> {
+  if (!(await signIn(db))) return;
+  await syncNow(db);
+  if ((await liveIds(db, 'profiles')).size > 0) return;
+  const activity = useSyncActivity.getState();
+  await signOut(db);
+  throw new Refusal(
+    activity.status === 'error'
+      ? activity.problem
+      : 'This account has no logbook yet. Create a profile first, then sign in from Settings.',
+  );
+}

@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+import type { Db } from '@/shared/db/tables';
+import { explainError } from '@/shared/utils/errors';
+
+import { exchangeAll } from './exchangeAll';
+
+export type SyncActivity = { status: 'idle' | 'syncing' } | { status: 'error'; problem: string };
+
+export const useSyncActivity = create<SyncActivity>(() => ({ status: 'idle' }));
+
+const show = (activity: SyncActivity): void => useSyncActivity.setState(activity, true);
+
+export const forgetSyncProblem = (): void => show({ status: 'idle' });
+
+let running: Promise<void> = Promise.resolve();
+let waiting: Promise<void> | undefined;
+
+async function run(db: Db): Promise<void> {
+  waiting = undefined;
+  show({ status: 'syncing' });
+  try {
+    await exchangeAll(db);
+    show({ status: 'idle' });
+  } catch (error) {
+    show({ status: 'error', problem: explainError(error) });
+  }
+}
+
+/** One sync runs at a time, with at most one more behind it. A failure goes to `useSyncActivity`. */
+export function syncNow(db: Db): Promise<void> {
+  waiting ??= running = running.then(() => run(db));
+  return waiting;
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { useAction } from '@/shared/hooks/useAction';
+import { useDb } from '@/shared/hooks/useDb';
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { Problem } from '@/shared/ui/Notice';
+
+import { signInOnNewPhone } from '../../application/signIn';
+import { SYNC_CONFIGURED } from '../../infrastructure/settings';
+
+/** Lets a new phone fetch its logbooks instead of creating a profile. */
+export function FirstLaunchSignIn(): ReactElement | null {
+  const db = useDb();
+  const signIn = useAction(() => signInOnNewPhone(db));
+  if (!SYNC_CONFIGURED) return null;
+  return (
+    <>
+      <ActionButton
+        look="quiet"
+        icon="log-in"
+        label="Sign in with Google"
+        busy={signIn.busy}
+        onPress={signIn.run}
+      />
+      <Problem text={signIn.problem} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { useCurrentDay } from '@/shared/hooks/useClock';
+import { useDb } from '@/shared/hooks/useDb';
+import { useDbQuery } from '@/shared/hooks/useDbQuery';
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { InsetRow } from '@/shared/ui/InsetRow';
+import { Notice } from '@/shared/ui/Notice';
+import { Panel } from '@/shared/ui/Panel';
+import { nameDay } from '@/shared/utils/dateWords';
+import { clockOf, dayOf, toZonedTime } from '@/shared/utils/days';
+
+import { hasUnsent } from '../../application/nextRequest';
+import { syncNow, useSyncActivity } from '../../application/syncNow';
+import { syncedProfileIds, type Account } from '../../domain/account';
+
+const STATES = {
+  idle: { title: 'Up to date', icon: 'check', tone: 'green' },
+  off: { title: 'No profile syncs', icon: 'cloud-off', tone: 'grey' },
+  waiting: { title: 'Changes to send', icon: 'upload-cloud', tone: 'yellow' },
+  syncing: { title: 'Syncing…', icon: 'refresh-cw', tone: 'blue' },
+  error: { title: 'Sync failed', icon: 'cloud-off', tone: 'red' },
+} as const;
+
+export function StatusPanel({ account }: { account: Account }): ReactElement {
+  const db = useDb();
+  const today = useCurrentDay();
+  const activity = useSyncActivity();
+  const unsent = useDbQuery(['sync', 'unsent'], hasUnsent).data;
+  const resting = syncedProfileIds(account).length === 0 ? 'off' : unsent ? 'waiting' : 'idle';
+  const last = account.lastSyncAt === undefined ? undefined : toZonedTime(account.lastSyncAt);
+  return (
+    <Panel title="Status">
+      <InsetRow
+        {...STATES[activity.status === 'idle' ? resting : activity.status]}
+        subtitle={
+          last ? `Last sync: ${nameDay(dayOf(last), today)}, ${clockOf(last)}` : 'Not synced yet'
+        }
+      />
+      {activity.status === 'error' && (
+        <Notice tone="red" text={`${activity.problem} Your logbook is safe on this phone.`}>
+          <ActionButton compact label="Retry" onPress={() => syncNow(db)} />
+        </Notice>
+      )}
+      <ActionButton
+        look={activity.status === 'error' ? 'quiet' : 'main'}
+        icon="refresh-cw"
+        label="Sync"
+        busy={activity.status === 'syncing'}
+        onPress={() => syncNow(db)}
+      />
+    </Panel>
+  );
+}
