@@ -1,13 +1,10 @@
 import type { StretchAverage } from './series';
 
-const PARTS = ['Night', 'Morning', 'Afternoon', 'Evening'];
-const PART_HOURS = 24 / PARTS.length;
+const PART_HOURS = 6;
 
 export interface DayPart {
-  name: string;
   /** "06:00–12:00". */
   hours: string;
-  measured: number;
   average: number;
 }
 
@@ -15,12 +12,13 @@ const clock = (hour: number): string => `${String(hour).padStart(2, '0')}:00`;
 
 /** Gathers hourly averages into the quarters of the day that have a number. */
 export function dayParts(hourly: readonly StretchAverage[]): DayPart[] {
-  return PARTS.flatMap((name, index) => {
-    const within = hourly.filter(({ minute }) => Math.floor(minute / 60 / PART_HOURS) === index);
+  return [0, 6, 12, 18].flatMap((start) => {
+    const end = start + PART_HOURS;
+    const within = hourly.filter(({ minute }) => minute >= start * 60 && minute < end * 60);
     const measured = within.reduce((sum, hour) => sum + hour.measured, 0);
-    if (measured === 0) return [];
     const total = within.reduce((sum, hour) => sum + hour.amount * hour.measured, 0);
-    const hours = `${clock(index * PART_HOURS)}–${clock((index + 1) * PART_HOURS)}`;
-    return [{ name, hours, measured, average: total / measured }];
+    return measured > 0
+      ? [{ hours: `${clock(start)}–${clock(end)}`, average: total / measured }]
+      : [];
   });
 }

@@ -1,7 +1,14 @@
 import type { SugarContext } from '@/features/readings/domain/reading';
-import { formatInUnit, withUnit, type Scale } from '@/features/readings/domain/scale';
+import {
+  formatInUnit,
+  formatWithUnit,
+  withUnit,
+  type Scale,
+} from '@/features/readings/domain/scale';
 import type { Summary } from '@/features/readings/domain/summary';
 import { roundTo } from '@/shared/utils/numbers';
+
+const MIN_FOR_DEVIATION = 30;
 
 export interface ContextFigures {
   context: SugarContext;
@@ -27,4 +34,14 @@ export function describeChange(
   if (change === 0) return `the same as the ${periodName} before`;
   const size = withUnit(formatInUnit(Math.abs(change), scale), scale.unit);
   return `${size} ${change > 0 ? 'higher' : 'lower'} than the ${periodName} before`;
+}
+
+/** With fewer readings the spread says more about chance than about the person. */
+export function describeDeviation(
+  { measured, numbers }: Summary,
+  scale: Scale,
+): string | undefined {
+  return numbers && measured >= MIN_FOR_DEVIATION
+    ? `Standard deviation ${formatWithUnit(numbers.deviation, scale)}`
+    : undefined;
 }

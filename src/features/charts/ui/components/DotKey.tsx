@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { categoryOf } from '@/features/readings/domain/assess';
+import { CATEGORIES, type Category } from '@/features/readings/domain/category';
+import { usePalette } from '@/shared/ui/theme/useTheme';
+import { ThemedText } from '@/shared/ui/ThemedText';
+
+import type { ChartPoint } from '../../domain/series';
+import { isAnnotated } from './PlotDot';
+
+function Entry({ label, children }: { label: string; children?: ReactElement }): ReactElement {
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      {children}
+      <ThemedText size="caption" colour="soft" className="shrink">
+        {label}
+      </ThemedText>
+    </View>
+  );
+}
+
+/** Names each colour and shape that the plot uses. */
+export function DotKey({ points }: { points: readonly ChartPoint[] }): ReactElement {
+  const palette = usePalette();
+  const { targets } = useOpenProfile();
+  const used = new Set(points.map(({ reading }) => categoryOf(reading, targets)));
+  const has = (end: string): boolean => points.some(({ offScale }) => offScale === end);
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+      {(Object.keys(CATEGORIES) as Category[])
+        .filter((category) => used.has(category))
+        .map((category) => (
+          <Entry key={category} label={CATEGORIES[category].label}>
+            <View
+              className="h-2 w-2 rounded-full"
+              style={{ backgroundColor: palette[`${CATEGORIES[category].tone}-mark`] }}
+            />
+          </Entry>
+        ))}
+      {has('HI') && <Entry label="▲ HI" />}
+      {has('LO') && <Entry label="▼ LO" />}
+      {points.some(isAnnotated) && (
+        <Entry label="Note or tag">
+          <View className="rounded-full border border-soft p-0.5">
+            <View className="h-1.5 w-1.5 rounded-full bg-soft" />
+          </View>
+        </Entry>
+      )}
+    </View>
+  );
+}

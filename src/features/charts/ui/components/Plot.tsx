@@ -1,0 +1,192 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
+import {
+  LineChart,
+  type LineChartDotRenderProps,
+  type LineChartSeries,
+} from 'react-native-chart-kit/v2';
+import { Text } from 'react-native-svg';
+
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { categoryOf } from '@/features/readings/domain/assess';
+import { CATEGORIES } from '@/features/readings/domain/category';
+import type { Scale } from '@/features/readings/domain/scale';
+import { usePalette } from '@/shared/ui/theme/useTheme';
+
+import { spacedTicks, valueAxis, type Tick } from '../../domain/axes';
+import { dotsOf, nearestDot, type Dot } from '../../domain/dots';
+import type { ChartPoint, LinePoint, Series } from '../../domain/series';
+import type { ChartTargets } from '../../domain/targetsInUse';
+import { LABEL_FONT, PlotDot } from './PlotDot';
+
+const HEIGHT = 216;
+const TICK_DROP = 24;
+const LABEL_WIDTH = 26;
+const LETTER_WIDTH = 8.5;
+/** The padding that chart-kit puts around the plot. It matters only for finding the nearest dot. */
+const INSET = { left: LABEL_WIDTH + 18, right: 18, top: 16, bottom: 34 };
+const MANY_DOTS = 50;
+
+/** chart-kit's axis spans its data, so the period's ends and its ticks go in as rows too. */
+type Row = {
+  minute: number;
+  line?: number;
+  secondLine?: number;
+  mark?: number;
+  dot?: Dot;
+  tick?: Tick;
+};
+
+interface Props {
+  /** Says in words what the picture shows. */
+  label: string;
+  series: Series;
+  line: readonly LinePoint[];
+  ticks: readonly Tick[];
+  targets: ChartTargets;
+  scale: Scale;
+  picked?: ChartPoint;
+  onPick: (point: ChartPoint) => void;
+}
+
+function SizedPlot({
+  label,
+  series,
+  line,
+  ticks,
+  targets,
+  scale,
+  picked,
+  onPick,
+  width,
+}: Props & { width: number }): ReactElement {
+  const palette = usePalette();
+  const profile = useOpenProfile();
+  const { points, span } = series;
+  const plotWidth = width - INSET.left - INSET.right;
+
+  const { axis, dots } = useMemo(() => {
+    const axis = valueAxis(points, targets.limits, scale);
+    return { axis, dots: dotsOf(points, scale, axis) };
+  }, [points, targets, scale]);
+  const widestTick = Math.max(...ticks.map((tick) => tick.label.length)) * LETTER_WIDTH;
+  const rows: Row[] = [
+    { minute: 0 },
+    { minute: span },
+    ...spacedTicks(ticks, (widestTick / plotWidth) * span).map((tick) => ({
+      minute: tick.minute,
+      mark: axis.bottom,
+      tick,
+    })),
+    ...line.map(({ minute, amount, secondAmount }) => ({
+      minute,
+      line: scale.fromStored(amount),
+      secondLine: secondAmount && scale.fromStored(secondAmount),
+    })),
+    ...dots.map((dot) => ({ minute: dot.minute, mark: dot.value, dot })),
+  ];
+
+  const strokeWidth = !series.thinned && dots.length > MANY_DOTS ? 1 : 1.75;
+  const lines: LineChartSeries<Row>[] = [
+    { yKey: 'line', color: palette.link, strokeWidth, dot: false },
+    { yKey: 'secondLine', color: palette.soft, strokeWidth, dot: false },
+    { yKey: 'mark', color: 'transparent' },
+  ];
+  const fewOffScale = points.filter(({ offScale }) => offScale).length <= 4;
+
+  function drawMark({ x, y, dataIndex }: LineChartDotRenderProps<Row>): ReactNode {
+    const { dot, tick } = rows[dataIndex] ?? {};
+    if (!dot) {
+      return (
+        <Text {...LABEL_FONT} x={x} y={y + TICK_DROP} textAnchor="middle" fill={palette.soft}>
+          {tick?.label}
+        </Text>
+      );
+    }
+    const { tone } = CATEGORIES[categoryOf(dot.point.reading, profile.targets)];
+    return (
+      <PlotDot
+        {...{ x, y, palette }}
+        point={dot.point}
+        colour={palette[`${tone}-mark`]}
+        radius={dots.length > 4 * MANY_DOTS ? 1.75 : dots.length > MANY_DOTS ? 2.5 : 4}
+        picked={dot.point === picked}
+        named={fewOffScale}
+      />
+    );
+  }
+
+  function pickNearest({ nativeEvent }: GestureResponderEvent): void {
+    // A browser's click has offsets where a phone's touch has a location.
+    const { offsetX = 0, offsetY = 0 } = nativeEvent as { offsetX?: number; offsetY?: number };
+    const tap = { x: nativeEvent.locationX ?? offsetX, y: nativeEvent.locationY ?? offsetY };
+    const nearest = nearestDot(dots, tap, ({ minute, value }) => ({
+      x: INSET.left + (minute / span) * plotWidth,
+      y:
+        INSET.top +
+        ((axis.top - value) / (axis.top - axis.bottom)) * (HEIGHT - INSET.top - INSET.bottom),
+    }));
+    if (nearest) onPick(nearest.point);
+  }
+
+  return (
+    <>
+      <LineChart
+        accessibilityLabel={label}
+        data={rows}
+        xKey="minute"
+        series={lines}
+        width={width}
+        height={HEIGHT}
+        connectNulls
+        decimation={false}
+        legend={false}
+        showHorizontalGridLines
+        formatXLabel={() => ''}
+        formatYLabel={(value) => (value >= 1000 ? `${value / 1000}k` : String(value))}
+        yAxisLabelWidth={LABEL_WIDTH}
+        yDomain={[axis.bottom, axis.top]}
+        referenceBands={targets.bands.map(({ low, high }) => ({
+          y1: low === undefined ? axis.bottom : scale.fromStored(low),
+          y2: high === undefined ? axis.top : scale.fromStored(high),
+          color: palette.main,
+          opacity: 0.14,
+        }))}
+        referenceLines={targets.limits.map((limit) => ({
+          y: scale.fromStored(limit),
+          color: palette.outline,
+          strokeDasharray: [4, 4],
+        }))}
+        renderDot={drawMark}
+        theme={{
+          background: 'transparent',
+          plotBackground: 'transparent',
+          grid: palette.line,
+          mutedText: palette.soft,
+          typography: { fontFamily: LABEL_FONT.fontFamily, axisLabelSize: LABEL_FONT.fontSize },
+        }}
+      />
+      {/* Keyboards and screen readers reach the same points through the buttons underneath. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={pickNearest}
+        className="absolute inset-0"
+      />
+    </>
+  );
+}
+
+/** Readings on a true time axis, over their target. A tap anywhere picks the nearest one. */
+export function Plot(props: Props): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      className="-ml-4 -mr-3"
+      style={{ height: HEIGHT }}
+      onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
+    >
+      {width > 0 && <SizedPlot {...props} width={width} />}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { LoggedReading } from '@/features/readings/domain/reading';
+import { ReadingRow } from '@/features/readings/ui/components/ReadingRow';
+import { ThemedText } from '@/shared/ui/ThemedText';
+
+/** A dated reading with its whole note and its tags. A tap opens Edit. */
+export function NotedReading({ reading }: { reading: LoggedReading }): ReactElement {
+  const navigation = useNavigation();
+  const { id, note, tags } = reading;
+  return (
+    <ReadingRow
+      reading={reading}
+      showsDay
+      onPress={() => navigation.navigate('EditReading', { id })}
+    >
+      {(note !== undefined || tags.length > 0) && (
+        <View className="flex-row flex-wrap gap-1.5 pb-1">
+          {note ? (
+            <ThemedText size="detail" className="w-full">
+              {note}
+            </ThemedText>
+          ) : null}
+          {tags.map((tag) => (
+            <View key={tag} className="max-w-full rounded-input bg-tint px-2.5 py-0.5">
+              <ThemedText size="detail" colour="link">
+                {tag}
+              </ThemedText>
+            </View>
+          ))}
+        </View>
+      )}
+    </ReadingRow>
+  );
+}
