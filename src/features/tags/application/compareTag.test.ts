@@ -66,7 +66,7 @@ test('HI and LO are named and never averaged', async () => {
   const high = aReading({ context: 'afterMeal', tags: TAGGED, values: { offScale: 'HI' } });
   expect(await sentences([...afterMeals, high])).toEqual([
     'After meal, tagged ate out: 173 (3 readings); others: 131 (6)',
-    'Not in these figures: 1 tagged reading and 0 others that showed HI or LO.',
+    'Leaves out 1 tagged reading of HI or LO.',
   ]);
 });
 

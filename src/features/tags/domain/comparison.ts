@@ -50,6 +50,9 @@ export function describeComparison(comparison: Comparison, tag: string, units: U
 
 /** Says what the averages leave out, if anything. */
 export function describeOffScale({ tagged, others }: Comparison): string | undefined {
-  if (tagged.offScale + others.offScale === 0) return undefined;
-  return `Not in these figures: ${countOf(tagged.offScale, 'tagged reading')} and ${countOf(others.offScale, 'other')} that showed HI or LO.`;
+  const leftOut = [
+    tagged.offScale > 0 && countOf(tagged.offScale, 'tagged reading'),
+    others.offScale > 0 && countOf(others.offScale, 'other reading'),
+  ].filter(Boolean);
+  return leftOut.length > 0 ? `Leaves out ${leftOut.join(' and ')} of HI or LO.` : undefined;
 }

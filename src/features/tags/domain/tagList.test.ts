@@ -17,8 +17,8 @@ test.each([
 
 test('a tag says its count and last use', () => {
   expect(tags.map((tag) => describeUse(tag, '2026-03-05'))).toEqual([
-    '1,200 readings · last used Tue 30 Dec 2025',
+    '1,200 readings · last used 30 Dec 2025',
     '1 reading · last used yesterday',
-    '2 readings · last used Sun 1 Mar',
+    '2 readings · last used 1 Mar 2026',
   ]);
 });

@@ -1,4 +1,4 @@
-import { nameDay } from '@/shared/utils/dateWords';
+import { formatDay } from '@/shared/utils/dateWords';
 import { daysBetween, type Day } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
 import { foldForSearch, matcherFor } from '@/shared/utils/text';
@@ -30,7 +30,6 @@ export function arrangeTags<Tag extends Listed>(
 
 /** "12 readings · last used yesterday". */
 export function describeUse({ uses, lastDay }: Listed, today: Day): string {
-  const day = nameDay(lastDay, today);
-  const isWord = Math.abs(daysBetween(lastDay, today)) <= 1;
-  return `${countOf(uses, 'reading')} · last used ${isWord ? day.toLowerCase() : day}`;
+  const day = ['today', 'yesterday'][daysBetween(lastDay, today)] ?? formatDay(lastDay);
+  return `${countOf(uses, 'reading')} · last used ${day}`;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { describeFilter } from '@/features/readings/domain/filterWords';
@@ -84,6 +84,7 @@ export const HistoryList = memo(function HistoryList({
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={
         <View className="gap-2 px-5 pb-2 pt-3">
           <HistoryFilters filter={filter} setFilter={setFilter} />

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ReadingRow } from '@/features/readings/ui/components/ReadingRow';
 import { CardSlice } from '@/shared/ui/CardSlice';
@@ -30,20 +31,25 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
           {dayHeading(dayOf(reading.takenAt), today)}
         </ThemedText>
       )}
-      <ReadingRow
-        reading={reading}
-        icon={selecting ? (selected ? 'check-square' : 'square') : undefined}
-        onPress={press}
-      >
-        {(reading.note !== undefined || reading.tags.length > 0) && (
-          <Annotations
-            reading={reading}
-            words={searchWords(search)}
-            onPress={press}
-            onTagPress={selecting ? undefined : onTagPress}
-          />
+      <View>
+        <ReadingRow
+          reading={reading}
+          icon={selecting ? (selected ? 'check-square' : 'square') : undefined}
+          onPress={press}
+        >
+          {(reading.note !== undefined || reading.tags.length > 0) && (
+            <Annotations
+              reading={reading}
+              words={searchWords(search)}
+              onPress={press}
+              onTagPress={selecting ? undefined : onTagPress}
+            />
+          )}
+        </ReadingRow>
+        {selected && (
+          <View className="pointer-events-none absolute inset-0 rounded-card border-2 border-link" />
         )}
-      </ReadingRow>
+      </View>
     </CardSlice>
   );
 });

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { idsOfReadings } from '@/features/readings/infrastructure/readingQueries';
+import { FilterBar } from '@/features/readings/ui/filter/FilterPill';
 import { AddTagSheet, RemoveTagSheet } from '@/features/tags/ui/components/BulkTagSheets';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
@@ -41,28 +41,25 @@ export function SelectionHeader({
         back={{ icon: 'x', label: 'Stop selecting' }}
         onBack={selection.stop}
       />
-      <View className="flex-row flex-wrap gap-2">
-        <View className="grow">
+      <FilterBar label="Actions">
+        <ActionButton
+          compact
+          look="quiet"
+          label="Select all"
+          busy={selectAll.busy}
+          onPress={selectAll.run}
+        />
+        {ACTIONS.map((action) => (
           <ActionButton
+            key={action.label}
             compact
             look="quiet"
-            label="Select all"
-            busy={selectAll.busy}
-            onPress={selectAll.run}
+            label={action.label}
+            disabled={size === 0}
+            onPress={() => setOpen({ ...action, ids: [...(selection.ids ?? [])] })}
           />
-        </View>
-        {ACTIONS.map((action) => (
-          <View key={action.label} className="grow">
-            <ActionButton
-              compact
-              look="quiet"
-              label={action.label}
-              disabled={size === 0}
-              onPress={() => setOpen({ ...action, ids: [...(selection.ids ?? [])] })}
-            />
-          </View>
         ))}
-      </View>
+      </FilterBar>
       <Problem text={selectAll.problem} />
       {open && (
         <open.Sheet ids={open.ids} onClose={() => setOpen(undefined)} onDone={selection.stop} />

@@ -6,7 +6,13 @@ import { BottomSheet } from '@/shared/ui/BottomSheet';
 import { Choice } from '@/shared/ui/Choice';
 
 /** A line of pills that scrolls sideways to the edges of a page with the usual gutters. */
-export function FilterBar({ children }: { children: ReactNode }): ReactElement {
+export function FilterBar({
+  label = 'Filters',
+  children,
+}: {
+  label?: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -14,7 +20,7 @@ export function FilterBar({ children }: { children: ReactNode }): ReactElement {
       keyboardShouldPersistTaps="handled"
       className="-mx-5 shrink-0 grow-0"
     >
-      <View role="group" aria-label="Filters" className="flex-row gap-2 px-5">
+      <View role="group" aria-label={label} className="flex-row gap-2 px-5">
         {children}
       </View>
     </ScrollView>

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
-import { KINDS } from '@/features/readings/domain/kinds';
 import { periodEnding, type Period } from '@/features/readings/domain/period';
-import { mainScale } from '@/features/readings/domain/wording';
+import type { Amounts } from '@/features/readings/domain/summary';
+import { formatAmounts, mainScale } from '@/features/readings/domain/wording';
 import { useCurrentDay } from '@/shared/hooks/useClock';
 import { ChoiceGroup, type Option } from '@/shared/ui/Choice';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -16,6 +16,7 @@ import {
   averagesOf,
   describeComparison,
   describeOffScale,
+  groupName,
   type Comparison,
 } from '../../domain/comparison';
 
@@ -25,25 +26,29 @@ const SPANS: Option<Period | undefined>[] = [
   { value: 'month', label: '30 days' },
 ];
 
+const SIDES = [
+  { label: 'Tagged', fill: 'bg-link' },
+  { label: 'Others', fill: 'bg-outline' },
+];
+
 /** Two bars from zero, which repeat the sentence for the eye. */
-function Bars({ tagged, others }: { tagged: number; others: number }): ReactElement {
-  const bars = [
-    { label: 'Tagged', amount: tagged, fill: 'bg-link' },
-    { label: 'Others', amount: others, fill: 'bg-outline' },
-  ];
+function Bars({ type, averages }: { type: Comparison['type']; averages: Amounts[] }): ReactElement {
+  const profile = useOpenProfile();
+  const longest = Math.max(...averages.map(({ amount }) => amount));
   return (
-    <View aria-hidden className="gap-1 pt-1">
-      {bars.map(({ label, amount, fill }) => (
-        <View key={label} className="flex-row items-center gap-2">
-          <ThemedText size="caption" colour="soft" className="w-[3.5rem]">
-            {label}
-          </ThemedText>
-          <View className="flex-1">
-            <View
-              className={`h-2 rounded-full ${fill}`}
-              style={{ width: `${(100 * amount) / Math.max(tagged, others)}%` }}
-            />
+    <View aria-hidden className="gap-1 pb-1">
+      {averages.map(({ amount, secondAmount }, side) => (
+        <View key={side}>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <ThemedText size="detail">{SIDES[side]?.label}</ThemedText>
+            <ThemedText weight="strong">
+              {formatAmounts(type, profile, amount, secondAmount)}
+            </ThemedText>
           </View>
+          <View
+            className={`h-2 rounded-full ${SIDES[side]?.fill}`}
+            style={{ width: `${(100 * amount) / longest}%` }}
+          />
         </View>
       ))}
     </View>
@@ -57,14 +62,20 @@ function ComparisonRow({ comparison, tag }: { comparison: Comparison; tag: strin
   const leftOut = describeOffScale(comparison);
   return (
     <View className="gap-1 rounded-card bg-inset p-3">
-      <ThemedText size="caption" colour="soft">
-        {KINDS[type].label}
-        {averages && ` · average in ${mainScale(type, profile).unit}`}
-      </ThemedText>
-      <ThemedText size={averages ? 'body' : 'detail'} colour={averages ? 'ink' : 'soft'}>
+      {averages && (
+        <>
+          <ThemedText weight="strong">
+            {groupName(comparison)}{' '}
+            <ThemedText size="detail" colour="soft">
+              · average {mainScale(type, profile).unit}
+            </ThemedText>
+          </ThemedText>
+          <Bars type={type} averages={averages} />
+        </>
+      )}
+      <ThemedText size="detail" colour="soft">
         {describeComparison(comparison, tag, profile)}
       </ThemedText>
-      {averages && <Bars tagged={averages[0].amount} others={averages[1].amount} />}
       {leftOut && (
         <ThemedText size="caption" colour="soft">
           {leftOut}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTags } from '@/features/readings/ui/filter/useTags';
@@ -45,7 +45,7 @@ export function TagsScreen({
         data={listed}
         keyExtractor={({ key }) => key}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom + 32 }}
         ListHeaderComponent={
@@ -72,7 +72,6 @@ export function TagsScreen({
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === listed.length - 1}>
             <LinkRow
-              icon="tag"
               title={item.name}
               subtitle={describeUse(item, today)}
               onPress={() => setOpenKey(item.key)}
