@@ -1,0 +1,90 @@
+import { standingOf } from '@/features/readings/domain/assess';
+import { quoted } from '@/features/readings/domain/filterWords';
+import { KINDS } from '@/features/readings/domain/kinds';
+import type { LoggedReading } from '@/features/readings/domain/reading';
+import { formatStored } from '@/features/readings/domain/scale';
+import {
+  describeValue,
+  detailsOf,
+  headlineOf,
+  mainScale,
+} from '@/features/readings/domain/wording';
+import { logbookGrid, STANDING_ARROWS } from '@/features/sugar/domain/logbookGrid';
+import { clockOf, dayOf } from '@/shared/utils/days';
+
+import { categoryWords, isFlagged } from './flagged';
+import { aside, markup, row, table, typed, type Content, type Markup } from './markup';
+import type { DateNamer, Paper } from './paper';
+
+// Pages come apart, so each says whose it is.
+const heading = (title: string, { profile }: Paper): Markup =>
+  markup`<h2>${title} · ${typed(profile.name)}</h2>`;
+
+function gridEntry(reading: LoggedReading, { profile }: Paper): Markup {
+  const arrow = STANDING_ARROWS[standingOf(reading, profile.targets) ?? 'within'];
+  const { figure } = headlineOf(reading, profile);
+  return markup`<div><span class="${arrow && 'strong'}">${figure}${arrow}</span> <small>${clockOf(reading.takenAt)}</small></div>`;
+}
+
+export function gridSection(paper: Paper, nameDate: DateNamer): Content {
+  const sugar = paper.readings.filter(({ type }) => type === 'glucose');
+  if (sugar.length === 0) return undefined;
+  const scale = mainScale('glucose', paper.profile);
+  const { columns, rows } = logbookGrid(sugar, paper.logged);
+  const days = rows
+    .filter(({ cells }) => cells.some((cell) => cell.length > 0))
+    .map(({ day, cells }) =>
+      row([
+        nameDate(day),
+        ...cells.map((cell) => cell.map((reading) => gridEntry(reading, paper))),
+      ]),
+    );
+  const averages = columns.map(({ average }) =>
+    average === undefined ? '–' : formatStored(average, scale),
+  );
+  return table({
+    className: 'grid',
+    title: [
+      heading(`Sugar logbook (${scale.unit})`, paper),
+      aside('↑ above target, ↓ below target. Days without a sugar reading are left out.'),
+    ],
+    columns: ['Date', ...columns.map(({ label }) => label)],
+    rows: [...days, row(['Average', ...averages], 'strong')],
+  });
+}
+
+function logCells(reading: LoggedReading, paper: Paper, nameDate: DateNamer): Content[] {
+  const { type, takenAt, note, tags } = reading;
+  return [
+    nameDate(dayOf(takenAt)),
+    clockOf(takenAt),
+    describeValue(reading, paper.profile),
+    typed([KINDS[type].label, ...detailsOf(reading, paper.profile)].join(', ')),
+    categoryWords(reading, paper),
+    [
+      paper.includeNotes && note && markup`<div class="note" dir="auto">${note}</div>`,
+      tags.length > 0 && markup`<div>Tags:${tags.map((tag) => [' ', typed(quoted(tag))])}</div>`,
+    ],
+  ];
+}
+
+export function logSection(paper: Paper, nameDate: DateNamer): Markup {
+  const rows = paper.readings.map((reading, index) => {
+    const newDay = dayOf(reading.takenAt) !== dayOf(paper.readings[index - 1]?.takenAt ?? '');
+    const looks = [newDay && 'new-day', isFlagged(reading, paper) && 'flagged'];
+    return row(logCells(reading, paper, nameDate), looks.filter(Boolean).join(' '));
+  });
+  return table({
+    className: 'log',
+    title: heading('Full log', paper),
+    columns: [
+      'Date',
+      'Time',
+      'Value',
+      'Reading',
+      'Category',
+      paper.includeNotes ? 'Note and tags' : 'Tags',
+    ],
+    rows,
+  });
+}

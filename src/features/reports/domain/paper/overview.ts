@@ -1,0 +1,135 @@
+import { stateOf } from '@/features/medicines/domain/medicine';
+import { describeDates, describeDays } from '@/features/medicines/domain/wording';
+import { CATEGORIES } from '@/features/readings/domain/category';
+import { KINDS } from '@/features/readings/domain/kinds';
+import { describeSugarTarget } from '@/features/readings/domain/kinds/sugar';
+import { CONTEXTS, type ReadingType, type SugarContext } from '@/features/readings/domain/reading';
+import type { Summary } from '@/features/readings/domain/summary';
+import { summaryFigures } from '@/features/readings/domain/summaryFigures';
+import { describeValue, mainScale } from '@/features/readings/domain/wording';
+import { dayOf } from '@/shared/utils/days';
+
+import { amountsInWords, countFor, type Subject, type TypeFigures } from '../figures';
+import { categoryCounts, offScaleSentence } from '../sentences';
+import { aside, markup, row, section, table, typed, type Content } from './markup';
+import type { DateNamer, ListedMedicine, Paper } from './paper';
+
+const FIGURE_COLUMNS = ['Target', 'Readings', 'Average', 'Lowest', 'Highest'];
+
+const figuresOf = ({ types }: Paper, wanted: ReadingType): TypeFigures | undefined =>
+  types.find(({ type }) => type === wanted);
+
+const titleOf = ({ type, units }: Subject): string =>
+  `${KINDS[type].label} (${mainScale(type, units).unit})`;
+
+function figureCells({ type, units }: Subject, summary: Summary): Content[] {
+  const { average, lowest, highest } = summaryFigures(type, units, summary);
+  return [summary.count, markup`<b>${average.value}</b>`, lowest.value, highest.value];
+}
+
+function sugarTarget({ profile }: Paper, context: SugarContext): Content {
+  const usual = describeSugarTarget(profile.targets, profile, { context });
+  const atTwoHours = describeSugarTarget(profile.targets, profile, { context, hoursAfter: 2 });
+  return usual === atTwoHours ? usual : markup`${usual}<br>At 2 h: ${atTwoHours}`;
+}
+
+export function sugarSection(paper: Paper): Content {
+  const sugar = figuresOf(paper, 'glucose');
+  if (!sugar) return undefined;
+  const line = (name: string, target: Content, summary: Summary): Content[] => {
+    const { below, within, above } = summary.standings;
+    return [name, target, ...figureCells(sugar, summary), below, within, above];
+  };
+  const lines = paper.contexts.map(({ context, summary }) =>
+    line(CONTEXTS[context], sugarTarget(paper, context), summary),
+  );
+  if (lines.length > 1) lines.push(line('All', '', sugar.summary));
+  const offScale = offScaleSentence(sugar.summary);
+  return section(titleOf(sugar), [
+    table({
+      className: 'figures',
+      columns: ['When', ...FIGURE_COLUMNS, 'Below', 'Within', 'Above'],
+      rows: lines.map((cells) => row(cells)),
+    }),
+    offScale && aside(offScale),
+  ]);
+}
+
+export function pressureSection(paper: Paper): Content {
+  const pressure = figuresOf(paper, 'bp');
+  if (!pressure) return undefined;
+  const { summary } = pressure;
+  const { sysMax, diaMax } = paper.profile.targets;
+  const { within, above } = summary.standings;
+  const pulses = paper.readings.flatMap(({ values }) => values.pulse ?? []);
+  const pulse = Math.round(pulses.reduce((sum, beats) => sum + beats, 0) / pulses.length);
+  const counts = [
+    ...categoryCounts(summary).map(
+      ({ category, count }) => `${CATEGORIES[category].label}: ${count}`,
+    ),
+    ...pressure.remarks.map(({ remark, count }) => `${remark}: ${count}`),
+    pulses.length > 0 && `Average pulse: ${pulse} bpm`,
+    'Lowest and highest go by systolic',
+  ];
+  const cells = [`below ${sysMax}/${diaMax}`, ...figureCells(pressure, summary)];
+  return section(titleOf(pressure), [
+    table({
+      className: 'pressure',
+      columns: [...FIGURE_COLUMNS, 'Within', 'Above'],
+      rows: [row([...cells, within, above])],
+    }),
+    aside(counts.filter(Boolean).join(' · ')),
+  ]);
+}
+
+function medicineCells({ medicine, adherence }: ListedMedicine, { today }: Paper): Content[] {
+  const state = stateOf(medicine, today);
+  const { taken = 0, skipped = 0, missed = 0, percent } = adherence ?? {};
+  return [
+    [typed(medicine.name), ' ', typed(medicine.strength)],
+    {
+      current: `${describeDays(medicine.days)} at ${medicine.times.join(', ')}`,
+      paused: 'Paused',
+      stopped: `Stopped. ${describeDates(medicine)}`,
+    }[state],
+    taken,
+    skipped,
+    missed,
+    markup`<b>${percent === undefined ? 'No doses yet' : `${percent}%`}</b>`,
+  ];
+}
+
+export function medicinesSection(paper: Paper): Content {
+  if (paper.medicines.length === 0) return undefined;
+  return section('Medicines', [
+    table({
+      className: 'figures',
+      columns: ['Medicine', 'Schedule now', 'Taken', 'Skipped', 'Missed', 'Adherence'],
+      rows: paper.medicines.map((listed) => row(medicineCells(listed, paper))),
+    }),
+    aside('For the whole period. Missed means that the dose was not marked in the app.'),
+  ]);
+}
+
+function otherLine(figures: TypeFigures, nameDate: DateNamer): Content {
+  const { type, summary, latest, units } = figures;
+  const { label, perDay } = KINDS[type];
+  const average = summary.numbers && amountsInWords(figures, summary.numbers.average);
+  // The latest glass of water or meal says little; the latest HbA1c or weight says much.
+  const onlyAveraged = perDay !== undefined || type === 'meal';
+  const averaged = perDay ? countFor(type, summary.measured) : summary.measured;
+  const parts = [
+    !onlyAveraged && `${describeValue(latest, units)} on ${nameDate(dayOf(latest.takenAt))}`,
+    average &&
+      (onlyAveraged || summary.count > 1) &&
+      `average of ${averaged}: ${average}${type === 'meal' ? ' carbs' : ''}`,
+  ].filter(Boolean);
+  return markup`<li><b>${label}:</b> ${parts.join('; ') || countFor(type, summary.count)}</li>`;
+}
+
+export function othersSection({ types }: Paper, nameDate: DateNamer): Content {
+  const others = types.filter(({ type }) => type !== 'glucose' && type !== 'bp');
+  if (others.length === 0) return undefined;
+  const lines = others.map((figures) => otherLine(figures, nameDate));
+  return section('Other readings: latest and average', markup`<ul>${lines}</ul>`);
+}
