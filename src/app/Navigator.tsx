@@ -14,6 +14,7 @@ import { Platform, View } from 'react-native';
 
 import { OwnerButton } from '@/features/profiles/ui/components/OwnerButton';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { CriticalReadingNotice } from '@/features/readings/ui/components/CriticalReadingNotice';
 import { Waiting } from '@/shared/ui/Loaded';
 import { LogbookOwnerContext } from '@/shared/ui/PageHeader';
 import { usePalette, useScheme } from '@/shared/ui/theme/useTheme';
@@ -66,7 +67,12 @@ const framed = ({ children }: { children: ReactNode }): ReactElement => (
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <CriticalReadingNotice />
+          <TabBar {...props} />
+        </>
+      )}
       screenLayout={framed}
       screenOptions={{ headerShown: false }}
     >

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 
 import { committed } from '@/shared/db/commit';
 
@@ -9,9 +9,11 @@ export const queryClient = new QueryClient({
   },
 });
 
+// Invalidating does not restart a first load, which would keep what it read before the commit.
+const isFirstLoad = (query: Query): boolean => query.state.data === undefined && !query.isStatic();
+
 committed.listen(() => {
-  // A first load that began before the commit would otherwise be kept as fresh.
   void queryClient
-    .cancelQueries({ predicate: (query) => query.state.data === undefined })
+    .cancelQueries({ predicate: isFirstLoad })
     .then(() => queryClient.invalidateQueries());
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -13,6 +13,8 @@ interface ChoiceProps {
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconName;
   spokenLabel?: string;
+  /** Shortens a long label with an ellipsis. */
+  oneLine?: boolean;
 }
 
 /** An outlined pill that tints when picked. */
@@ -23,6 +25,7 @@ export function Choice({
   role = 'radio',
   icon,
   spokenLabel,
+  oneLine,
 }: ChoiceProps): ReactElement {
   const colour = picked ? 'link' : 'ink';
   return (
@@ -38,7 +41,8 @@ export function Choice({
         size="detail"
         weight={picked ? 'strong' : 'regular'}
         colour={colour}
-        className="shrink"
+        numberOfLines={oneLine ? 1 : undefined}
+        className={oneLine ? 'max-w-48 shrink' : 'shrink'}
       >
         {label}
       </ThemedText>
@@ -72,31 +76,63 @@ export function ChoiceGroup<Value>({
   onChange,
   scrolls,
 }: GroupProps<Value>): ReactElement {
-  const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={`flex-row gap-2 ${scrolls ? 'px-5' : 'flex-wrap'}`}
-    >
-      {options.map((option) => (
-        <Choice
-          key={option.label}
-          label={option.label}
-          picked={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+  const choices = options.map((option) => (
+    <Choice
+      key={option.label}
+      label={option.label}
+      picked={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+  if (scrolls) {
+    return (
+      <ChoiceStrip
+        role="radiogroup"
+        label={label}
+        startAt={options.findIndex((option) => option.value === value)}
+      >
+        {choices}
+      </ChoiceStrip>
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {choices}
     </View>
   );
-  if (!scrolls) return group;
+}
+
+interface StripProps {
+  role: 'radiogroup' | 'group';
+  label: string;
+  /** The choice that must be in view at first. */
+  startAt?: number;
+  children: ReactElement[];
+}
+
+const PEEK = 60;
+
+/** Choices on one line that scrolls sideways to the screen's edges. */
+export function ChoiceStrip({ role, label, startAt, children }: StripProps): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const [first] = useState(startAt);
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    scroll.current?.scrollTo({ x: Math.max(0, layout.x - PEEK), animated: false });
   return (
     <ScrollView
+      ref={scroll}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-5 shrink-0 grow-0"
     >
-      {group}
+      <View role={role} aria-label={label} className="flex-row gap-2 px-5">
+        {children.map((choice, index) => (
+          <View key={choice.key} onLayout={index === first && index > 1 ? reveal : undefined}>
+            {choice}
+          </View>
+        ))}
+      </View>
     </ScrollView>
   );
 }

@@ -34,19 +34,30 @@ const BOX = 'min-h-16 flex-row items-center gap-3 rounded-card bg-inset px-3 py-
 
 interface InsetRowProps extends RowText {
   onPress?: () => void;
+  onLongPress?: () => void;
+  /** Makes the row a checkbox. */
+  selected?: boolean;
   /** A badge or a button of its own. It drops below the text when both do not fit. */
   trailing?: ReactNode;
   /** Shown under the row, in line with its text. */
   children?: ReactNode;
 }
 
-export function InsetRow({ onPress, trailing, children, ...text }: InsetRowProps): ReactElement {
+export function InsetRow({
+  onPress,
+  onLongPress,
+  selected,
+  trailing,
+  children,
+  ...text
+}: InsetRowProps): ReactElement {
   const Body = onPress ? Touchable : View;
   return (
     <View className="rounded-card bg-inset px-3 py-2">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <Body
-          {...(onPress && { onPress })}
+          {...(onPress && { onPress, onLongPress })}
+          {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
           className="min-h-12 shrink grow basis-[10.5rem] flex-row items-center gap-3"
         >
           <RowContent {...text} />

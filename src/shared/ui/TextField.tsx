@@ -30,6 +30,8 @@ interface Props extends TextInputProps {
   /** Shows the label as the placeholder, for a search box and the like. */
   labelInside?: boolean;
   icon?: IconName;
+  /** For a number that is the point of the form. */
+  large?: boolean;
   /** A unit or a counter at the end of the box. */
   suffix?: string;
   error?: string;
@@ -40,6 +42,7 @@ export function TextField({
   label,
   labelInside,
   icon,
+  large,
   suffix,
   error,
   onFocus,
@@ -72,7 +75,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          className={`min-h-12 min-w-0 py-2 font-regular text-body text-ink web:outline-none ${input.multiline ? 'self-stretch' : 'flex-1'}`}
+          className={`min-h-12 min-w-0 py-2 font-regular text-ink web:outline-none ${large ? 'text-headline' : 'text-body'} ${input.multiline ? 'self-stretch' : 'flex-1'}`}
         />
         {suffix ? (
           <ThemedText size="detail" colour="soft">

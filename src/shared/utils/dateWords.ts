@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { daysBetween, localDay, type Day } from './days';
+import { clockOf, dayOf, daysBetween, localDay, type Day, type ZonedTime } from './days';
 
 /** Formats with a moment pattern. moment is slow on phones: keep this out of whole-file loops. */
 export function formatDay(day: Day, pattern: string = 'D MMM YYYY'): string {
@@ -19,6 +19,9 @@ export function nameDay(day: Day, today: Day = localDay()): string {
   const near = ['Yesterday', 'Today', 'Tomorrow'][daysBetween(today, day) + 1];
   return near ?? weekdayAndDate(day, today);
 }
+
+/** "Today, 14:30", on the clock of the place where it happened. */
+export const nameMoment = (time: ZonedTime): string => `${nameDay(dayOf(time))}, ${clockOf(time)}`;
 
 /** "31 Dec 2026 – 6 Jan 2027", "1 Mar – 7 Mar 2026", or one date. */
 export function nameDayRange(from: Day, to: Day): string {

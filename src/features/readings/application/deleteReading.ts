@@ -5,6 +5,7 @@ import { markDeleted, nextStamp } from '@/shared/records/record';
 import type { Reading } from '../domain/reading';
 import { findReading } from '../infrastructure/readingQueries';
 import { readingTable } from '../infrastructure/readingTable';
+import { keptDraft } from './formMemory';
 import { readingChanged } from './readingChanged';
 
 async function bringBack(db: Db, reading: Reading): Promise<void> {
@@ -27,6 +28,7 @@ export async function deleteReading(
   const before = await commit(db, async (trx) => {
     const reading = await findReading(trx, profileId, id);
     if (reading) await readingTable.put(trx, [markDeleted(reading)]);
+    await keptDraft(id).clear(trx, profileId);
     return reading;
   });
   if (before) readingChanged.emit({ before });

@@ -1,7 +1,7 @@
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
 import { checked } from '@/shared/records/schemas';
-import { changedFields } from '@/shared/utils/canonicalJson';
+import { changedFields, sameData } from '@/shared/utils/canonicalJson';
 import { dayOf } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
@@ -14,7 +14,8 @@ import { tidyTags } from '../domain/tags';
 import type { Owner } from '../infrastructure/filterSql';
 import { findReading, pageOfReadings } from '../infrastructure/readingQueries';
 import { readingTable } from '../infrastructure/readingTable';
-import { keptDraft } from './keptDraft';
+import { noteIfCritical } from './criticalReading';
+import { keptDraft, lastTypeUsed } from './formMemory';
 import { readingChanged } from './readingChanged';
 import { storeNewReadings, tagSpeller } from './storeReadings';
 
@@ -49,11 +50,11 @@ async function overwrite(trx: Trx, before: Reading, entry: ReadingEntry): Promis
   return { before, after };
 }
 
-async function save(db: Db, owner: Owner, write: (trx: Trx) => Promise<Saved>): Promise<Reading> {
+async function save(db: Db, write: (trx: Trx) => Promise<Saved>): Promise<Reading> {
   const saved = await commit(db, async (trx) => {
-    // In the same transaction, so that a saved reading never comes back as a draft.
-    await keptDraft.clear(trx, owner.id);
-    return write(trx);
+    const { before, after } = await write(trx);
+    if (!sameData(before?.values, after.values)) await noteIfCritical(trx, after);
+    return { before, after };
   });
   readingChanged.emit(saved);
   return saved.after;
@@ -61,7 +62,10 @@ async function save(db: Db, owner: Owner, write: (trx: Trx) => Promise<Saved>): 
 
 export async function addReading(db: Db, owner: Owner, draft: ReadingDraft): Promise<Reading> {
   const entry = entryOf(draft);
-  return save(db, owner, async (trx) => {
+  return save(db, async (trx) => {
+    // In the same transaction, so that a saved reading never comes back as a draft.
+    await keptDraft().clear(trx, owner.id);
+    await lastTypeUsed.write(trx, entry.type, owner.id);
     const total = await totalOnSameDay(trx, owner, entry);
     if (total) {
       const note = [total.note, entry.note].filter(Boolean).join('\n') || undefined;
@@ -86,7 +90,8 @@ export function editReading(
   opened: ReadingDraft,
   edited: ReadingDraft,
 ): Promise<Reading> {
-  return save(db, owner, async (trx) => {
+  return save(db, async (trx) => {
+    await keptDraft(id).clear(trx, owner.id);
     const stored = await findReading(trx, owner.id, id);
     if (!stored) throw new Refusal('This reading has been deleted.');
     const current = draftOf(stored, opened.units);

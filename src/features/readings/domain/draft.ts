@@ -3,6 +3,7 @@ import { toZonedTime, type ZonedTime } from '@/shared/utils/days';
 import { checkTypedNumber, noteProblem, timeProblem, type NumberFault } from './entryChecks';
 import { KINDS } from './kinds';
 import {
+  MAX_KIND_LENGTH,
   slotFor,
   type NumberKey,
   type OffScale,
@@ -32,7 +33,7 @@ export interface ReadingDraft extends SugarSlot {
 }
 
 export type DraftFaults = Partial<
-  Record<NumberKey, NumberFault> & Record<'takenAt' | 'note' | 'tags', { problem: string }>
+  Record<NumberKey, NumberFault> & Record<'takenAt' | 'note' | 'tags' | 'insulinKind', NumberFault>
 >;
 
 export function blankDraft(type: ReadingType, { unitGlucose, unitWeight }: Units): ReadingDraft {
@@ -117,9 +118,13 @@ export function checkDraft(
     takenAt: takenAt === stored?.takenAt ? undefined : timeProblem(takenAt, now),
     note: note === stored?.note ? undefined : noteProblem(note),
     tags: tagsProblem(tags),
+    insulinKind:
+      (values.kind?.length ?? 0) > MAX_KIND_LENGTH
+        ? `Use at most ${MAX_KIND_LENGTH} characters`
+        : undefined,
   };
-  for (const key of ['takenAt', 'note', 'tags'] as const) {
-    if (problems[key]) faults[key] = { problem: problems[key] };
+  for (const key of ['takenAt', 'note', 'tags', 'insulinKind'] as const) {
+    if (problems[key]) faults[key] = { problem: problems[key], settled: true };
   }
   if (type === 'meal' && !draft.numbers.carbsG?.trim() && draft.foodIds.length === 0 && !note) {
     faults.carbsG = { problem: 'Pick a food, enter the carbs or write a note' };
@@ -129,4 +134,15 @@ export function checkDraft(
   return {
     entry: { type, takenAt, values, ...slotFor(type, draft), note: note || undefined, tags },
   };
+}
+
+/** Until Save has been tried, a number that may only be unfinished is not called wrong. */
+export function faultsToShow(
+  checked: ReturnType<typeof checkDraft>,
+  triedToSave: boolean,
+): DraftFaults {
+  if (!('faults' in checked)) return {};
+  return Object.fromEntries(
+    Object.entries(checked.faults).filter(([, fault]) => triedToSave || fault.settled),
+  );
 }

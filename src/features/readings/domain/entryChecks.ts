@@ -1,5 +1,5 @@
 import { MINUTE_MS, type ZonedTime } from '@/shared/utils/days';
-import { parseNumber, roundTo } from '@/shared/utils/numbers';
+import { parseNumber, roundTo, type ParsedNumber } from '@/shared/utils/numbers';
 import { characterCount } from '@/shared/utils/text';
 
 import type { NumberField } from './kinds/kind';
@@ -12,62 +12,60 @@ export interface NumberFault {
   outOfRange?: boolean;
   /** The units in which the value would be accepted. It is never converted silently. */
   fitsUnits?: Units;
+  /** More digits cannot mend it, so it is worth showing while the person types. */
+  settled?: boolean;
 }
 
 const fits = (value: number, { min, max }: Scale): boolean => value >= min && value <= max;
 
-function sugarUnitHint(
-  value: number,
-  units: Units,
-): (Pick<NumberFault, 'fitsUnits'> & { question: string }) | undefined {
-  const other = units.unitGlucose === 'mgdl' ? 'mmol' : 'mgdl';
-  // 25.5 is within both limits, but no meter shows mg/dL with a decimal.
-  const plausible =
-    other === 'mmol'
-      ? !fits(value, SUGAR_SCALES.mgdl) || !Number.isInteger(value)
-      : !fits(value, SUGAR_SCALES.mmol);
-  if (!plausible || !fits(value, SUGAR_SCALES[other])) return undefined;
+type Checked = { stored: number } | NumberFault;
+
+function checkLimits(label: string, value: number, scale: Scale): Checked {
+  if (fits(value, scale)) return { stored: scale.toStored(value) };
+  const limits = `${formatInUnit(scale.min, scale)} and ${withUnit(formatInUnit(scale.max, scale), scale.unit)}`;
   return {
-    question: `Did you mean ${SUGAR_SCALES[other].unit}?`,
-    fitsUnits: { ...units, unitGlucose: other },
+    problem: `${label} must be between ${limits}`,
+    outOfRange: true,
+    settled: value > scale.max || !Number.isInteger(value),
   };
 }
 
-/** Checks a number against the entry limits of the unit that it is in. */
-export function checkNumber(
-  field: NumberField,
-  value: number,
-  units: Units,
-): { stored: number } | NumberFault {
-  const scale = field.scale(units);
-  const hint = field.key === 'mgdl' ? sugarUnitHint(value, units) : undefined;
-  if (!fits(value, scale)) {
-    const limits = `${formatInUnit(scale.min, scale)} and ${withUnit(formatInUnit(scale.max, scale), scale.unit)}`;
-    const problem = `${field.label} must be between ${limits}`;
-    return {
-      problem: hint ? `${problem}. ${hint.question}` : problem,
-      outOfRange: true,
-      fitsUnits: hint?.fitsUnits,
-    };
-  }
-  if (hint) return { problem: hint.question, fitsUnits: hint.fitsUnits };
-  return { stored: scale.toStored(value) };
+function readTyped(
+  label: string,
+  typed: string,
+  { decimals, typedDecimals = decimals }: Scale,
+): ParsedNumber {
+  const parsed = parseNumber(typed);
+  if ('problem' in parsed || roundTo(parsed.value, typedDecimals) === parsed.value) return parsed;
+  const allowed = ['be a whole number', 'have at most one decimal', 'have at most two decimals'];
+  return { problem: `${label} must ${allowed[typedDecimals]}` };
 }
 
-export function checkTypedNumber(
-  field: NumberField,
-  typed: string,
-  units: Units,
-): { stored: number } | NumberFault {
-  const parsed = parseNumber(typed);
-  if ('problem' in parsed) return parsed;
-  const { decimals, typedDecimals = decimals } = field.scale(units);
-  if (roundTo(parsed.value, typedDecimals) === parsed.value)
-    return checkNumber(field, parsed.value, units);
-  const allowed = ['be a whole number', 'have at most one decimal', 'have at most two decimals'][
-    typedDecimals
-  ];
-  return { problem: `${field.label} must ${allowed}` };
+/** Checks typed text against a scale's decimals and limits. */
+export function checkInScale(label: string, typed: string, scale: Scale): Checked {
+  const parsed = readTyped(label, typed, scale);
+  return 'problem' in parsed ? parsed : checkLimits(label, parsed.value, scale);
+}
+
+/** Checks a number against the entry limits of the unit that it is in. */
+export function checkNumber(field: NumberField, value: number, units: Units): Checked {
+  const result = checkLimits(field.label, value, field.scale(units));
+  const other = units.unitGlucose === 'mgdl' ? 'mmol' : 'mgdl';
+  if (field.key !== 'mgdl' || !fits(value, SUGAR_SCALES[other])) return result;
+
+  const question = `Did you mean ${SUGAR_SCALES[other].unit}?`;
+  const fitsUnits: Units = { ...units, unitGlucose: other };
+  if ('problem' in result)
+    return { ...result, problem: `${result.problem}. ${question}`, fitsUnits };
+  // 25.5 is within both limits, but no meter shows mg/dL with a decimal.
+  return other === 'mmol' && !Number.isInteger(value)
+    ? { problem: question, fitsUnits, settled: true }
+    : result;
+}
+
+export function checkTypedNumber(field: NumberField, typed: string, units: Units): Checked {
+  const parsed = readTyped(field.label, typed, field.scale(units));
+  return 'problem' in parsed ? parsed : checkNumber(field, parsed.value, units);
 }
 
 export function timeProblem(takenAt: ZonedTime, now: number): string | undefined {

@@ -92,6 +92,7 @@ export interface LoggedReading extends Reading {
 }
 
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_KIND_LENGTH = 200;
 
 /** Keeps only the parts of a slot that make sense for this type and context. */
 export function slotFor(type: ReadingType, { context, meal, hoursAfter }: SugarSlot): SugarSlot {

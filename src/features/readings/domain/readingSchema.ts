@@ -16,6 +16,7 @@ import { KINDS } from './kinds';
 import type { NumberField, ReadingKind } from './kinds/kind';
 import {
   CONTEXTS,
+  MAX_KIND_LENGTH,
   MEALS,
   READING_TYPES,
   slotFor,
@@ -33,7 +34,7 @@ const CONVERSION_MARGIN = 0.05;
 const EXTRAS = {
   offScale: optional(z.enum(['HI', 'LO'])),
   typedIn: optional(z.literal('mmolMol')),
-  kind: textSchema(200).default(''),
+  kind: textSchema(MAX_KIND_LENGTH).default(''),
   foodIds: z.array(idSchema).max(200).default([]),
 };
 
@@ -72,12 +73,15 @@ function valuesSchema({
   });
 }
 
+export const contextSchema = z.enum(Object.keys(CONTEXTS) as SugarContext[]);
+export const mealSchema = z.enum(Object.keys(MEALS) as Meal[]);
+
 const common = z.object({
   id: idSchema,
   profileId: idSchema,
   takenAt: zonedTimeSchema,
-  context: optional(z.enum(Object.keys(CONTEXTS) as SugarContext[])),
-  meal: optional(z.enum(Object.keys(MEALS) as Meal[])),
+  context: optional(contextSchema),
+  meal: optional(mealSchema),
   hoursAfter: optional(z.literal([1, 2])),
   note: optional(textSchema(10_000)),
   tags: optional(z.array(textSchema(200)).max(100)),

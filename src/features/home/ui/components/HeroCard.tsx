@@ -5,20 +5,14 @@ import { View } from 'react-native';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { KINDS } from '@/features/readings/domain/kinds';
 import { CONTEXTS, type LoggedReading } from '@/features/readings/domain/reading';
-import type { Amounts, Summary } from '@/features/readings/domain/summary';
-import {
-  describeValue,
-  detailsOf,
-  formatAmounts,
-  headlineOf,
-  mainScale,
-  unitsOf,
-} from '@/features/readings/domain/wording';
+import type { Summary } from '@/features/readings/domain/summary';
+import { summaryFigures } from '@/features/readings/domain/summaryFigures';
+import { describeValue, detailsOf, headlineOf, unitsOf } from '@/features/readings/domain/wording';
 import { CategoryChip } from '@/features/readings/ui/components/CategoryChip';
-import { Figures, type Figure } from '@/shared/ui/Figures';
+import { Figures } from '@/shared/ui/Figures';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
-import { nameDay } from '@/shared/utils/dateWords';
+import { nameMoment } from '@/shared/utils/dateWords';
 import { clockOf, dayOf, type Day } from '@/shared/utils/days';
 
 interface Props {
@@ -29,29 +23,15 @@ interface Props {
 
 function WeekFigures({ reading, week }: Omit<Props, 'today'>): ReactElement | null {
   const units = unitsOf(reading, useOpenProfile());
-  if (!week.numbers) return null;
+  if (week.count === 0) return null;
   const { type, context = 'random' } = reading;
-  const figure = (
-    label: string,
-    { amount, secondAmount }: Amounts,
-    offScale?: 'HI' | 'LO',
-  ): Figure =>
-    offScale && week.offScale[offScale] > 0
-      ? { label, value: offScale }
-      : {
-          label,
-          value: formatAmounts(type, units, amount, secondAmount),
-          unit: mainScale(type, units).unit,
-        };
+  const { average, lowest, highest } = summaryFigures(type, units, week);
   return (
     <Figures
       figures={[
-        figure(
-          `${type === 'glucose' ? CONTEXTS[context] : 'Average'}, 7 days`,
-          week.numbers.average,
-        ),
-        figure('Lowest', week.numbers.lowest, 'LO'),
-        figure('Highest', week.numbers.highest, 'HI'),
+        { label: `${type === 'glucose' ? CONTEXTS[context] : 'Average'}, 7 days`, ...average },
+        { label: 'Lowest', ...lowest },
+        { label: 'Highest', ...highest },
       ]}
     />
   );
@@ -62,8 +42,8 @@ export function HeroCard({ reading, week, today }: Props): ReactElement {
   const profile = useOpenProfile();
   const { label } = KINDS[reading.type];
   const { figure, unit } = headlineOf(reading, profile);
-  const day = dayOf(reading.takenAt);
-  const when = `${day === today ? '' : `${nameDay(day, today)}, `}${clockOf(reading.takenAt)}`;
+  const when =
+    dayOf(reading.takenAt) === today ? clockOf(reading.takenAt) : nameMoment(reading.takenAt);
   return (
     <View className="rounded-hero bg-card px-5 py-4 shadow-low">
       <ThemedText size="detail" colour="soft">

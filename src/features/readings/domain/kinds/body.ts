@@ -1,5 +1,5 @@
 import { ladderBands, ladderRules, type Ladder } from '../ladder';
-import { HBA1C_SCALES, plainScale, WEIGHT_SCALES } from '../scale';
+import { formatWithUnit, HBA1C_SCALES, plainScale, WEIGHT_SCALES } from '../scale';
 import { fixedRanges, numberField, type NumberField, type ReadingKind } from './kind';
 import { PULSE_SCALE } from './pressure';
 
@@ -18,6 +18,8 @@ export const weight: ReadingKind = {
   categoryRules: ({ weightGoal }) => (weightGoal ? ladderRules(weightLadder(weightGoal)) : []),
   bands: ({ weightGoal }, units) =>
     weightGoal ? ladderBands(weightLadder(weightGoal), WEIGHT_SCALES[units.unitWeight]) : [],
+  describeTarget: ({ weightGoal }, units) =>
+    weightGoal ? formatWithUnit(weightGoal, WEIGHT_SCALES[units.unitWeight]) : undefined,
   targetBands: ({ weightGoal }) =>
     weightGoal ? [{ low: weightGoal - GOAL_MARGIN_KG, high: weightGoal + GOAL_MARGIN_KG }] : [],
 };

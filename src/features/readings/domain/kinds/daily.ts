@@ -15,6 +15,7 @@ export const water: ReadingKind = {
     { category: 'belowGoal', range: `a day’s total below ${waterGoalMl} ml` },
     { category: 'goalReached', range: `a day’s total of ${waterGoalMl} ml or more` },
   ],
+  describeTarget: ({ waterGoalMl }) => `${waterGoalMl} ml a day`,
   targetBands: ({ waterGoalMl }) => [{ low: waterGoalMl }],
 };
 

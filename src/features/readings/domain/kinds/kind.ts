@@ -54,6 +54,8 @@ export interface ReadingKind {
   bands?(targets: Targets, units: Units, slot: SugarSlot): Band[];
   /** For charts: one band, or for a pair one for each number. */
   targetBands?(targets: Targets, slot: SugarSlot): TargetBand[];
+  /** The person's own target, in words. */
+  describeTarget?(targets: Targets, units: Units, slot: SugarSlot): string | undefined;
   /** Words that the category alone would hide. */
   remark?(values: ReadingValues): string | undefined;
 }

@@ -52,6 +52,7 @@ export const pressure: ReadingKind = {
   dangerRules: [{ when: CRISIS, then: 'high' }],
   bands: () => STAGES.map(({ category, range }) => ({ category, range })).reverse(),
   targetBands: ({ sysMax, diaMax }) => [{ high: sysMax }, { high: diaMax }],
+  describeTarget: ({ sysMax, diaMax }) => `below ${sysMax}/${diaMax} mmHg`,
   remark: ({ sys = Infinity, dia = Infinity }) =>
     sys < 90 || dia < 60 ? 'Below 90/60' : undefined,
 };

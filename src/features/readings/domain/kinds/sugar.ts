@@ -108,6 +108,7 @@ export const sugar: ReadingKind = {
   ],
   extras: ['offScale'],
   categoryRules,
+  describeTarget: describeSugarTarget,
   dangerRules: [
     {
       when: {

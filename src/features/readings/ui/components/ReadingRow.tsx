@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
-import type { IconName } from '@/shared/ui/Icon';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { ThemedText } from '@/shared/ui/ThemedText';
-import { nameDay } from '@/shared/utils/dateWords';
-import { clockOf, dayOf } from '@/shared/utils/days';
+import { nameMoment } from '@/shared/utils/dateWords';
+import { clockOf } from '@/shared/utils/days';
 
 import { categoryOf } from '../../domain/assess';
 import { CATEGORIES } from '../../domain/category';
@@ -19,28 +18,36 @@ interface Props {
   onPress: () => void;
   /** For lists that are not already grouped by day. */
   showsDay?: boolean;
-  /** Replaces the type's icon, as a tick does while selecting. */
-  icon?: IconName;
+  /** Set while rows are being selected: the row is then a checkbox. */
+  selected?: boolean;
+  onLongPress?: () => void;
   /** The note and tags. */
   children?: ReactNode;
 }
 
-export function ReadingRow({ reading, onPress, showsDay, icon, children }: Props): ReactElement {
+export function ReadingRow({
+  reading,
+  onPress,
+  showsDay,
+  selected,
+  onLongPress,
+  children,
+}: Props): ReactElement {
   const profile = useOpenProfile();
   const kind = KINDS[reading.type];
   const { figure, unit } = headlineOf(reading, profile);
-  const clock = clockOf(reading.takenAt);
   // "Fasting" or "mmHg" already says which type it is.
   const named =
     reading.context !== undefined || kind.pairedWith !== undefined || figure === kind.label;
-  const subtitle = [
-    ...(named ? [] : [kind.label]),
-    ...detailsOf(reading, profile),
-    showsDay ? `${nameDay(dayOf(reading.takenAt))}, ${clock}` : clock,
-  ];
+  const details = [...(named ? [] : [kind.label]), ...detailsOf(reading, profile)];
+  const subtitle = showsDay
+    ? [details.join(' · '), nameMoment(reading.takenAt)].filter(Boolean).join('\n')
+    : [...details, clockOf(reading.takenAt)].join(' · ');
   return (
     <InsetRow
-      icon={icon ?? kind.icon}
+      icon={selected === undefined ? kind.icon : selected ? 'check-square' : 'square'}
+      selected={selected}
+      onLongPress={onLongPress}
       tone={CATEGORIES[categoryOf(reading, profile.targets)].tone}
       title={
         <>
@@ -50,7 +57,7 @@ export function ReadingRow({ reading, onPress, showsDay, icon, children }: Props
           </ThemedText>
         </>
       }
-      subtitle={subtitle.join(' · ')}
+      subtitle={subtitle}
       onPress={onPress}
       trailing={<CategoryChip reading={reading} />}
     >

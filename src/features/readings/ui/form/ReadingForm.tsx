@@ -1,0 +1,173 @@
+import { useNavigation } from '@react-navigation/native';
+import * as Haptics from 'expo-haptics';
+import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { useAction } from '@/shared/hooks/useAction';
+import { useMinute } from '@/shared/hooks/useClock';
+import { useDb } from '@/shared/hooks/useDb';
+import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { ChoiceGroup } from '@/shared/ui/Choice';
+import { FormPage } from '@/shared/ui/FormPage';
+import { Notice, Problem } from '@/shared/ui/Notice';
+import { hideMessage, showMessage } from '@/shared/ui/snackbar';
+import { TextField } from '@/shared/ui/TextField';
+import { ThemedText } from '@/shared/ui/ThemedText';
+import { MINUTE_MS } from '@/shared/utils/days';
+
+import type { FormStart } from '../../application/openForm';
+import { addReading, editReading } from '../../application/saveReading';
+import { checkDraft, faultsToShow } from '../../domain/draft';
+import { KINDS } from '../../domain/kinds';
+import { READING_TYPES } from '../../domain/reading';
+import { testRemindersAfter, type TestReminder } from '../../domain/testReminder';
+import { DeleteReadingButton } from './DeleteReadingButton';
+import { NoteField } from './NoteField';
+import { NumberInputs } from './NumberInputs';
+import { SlotChoices } from './SlotChoices';
+import { TagField } from './TagField';
+import { TestReminderChoice } from './TestReminderChoice';
+import { useReadingForm } from './useReadingForm';
+import { ValueCard } from './ValueCard';
+import { WhenField } from './WhenField';
+
+/** What the form borrows from features above it. */
+export interface FormExtras {
+  FoodPicker: ComponentType<{
+    foodIds: string[];
+    onChange: (foodIds: string[], carbsG: number | undefined) => void;
+  }>;
+  onTestReminder?: (reminder: TestReminder) => void;
+}
+
+const TYPE_OPTIONS = READING_TYPES.map((type) => ({ value: type, label: KINDS[type].label }));
+
+export function ReadingForm({
+  start,
+  FoodPicker,
+  onTestReminder,
+}: FormExtras & { start: FormStart }): ReactElement {
+  const db = useDb();
+  const profile = useOpenProfile();
+  const navigation = useNavigation();
+  const minute = useMinute();
+  const { stored } = start;
+  const { opened, draft, takenAt, unsaved, resumed, change, startAgain, forget } =
+    useReadingForm(start);
+  const leave = useLeaveGuard(unsaved, forget);
+  const scroll = useRef<ScrollView>(null);
+  const saved = useRef(false);
+  const [triedToSave, setTriedToSave] = useState(false);
+  const [remindInHours, setRemindInHours] = useState<number>();
+  const { fields, extras = [] } = KINDS[draft.type];
+  const faults = faultsToShow(checkDraft(draft, minute + MINUTE_MS, stored), triedToSave);
+  const fieldProps = { draft, change };
+  useEffect(hideMessage, []);
+
+  const save = useAction(async () => {
+    // The form is still on screen while it slides away.
+    if (saved.current) return;
+    const checked = checkDraft(draft, Date.now(), stored);
+    if ('faults' in checked) {
+      setTriedToSave(true);
+      if (checked.faults.takenAt || fields.some(({ key }) => checked.faults[key]))
+        scroll.current?.scrollTo({ y: 0 });
+      else scroll.current?.scrollToEnd();
+      return;
+    }
+    const reading = await (stored
+      ? editReading(db, profile, stored.id, opened, draft)
+      : addReading(db, profile, draft));
+    saved.current = true;
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(console.warn);
+    leave();
+    showMessage('Reading saved');
+    const reminder = testRemindersAfter(reading, Date.now()).find(
+      ({ slot }) => slot.hoursAfter === remindInHours,
+    );
+    if (reminder) onTestReminder?.(reminder);
+  });
+
+  return (
+    <FormPage
+      title={stored ? 'Edit reading' : 'Add reading'}
+      onBack={navigation.goBack}
+      scrollRef={scroll}
+      footer={
+        <>
+          <Problem text={save.problem} />
+          <ActionButton label="Save" busy={save.busy} onPress={save.run} />
+        </>
+      }
+    >
+      {resumed && (
+        <Notice text="You had not saved this yet. It is as you left it.">
+          <ActionButton look="link" compact label="Start again" onPress={startAgain} />
+        </Notice>
+      )}
+      {!stored && (
+        <ChoiceGroup
+          scrolls
+          label="Type of reading"
+          options={TYPE_OPTIONS}
+          value={draft.type}
+          onChange={(type) => {
+            setTriedToSave(false);
+            // Oxygen and HbA1c share a field; every other number waits in case the person switches back.
+            if (type !== draft.type) change({ type, numbers: { ...draft.numbers, percent: '' } });
+          }}
+        />
+      )}
+      {stored && (
+        <ThemedText weight="strong" className="px-1">
+          {KINDS[draft.type].label}
+        </ThemedText>
+      )}
+      <ValueCard {...fieldProps} takenAt={takenAt} stored={stored} faults={faults}>
+        <NumberInputs
+          key={draft.type}
+          {...fieldProps}
+          faults={faults}
+          focused={!stored}
+          onSubmit={save.run}
+        />
+      </ValueCard>
+      <SlotChoices {...fieldProps} />
+      {extras.includes('kind') && (
+        <TextField
+          label="Kind of insulin"
+          placeholder="Optional"
+          value={draft.insulinKind}
+          onChangeText={(insulinKind) => change({ insulinKind })}
+          error={faults.insulinKind?.problem}
+        />
+      )}
+      {extras.includes('foodIds') && (
+        <FoodPicker
+          foodIds={draft.foodIds}
+          onChange={(foodIds, carbsG) =>
+            change({
+              foodIds,
+              numbers: { ...draft.numbers, carbsG: String(carbsG ?? '') },
+            })
+          }
+        />
+      )}
+      <WhenField
+        takenAt={takenAt}
+        onChange={(time) => change({ takenAt: time })}
+        error={faults.takenAt?.problem}
+      />
+      <TestReminderChoice
+        offered={onTestReminder ? testRemindersAfter({ ...draft, takenAt }, minute) : []}
+        hours={remindInHours}
+        onChange={setRemindInHours}
+      />
+      <NoteField {...fieldProps} error={faults.note?.problem} />
+      <TagField {...fieldProps} error={faults.tags?.problem} />
+      {stored && <DeleteReadingButton reading={stored} onDeleted={leave} />}
+    </FormPage>
+  );
+}

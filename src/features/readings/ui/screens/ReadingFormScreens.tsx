@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useId, type ReactElement } from 'react';
+import { z } from 'zod';
+
+import type { Profile } from '@/features/profiles/domain/profile';
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import type { Db } from '@/shared/db/tables';
+import { useDb } from '@/shared/hooks/useDb';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { FormPage } from '@/shared/ui/FormPage';
+import { Loaded } from '@/shared/ui/Loaded';
+
+import {
+  openNewReading,
+  openStoredReading,
+  type FormStart,
+  type Prefill,
+} from '../../application/openForm';
+import { READING_TYPES } from '../../domain/reading';
+import { contextSchema, mealSchema } from '../../domain/readingSchema';
+import { ReadingForm, type FormExtras } from '../form/ReadingForm';
+
+// In a browser these come from the address, as text.
+const prefillSchema = z
+  .object({
+    type: z.enum(READING_TYPES),
+    day: z.iso.date(),
+    context: contextSchema,
+    meal: mealSchema,
+    hoursAfter: z.coerce.number().pipe(z.literal([1, 2])),
+  })
+  .partial()
+  .catch({});
+
+interface OpeningProps extends FormExtras {
+  title: string;
+  open: (db: Db, profile: Profile) => Promise<FormStart | null>;
+}
+
+function OpeningForm({ title, open, ...extras }: OpeningProps): ReactElement {
+  const navigation = useNavigation();
+  const db = useDb();
+  const profile = useOpenProfile();
+  // Loaded once for each visit: a later change to the database must not replace what is being typed.
+  const start = useQuery({
+    queryKey: ['readingForm', useId()],
+    queryFn: () => open(db, profile),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  if (start.data) return <ReadingForm start={start.data} {...extras} />;
+  return (
+    <FormPage title={title} onBack={navigation.goBack} footer={null}>
+      <Loaded query={start}>
+        {() => <EmptyState icon="search" text="This reading is no longer in the logbook." />}
+      </Loaded>
+    </FormPage>
+  );
+}
+
+export function AddReadingScreen({
+  prefill,
+  ...extras
+}: FormExtras & { prefill: Prefill }): ReactElement {
+  const wanted = prefillSchema.parse(prefill);
+  return (
+    <OpeningForm
+      key={JSON.stringify(wanted)}
+      title="Add reading"
+      open={(db, profile) => openNewReading(db, profile, wanted)}
+      {...extras}
+    />
+  );
+}
+
+export function EditReadingScreen({ id, ...extras }: FormExtras & { id: string }): ReactElement {
+  return (
+    <OpeningForm
+      key={id}
+      title="Edit reading"
+      open={(db, profile) => openStoredReading(db, profile, String(id))}
+      {...extras}
+    />
+  );
+}
