@@ -1,0 +1,93 @@
+import {
+  DEFAULT_TARGETS,
+  SUGAR_TARGET_LIMITS,
+  sugarTargetFaults,
+  type Targets,
+} from '@/features/profiles/domain/targets';
+import { checkInScale } from '@/features/readings/domain/entryChecks';
+import type { SugarSlot } from '@/features/readings/domain/reading';
+import {
+  formatStored,
+  plainScale,
+  SUGAR_SCALES,
+  WEIGHT_SCALES,
+  type Scale,
+  type Units,
+} from '@/features/readings/domain/scale';
+
+export type TargetKey = keyof Targets;
+export type TypedTargets = Record<TargetKey, string>;
+
+interface TargetField {
+  label: string;
+  scale(units: Units): Scale;
+  /** The readings whose ranges a sugar maximum moves. */
+  slot?: SugarSlot;
+}
+
+function sugarScale({ unitGlucose }: Units): Scale {
+  const scale = SUGAR_SCALES[unitGlucose];
+  const shown = (mgdl: number): number => Number(formatStored(mgdl, scale));
+  return { ...scale, min: shown(SUGAR_TARGET_LIMITS.min), max: shown(SUGAR_TARGET_LIMITS.max) };
+}
+
+export const TARGET_FIELDS: Record<TargetKey, TargetField> = {
+  glucoseFastingMin: { label: 'Low below', scale: sugarScale },
+  glucoseFastingMax: { label: 'Fasting, up to', scale: sugarScale, slot: { context: 'fasting' } },
+  glucosePostMax: { label: 'After meal, below', scale: sugarScale, slot: { context: 'afterMeal' } },
+  glucoseBeforeMealMax: {
+    label: 'Before meal, up to',
+    scale: sugarScale,
+    slot: { context: 'beforeMeal' },
+  },
+  glucoseTwoHourMax: {
+    label: '2 hours after, below',
+    scale: sugarScale,
+    slot: { context: 'afterMeal', hoursAfter: 2 },
+  },
+  glucoseBedtimeMax: { label: 'Bedtime, below', scale: sugarScale, slot: { context: 'bedtime' } },
+  sysMax: { label: 'Systolic, below', scale: () => plainScale('mmHg', 90, 180) },
+  diaMax: { label: 'Diastolic, below', scale: () => plainScale('mmHg', 50, 120) },
+  weightGoal: { label: 'Weight goal', scale: (units) => WEIGHT_SCALES[units.unitWeight] },
+  waterGoalMl: { label: 'Water goal for a day', scale: () => plainScale('ml', 100, 10_000) },
+};
+
+const TARGET_KEYS = Object.keys(TARGET_FIELDS) as TargetKey[];
+
+export const isOptional = (key: TargetKey): boolean => DEFAULT_TARGETS[key] === undefined;
+
+export function typedTargetsOf(targets: Targets, units: Units): TypedTargets {
+  const entries = TARGET_KEYS.map((key) => {
+    const target = targets[key];
+    return [key, target === undefined ? '' : formatStored(target, TARGET_FIELDS[key].scale(units))];
+  });
+  return Object.fromEntries(entries) as TypedTargets;
+}
+
+/** A target whose text still reads as in `base` keeps its exact stored value. */
+export function readTargets(
+  typed: TypedTargets,
+  base: Targets,
+  units: Units,
+): { targets: Targets; problems: Partial<TypedTargets> } {
+  const untouched = typedTargetsOf(base, units);
+  const changes: Partial<Targets> = {};
+  const problems: Partial<TypedTargets> = {};
+  for (const key of TARGET_KEYS) {
+    const text = typed[key].trim();
+    if (text === untouched[key]) continue;
+    const result =
+      text === '' && isOptional(key)
+        ? { stored: undefined }
+        : checkInScale('The target', text, TARGET_FIELDS[key].scale(units));
+    if ('stored' in result) changes[key] = result.stored;
+    else problems[key] = result.problem;
+  }
+  const targets = { ...base, ...changes };
+  for (const key of Object.keys(sugarTargetFaults(targets)) as TargetKey[]) {
+    problems[key] ??= `The target must be higher than “${TARGET_FIELDS.glucoseFastingMin.label}”`;
+  }
+  if (targets.sysMax <= targets.diaMax)
+    problems.sysMax ??= 'Systolic must be higher than diastolic';
+  return { targets, problems };
+}

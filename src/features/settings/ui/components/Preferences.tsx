@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { changeProfile } from '@/features/profiles/application/saveProfile';
+import { SUGAR_UNITS, WEIGHT_UNITS } from '@/features/profiles/domain/profile';
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import type { Units } from '@/features/readings/domain/scale';
+import { useDb } from '@/shared/hooks/useDb';
+import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
+import { Panel } from '@/shared/ui/Panel';
+import { showFailure } from '@/shared/ui/snackbar';
+import { FieldLabel } from '@/shared/ui/TextField';
+import { useThemeChoice, type ThemeChoice } from '@/shared/ui/theme/useTheme';
+
+const THEMES: Record<ThemeChoice, string> = { system: 'System', light: 'Light', dark: 'Dark' };
+
+export function Preferences(): ReactElement {
+  const db = useDb();
+  const { id, unitGlucose, unitWeight } = useOpenProfile();
+  const { choice } = useThemeChoice();
+  const setUnits = (units: Partial<Units>): void =>
+    void changeProfile(db, id, units).catch(showFailure);
+  return (
+    <Panel title="Units and theme">
+      <FieldLabel text="Blood sugar" />
+      <ChoiceGroup
+        label="Blood sugar unit"
+        options={optionsOf(SUGAR_UNITS)}
+        value={unitGlucose}
+        onChange={(unit) => setUnits({ unitGlucose: unit })}
+      />
+      <FieldLabel text="Weight" />
+      <ChoiceGroup
+        label="Weight unit"
+        options={optionsOf(WEIGHT_UNITS)}
+        value={unitWeight}
+        onChange={(unit) => setUnits({ unitWeight: unit })}
+      />
+      <FieldLabel text="Theme" />
+      <ChoiceGroup
+        label="Theme"
+        options={optionsOf(THEMES)}
+        value={choice}
+        onChange={(picked) => useThemeChoice.setState({ choice: picked })}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { changeProfile } from '@/features/profiles/application/saveProfile';
+import { DEFAULT_TARGETS } from '@/features/profiles/domain/targets';
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { KINDS } from '@/features/readings/domain/kinds';
+import { BandList } from '@/features/readings/ui/components/CategoryChip';
+import { useAction } from '@/shared/hooks/useAction';
+import { useDb } from '@/shared/hooks/useDb';
+import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { Notice, Problem } from '@/shared/ui/Notice';
+import { Page } from '@/shared/ui/Page';
+import { Panel } from '@/shared/ui/Panel';
+import { showMessage } from '@/shared/ui/snackbar';
+import { TextField } from '@/shared/ui/TextField';
+import { ThemedText } from '@/shared/ui/ThemedText';
+import { changedFields, sameData } from '@/shared/utils/canonicalJson';
+import { Refusal } from '@/shared/utils/errors';
+
+import {
+  isOptional,
+  readTargets,
+  TARGET_FIELDS,
+  typedTargetsOf,
+  type TargetKey,
+} from '../../domain/targetsForm';
+
+const SECTIONS: { title: string; about: string; keys: TargetKey[] }[] = [
+  {
+    title: 'Blood sugar',
+    about: 'The low limit applies at every time of day.',
+    keys: ['glucoseFastingMin', 'glucoseFastingMax', 'glucosePostMax'],
+  },
+  {
+    title: 'More sugar targets',
+    about: 'Left empty, before meal follows fasting, and the other two follow after meal.',
+    keys: ['glucoseBeforeMealMax', 'glucoseTwoHourMax', 'glucoseBedtimeMax'],
+  },
+  {
+    title: 'Blood pressure',
+    about: 'These set the band on charts. Names such as Stage 1 stay as they are.',
+    keys: ['sysMax', 'diaMax'],
+  },
+  {
+    title: 'Goals',
+    about: 'Weight and water are compared with these.',
+    keys: ['weightGoal', 'waterGoalMl'],
+  },
+];
+
+export function TargetsScreen(): ReactElement {
+  const db = useDb();
+  const navigation = useNavigation();
+  const current = useOpenProfile();
+  const [opened] = useState(current);
+  const [base, setBase] = useState(opened.targets);
+  const [typed, setTyped] = useState(() => typedTargetsOf(base, opened));
+  const [editing, setEditing] = useState<TargetKey>();
+  const { targets, problems } = readTargets(typed, base, opened);
+  const faulty = Object.keys(problems) as TargetKey[];
+  const leave = useLeaveGuard(faulty.length > 0 || !sameData(targets, opened.targets));
+
+  const save = useAction(async () => {
+    setEditing(undefined);
+    if (faulty[0]) throw new Refusal(`Not saved. Check “${TARGET_FIELDS[faulty[0]].label}”.`);
+    await changeProfile(db, opened.id, { targets: changedFields(opened.targets, targets) });
+    leave();
+    showMessage('Targets saved');
+  });
+
+  function reset(): void {
+    setBase(DEFAULT_TARGETS);
+    setTyped(typedTargetsOf(DEFAULT_TARGETS, opened));
+  }
+
+  function field(key: TargetKey): ReactElement[] {
+    const { label, scale, slot } = TARGET_FIELDS[key];
+    const previewed = slot && typed[key] !== '' && !problems[key];
+    return [
+      <TextField
+        key={key}
+        label={label}
+        inputMode="decimal"
+        placeholder={isOptional(key) ? 'Optional' : undefined}
+        suffix={scale(opened).unit}
+        value={typed[key]}
+        onChangeText={(text) => {
+          setEditing(key);
+          setTyped({ ...typed, [key]: text });
+        }}
+        onBlur={() => setEditing(undefined)}
+        error={editing === key ? undefined : problems[key]}
+      />,
+      ...(previewed
+        ? [
+            <BandList
+              key={`${key} bands`}
+              bands={KINDS.glucose.bands?.(targets, opened, slot) ?? []}
+            />,
+          ]
+        : []),
+    ];
+  }
+
+  return (
+    <Page
+      title="Target ranges"
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Problem text={save.problem} />
+          <ActionButton label="Save" busy={save.busy} onPress={save.run} />
+        </>
+      }
+    >
+      <Notice text="Enter the targets that your clinic gave you; the app recommends none. Category names are names of ranges, not a diagnosis." />
+      {SECTIONS.map(({ title, about, keys }) => (
+        <Panel key={title} title={title}>
+          <ThemedText size="detail" colour="soft">
+            {about}
+          </ThemedText>
+          {keys.flatMap(field)}
+        </Panel>
+      ))}
+      <ActionButton look="quiet" icon="rotate-ccw" label="Reset to defaults" onPress={reset} />
+    </Page>
+  );
+}
