@@ -1,6 +1,10 @@
 import './reminderPorts';
 
 import { actOnReminder } from '@/features/medicines/application/actOnReminder';
+import { DosesScreen } from '@/features/medicines/ui/screens/DosesScreen';
+import { MedicineFormScreen } from '@/features/medicines/ui/screens/MedicineFormScreen';
+import { MedicineScreen } from '@/features/medicines/ui/screens/MedicineScreen';
+import { MedicinesScreen } from '@/features/medicines/ui/screens/MedicinesScreen';
 import { ANSWER_MESSAGES } from '@/features/medicines/ui/statusLooks';
 import { switchToProfile } from '@/features/profiles/application/access';
 import { keepPlanning } from '@/features/reminders/application/keepPlanning';
@@ -32,6 +36,12 @@ async function respond(db: Db, response: ReminderResponse): Promise<void> {
 }
 
 export const medicines: Wiring = {
+  screens: {
+    Medicines: MedicinesScreen,
+    MedicineForm: MedicineFormScreen,
+    Medicine: MedicineScreen,
+    Doses: DosesScreen,
+  },
   start(db) {
     const stopResponses = reminderScheduler
       .get()

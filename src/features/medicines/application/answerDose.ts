@@ -63,13 +63,19 @@ export function answerDose(db: Db, dose: Dose, answer: Answer): Promise<void> {
   });
 }
 
-/** Leaves the dose pending or missed, as the clock decides. */
-export function withdrawAnswer(db: Db, dose: Dose): Promise<void> {
+/** Puts the dose back as it was when it was loaded. */
+export function undoAnswer(db: Db, before: Dose): Promise<void> {
   return commit(db, async (trx) => {
-    const { event } = await findAgain(trx, dose);
-    if (event) await doseEventTable.put(trx, [markDeleted(event)]);
+    const { event } = await findAgain(trx, before);
+    if (!event) return;
+    const restored = before.event && { ...before.event, updatedAt: nextStamp(event.updatedAt) };
+    await doseEventTable.put(trx, [restored ?? markDeleted(event)]);
   });
 }
+
+/** Leaves the dose pending or missed, as the clock decides. */
+export const withdrawAnswer = (db: Db, dose: Dose): Promise<void> =>
+  undoAnswer(db, { ...dose, event: undefined });
 
 /**
  * A reminder's button. It counts once, and never overrules an answer that was given meanwhile.

@@ -6,6 +6,7 @@ import { addDays, localDay } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
 
 import { doseId, dosesBetween, isSettled, type Dose } from '../domain/dose';
+import { fullName } from '../domain/wording';
 import { loadDoses } from './loadDoses';
 
 // Yesterday's dose can be snoozed past midnight.
@@ -25,7 +26,7 @@ function reminderFor(doses: DueTogether, { id, name, locked }: Addressee): Remin
     const body = 'Open this to see more.';
     return { id: `doses/${id}/${day}/${time}/${at}`, at, title, body, subject };
   }
-  const title = `${medicine.name} ${medicine.strength}`.trim();
+  const title = fullName(medicine);
   return { id: `dose/${doseId(first)}/${at}`, at, title, body: `${name}: ${due}`, subject };
 }
 

@@ -1,3 +1,5 @@
+import { addDays, localDay } from '@/shared/utils/days';
+
 import { statusOf, type Dose } from './dose';
 
 export interface Adherence {
@@ -18,4 +20,16 @@ export function adherenceOf(doses: readonly Dose[], now: number): Adherence {
   const rounded = Math.round((100 * taken) / total);
   const percent = Math.min(Math.max(rounded, taken > 0 ? 1 : 0), taken < total ? 99 : 100);
   return { taken, skipped, missed, total, percent: total > 0 ? percent : undefined };
+}
+
+/** The spans of days, each ending today, that the screens show. */
+export const ADHERENCE_SPANS = [7, 30] as const;
+export const LONGEST_SPAN = Math.max(...ADHERENCE_SPANS);
+
+export function recentAdherence(doses: readonly Dose[], days: number, now: number): Adherence {
+  const from = addDays(localDay(now), 1 - days);
+  return adherenceOf(
+    doses.filter(({ day }) => day >= from),
+    now,
+  );
 }

@@ -36,3 +36,5 @@ export function describeMoment(instant: number, { day }: Dose): string {
   const at = toZonedTime(instant);
   return dayOf(at) === day ? clockOf(at) : `${clockOf(at)} on ${weekdayAndDate(dayOf(at))}`;
 }
+
+export const fullName = ({ name, strength }: Medicine): string => `${name} ${strength}`.trim();

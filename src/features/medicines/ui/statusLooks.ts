@@ -2,6 +2,7 @@ import type { IconName } from '@/shared/ui/Icon';
 import type { Tone } from '@/shared/utils/tone';
 
 import { statusOf, type Answer, type Dose, type DoseStatus } from '../domain/dose';
+import type { MedicineState } from '../domain/medicine';
 
 interface Look {
   label: string;
@@ -27,4 +28,11 @@ export const ANSWER_MESSAGES: Record<Answer, string> = {
   taken: 'Marked as taken',
   skipped: 'Marked as skipped',
   snoozed: 'Snoozed for 10 minutes',
+};
+
+/** In the order that the list shows them. */
+export const STATE_LOOKS: Record<MedicineState, Omit<Look, 'tone'> & Partial<Look>> = {
+  current: { label: 'Being taken', icon: 'repeat' },
+  paused: { label: 'Paused', icon: 'pause', tone: 'grey' },
+  stopped: { label: 'Stopped', icon: 'square', tone: 'grey' },
 };

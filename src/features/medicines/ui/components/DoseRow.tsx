@@ -11,7 +11,7 @@ import { showMessage } from '@/shared/ui/snackbar';
 import { nameDay } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
 
-import { answerDose, withdrawAnswer } from '../../application/answerDose';
+import { answerDose, undoAnswer } from '../../application/answerDose';
 import { doseId, isSettled, statusOf, type Dose } from '../../domain/dose';
 import { describeDoseTime, describeMoment, joinDetails } from '../../domain/wording';
 import { ANSWER_MESSAGES, lookOf } from '../statusLooks';
@@ -29,7 +29,7 @@ export function DoseRow({ dose, now, byDay }: Props): ReactElement {
   const db = useDb();
   const take = useAction(async () => {
     await answerDose(db, dose, 'taken');
-    showMessage(ANSWER_MESSAGES.taken, { label: 'Undo', run: () => withdrawAnswer(db, dose) });
+    showMessage(ANSWER_MESSAGES.taken, { label: 'Undo', run: () => undoAnswer(db, dose) });
   });
   const { medicine, day, time, dueAt } = dose;
   const today = localDay(now);

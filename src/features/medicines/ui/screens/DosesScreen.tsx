@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { useCurrentDay, useMinute } from '@/shared/hooks/useClock';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Loaded } from '@/shared/ui/Loaded';
+import { Page } from '@/shared/ui/Page';
+import { Panel } from '@/shared/ui/Panel';
+import { RoundButton } from '@/shared/ui/RoundButton';
+import { ThemedText } from '@/shared/ui/ThemedText';
+import { nameDay } from '@/shared/utils/dateWords';
+import { addDays, localDay, type Day } from '@/shared/utils/days';
+
+import { doseId, doseName } from '../../domain/dose';
+import { DoseCard } from '../components/DoseCard';
+import { useDoses } from '../useDoses';
+
+interface StepperProps {
+  day: Day;
+  today: Day;
+  onChange: (day: Day) => void;
+}
+
+function DayStepper({ day, today, onChange }: StepperProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <RoundButton
+        icon="chevron-left"
+        label="Previous day"
+        onPress={() => onChange(addDays(day, -1))}
+      />
+      <ThemedText role="status" weight="strong" colour="header-ink" className="flex-1 text-center">
+        {nameDay(day, today)}
+      </ThemedText>
+      <RoundButton
+        icon="chevron-right"
+        label="Next day"
+        disabled={day >= today}
+        onPress={() => onChange(addDays(day, 1))}
+      />
+    </View>
+  );
+}
+
+function Doses({ firstDay, ids }: { firstDay: Day; ids?: string[] }): ReactElement {
+  const navigation = useNavigation();
+  const now = useMinute();
+  const [day, setDay] = useState(firstDay);
+  const query = useDoses(1, day);
+  return (
+    <Page
+      title={ids?.length === 1 ? 'Dose' : 'Doses'}
+      onBack={navigation.goBack}
+      headerContent={!ids && <DayStepper day={day} today={localDay(now)} onChange={setDay} />}
+    >
+      <Loaded query={query}>
+        {({ doses }) => {
+          const shown = ids ? doses.filter((dose) => ids.includes(doseId(dose))) : doses;
+          if (shown.length > 0) {
+            return shown.map((dose) => <DoseCard key={doseName(dose)} dose={dose} now={now} />);
+          }
+          const text = ids ? 'This dose is no longer in the schedule.' : 'No doses on this day.';
+          return (
+            <Panel>
+              <EmptyState icon="calendar" text={text} />
+            </Panel>
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
+}
+
+/** The cards of some doses, or without `ids` of a whole day, with arrows to the other days. */
+export function DosesScreen({ day, ids }: { day: Day; ids?: string }): ReactElement {
+  const today = useCurrentDay();
+  const known = z.iso.date().safeParse(day).success && day <= addDays(today, 1);
+  return (
+    <Doses key={`${day}/${ids}`} firstDay={known ? day : today} ids={ids?.toString().split(',')} />
+  );
+}
