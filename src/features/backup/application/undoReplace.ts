@@ -1,0 +1,67 @@
+import { requestAccessToEach } from '@/features/profiles/application/access';
+import type { Profile } from '@/features/profiles/domain/profile';
+import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
+import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
+import { RECORD_KINDS, type RecordOf } from '@/features/sync/domain/recordRules';
+import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
+import { commit } from '@/shared/db/commit';
+import type { Db, Trx } from '@/shared/db/tables';
+import type { RecordKind, Stamp } from '@/shared/records/record';
+
+import { asFreshEdit, lastStampOf } from '../domain/freshEdit';
+import { copyMadeAt, discardCopy, eachPieceOfCopy } from '../infrastructure/replaceCopy';
+
+export interface LastReplace {
+  at: Stamp;
+  profiles: Profile[];
+}
+
+/** The Replace that can still be undone. */
+export async function findLastReplace(db: Db): Promise<LastReplace | null> {
+  let last: LastReplace | null = null;
+  for (const profile of await listProfiles(db)) {
+    const at = await copyMadeAt(db, profile.id);
+    if (at) (last ??= { at, profiles: [] }).profiles.push(profile);
+  }
+  return last;
+}
+
+async function putBack<Kind extends RecordKind>(
+  trx: Trx,
+  profile: Profile,
+  kind: Kind,
+): Promise<void> {
+  const table = RECORD_TABLES[kind];
+  const medicines = new Set((await listMedicines(trx, profile.id)).map(({ id }) => id));
+  await eachPieceOfCopy(trx, profile.id, kind, async (copies) => {
+    const locals = await table.find(
+      trx,
+      copies.map(({ before }) => before.id),
+    );
+    const edits = copies.flatMap(({ before, replacedAt }): RecordOf<Kind>[] => {
+      const local = locals.get(before.id);
+      const editedSince = local && lastStampOf(local) > replacedAt;
+      const orphan = 'medicineId' in before && !medicines.has(before.medicineId);
+      if (editedSince || orphan) return [];
+      const edit = asFreshEdit(
+        local,
+        'locked' in before ? { ...before, locked: profile.locked } : before,
+      );
+      return edit === local ? [] : [edit];
+    });
+    await table.put(trx, edits);
+  });
+}
+
+/** Puts back what the last Replace changed. Whatever was added or edited since then stays. */
+export async function undoReplace(db: Db): Promise<boolean> {
+  const last = await findLastReplace(db);
+  if (!last || !(await requestAccessToEach(last.profiles))) return false;
+  await commit(db, async (trx) => {
+    for (const profile of last.profiles) {
+      for (const kind of RECORD_KINDS) await putBack(trx, profile, kind);
+      await discardCopy(trx, profile.id);
+    }
+  });
+  return true;
+}

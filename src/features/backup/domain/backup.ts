@@ -1,0 +1,26 @@
+import type { Profile } from '@/features/profiles/domain/profile';
+import type { RecordLists } from '@/features/sync/domain/recordRules';
+import type { Stamp } from '@/shared/records/record';
+import { Refusal } from '@/shared/utils/errors';
+
+export const BACKUP_VERSION = 1;
+
+/** One profile's part of a backup. `records.profiles` holds just that profile. */
+export interface Logbook {
+  profile: Profile;
+  records: RecordLists;
+}
+
+export interface Backup {
+  exportedAt: Stamp;
+  logbooks: Logbook[];
+}
+
+export class InvalidBackup extends Refusal {
+  constructor(readonly reason: string) {
+    super('This file is not a valid backup');
+  }
+}
+
+export const sizeOf = ({ records }: Logbook): number =>
+  Object.values(records).reduce((sum, list) => sum + list.length, 0);

@@ -1,0 +1,36 @@
+import type { RecordOf } from '@/features/sync/domain/recordRules';
+import type { RecordKind } from '@/shared/records/record';
+import { countOf } from '@/shared/utils/numbers';
+
+export type RestoreMode = 'replace' | 'merge';
+
+export interface Change<Kind extends RecordKind = RecordKind> {
+  before: RecordOf<Kind> | undefined;
+  after: RecordOf<Kind>;
+}
+
+export interface Tally {
+  added: number;
+  changed: number;
+  removed: number;
+  /** In the file, but deleted here since. */
+  leftDeleted: number;
+}
+
+export const emptyTally = (): Tally => ({ added: 0, changed: 0, removed: 0, leftDeleted: 0 });
+
+export function countChange(tally: Tally, { before, after }: Change): void {
+  const existed = before?.deleted === false;
+  if (!after.deleted) tally[existed ? 'changed' : 'added'] += 1;
+  else if (existed) tally.removed += 1;
+}
+
+export function describeTally({ added, changed, removed, leftDeleted }: Tally): string {
+  return `${countOf(added, 'record')} added, ${countOf(changed, 'changed', 'changed')}, ${countOf(removed, 'removed', 'removed')}, ${countOf(leftDeleted, 'left deleted', 'left deleted')}.`;
+}
+
+export function describeLoss({ changed, removed }: Tally): string {
+  const removal = removed > 0 ? `remove ${countOf(removed, 'newer record')}` : 'remove nothing';
+  const overwriting = changed > 0 ? ` and overwrite ${countOf(changed, 'changed record')}` : '';
+  return `Replace will ${removal}${overwriting}.`;
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { InsetRow } from '@/shared/ui/InsetRow';
+import { Notice } from '@/shared/ui/Notice';
+import { ThemedText } from '@/shared/ui/ThemedText';
+import { countOf } from '@/shared/utils/numbers';
+
+import type { PreparedRestore } from '../../application/restoreBackup';
+import { describeLoss } from '../../domain/tally';
+
+const liveCount = (records: readonly { deleted: boolean }[]): number =>
+  records.filter(({ deleted }) => !deleted).length;
+
+function Meaning({ name, children }: { name: string; children: string }): ReactElement {
+  return (
+    <ThemedText size="detail" colour="soft">
+      <ThemedText size="detail" weight="strong">
+        {name}
+      </ThemedText>{' '}
+      {children}
+    </ThemedText>
+  );
+}
+
+export function RestorePreview({ logbooks, leftOut, replacing }: PreparedRestore): ReactElement {
+  return (
+    <>
+      {logbooks.map(({ profile, records }) => (
+        <InsetRow
+          key={profile.id}
+          icon="user"
+          title={profile.name}
+          subtitle={`${countOf(liveCount(records.readings), 'reading')}, ${countOf(liveCount(records.medicines), 'medicine')}`}
+        />
+      ))}
+      {leftOut.length > 0 && (
+        <Notice icon="lock" text={`Locked and left as they are: ${leftOut.join(', ')}.`} />
+      )}
+      <Meaning name="Merge">
+        adds what is missing and keeps the newer version of each record. What you deleted since
+        stays deleted.
+      </Meaning>
+      <Meaning name="Replace">
+        makes these profiles match the backup, and brings back what you deleted. Other profiles and
+        newer dose answers stay.
+      </Meaning>
+      {replacing && (
+        <Notice
+          tone={replacing.removed + replacing.changed > 0 ? 'yellow' : undefined}
+          text={`${describeLoss(replacing)} You can undo it afterwards.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { useAction } from '@/shared/hooks/useAction';
+import { useDb } from '@/shared/hooks/useDb';
+import { useDbQuery } from '@/shared/hooks/useDbQuery';
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { confirm } from '@/shared/ui/confirm';
+import { InsetRow } from '@/shared/ui/InsetRow';
+import { Problem } from '@/shared/ui/Notice';
+import { formatDay } from '@/shared/utils/dateWords';
+import { clockOf, dayOf, toZonedTime } from '@/shared/utils/days';
+
+import { findLastReplace, undoReplace } from '../../application/undoReplace';
+
+export function UndoReplaceRow({ onUndone }: { onUndone: () => void }): ReactElement | null {
+  const db = useDb();
+  const last = useDbQuery(['lastReplace'], findLastReplace).data;
+  const undo = useAction(async () => {
+    const sure = await confirm({
+      title: 'Undo the last Replace?',
+      message:
+        'What it changed goes back to how it was just before. Anything you added or edited since then stays.',
+      action: 'Undo',
+    });
+    if (sure && (await undoReplace(db))) onUndone();
+  });
+
+  if (!last) return null;
+  const at = toZonedTime(Date.parse(last.at));
+  return (
+    <>
+      <InsetRow
+        icon="rotate-ccw"
+        title="Last Replace"
+        subtitle={`${formatDay(dayOf(at))}, ${clockOf(at)}`}
+        trailing={
+          <ActionButton
+            compact
+            look="quiet"
+            label="Undo"
+            spokenLabel="Undo Replace"
+            busy={undo.busy}
+            onPress={undo.run}
+          />
+        }
+      />
+      <Problem text={undo.problem} />
+    </>
+  );
+}

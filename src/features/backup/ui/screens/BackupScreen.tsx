@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useMembers } from '@/features/profiles/ui/useLocks';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { LinkRow } from '@/shared/ui/InsetRow';
+import { Loaded } from '@/shared/ui/Loaded';
+import { Notice } from '@/shared/ui/Notice';
+import { Page } from '@/shared/ui/Page';
+import { Panel } from '@/shared/ui/Panel';
+
+import { CreateBackupPanel } from '../components/CreateBackupPanel';
+import { UndoReplaceRow } from '../components/UndoReplaceRow';
+import { RestoreScreen } from './RestoreScreen';
+
+export function BackupScreen(): ReactElement {
+  const navigation = useNavigation();
+  const members = useMembers();
+  const [restoring, setRestoring] = useState(false);
+  const [report, setReport] = useState<string>();
+  useAnnouncement(report);
+
+  if (restoring) {
+    const finish = (outcome?: string): void => {
+      setReport(outcome);
+      setRestoring(false);
+    };
+    return <RestoreScreen onBack={() => finish()} onRestored={finish} />;
+  }
+  return (
+    <Page title="Backup" onBack={navigation.goBack}>
+      {report && <Notice tone="green" icon="check-circle" text={report} />}
+      <Loaded query={members}>{(list) => <CreateBackupPanel members={list} />}</Loaded>
+      <Panel title="Restore">
+        <LinkRow
+          icon="download"
+          title="Restore a backup"
+          subtitle="From a file made on this or another phone"
+          onPress={() => setRestoring(true)}
+        />
+        <UndoReplaceRow onUndone={() => setReport('The Replace was undone.')} />
+      </Panel>
+    </Page>
+  );
+}
