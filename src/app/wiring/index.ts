@@ -10,6 +10,8 @@ import { settings } from './settings';
 import { sync } from './sync';
 import type { Screens } from './wiring';
 
+export { gateScreens } from './profiles';
+
 export const parts = [
   readings,
   settings,

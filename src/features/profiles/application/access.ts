@@ -8,7 +8,7 @@ import { readLock } from '../infrastructure/lockStore';
 import { listProfiles } from '../infrastructure/profileTable';
 import { useActiveProfileId } from './activeProfile';
 
-type Named = Pick<Profile, 'id' | 'name'>;
+export type Named = Pick<Profile, 'id' | 'name'>;
 
 /** Fires with a profile's id after its PIN or fingerprint setting is set, changed or removed. */
 export const lockChanged = createSignal<string>();
@@ -16,7 +16,7 @@ export const lockChanged = createSignal<string>();
 /** The one profile whose PIN has been given. It is never stored, so a cold start locks. */
 export const useUnlockedId = create<{ id?: string }>(() => ({}));
 
-interface PinRequest {
+export interface PinRequest {
   profile: Named;
   allowsFingerprint: boolean;
   answer: (granted: boolean) => void;

@@ -10,14 +10,17 @@ import { profileSchema } from '../domain/profileSchema';
 import type { Targets } from '../domain/targets';
 import { profileTable } from '../infrastructure/profileTable';
 
-type ProfileDetails = Pick<Profile, 'name' | 'unitGlucose' | 'unitWeight'>;
+export type ProfileDetails = Pick<Profile, 'name' | 'unitGlucose' | 'unitWeight'>;
 type ProfileChanges = Partial<ProfileDetails & { locked: boolean; targets: Partial<Targets> }>;
 
-export async function createProfile(db: Db, details: ProfileDetails): Promise<Profile> {
+export async function createProfile(
+  db: Db,
+  details: ProfileDetails & Partial<Pick<Profile, 'id' | 'locked'>>,
+): Promise<Profile> {
   const now = nextStamp();
   const profile = checked(profileSchema, {
-    ...details,
     id: newId(),
+    ...details,
     createdAt: now,
     updatedAt: now,
   });

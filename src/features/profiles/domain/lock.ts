@@ -1,3 +1,5 @@
+import { toAsciiDigits } from '@/shared/utils/numbers';
+
 export const PIN_LENGTH = { min: 4, max: 6 };
 export const MAX_WRONG_TRIES = 5;
 const WAIT_SECONDS = 30;
@@ -33,3 +35,11 @@ export function afterWrongTry({ wrongTries }: WrongTries, now: number): WrongTri
     ? { wrongTries: wrongTries + 1, blockedAt: undefined }
     : { wrongTries: 0, blockedAt: now };
 }
+
+/** What a person chooses, and is shown once, when a PIN is set. */
+export interface LockSecrets {
+  pin: string;
+  recoveryCode: string;
+}
+
+export const digitsOf = (typed: string): string => toAsciiDigits(typed).replace(/\D/g, '');

@@ -1,4 +1,5 @@
 import type { LiveRecord, Stamp } from '@/shared/records/record';
+import { characterCount, foldCase } from '@/shared/utils/text';
 
 import type { Targets } from './targets';
 
@@ -7,7 +8,7 @@ export const WEIGHT_UNITS = { kg: 'kg', lb: 'lb' };
 export type SugarUnit = keyof typeof SUGAR_UNITS;
 export type WeightUnit = keyof typeof WEIGHT_UNITS;
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 export interface Profile extends LiveRecord {
   name: string;
@@ -21,9 +22,19 @@ export interface Profile extends LiveRecord {
 
 /** "Asha Rao" gives "AR". */
 export function initialsOf(name: string): string {
-  const words = name.split(/\s+/).slice(0, 2);
+  const words = name.trim().split(/\s+/).slice(0, 2);
   return words
     .map((word) => Array.from(word)[0])
     .join('')
     .toUpperCase();
+}
+
+export const tidyName = (typed: string): string => typed.trim().replace(/\s+/g, ' ');
+
+/** Two profiles of one name could not be told apart in the picker or in a reminder. */
+export function nameFault(name: string, others: readonly Profile[]): string | undefined {
+  if (name === '') return 'Enter a name';
+  if (characterCount(name) > MAX_NAME_LENGTH) return `Use at most ${MAX_NAME_LENGTH} characters`;
+  const taken = others.some((other) => foldCase(other.name) === foldCase(name));
+  return taken ? 'Another profile has this name' : undefined;
 }

@@ -1,60 +1,48 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { useAction } from '@/shared/hooks/useAction';
-import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
-import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
-import { FormPage } from '@/shared/ui/FormPage';
-import { Problem } from '@/shared/ui/Notice';
-import { ProgressLine } from '@/shared/ui/ProgressLine';
-import { TextField } from '@/shared/ui/TextField';
+import { LinkRow } from '@/shared/ui/InsetRow';
+import { FieldLabel } from '@/shared/ui/TextField';
 
-import { createProfile } from '../../application/saveProfile';
-import { SUGAR_UNITS, WEIGHT_UNITS, type SugarUnit, type WeightUnit } from '../../domain/profile';
 import { Disclaimer } from '../components/Disclaimer';
+import { NewProfileSteps, PROFILE_STEPS } from '../components/NewProfileSteps';
+import { Step } from '../components/Step';
 
-export function FirstLaunchScreen(): ReactElement {
-  const db = useDb();
-  const [step, setStep] = useState(1);
-  const [name, setName] = useState('');
-  const [unitGlucose, setUnitGlucose] = useState<SugarUnit>('mgdl');
-  const [unitWeight, setUnitWeight] = useState<WeightUnit>('kg');
-  const finish = useAction(() => createProfile(db, { name: name.trim(), unitGlucose, unitWeight }));
+interface Props {
+  RestoreScreen: ComponentType<{ onBack: () => void }>;
+  /** Further ways to fetch a logbook that exists already. */
+  children?: ReactNode;
+}
 
+export function FirstLaunchScreen({ RestoreScreen, children }: Props): ReactElement {
+  const [stage, setStage] = useState<'disclaimer' | 'profile' | 'restore'>('disclaimer');
+
+  if (stage === 'restore') return <RestoreScreen onBack={() => setStage('profile')} />;
+  if (stage === 'disclaimer') {
+    return (
+      <Step
+        title="BP Sugar Logbook"
+        progress={{ step: 1, of: 1 + PROFILE_STEPS }}
+        question="Before you start"
+        footer={<ActionButton label="Accept" onPress={() => setStage('profile')} />}
+      >
+        <Disclaimer />
+      </Step>
+    );
+  }
   return (
-    <FormPage
-      title="Welcome"
-      leaves="back"
-      onBack={step > 1 ? () => setStep(step - 1) : undefined}
-      footer={
-        <ActionButton
-          label={step === 1 ? 'Accept' : 'Continue'}
-          onPress={step < 3 ? () => setStep(step + 1) : finish.run}
+    <NewProfileSteps title="Welcome" stepsBefore={1} onBack={() => setStage('disclaimer')}>
+      <View className="mt-3 gap-2 border-t border-line pt-5">
+        <FieldLabel text="Already have a logbook?" />
+        <LinkRow
+          icon="download"
+          title="Restore a backup"
+          subtitle="From a file made on another phone"
+          onPress={() => setStage('restore')}
         />
-      }
-    >
-      <ProgressLine label={`Step ${step} of 3`} done={step} total={3} />
-      {step === 1 && <Disclaimer />}
-      {step === 2 && (
-        <TextField label="Profile name" autoFocus value={name} onChangeText={setName} />
-      )}
-      {step === 3 && (
-        <>
-          <ChoiceGroup
-            label="Blood sugar unit"
-            options={optionsOf(SUGAR_UNITS)}
-            value={unitGlucose}
-            onChange={setUnitGlucose}
-          />
-          <ChoiceGroup
-            label="Weight unit"
-            options={optionsOf(WEIGHT_UNITS)}
-            value={unitWeight}
-            onChange={setUnitWeight}
-          />
-        </>
-      )}
-      <Problem text={finish.problem} />
-    </FormPage>
+        {children}
+      </View>
+    </NewProfileSteps>
   );
 }

@@ -1,0 +1,106 @@
+import { aProfile, aReading, daysAgo } from '@test/logbooks';
+
+import { chooseBackup, downloadBackup } from './support/backups';
+import { choosePin } from './support/firstLaunch';
+import { openWith } from './support/seed';
+import { button, expect, shown, test } from './support/test';
+
+const reading = aReading({ takenAt: daysAgo(1), values: { mgdl: 187 }, note: 'खाली पेट' });
+const hero = (page, mgdl = 187) => button(page, `Blood sugar ${mgdl} mg/dL. Edit`);
+const fileOf = (lists) =>
+  JSON.stringify({
+    version: 1,
+    exportedAt: new Date().toISOString(),
+    profiles: [aProfile()],
+    readings: [reading],
+    medicines: [],
+    doseEvents: [],
+    ...lists,
+  });
+
+async function backUpThenDelete(page) {
+  await openWith(page, { readings: [reading] }, '/backup');
+  await expect(shown(page, 'No backup yet')).toBeVisible();
+  await expect(shown(page, 'The file is not encrypted')).toBeVisible();
+  const file = await downloadBackup(page);
+  await expect(shown(page, /^Last backup: \d/)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await hero(page).click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(shown(page, 'No readings yet')).toBeVisible();
+  await page.goto('/backup');
+  await chooseBackup(page, file);
+}
+
+test('a deleted reading is back after a restore with Replace', async ({ page }) => {
+  await backUpThenDelete(page);
+  await button(page, 'Replace').click();
+  await expect(shown(page, 'Backup restored: 1 record added')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(hero(page)).toBeVisible();
+});
+
+test('Merge leaves a deleted reading deleted, and says so', async ({ page }) => {
+  await backUpThenDelete(page);
+  await button(page, 'Merge').click();
+  await expect(shown(page, '0 records added, 0 changed, 0 removed, 1 left deleted')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'No readings yet')).toBeVisible();
+});
+
+test('Replace says what it will remove, and can be undone after a restart', async ({ page }) => {
+  await openWith(page, { readings: [reading, aReading({ values: { mgdl: 93 } })] }, '/backup');
+  await chooseBackup(page, fileOf({}));
+  await expect(shown(page, 'Replace will remove 1 newer record.')).toBeVisible();
+  await button(page, 'Replace').click();
+  await expect(shown(page, 'Backup restored')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(hero(page)).toBeVisible();
+
+  await page.goto('/backup');
+  await button(page, 'Undo Replace').click();
+  await button(page, 'Undo').click();
+  await expect(shown(page, 'The Replace was undone.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(hero(page, 93)).toBeVisible();
+});
+
+test('a bad file is refused with its cause, and changes nothing', async ({ page }) => {
+  const pressure = { ...reading, id: 'p', type: 'bp', values: { sys: 'abc', dia: 80 } };
+  await openWith(page, { readings: [aReading({ values: { mgdl: 93 } })] }, '/backup');
+  for (const [file, cause] of [
+    [fileOf({ version: 2 }), 'This app reads version 1 only'],
+    [fileOf({}).slice(0, -20), 'It is not JSON'],
+    [fileOf({ readings: [reading, pressure] }), 'Reading 2, values.sys: Systolic must be a number'],
+    [Buffer.from([0xff, 0xd8, 0xff, 0xe0]), 'not UTF-8'],
+  ]) {
+    await chooseBackup(page, file);
+    await expect(shown(page, cause)).toBeVisible();
+    await expect(shown(page, 'This file is not a valid backup', { exact: true })).toBeVisible();
+    await button(page, 'Back').click();
+  }
+  await button(page, 'Back').click();
+  await expect(hero(page, 93)).toBeVisible();
+});
+
+test('a new phone restores at first launch, and asks for a new PIN', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Accept').click();
+  await chooseBackup(page, fileOf({ profiles: [aProfile({ locked: true })] }));
+  await button(page, 'Replace').click();
+  await expect(shown(page, 'Choose a new PIN')).toBeVisible();
+  await expect(hero(page)).toHaveCount(0);
+  await choosePin(page, '2468');
+  await expect(hero(page)).toBeVisible();
+});
+
+test('Home mentions 30 days of readings without a backup, until there is one', async ({ page }) => {
+  await openWith(page, { readings: [reading, aReading({ takenAt: daysAgo(31) })] });
+  await button(page, 'Time for a backup').click();
+  await downloadBackup(page);
+  await button(page, 'Back').click();
+  await expect(hero(page)).toBeVisible();
+  await expect(button(page, 'Time for a backup')).toHaveCount(0);
+});

@@ -1,0 +1,2 @@
+/** On a phone a new navigator starts at Home anyway. */
+export function forgetAddress(): void {}

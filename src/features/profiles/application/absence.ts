@@ -1,0 +1,26 @@
+import { AppState } from 'react-native';
+
+import { BACKGROUND_LIMIT_MS } from '../domain/lock';
+
+/** Calls `lock` after a minute in the background. Returns the function that stops watching. */
+export function onLongAbsence(lock: () => void): () => void {
+  let leftAt: number | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background' && leftAt === undefined) {
+      leftAt = Date.now();
+      timer = setTimeout(lock, BACKGROUND_LIMIT_MS);
+    } else if (state === 'active' && leftAt !== undefined) {
+      // A phone may have frozen the timer, and someone may have put the clock back.
+      const away = Date.now() - leftAt;
+      if (away >= BACKGROUND_LIMIT_MS || away < 0) lock();
+      leftAt = undefined;
+      clearTimeout(timer);
+    }
+  });
+  return () => {
+    subscription.remove();
+    clearTimeout(timer);
+  };
+}

@@ -1,0 +1,36 @@
+import type { Db } from '@/shared/db/tables';
+import { newId } from '@/shared/records/newId';
+import { Refusal } from '@/shared/utils/errors';
+
+import type { LockSecrets } from '../domain/lock';
+import { nameFault, tidyName } from '../domain/profile';
+import { listProfiles } from '../infrastructure/profileTable';
+import { admit } from './access';
+import { storeLock } from './changeLock';
+import { changeProfile, createProfile, type ProfileDetails } from './saveProfile';
+
+/** The name as it will be stored. `id` is the profile that takes it, if that exists already. */
+export async function checkedName(db: Db, typed: string, id?: string): Promise<string> {
+  const name = tidyName(typed);
+  const others = (await listProfiles(db)).filter((profile) => profile.id !== id);
+  const fault = nameFault(name, others);
+  if (fault) throw new Refusal(fault);
+  return name;
+}
+
+/** Creates a profile and opens it. Its lock is stored first, so it never exists without it. */
+export async function addProfile(
+  db: Db,
+  details: ProfileDetails,
+  secrets?: LockSecrets,
+): Promise<void> {
+  const name = await checkedName(db, details.name);
+  const id = newId();
+  if (secrets) await storeLock(id, secrets);
+  await createProfile(db, { ...details, id, name, locked: secrets !== undefined });
+  admit(id);
+}
+
+export async function renameProfile(db: Db, id: string, typed: string): Promise<void> {
+  await changeProfile(db, id, { name: await checkedName(db, typed, id) });
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { Icon } from '@/shared/ui/Icon';
+import { Loaded } from '@/shared/ui/Loaded';
+import { Page } from '@/shared/ui/Page';
+import { Panel } from '@/shared/ui/Panel';
+import { ThemedText } from '@/shared/ui/ThemedText';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import { switchToProfile } from '../../application/access';
+import { isLocked, type Member } from '../../application/household';
+import { Avatar } from '../components/Avatar';
+import { NewProfileSteps } from '../components/NewProfileSteps';
+import { useMembers } from '../useLocks';
+
+interface RowProps {
+  member: Member;
+  open: boolean;
+  onPress: () => void;
+}
+
+function MemberRow({ member, open, onPress }: RowProps): ReactElement {
+  const { name } = member.profile;
+  const locked = isLocked(member);
+  const closed = locked
+    ? { text: 'Locked', icon: 'lock' as const }
+    : { text: 'No PIN', icon: 'chevron-right' as const };
+  const { text, icon } = open ? { text: 'Open now', icon: 'check-circle' as const } : closed;
+  return (
+    <Touchable
+      aria-label={`${name}, ${text}`}
+      onPress={onPress}
+      className={`flex-row items-center gap-3 rounded-card border p-3 ${open ? 'border-link bg-tint' : 'border-transparent bg-inset'}`}
+    >
+      <Avatar name={name} />
+      <View className="flex-1">
+        <ThemedText size="lead" weight="strong">
+          {name}
+        </ThemedText>
+        <ThemedText size="detail" colour="soft">
+          {text}
+        </ThemedText>
+      </View>
+      <Icon name={icon} colour={open ? 'link' : 'soft'} />
+    </Touchable>
+  );
+}
+
+interface Props {
+  /** The profile that `onBack` returns to, and whether it is past its lock. */
+  current: { id: string; open: boolean };
+  onBack: () => void;
+  children?: ReactNode;
+}
+
+/** Needs no navigator, so that the Lock screen can lead to it too. */
+export function ProfilePicker({ current, onBack, children }: Props): ReactElement {
+  const members = useMembers();
+  const [adding, setAdding] = useState(false);
+  if (adding) return <NewProfileSteps title="Add profile" onBack={() => setAdding(false)} />;
+
+  const pick = (id: string): void => (id === current.id ? onBack() : switchToProfile(id));
+  return (
+    <Page title="Profiles" onBack={onBack}>
+      <Panel title="Who is using the app?">
+        <Loaded query={members}>
+          {(list) =>
+            list.map((member) => (
+              <MemberRow
+                key={member.profile.id}
+                member={member}
+                open={current.open && member.profile.id === current.id}
+                onPress={() => pick(member.profile.id)}
+              />
+            ))
+          }
+        </Loaded>
+        <ActionButton
+          look="quiet"
+          icon="plus"
+          label="Add profile"
+          onPress={() => setAdding(true)}
+        />
+      </Panel>
+      {children}
+    </Page>
+  );
+}
