@@ -15,6 +15,7 @@ import { TIME_OF_DAY_AXIS, type Measure, type Series } from '../domain/series';
 import { targetsInUse, type ChartTargets } from '../domain/targetsInUse';
 import { summariseDays } from '../infrastructure/seriesQueries';
 import { loadSeries, measureOf } from './loadSeries';
+import { loadTagFinding, type TagFinding } from './loadTagFinding';
 
 export interface ChartRequest {
   type: ReadingType;
@@ -34,6 +35,7 @@ export interface ChartView extends ChartRequest {
   earlierDay?: Day;
   sugar?: SugarDetails;
   timeOfDay?: Series;
+  tagFinding?: TagFinding;
 }
 
 async function loadFigures(
@@ -72,12 +74,13 @@ export async function loadChartView(
   request: ChartRequest,
 ): Promise<ChartView> {
   const { type, period, filter } = request;
-  const [{ summary, sugar }, series, timeOfDay] = await Promise.all([
+  const [{ summary, sugar }, series, timeOfDay, tagFinding] = await Promise.all([
     loadFigures(db, profile, request),
     loadSeries(db, profile, type, filter),
     type === 'glucose' && period !== 'day'
       ? loadSeries(db, profile, type, filter, TIME_OF_DAY_AXIS)
       : undefined,
+    loadTagFinding(db, profile, type, filter),
   ]);
   const units = unitsOf(series.points.at(-1)?.reading ?? { values: {} }, profile);
   return {
@@ -90,5 +93,6 @@ export async function loadChartView(
     earlierDay: summary.count === 0 ? await lastDayUpTo(db, profile, request) : undefined,
     sugar,
     timeOfDay,
+    tagFinding,
   };
 }

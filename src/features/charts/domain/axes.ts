@@ -1,3 +1,4 @@
+import type { TargetBand } from '@/features/readings/domain/kinds/kind';
 import { daysIn, type DayRange } from '@/features/readings/domain/period';
 import type { Scale } from '@/features/readings/domain/scale';
 import { formatDay } from '@/shared/utils/dateWords';
@@ -28,6 +29,27 @@ export function valueAxis(
   const room = (end: string): number =>
     points.some(({ offScale }) => offScale === end) ? 2 * margin : margin;
   return { bottom: Math.max(0, lowest - room('LO')), top: highest + room('HI') };
+}
+
+const PAIRED_BAND_DEPTH = 10;
+
+/**
+ * Where to shade. An open end runs to the end of the axis, but systolic's stops under its own
+ * line: further down it would make a high diastolic look within target.
+ */
+export function shadedRanges(
+  bands: readonly TargetBand[],
+  points: readonly ChartPoint[],
+  scale: Scale,
+  axis: ValueAxis,
+): ValueAxis[] {
+  return bands.map(({ low, high }, index) => {
+    const top = high === undefined ? axis.top : scale.fromStored(high);
+    if (low !== undefined) return { bottom: scale.fromStored(low), top };
+    if (index === bands.length - 1) return { bottom: axis.bottom, top };
+    const ownLine = points.flatMap(({ amount }) => amount ?? []).map(scale.fromStored);
+    return { bottom: Math.min(top - PAIRED_BAND_DEPTH, ...ownLine), top };
+  });
 }
 
 export interface Tick {

@@ -48,9 +48,12 @@ export interface Axis {
   firstDay?: Day;
   span: number;
   stretch: number;
+  /** Thinning also keeps the extremes of each step of this height, so that a cloud keeps its shape. */
+  layer?: number;
 }
 
-export const TIME_OF_DAY_AXIS: Axis = { span: DAY_MINUTES, stretch: 60 };
+/** For sugar: its layers are in mg/dL. */
+export const TIME_OF_DAY_AXIS: Axis = { span: DAY_MINUTES, stretch: 60, layer: 40 };
 
 /** Stretches of an hour for a day, 6 hours for a week, a day for a month and a week for a year. */
 export function periodAxis(range: DayRange): Axis {

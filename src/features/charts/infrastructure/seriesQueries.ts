@@ -16,10 +16,13 @@ import {
   type StretchAverage,
 } from '../domain/series';
 
-/** One row for each day that has a matching reading: its last one, with the day's total as the amount. */
+/**
+ * One row for each day that has a matching reading, with the day's total as the amount. It stands
+ * for the day's last reading, or for the last with a note or tag, so that the day is marked.
+ */
 function dayTotalsSql(db: Db, owner: Owner, filter: ReadingFilter): RawBuilder<unknown> {
   return sql`(
-    select rowKey, max(instant), profileId, type, day, day || 'T12:00' as takenAt,
+    select rowKey, max(instant + iif(searchText is null, 0, 1 << 42)), profileId, type, day, day || 'T12:00' as takenAt,
       ${DAY_TOTAL} as amount, null as secondAmount, null as offScale
     from ${matchingReadings(db, owner, filter).selectAll()} as readings group by day)`;
 }
@@ -60,13 +63,18 @@ export async function readSeries(
   const drawable = sql`from ${source} where amount is not null or offScale is not null`;
   const minute = minuteSql(axis);
   // Stretches are counted from the end of the axis, so that the latest one is whole.
+  const stretch = sql`(${sql.lit(axis.span - 1)} - ${minute}) / ${sql.lit(axis.stretch)}`;
+  const layer = axis.layer ? sql`cast(amount / ${axis.layer} as integer)` : sql`null`;
   const { rows } = await sql<StretchRow>`
-    select count(*) as count, count(amount) as measured, avg(iif(amount is null, null, ${minute})) as minute,
-      avg(amount) as amount, avg(secondAmount) as secondAmount, ${EXTREME_ROWS} as extremeRows
-    ${drawable}
-    group by (${sql.lit(axis.span - 1)} - ${minute}) / ${sql.lit(axis.stretch)} order by 3`.execute(
-    db,
-  );
+    select sum(count) as count, sum(measured) as measured, total(minutes) / sum(measured) as minute,
+      total(amounts) / sum(measured) as amount, sum(secondAmounts) / sum(measured) as secondAmount,
+      group_concat(extremeRows) as extremeRows
+    from (
+      select ${stretch} as stretch, ${layer} as layer, count(*) as count, count(amount) as measured,
+        total(iif(amount is null, 0, ${minute})) as minutes, total(amount) as amounts,
+        sum(secondAmount) as secondAmounts, ${EXTREME_ROWS} as extremeRows
+      ${drawable} group by 1, 2)
+    group by stretch order by stretch desc`.execute(db);
 
   const thinned = rows.reduce((sum, { count }) => sum + count, 0) > MAX_POINTS;
   const extremes = `[${rows.map(({ extremeRows }) => extremeRows).join()}]`;

@@ -8,7 +8,8 @@ import type { Db } from '@/shared/db/tables';
 
 import type { ContextFigures } from '../domain/contextFigures';
 import type { MealRise } from '../domain/mealRise';
-import { mealRises, slotsInUse } from '../infrastructure/sugarQueries';
+import { mealRises } from '../infrastructure/pairQueries';
+import { slotsInUse } from '../infrastructure/sugarQueries';
 import { loadContextFigures } from './loadContextFigures';
 import { loadLows } from './loadLows';
 

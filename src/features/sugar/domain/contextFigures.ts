@@ -23,6 +23,9 @@ export function shownChange(from: number, to: number, scale: Scale): number {
   return roundTo(shown(to) - shown(from), scale.decimals);
 }
 
+export const formatSize = (change: number, scale: Scale): string =>
+  withUnit(formatInUnit(Math.abs(change), scale), scale.unit);
+
 /** "6 mg/dL lower than the week before". Undefined unless both periods have a number. */
 export function describeChange(
   { summary, previousAverage }: ContextFigures,
@@ -32,8 +35,7 @@ export function describeChange(
   if (previousAverage === undefined || !summary.numbers) return undefined;
   const change = shownChange(previousAverage, summary.numbers.average.amount, scale);
   if (change === 0) return `the same as the ${periodName} before`;
-  const size = withUnit(formatInUnit(Math.abs(change), scale), scale.unit);
-  return `${size} ${change > 0 ? 'higher' : 'lower'} than the ${periodName} before`;
+  return `${formatSize(change, scale)} ${change > 0 ? 'higher' : 'lower'} than the ${periodName} before`;
 }
 
 /** With fewer readings the spread says more about chance than about the person. */

@@ -1,32 +1,39 @@
-import { MEALS, type Meal } from '@/features/readings/domain/reading';
-import {
-  formatInUnit,
-  formatStored,
-  formatWithUnit,
-  withUnit,
-  type Scale,
-} from '@/features/readings/domain/scale';
+import { MEALS, type LoggedReading, type Meal } from '@/features/readings/domain/reading';
+import { formatStored, formatWithUnit, type Scale } from '@/features/readings/domain/scale';
 
-import { shownChange } from './contextFigures';
+import { formatSize, shownChange } from './contextFigures';
 
 /** A reading longer than this before an after-meal one belongs to another meal. */
 export const MAX_PAIR_HOURS = 4;
 
-/** The before-and-after pairs of one meal. Averages are in mg/dL. */
-export interface MealRise {
-  /** Null where neither reading names the meal. */
-  meal: Meal | null;
-  pairs: number;
+/** Sugar before and after a meal, in mg/dL. */
+interface Rise {
   before: number;
   after: number;
 }
 
+/** The averages of one meal's pairs. */
+export interface MealRise extends Rise {
+  /** Null where neither reading names the meal. */
+  meal: Meal | null;
+  pairs: number;
+}
+
+export interface MealPair extends Rise {
+  /** The one after the meal. */
+  reading: LoggedReading;
+}
+
 export const MEAL_ORDER = [...(Object.keys(MEALS) as Meal[]), null];
 
-/** "Average rise 48 mg/dL, from 102 to 150 mg/dL". */
-export function describeRise({ pairs, before, after }: MealRise, scale: Scale): string {
+export const nameMeal = (meal: Meal | null): string => (meal ? MEALS[meal] : 'Meal not named');
+
+/** "rise 48 mg/dL". */
+export function describeRise({ before, after }: Rise, scale: Scale): string {
   const change = shownChange(before, after, scale);
-  const [rise, fall] = pairs === 1 ? ['Rise', 'Fall'] : ['Average rise', 'Average fall'];
-  const size = withUnit(formatInUnit(Math.abs(change), scale), scale.unit);
-  return `${change < 0 ? fall : rise} ${size}, from ${formatStored(before, scale)} to ${formatWithUnit(after, scale)}`;
+  return `${change < 0 ? 'fall' : 'rise'} ${formatSize(change, scale)}`;
 }
+
+/** "102 to 150 mg/dL". */
+export const describeEnds = ({ before, after }: Rise, scale: Scale): string =>
+  `${formatStored(before, scale)} to ${formatWithUnit(after, scale)}`;

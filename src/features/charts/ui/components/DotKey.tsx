@@ -8,6 +8,7 @@ import { usePalette } from '@/shared/ui/theme/useTheme';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
 import type { ChartPoint } from '../../domain/series';
+import type { ChartTargets } from '../../domain/targetsInUse';
 import { isAnnotated } from './PlotDot';
 
 function Entry({ label, children }: { label: string; children?: ReactElement }): ReactElement {
@@ -21,8 +22,14 @@ function Entry({ label, children }: { label: string; children?: ReactElement }):
   );
 }
 
-/** Names each colour and shape that the plot uses. */
-export function DotKey({ points }: { points: readonly ChartPoint[] }): ReactElement {
+/** Names each colour, shape and target that the plot uses. */
+export function DotKey({
+  points,
+  targets: { bands, captions },
+}: {
+  points: readonly ChartPoint[];
+  targets: ChartTargets;
+}): ReactElement {
   const palette = usePalette();
   const { targets } = useOpenProfile();
   const used = new Set(points.map(({ reading }) => categoryOf(reading, targets)));
@@ -48,6 +55,13 @@ export function DotKey({ points }: { points: readonly ChartPoint[] }): ReactElem
           </View>
         </Entry>
       )}
+      {captions.map((caption) => (
+        <Entry key={caption} label={caption}>
+          {bands.length > 0 ? (
+            <View className="h-3 w-3 border-y border-outline bg-tint" />
+          ) : undefined}
+        </Entry>
+      ))}
     </View>
   );
 }

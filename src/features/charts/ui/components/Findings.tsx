@@ -8,6 +8,7 @@ import { Panel } from '@/shared/ui/Panel';
 import type { ChartView } from '../../application/loadChartView';
 import { ContextsPanel } from './ContextsPanel';
 import { StandingPanel } from './StandingPanel';
+import { TagPanel } from './TagPanel';
 import { TimeOfDayPanel } from './TimeOfDayPanel';
 
 /** The cards under the chart. Each leaves itself out when it has nothing to say. */
@@ -16,6 +17,7 @@ export function Findings({ view }: { view: ChartView }): ReactElement {
   return (
     <>
       <StandingPanel view={view} />
+      <TagPanel view={view} />
       {sugar && (
         <>
           <ContextsPanel contexts={sugar.contexts} period={period} units={units} />
@@ -26,7 +28,7 @@ export function Findings({ view }: { view: ChartView }): ReactElement {
             count={summary.categories.low ?? 0}
           />
           <TimeOfDayPanel view={view} />
-          <MealRisesPanel rises={sugar.rises} />
+          <MealRisesPanel filter={filter} rises={sugar.rises} />
           {sugar.hba1c && (
             <Panel title="Latest measured HbA1c">
               <NotedReading reading={sugar.hba1c} />

@@ -13,7 +13,7 @@ import { CATEGORIES } from '@/features/readings/domain/category';
 import type { Scale } from '@/features/readings/domain/scale';
 import { usePalette } from '@/shared/ui/theme/useTheme';
 
-import { spacedTicks, valueAxis, type Tick } from '../../domain/axes';
+import { shadedRanges, spacedTicks, valueAxis, type Tick } from '../../domain/axes';
 import { dotsOf, nearestDot, type Dot } from '../../domain/dots';
 import type { ChartPoint, LinePoint, Series } from '../../domain/series';
 import type { ChartTargets } from '../../domain/targetsInUse';
@@ -25,7 +25,7 @@ const LABEL_WIDTH = 26;
 const LETTER_WIDTH = 8.5;
 /** The padding that chart-kit puts around the plot. It matters only for finding the nearest dot. */
 const INSET = { left: LABEL_WIDTH + 18, right: 18, top: 16, bottom: 34 };
-const MANY_DOTS = 50;
+const MANY_DOTS = 36;
 
 /** chart-kit's axis spans its data, so the period's ends and its ticks go in as rows too. */
 type Row = {
@@ -109,7 +109,7 @@ function SizedPlot({
         {...{ x, y, palette }}
         point={dot.point}
         colour={palette[`${tone}-mark`]}
-        radius={dots.length > 4 * MANY_DOTS ? 1.75 : dots.length > MANY_DOTS ? 2.5 : 4}
+        radius={dots.length > 5 * MANY_DOTS ? 2 : dots.length > MANY_DOTS ? 2.75 : 4.5}
         picked={dot.point === picked}
         named={fewOffScale}
       />
@@ -146,9 +146,9 @@ function SizedPlot({
         formatYLabel={(value) => (value >= 1000 ? `${value / 1000}k` : String(value))}
         yAxisLabelWidth={LABEL_WIDTH}
         yDomain={[axis.bottom, axis.top]}
-        referenceBands={targets.bands.map(({ low, high }) => ({
-          y1: low === undefined ? axis.bottom : scale.fromStored(low),
-          y2: high === undefined ? axis.top : scale.fromStored(high),
+        referenceBands={shadedRanges(targets.bands, points, scale, axis).map(({ bottom, top }) => ({
+          y1: bottom,
+          y2: top,
           color: palette.main,
           opacity: 0.14,
         }))}

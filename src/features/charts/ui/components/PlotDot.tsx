@@ -10,6 +10,8 @@ export const LABEL_FONT = { fontFamily: FONTS.regular, fontSize: TEXT_SIZES.capt
 export const isAnnotated = ({ reading }: ChartPoint): boolean =>
   reading.note !== undefined || reading.tags.length > 0;
 
+const RING = 1.5;
+
 interface Props {
   x: number;
   y: number;
@@ -33,6 +35,7 @@ export function PlotDot({
   named,
   palette,
 }: Props): ReactElement {
+  const ringed = isAnnotated(point);
   const tip = point.offScale === 'HI' ? -1 : 1;
   const size = radius + 1.5;
   return (
@@ -40,15 +43,15 @@ export function PlotDot({
       {picked && (
         <Circle cx={x} cy={y} r={13} fill={colour} fillOpacity={0.25} stroke={palette.ink} />
       )}
-      {isAnnotated(point) && (
+      {ringed && (
         <Circle
           testID="note-ring"
           cx={x}
           cy={y}
-          r={radius * 1.7}
+          r={radius * RING}
           fill={palette.card}
           stroke={colour}
-          strokeWidth={radius / 3}
+          strokeWidth={radius / 3.5}
         />
       )}
       {point.offScale ? (
@@ -58,12 +61,12 @@ export function PlotDot({
           fill={colour}
         />
       ) : (
-        <Circle testID="chart-dot" cx={x} cy={y} r={radius} fill={colour} />
+        <Circle testID="chart-dot" cx={x} cy={y} r={ringed ? radius * 0.8 : radius} fill={colour} />
       )}
       {point.offScale && named && (
         <Text
           {...LABEL_FONT}
-          x={x - radius * 1.7 - 2}
+          x={x - radius * RING - 3}
           y={y + 4}
           textAnchor="end"
           fill={palette.ink}

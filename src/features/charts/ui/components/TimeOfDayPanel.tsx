@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatStored } from '@/features/readings/domain/scale';
+import { formatStored, formatWithUnit } from '@/features/readings/domain/scale';
 import { mainScale } from '@/features/readings/domain/wording';
 import { Figures } from '@/shared/ui/Figures';
 import { Panel } from '@/shared/ui/Panel';
@@ -17,12 +17,14 @@ export function TimeOfDayPanel({ view }: { view: ChartView }): ReactElement | nu
   if (!timeOfDay || parts.length < 2) return null;
   const scale = mainScale(type, units);
   const figures = parts.map(({ hours, average }) => ({
-    label: hours,
+    label: `Average\n${hours}`,
     value: formatStored(average, scale),
     unit: scale.unit,
   }));
-  const inWords = figures.map(({ label, value, unit }) => `${label}, ${value} ${unit}`).join('; ');
-  const dots = timeOfDay.thinned ? 'its lowest and highest reading' : 'your readings';
+  const inWords = parts
+    .map(({ hours, average }) => `${hours}, ${formatWithUnit(average, scale)}`)
+    .join('; ');
+  const sample = timeOfDay.thinned && 'The dots are a sample that keeps the lowest and highest.';
   return (
     <Panel title="Time of day">
       <PickablePlot
@@ -35,9 +37,7 @@ export function TimeOfDayPanel({ view }: { view: ChartView }): ReactElement | nu
       >
         <Remarks
           size="caption"
-          lines={[
-            `All days laid over 24 hours. The line is the average of each hour; the dots are ${dots}. Averages:`,
-          ]}
+          lines={['All days over 24 hours, with each hour’s average as the line.', sample]}
         />
       </PickablePlot>
       <Figures figures={figures} />

@@ -72,11 +72,12 @@ function TooFew({ view: { type, filter, series, earlierDay }, onGoTo }: Props): 
 /** The chart with its figures. */
 export function Trend({ view, onGoTo }: Props): ReactElement {
   const { type, filter, series, summary, targets, units, measure, sugar } = view;
+  const drawn = series.points.length >= 2;
   const figures = figuresOf(view);
   const inWords = figures.map(({ label, value, unit = '' }) => `${label} ${withUnit(value, unit)}`);
   return (
     <>
-      {series.points.length < 2 ? (
+      {!drawn ? (
         <TooFew view={view} onGoTo={onGoTo} />
       ) : (
         <PickablePlot
@@ -87,11 +88,7 @@ export function Trend({ view, onGoTo }: Props): ReactElement {
           targets={targets}
           scale={mainScale(type, units)}
         >
-          <DotKey points={series.points} />
-          <Remarks
-            size="caption"
-            lines={[...targets.captions, explainPlot(type, measure, series)]}
-          />
+          <DotKey points={series.points} targets={targets} />
         </PickablePlot>
       )}
       {summary.count > 0 && <Figures figures={figures} />}
@@ -100,6 +97,7 @@ export function Trend({ view, onGoTo }: Props): ReactElement {
         lines={[
           sugar && sugar.contexts.length > 1 && 'All contexts together. Each is shown apart below.',
           describeOffScale(summary),
+          drawn && explainPlot(type, measure, series),
         ]}
       />
     </>

@@ -1,26 +1,93 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
-import { MEALS } from '@/features/readings/domain/reading';
+import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import type { ReadingFilter } from '@/features/readings/domain/filter';
+import type { Scale } from '@/features/readings/domain/scale';
 import { mainScale } from '@/features/readings/domain/wording';
-import { InsetRow } from '@/shared/ui/InsetRow';
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { BottomSheet } from '@/shared/ui/BottomSheet';
+import { InsetRow, LinkRow } from '@/shared/ui/InsetRow';
+import { Loaded } from '@/shared/ui/Loaded';
 import { Panel } from '@/shared/ui/Panel';
+import { weekdayAndDate } from '@/shared/utils/dateWords';
+import { clockOf, dayOf } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
+import { capitalise } from '@/shared/utils/text';
 
-import { describeRise, type MealRise } from '../../domain/mealRise';
+import { describeEnds, describeRise, nameMeal, type MealRise } from '../../domain/mealRise';
+import { mealPairs } from '../../infrastructure/pairQueries';
+import { NoteAndTags } from './NotedReading';
 
-export function MealRisesPanel({ rises }: { rises: readonly MealRise[] }): ReactElement | null {
+const PAGE = 30;
+
+function Pairs({
+  filter,
+  rise,
+  scale,
+}: {
+  filter: ReadingFilter;
+  rise: MealRise;
+  scale: Scale;
+}): ReactElement {
+  const [limit, setLimit] = useState(PAGE);
+  const query = useProfileQuery(['mealPairs', filter, rise.meal, limit], (db, profile) =>
+    mealPairs(db, profile, filter, rise.meal, limit),
+  );
+  return (
+    <>
+      <Loaded query={query}>
+        {(pairs) =>
+          pairs.map(({ reading, ...pair }) => (
+            <InsetRow
+              key={reading.id}
+              title={capitalise(describeRise(pair, scale))}
+              subtitle={`${describeEnds(pair, scale)} · ${weekdayAndDate(dayOf(reading.takenAt))}, ${clockOf(reading.takenAt)}`}
+            >
+              <NoteAndTags reading={reading} />
+            </InsetRow>
+          ))
+        }
+      </Loaded>
+      {limit < rise.pairs && (
+        <ActionButton
+          look="link"
+          compact
+          label="Show earlier pairs"
+          onPress={() => setLimit(limit + PAGE)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MealRisesPanel({
+  filter,
+  rises,
+}: {
+  filter: ReadingFilter;
+  rises: readonly MealRise[];
+}): ReactElement | null {
   const scale = mainScale('glucose', useOpenProfile());
+  const [open, setOpen] = useState<MealRise>();
   if (rises.length === 0) return null;
   return (
     <Panel title="Before and after meals">
       {rises.map((rise) => (
-        <InsetRow
-          key={rise.meal ?? 'unnamed'}
-          title={`${rise.meal ? MEALS[rise.meal] : 'Meal not named'} · ${countOf(rise.pairs, 'pair')}`}
-          subtitle={describeRise(rise, scale)}
+        <LinkRow
+          key={nameMeal(rise.meal)}
+          title={`${nameMeal(rise.meal)}: ${describeRise(rise, scale)}`}
+          subtitle={`${describeEnds(rise, scale)}, ${rise.pairs > 1 ? 'average of ' : ''}${countOf(rise.pairs, 'pair')}`}
+          onPress={() => setOpen(rise)}
         />
       ))}
+      {open && (
+        <BottomSheet
+          title={`${nameMeal(open.meal)}: before and after`}
+          onClose={() => setOpen(undefined)}
+        >
+          <Pairs filter={filter} rise={open} scale={scale} />
+        </BottomSheet>
+      )}
     </Panel>
   );
 }

@@ -6,32 +6,40 @@ import type { LoggedReading } from '@/features/readings/domain/reading';
 import { ReadingRow } from '@/features/readings/ui/components/ReadingRow';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
+export function NoteAndTags({
+  reading: { note, tags },
+}: {
+  reading: LoggedReading;
+}): ReactElement | null {
+  if (!note && tags.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-1.5 pb-1">
+      {note ? (
+        <ThemedText size="detail" className="w-full">
+          {note}
+        </ThemedText>
+      ) : null}
+      {tags.map((tag) => (
+        <View key={tag} className="max-w-full rounded-input bg-tint px-2.5 py-0.5">
+          <ThemedText size="detail" colour="link">
+            {tag}
+          </ThemedText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** A dated reading with its whole note and its tags. A tap opens Edit. */
 export function NotedReading({ reading }: { reading: LoggedReading }): ReactElement {
   const navigation = useNavigation();
-  const { id, note, tags } = reading;
   return (
     <ReadingRow
       reading={reading}
       showsDay
-      onPress={() => navigation.navigate('EditReading', { id })}
+      onPress={() => navigation.navigate('EditReading', { id: reading.id })}
     >
-      {(note !== undefined || tags.length > 0) && (
-        <View className="flex-row flex-wrap gap-1.5 pb-1">
-          {note ? (
-            <ThemedText size="detail" className="w-full">
-              {note}
-            </ThemedText>
-          ) : null}
-          {tags.map((tag) => (
-            <View key={tag} className="max-w-full rounded-input bg-tint px-2.5 py-0.5">
-              <ThemedText size="detail" colour="link">
-                {tag}
-              </ThemedText>
-            </View>
-          ))}
-        </View>
-      )}
+      <NoteAndTags reading={reading} />
     </ReadingRow>
   );
 }
