@@ -1,8 +1,9 @@
 import { ArticleScreen } from '@/features/learn/ui/screens/ArticleScreen';
 import { LearnScreen } from '@/features/learn/ui/screens/LearnScreen';
+import { ReportsScreen } from '@/features/reports/ui/screens/ReportsScreen';
 
 import type { Wiring } from './wiring';
 
 export const reports: Wiring = {
-  screens: { Learn: LearnScreen, Article: ArticleScreen },
+  screens: { Reports: ReportsScreen, Learn: LearnScreen, Article: ArticleScreen },
 };

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,16 +7,20 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
-import { searchFoods } from '../../domain/food';
+import { searchFoods, type Food } from '../../domain/food';
 import { FOODS } from '../../infrastructure/foods';
 import { FoodCard } from './FoodCard';
 
 export function FoodList({ query }: { query: string }): ReactElement {
   const found = searchFoods(FOODS, query);
+  const list = useRef<FlashListRef<Food>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
   return (
     <FlashList
-      // A new search starts at the top.
-      key={query}
+      ref={list}
+      maintainVisibleContentPosition={{ disabled: true }}
       data={found}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <FoodCard food={item} />}
@@ -26,7 +30,8 @@ export function FoodList({ query }: { query: string }): ReactElement {
       contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom + 32 }}
       ListHeaderComponent={
         <ThemedText role="status" size="detail" colour="soft" className="px-5 py-3">
-          {countOf(found.length, 'food')}. Recipes and portions vary, so figures are approximate.
+          {countOf(found.length, 'food')}. All figures are approximate. Estimates were made by an AI
+          model, not a clinician.
         </ThemedText>
       }
       ListEmptyComponent={

@@ -1,0 +1,81 @@
+import { aReading, daysAgo, randomReadings } from '@test/logbooks';
+import { aDoseEvent, aMedicine, randomMedicines, withMedicines } from '@test/medicines';
+import { testLogbook } from '@test/database';
+
+import { periodEnding } from '@/features/readings/domain/period';
+import { doctorPageHtml } from '@/features/reports/application/doctorPage';
+import { addDays, localDay } from '@/shared/utils/days';
+
+import { openWith } from './support/seed';
+import { button, choice, expect, shown, test } from './support/test';
+
+const pressure = (days, sys, dia, tags = []) =>
+  aReading({ type: 'bp', values: { sys, dia }, takenAt: daysAgo(days), tags });
+
+const READINGS = [
+  pressure(1, 124, 78),
+  pressure(2, 126, 78),
+  pressure(3, 134, 87, ['stress']),
+  pressure(9, 144, 93),
+];
+
+test('a report tells the week and the month, and steps back in time', async ({ page }) => {
+  const [startDate, endDate] = [-3, -2].map((days) => addDays(localDay(), days));
+  const medicine = aMedicine({ startDate, endDate });
+  const doseEvents = [aDoseEvent(medicine, { day: startDate })];
+  const also = withMedicines({ medicines: [medicine], doseEvents });
+  await openWith(page, { readings: READINGS, also }, '/reports');
+  await expect(
+    shown(
+      page,
+      'Your average blood pressure was 128/81, mostly Elevated; 1 of 3 readings was Stage 1.',
+    ),
+  ).toBeVisible();
+  await expect(shown(page, 'The average is down from 144/93 the week before.')).toBeVisible();
+  await expect(shown(page, 'Your most used tag was “stress” (1 reading).')).toBeVisible();
+  await expect(shown(page, 'You took 1 of 2 doses (50%); 1 was missed.')).toBeVisible();
+  await expect(button(page, 'Next week')).toBeDisabled();
+
+  await button(page, 'Previous week').click();
+  await expect(shown(page, '144/93; the only reading was Stage 2.')).toBeVisible();
+  await button(page, 'Previous week').click();
+  await expect(shown(page, 'No readings in this week.')).toBeVisible();
+  await button(page, 'Next week').click();
+  await button(page, 'Next week').click();
+
+  await choice(page, 'Month').click();
+  await expect(
+    shown(page, '132/84, with mixed results; 1 of 4 readings was Stage 2.'),
+  ).toBeVisible();
+});
+
+test('tags narrow a report, and Share opens Export on its dates', async ({ page }) => {
+  await openWith(page, { readings: READINGS }, '/reports');
+  await button(page, 'Tags: Any tag').click();
+  await page.getByRole('checkbox', { name: 'stress' }).click();
+  await button(page, 'Done').click();
+  await expect(shown(page, '134/87; the only reading was Stage 1.')).toBeVisible();
+
+  await button(page, 'Share').click();
+  await expect(page).toHaveURL(/\/export\?period=week&to=\d{4}-/);
+});
+
+test('a full month’s summary fits on one A4 page, and the document asks for nothing', async ({
+  page,
+}) => {
+  const { db, profile } = await testLogbook({
+    readings: randomReadings({ count: 300 }),
+    also: withMedicines(randomMedicines({ days: 30 })),
+  });
+  const month = periodEnding('month', localDay());
+  const requests = [];
+  page.on('request', (request) => requests.push(request.url()));
+  await page.setContent(await doctorPageHtml(db, profile, month, { includeNotes: true }));
+  await page.locator('.detail').evaluate((detail) => detail.remove());
+
+  const pdf = (await page.pdf({ preferCSSPageSize: true })).toString('latin1');
+  expect(pdf.match(/\/MediaBox \[[^\]]*\]/g)).toEqual([
+    expect.stringMatching(/0 0 59[45]\S* 84[12]/),
+  ]);
+  expect(requests).toEqual([]);
+});

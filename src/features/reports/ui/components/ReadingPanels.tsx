@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Panel } from '@/shared/ui/Panel';
+import { ThemedText } from '@/shared/ui/ThemedText';
+
+import type { Report } from '../../application/loadReport';
+import { tagsSentence, type ReportPeriod } from '../../domain/report';
+import { TypePanel } from './TypePanel';
+
+interface Props {
+  report: Report;
+  period: ReportPeriod;
+  filtered: boolean;
+}
+
+export function ReadingPanels({ report, period, filtered }: Props): ReactElement {
+  const navigation = useNavigation();
+  if (report.types.length === 0) {
+    return (
+      <Panel>
+        <EmptyState
+          icon="file-text"
+          text={
+            filtered
+              ? `No readings in this ${period} match the tags. Change the tags or the dates.`
+              : `No readings in this ${period}. Add one, or choose other dates.`
+          }
+        >
+          {!filtered && (
+            <ActionButton label="Add reading" onPress={() => navigation.navigate('AddReading')} />
+          )}
+        </EmptyState>
+      </Panel>
+    );
+  }
+  return (
+    <>
+      {report.types.map((ofType) => (
+        <TypePanel key={ofType.type} report={ofType} period={period} />
+      ))}
+      {report.tags.length > 0 && (
+        <Panel title="Tags">
+          <ThemedText>{tagsSentence(report.tags)}</ThemedText>
+        </Panel>
+      )}
+    </>
+  );
+}
