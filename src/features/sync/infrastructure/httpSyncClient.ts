@@ -32,11 +32,11 @@ function read<Reply>(schema: z.ZodType<Reply>, text: string): Reply {
   }
 }
 
-export function httpSyncClient(serverUrl: string, timeoutMs: number = TIMEOUT_MS): SyncClient {
+export function httpSyncClient(serverUrl: string): SyncClient {
   async function send(method: string, path: string, call: Call, success: number): Promise<string> {
     const { token, body } = call;
     const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), timeoutMs);
+    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
     try {
       const response = await fetch(serverUrl + path, {
         method,

@@ -1,0 +1,86 @@
+import { reviseReading } from '@/features/readings/domain/revise';
+import { exchangeAll } from '@/features/sync/application/exchangeAll';
+import { askGoogle, syncClient, tokenStore } from '@/features/sync/application/ports';
+import { signIn } from '@/features/sync/application/signIn';
+import { RECORD_KINDS } from '@/features/sync/domain/recordRules';
+import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
+import { commit } from '@/shared/db/commit';
+import { markDeleted, nextStamp } from '@/shared/records/record';
+
+import { testLogbook } from './database';
+import { withMedicines } from './medicines';
+import { memorySyncClient } from './memorySyncClient';
+
+export function newCloud() {
+  const cloud = memorySyncClient();
+  syncClient.provide(cloud);
+  return cloud;
+}
+
+/** A logbook with a token store of its own. Use cases act for the phone that was used last. */
+export async function newPhone({ medicines = [], doseEvents = [], ...contents } = {}) {
+  const also = withMedicines({ medicines, doseEvents });
+  const { db, profile, file } = await testLogbook({ ...contents, also });
+  const phone = {
+    db,
+    file,
+    token: null,
+    use() {
+      tokenStore.provide({
+        read: async () => phone.token,
+        write: async (token) => void (phone.token = token),
+        clear: async () => void (phone.token = null),
+      });
+      return db;
+    },
+    sync: () => exchangeAll(phone.use()),
+    async signIn(person = 'asha', openProfileId = profile?.id) {
+      askGoogle.provide(async () => ({ idToken: person }));
+      await signIn(phone.use(), openProfileId);
+      await phone.sync();
+    },
+    find: async (kind, { id }) => (await RECORD_TABLES[kind].find(db, [id])).get(id),
+    put: (kind, ...records) => commit(db, (trx) => RECORD_TABLES[kind].put(trx, records)),
+    async edit(kind, record, changes = {}) {
+      const stored = await phone.find(kind, record);
+      const edited =
+        kind === 'readings' && !stored.deleted
+          ? reviseReading(stored, changes)
+          : {
+              ...(stored.deleted ? record : stored),
+              ...changes,
+              updatedAt: nextStamp(stored.updatedAt),
+            };
+      await phone.put(kind, edited);
+      return edited;
+    },
+    remove: async (kind, record) => phone.put(kind, markDeleted(await phone.find(kind, record))),
+    /** Every live record, by kind and in the order of the ids. */
+    async contents() {
+      const lists = {};
+      for (const kind of RECORD_KINDS) {
+        const ids = (await db.selectFrom(kind).select('id').execute()).map(({ id }) => id).sort();
+        const found = await RECORD_TABLES[kind].find(db, ids);
+        lists[kind] = ids.map((id) => found.get(id));
+      }
+      return lists;
+    },
+  };
+  return phone;
+}
+
+/** Phones of one account that all hold these contents. */
+export async function phonesInStep(contents = {}, count = 2) {
+  const cloud = newCloud();
+  const phones = [];
+  while (phones.length < count) {
+    const phone = await newPhone(phones.length === 0 ? contents : { profiles: [] });
+    await phone.signIn();
+    phones.push(phone);
+  }
+  return { cloud, phones };
+}
+
+export async function syncInTurn(...phones) {
+  for (const phone of phones) await phone.sync();
+}
