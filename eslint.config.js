@@ -56,7 +56,7 @@ const importDirections = LAYERS.flatMap((row, level) =>
 );
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'dist-*', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['**/dist', 'dist-*', '.expo', 'android', 'ios', 'test-results'] },
   expo,
   {
     files: ['**/*.{ts,tsx}'],

@@ -26,7 +26,7 @@ export default {
     fontSize: mapValues(TEXT_SIZES, ([size, line]): [string, string] => [rem(size), rem(line)]),
     borderRadius: mapValues(RADII, (px) => `${px}px`),
     extend: {
-      fontFamily: mapValues(FONTS, (name) => [name]),
+      fontFamily: mapValues(FONTS, (name) => [name, 'sans-serif']),
       boxShadow: SHADOWS,
       maxWidth: { app: '560px' },
     },

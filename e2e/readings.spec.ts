@@ -230,3 +230,22 @@ test('the chosen theme overrides the system’s and is remembered', async ({ pag
   await page.reload();
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(13, 21, 20)');
 });
+
+test('a before-meal reading can ask for a test reminder, which opens the form on that slot', async ({
+  page,
+}) => {
+  await openWith(page);
+  await fillReading(page, { numbers: { 'Blood sugar': 95 }, choices: ['Before meal', 'Lunch'] });
+  await tag(page, 'Remind me to test in 2 hours').click();
+  await save(page);
+  await expect(shown(page, /reminded to test at 16:3/)).toBeVisible();
+  await page.clock.fastForward('02:00:05');
+  await expect(shown(page, 'Test: time to test your blood sugar')).toBeVisible();
+  await page.getByRole('button', { name: /^Open/ }).click();
+  await expect(page.getByRole('radio', { checked: true })).toHaveText([
+    'Blood sugar',
+    'After meal',
+    'Lunch',
+    '2 hours after',
+  ]);
+});

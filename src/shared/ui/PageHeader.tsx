@@ -25,7 +25,7 @@ export function TitleBar({
   back = { icon: 'arrow-left', label: 'Back' },
 }: TitleBarProps & { back?: { icon: IconName; label: string } }): ReactElement {
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1">
       {onBack && <RoundButton {...back} onPress={onBack} />}
       <View className="shrink grow basis-[6rem]">
         {typeof title === 'string' ? (

@@ -12,7 +12,7 @@ import type { FieldProps } from './useReadingForm';
 
 // A phone's box grows by itself; a browser's needs to be told.
 const visibleLines = (note: string): number =>
-  Math.min(8, note.split('\n').length + Math.max(1, Math.floor(note.length / 35)));
+  Math.min(8, note.split('\n').length + Math.floor(note.length / 30));
 
 export function NoteField({
   draft: { note },

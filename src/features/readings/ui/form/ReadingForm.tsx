@@ -19,6 +19,7 @@ import { MINUTE_MS } from '@/shared/utils/days';
 
 import type { FormStart } from '../../application/openForm';
 import { addReading, editReading } from '../../application/saveReading';
+import { dangerOf } from '../../domain/assess';
 import { checkDraft, faultsToShow } from '../../domain/draft';
 import { KINDS } from '../../domain/kinds';
 import { READING_TYPES } from '../../domain/reading';
@@ -39,7 +40,7 @@ export interface FormExtras {
     foodIds: string[];
     onChange: (foodIds: string[], carbsG: number | undefined) => void;
   }>;
-  onTestReminder?: (reminder: TestReminder) => void;
+  onTestReminder: (reminder: TestReminder) => void;
 }
 
 const TYPE_OPTIONS = READING_TYPES.map((type) => ({ value: type, label: KINDS[type].label }));
@@ -83,11 +84,12 @@ export function ReadingForm({
     saved.current = true;
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(console.warn);
     leave();
-    showMessage('Reading saved');
+    // A critical reading is confirmed by its banner, which nothing may cover.
+    if (!dangerOf(reading)) showMessage('Reading saved');
     const reminder = testRemindersAfter(reading, Date.now()).find(
       ({ slot }) => slot.hoursAfter === remindInHours,
     );
-    if (reminder) onTestReminder?.(reminder);
+    if (reminder) onTestReminder(reminder);
   });
 
   return (
@@ -161,7 +163,7 @@ export function ReadingForm({
         error={faults.takenAt?.problem}
       />
       <TestReminderChoice
-        offered={onTestReminder ? testRemindersAfter({ ...draft, takenAt }, minute) : []}
+        offered={testRemindersAfter({ ...draft, takenAt }, minute)}
         hours={remindInHours}
         onChange={setRemindInHours}
       />

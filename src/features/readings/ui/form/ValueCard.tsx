@@ -80,7 +80,7 @@ export function ValueCard(props: Props): ReactElement {
           />
         )}
         <View
-          className={`min-h-12 flex-row flex-wrap items-center self-stretch ${extras.includes('offScale') ? 'justify-between' : 'justify-center'}`}
+          className={`min-h-12 flex-row flex-wrap content-center items-center self-stretch ${extras.includes('offScale') ? 'justify-between' : 'justify-center'}`}
         >
           {offScaleChoice('LO')}
           {complete && <CategoryChip reading={reading} />}

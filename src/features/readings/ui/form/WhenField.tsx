@@ -42,7 +42,7 @@ export function WhenField({ takenAt, onChange, error }: Props): ReactElement {
         <Touchable
           aria-label={`${words}. Change`}
           onPress={() => setOpen(true)}
-          className="min-h-12 flex-row flex-wrap items-center gap-x-3 rounded-input bg-inset px-3"
+          className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 rounded-input bg-inset px-3"
         >
           <Icon name="calendar" colour="link" />
           <ThemedText className="shrink grow">{words}</ThemedText>

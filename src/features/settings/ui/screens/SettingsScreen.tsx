@@ -29,8 +29,8 @@ export function SettingsScreen(): ReactElement {
         />
         <LinkRow
           icon="lock"
-          title="Profile and PIN"
-          subtitle="Name, PIN and fingerprint"
+          title="Name and PIN"
+          subtitle="Lock, rename or delete this profile"
           onPress={() => navigate('ProfileSettings')}
         />
         <LinkRow

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { changeProfile } from '@/features/profiles/application/saveProfile';
 import { DEFAULT_TARGETS } from '@/features/profiles/domain/targets';
@@ -75,33 +76,27 @@ export function TargetsScreen(): ReactElement {
     setTyped(typedTargetsOf(DEFAULT_TARGETS, opened));
   }
 
-  function field(key: TargetKey): ReactElement[] {
+  function field(key: TargetKey): ReactElement {
     const { label, scale, slot } = TARGET_FIELDS[key];
     const previewed = slot && typed[key] !== '' && !problems[key];
-    return [
-      <TextField
-        key={key}
-        label={label}
-        inputMode="decimal"
-        placeholder={isOptional(key) ? 'Optional' : undefined}
-        suffix={scale(opened).unit}
-        value={typed[key]}
-        onChangeText={(text) => {
-          setEditing(key);
-          setTyped({ ...typed, [key]: text });
-        }}
-        onBlur={() => setEditing(undefined)}
-        error={editing === key ? undefined : problems[key]}
-      />,
-      ...(previewed
-        ? [
-            <BandList
-              key={`${key} bands`}
-              bands={KINDS.glucose.bands?.(targets, opened, slot) ?? []}
-            />,
-          ]
-        : []),
-    ];
+    return (
+      <View key={key} className="gap-2 pb-2">
+        <TextField
+          label={label}
+          inputMode="decimal"
+          placeholder={isOptional(key) ? 'Optional' : undefined}
+          suffix={scale(opened).unit}
+          value={typed[key]}
+          onChangeText={(text) => {
+            setEditing(key);
+            setTyped({ ...typed, [key]: text });
+          }}
+          onBlur={() => setEditing(undefined)}
+          error={editing === key ? undefined : problems[key]}
+        />
+        {previewed && <BandList bands={KINDS.glucose.bands?.(targets, opened, slot) ?? []} />}
+      </View>
+    );
   }
 
   return (
@@ -121,7 +116,7 @@ export function TargetsScreen(): ReactElement {
           <ThemedText size="detail" colour="soft">
             {about}
           </ThemedText>
-          {keys.flatMap(field)}
+          {keys.map(field)}
         </Panel>
       ))}
       <ActionButton look="quiet" icon="rotate-ccw" label="Reset to defaults" onPress={reset} />
