@@ -1,0 +1,143 @@
+import { aProfile } from '@test/logbooks';
+import { aMedicine, withMedicines } from '@test/medicines';
+
+import { openWith } from './support/seed';
+import { button, choice, expect, field, shown, test } from './support/test';
+
+test.use({ timezoneId: 'Asia/Kolkata' });
+
+const DAY = '2026-06-10';
+const clockShows = (page, time, day = DAY) => page.clock.setFixedTime(`${day}T${time}+05:30`);
+const reminder = (page) => page.getByRole('alert', { name: /^Reminder/ });
+const week = (page) => page.getByRole('group', { name: /^Last 7 days/ });
+
+async function openMedicines(page, medicines = [], profiles = [aProfile()]) {
+  await clockShows(page, '07:59');
+  await openWith(page, { profiles, also: withMedicines({ medicines }) }, '/medicines');
+  await expect(shown(page, 'reminders appear only while this page is open')).toBeVisible();
+}
+
+async function addMetforminAtEight(page) {
+  await openMedicines(page);
+  await button(page, 'Add medicine').click();
+  await field(page, 'Medicine name').fill('Metformin');
+  await field(page, 'Strength').fill('500 mg');
+  await field(page, 'Time').fill('08:00');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'No doses to count yet')).toBeVisible();
+}
+
+test('Taken on a reminder one minute ahead marks the dose and updates adherence', async ({
+  page,
+}) => {
+  await addMetforminAtEight(page);
+  await expect(reminder(page)).toBeHidden();
+  await clockShows(page, '08:00');
+  await expect(reminder(page)).toContainText('Metformin 500 mg');
+  await button(reminder(page), 'Taken').click();
+  await expect(reminder(page)).toBeHidden();
+  await expect(week(page)).toHaveAccessibleName('Last 7 days: 100%, 1 of 1 taken');
+  await page.reload();
+  await expect(shown(page, 'Taken', { exact: true })).toBeVisible();
+});
+
+test('Snooze brings a new reminder ten minutes later, also after a reload', async ({ page }) => {
+  await addMetforminAtEight(page);
+  await clockShows(page, '08:00');
+  await button(reminder(page), 'Snooze').click();
+  await expect(shown(page, 'Snoozed until 08:10')).toBeVisible();
+  await clockShows(page, '08:09:59');
+  await page.reload();
+  await expect(shown(page, 'Snoozed until 08:10')).toBeVisible();
+  await expect(reminder(page)).toBeHidden();
+  await clockShows(page, '08:10');
+  await button(reminder(page), 'Skipped').click();
+  await expect(week(page)).toHaveAccessibleName('Last 7 days: 0%, 0 of 1 taken, 1 skipped');
+});
+
+test('another profile’s reminder opens its dose card, where an answer can be corrected', async ({
+  page,
+}) => {
+  const asha = aProfile({ name: 'Asha', createdAt: '2021-01-01T00:00:00.000Z' });
+  await openMedicines(page, [aMedicine({ profileId: asha.id })], [aProfile(), asha]);
+  await clockShows(page, '08:00');
+  await reminder(page).getByText('Asha: due at 08:00').click();
+  const card = page.getByRole('group', { name: 'Metformin, 08:00' });
+  await button(card, 'Taken').click();
+  await expect(card).toContainText('Marked as taken at 08:00');
+  await expect(button(page, 'Asha’s logbook. Switch profile')).toBeVisible();
+  await button(card, 'Change answer').click();
+  await button(card, 'Skipped').click();
+  await expect(card).toContainText('Marked as skipped');
+  await button(card, 'Change answer').click();
+  await button(card, 'Remove answer').click();
+  await expect(card).toContainText('Due');
+});
+
+test('missed days can be put right', async ({ page }) => {
+  await openMedicines(page, [aMedicine({ startDate: '2026-06-08' })]);
+  await expect(week(page)).toHaveAccessibleName('Last 7 days: 0%, 0 of 2 taken, 2 missed');
+  await button(page, 'Earlier days').click();
+  await button(page, 'Taken').click();
+  await expect(button(page, 'Change answer')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(week(page)).toHaveAccessibleName('Last 7 days: 50%, 1 of 2 taken, 1 missed');
+});
+
+test('the form names each fault, and asks before losing what was typed', async ({ page }) => {
+  await openMedicines(page);
+  await button(page, 'Add medicine').click();
+  await choice(page, 'Some days').click();
+  await page.getByRole('switch', { name: 'Ends on a set day' }).click();
+  await field(page, 'End date').fill('2026-06-09');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter the medicine’s name',
+    'Choose at least one day',
+    'The end date cannot be before the start date',
+  ]);
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await field(page, 'Medicine name').fill('Vitamin D');
+  await page.getByRole('checkbox', { name: 'Sunday' }).click();
+  await field(page, 'End date').fill('2026-07-01');
+  await button(page, 'Add a time').click();
+  await button(page, 'Save').dblclick();
+  await expect(button(page, 'Vitamin D')).toContainText('Sun · 08:00, 20:00');
+  await expect(shown(page, 'No doses today.')).toBeVisible();
+});
+
+test('a medicine is moved, paused, resumed, stopped and deleted', async ({ page }) => {
+  const confirm = (label) => button(page.getByRole('dialog'), label).click();
+  await openMedicines(page, [aMedicine({ startDate: DAY })]);
+  await button(page, 'Mark taken').click();
+  await button(page, 'Dismiss').click();
+  await button(page, 'Metformin 500 mg').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Time').fill('09:00');
+  await button(page, 'Save').click();
+  await expect(shown(page, '09:00', { exact: true })).toBeVisible();
+  await expect(button(page, 'Mark taken')).toBeHidden();
+
+  await button(page, 'Pause').click();
+  await confirm('Pause');
+  await button(page, 'Resume').click();
+  await expect(button(page, 'Pause')).toBeVisible();
+  await button(page, 'Dismiss').click();
+  await button(page, 'Stop').click();
+  await confirm('Stop');
+  await expect(button(page, 'Start again')).toBeVisible();
+  await button(page, 'Dismiss').click();
+  await button(page, 'Delete').click();
+  await confirm('Delete');
+  await expect(shown(page, 'No medicines yet')).toBeVisible();
+});
+
+test('a test reminder arrives', async ({ page }) => {
+  await openMedicines(page);
+  await button(page, 'Send a test reminder').click();
+  await expect(shown(page, 'will arrive in 5 seconds')).toBeVisible();
+  await clockShows(page, '07:59:05');
+  await button(reminder(page), 'Close reminder').click();
+  await expect(reminder(page)).toBeHidden();
+});
