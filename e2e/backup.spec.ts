@@ -45,7 +45,7 @@ test('a deleted reading is back after a restore with Replace', async ({ page }) 
 test('Merge leaves a deleted reading deleted, and says so', async ({ page }) => {
   await backUpThenDelete(page);
   await button(page, 'Merge').click();
-  await expect(shown(page, '0 records added, 0 changed, 0 removed, 1 left deleted')).toBeVisible();
+  await expect(shown(page, 'Backup restored: 1 record left deleted.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(shown(page, 'No readings yet')).toBeVisible();
 });

@@ -13,6 +13,7 @@ export async function choosePin(page, pin: string) {
   await expect(heading(page, 'Repeat your PIN')).toBeVisible();
   await enterPin(page, pin);
   const recoveryCode = await shown(page, /^\d{4} \d{4} \d{4}$/).innerText();
+  await page.getByRole('checkbox', { name: 'I have written it down' }).click();
   await button(page, 'Continue').click();
   await expect(shown(page, recoveryCode)).toHaveCount(0);
   return recoveryCode;

@@ -11,6 +11,7 @@ import { NewPinScreen } from '@/features/profiles/ui/screens/NewPinScreen';
 import { ProfilePicker } from '@/features/profiles/ui/screens/ProfilePicker';
 import { ProfileSettingsScreen } from '@/features/profiles/ui/screens/ProfileSettingsScreen';
 import { ProfilesScreen } from '@/features/profiles/ui/screens/ProfilesScreen';
+import { FirstLaunchSignIn } from '@/features/sync/ui/components/FirstLaunchSignIn';
 import { removeSharedFiles } from '@/shared/files/shareFile';
 import { showFailure, showMessage } from '@/shared/ui/snackbar';
 
@@ -22,7 +23,11 @@ const FirstRestore = ({ onBack }: { onBack: () => void }): ReactElement => (
 
 /** What the gate shows while no profile is open. */
 export const gateScreens = {
-  FirstLaunch: (): ReactElement => <FirstLaunchScreen RestoreScreen={FirstRestore} />,
+  FirstLaunch: (): ReactElement => (
+    <FirstLaunchScreen RestoreScreen={FirstRestore}>
+      <FirstLaunchSignIn />
+    </FirstLaunchScreen>
+  ),
   Picker: ProfilePicker,
   ForgotPin: ForgotPinScreen,
   NewPin: NewPinScreen,

@@ -1,3 +1,4 @@
+import { medicineOf } from '@/features/sync/domain/protocol';
 import { RECORD_KINDS, RECORD_RULES, type RecordOf } from '@/features/sync/domain/recordRules';
 import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
 import type { Db } from '@/shared/db/tables';
@@ -18,8 +19,6 @@ interface Planning {
   advance: (count: number) => void;
 }
 
-const medicineOf = (record: RecordOf): string => ('medicineId' in record ? record.medicineId : '');
-
 /** Works out what a restore does to one profile. The preview and the restore itself both use it. */
 export async function planRestore(db: Db, logbook: Logbook, planning: Planning): Promise<void> {
   const { mode, tally } = planning;
@@ -28,8 +27,8 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
   // The lock of a profile that is already here belongs to this phone.
   const profile = isLive(here) ? { ...logbook.profile, locked: here.locked } : logbook.profile;
   const records = { ...logbook.records, profiles: [profile] };
-  const deletedMedicines = new Set<string>();
-  const returningMedicines = new Set<string>();
+  const deletedMedicines = new Set<string | undefined>();
+  const returningMedicines = new Set<string | undefined>();
 
   async function take<Kind extends RecordKind>(kind: Kind, changes: Change<Kind>[]): Promise<void> {
     for (const change of changes) countChange(tally, change);
@@ -94,7 +93,8 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
     return;
   }
   if (mode === 'replace' && isLive(here)) {
-    const idsOf = (list: RecordOf[]): Set<string> => new Set(list.map((record) => record.id));
+    const idsOf = (list: RecordOf[]): Set<string | undefined> =>
+      new Set(list.map((record) => record.id));
     const keptMedicines = idsOf(records.medicines.filter(isLive));
     await removeUnless('doseEvents', (dose) => keptMedicines.has(medicineOf(dose)));
     for (const kind of ['medicines', 'readings'] as const) {

@@ -26,7 +26,11 @@ export function countChange(tally: Tally, { before, after }: Change): void {
 }
 
 export function describeTally({ added, changed, removed, leftDeleted }: Tally): string {
-  return `${countOf(added, 'record')} added, ${countOf(changed, 'changed', 'changed')}, ${countOf(removed, 'removed', 'removed')}, ${countOf(leftDeleted, 'left deleted', 'left deleted')}.`;
+  const counts = Object.entries({ added, changed, removed, 'left deleted': leftDeleted });
+  const parts = counts.flatMap(([what, count]) =>
+    count > 0 ? `${countOf(count, 'record')} ${what}` : [],
+  );
+  return `${parts.join(', ') || 'nothing needed to change'}.`;
 }
 
 export function describeLoss({ changed, removed }: Tally): string {

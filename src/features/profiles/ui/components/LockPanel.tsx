@@ -49,7 +49,7 @@ export function LockPanel({ onChoosePin }: { onChoosePin: () => void }): ReactEl
               <LinkRow
                 icon="lock"
                 title="Change PIN"
-                subtitle="You get a new recovery code too"
+                subtitle="With a new recovery code"
                 onPress={choosePin}
               />
               {lock.fingerprint !== 'unavailable' && (

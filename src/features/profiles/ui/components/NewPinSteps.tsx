@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import { useAction } from '@/shared/hooks/useAction';
 import { ActionButton } from '@/shared/ui/ActionButton';
-import { Notice, Problem } from '@/shared/ui/Notice';
-import { ThemedText } from '@/shared/ui/ThemedText';
+import { Problem } from '@/shared/ui/Notice';
 
 import { pinFault, type LockSecrets } from '../../domain/lock';
-import { newRecoveryCode } from '../../infrastructure/secrets';
 import { PinPad } from './PinPad';
+import { RecoveryCodeStep } from './RecoveryCodeStep';
 import { Step, type StepFrame } from './Step';
 
 interface Props extends StepFrame {
@@ -25,8 +24,7 @@ export function NewPinSteps({ question, hint, save, skip, ...frame }: Props): Re
   const [error, setError] = useState<string>();
   const [pin, setPin] = useState<string>();
   const [repeated, setRepeated] = useState(false);
-  const [recoveryCode] = useState(newRecoveryCode);
-  const finish = useAction((work: () => Promise<void>) => work());
+  const skipping = useAction(async () => skip?.());
 
   function enter(chosen: string | undefined, why?: string): void {
     setPin(chosen);
@@ -44,31 +42,11 @@ export function NewPinSteps({ question, hint, save, skip, ...frame }: Props): Re
 
   if (pin !== undefined && repeated) {
     return (
-      <Step
+      <RecoveryCodeStep
         {...frame}
         onBack={() => enter(undefined)}
-        question="Write down your recovery code"
-        hint="If you forget your PIN, this code lets you set a new one and keep your logbook."
-        footer={
-          <ActionButton
-            label="Continue"
-            busy={finish.busy}
-            onPress={() => finish.run(() => save({ pin, recoveryCode }))}
-          />
-        }
-      >
-        <View className="rounded-hero bg-tint px-3 py-8">
-          <ThemedText selectable size="display" weight="strong" className="text-center">
-            {recoveryCode}
-          </ThemedText>
-        </View>
-        <Notice
-          tone="yellow"
-          icon="edit-3"
-          text="It is shown only once. Keep it on paper, away from this phone."
-        />
-        <Problem text={finish.problem} />
-      </Step>
+        onNoted={(recoveryCode) => save({ pin, recoveryCode })}
+      />
     );
   }
 
@@ -85,15 +63,15 @@ export function NewPinSteps({ question, hint, save, skip, ...frame }: Props): Re
           })}
       footer={
         <>
-          <Problem text={finish.problem} />
+          <Problem text={skipping.problem} />
           <View className="flex-row flex-wrap gap-2">
             {choosing && skip && (
               <View className="grow">
                 <ActionButton
                   look="quiet"
                   label="Skip"
-                  busy={finish.busy}
-                  onPress={() => finish.run(skip)}
+                  busy={skipping.busy}
+                  onPress={skipping.run}
                 />
               </View>
             )}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/shared/ui/ActionButton';
+import { ThemedText } from '@/shared/ui/ThemedText';
 
 import type { SecretCheck } from '../useSecretCheck';
 import { PinPad } from './PinPad';
@@ -22,18 +24,19 @@ interface Props {
   offersFingerprint?: boolean;
 }
 
-/** Continue, which counts down during the wait. */
+/** Continue, or the countdown that takes its place during the wait. */
 export function CheckButtons({ check, offersFingerprint }: Props): ReactElement {
   const { secondsLeft, submit, askFingerprint } = check;
   if (secondsLeft > 0) {
     return (
-      <ActionButton
-        look="quiet"
-        icon="clock"
-        disabled
-        label={`Try again in ${secondsLeft} s`}
-        onPress={submit}
-      />
+      <View
+        role="timer"
+        className="min-h-14 justify-center rounded-button bg-yellow-fill px-5 py-2"
+      >
+        <ThemedText weight="strong" colour="yellow-ink" className="text-center">
+          Try again in {secondsLeft} s
+        </ThemedText>
+      </View>
     );
   }
   return (

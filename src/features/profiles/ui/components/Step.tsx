@@ -6,7 +6,7 @@ import { ProgressLine } from '@/shared/ui/ProgressLine';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
 export interface StepFrame {
-  title: string;
+  title: ReactNode;
   progress?: { step: number; of: number };
   onBack?: () => void;
 }

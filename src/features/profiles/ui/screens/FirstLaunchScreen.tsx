@@ -5,6 +5,7 @@ import { ActionButton } from '@/shared/ui/ActionButton';
 import { LinkRow } from '@/shared/ui/InsetRow';
 import { FieldLabel } from '@/shared/ui/TextField';
 
+import { AppName } from '../components/AppName';
 import { Disclaimer } from '../components/Disclaimer';
 import { NewProfileSteps, PROFILE_STEPS } from '../components/NewProfileSteps';
 import { Step } from '../components/Step';
@@ -22,7 +23,7 @@ export function FirstLaunchScreen({ RestoreScreen, children }: Props): ReactElem
   if (stage === 'disclaimer') {
     return (
       <Step
-        title="BP Sugar Logbook"
+        title={<AppName />}
         progress={{ step: 1, of: 1 + PROFILE_STEPS }}
         question="Before you start"
         footer={<ActionButton label="Accept" onPress={() => setStage('profile')} />}
@@ -38,7 +39,7 @@ export function FirstLaunchScreen({ RestoreScreen, children }: Props): ReactElem
         <LinkRow
           icon="download"
           title="Restore a backup"
-          subtitle="From a file made on another phone"
+          subtitle="From a file you saved"
           onPress={() => setStage('restore')}
         />
         {children}

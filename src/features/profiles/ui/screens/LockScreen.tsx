@@ -7,6 +7,7 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 
 import { admit } from '../../application/access';
 import type { Profile } from '../../domain/profile';
+import { AppName } from '../components/AppName';
 import { Avatar } from '../components/Avatar';
 import { CheckButtons, PinCheckPad } from '../components/PinCheck';
 import { useSecretCheck } from '../useSecretCheck';
@@ -20,7 +21,7 @@ interface Props {
 export function LockScreen({ profile, onForgot, onSwitch }: Props): ReactElement {
   const check = useSecretCheck(profile, 'pin', () => admit(profile.id));
   return (
-    <FormPage title="Locked" footer={<CheckButtons check={check} offersFingerprint />}>
+    <FormPage title={<AppName />} footer={<CheckButtons check={check} offersFingerprint />}>
       <View className="items-center gap-1">
         <Avatar name={profile.name} />
         <ThemedText

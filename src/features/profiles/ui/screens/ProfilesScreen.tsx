@@ -19,14 +19,14 @@ export function ProfilesScreen(): ReactElement {
         <LinkRow
           icon="user"
           title="Name and PIN"
-          subtitle="Rename, lock or delete this profile"
+          subtitle="Rename, lock or delete"
           onPress={() => navigation.navigate('ProfileSettings')}
         />
         {lock && (
           <LinkRow
             icon="lock"
             title="Lock now"
-            subtitle="Before you hand the phone over"
+            subtitle="To hand the phone over"
             onPress={lockAgain}
           />
         )}
