@@ -29,3 +29,19 @@ test('foods are found by their other names, and estimates are marked', async ({ 
   await field(page, 'Search foods').fill('zzz');
   await expect(shown(page, 'No food has that name')).toBeVisible();
 });
+
+test('a meal adds up the carbs of the foods that are picked', async ({ page }) => {
+  await openWith(page, {}, '/add?type=meal');
+  await button(page, 'Add foods').click();
+  const sheet = page.getByRole('dialog');
+  await field(sheet, 'Search foods').fill('roti');
+  await button(sheet, 'Add a portion of Chapati').click({ clickCount: 2 });
+  await field(sheet, 'Search foods').fill('dal');
+  await button(sheet, 'Add a portion of Dal').click();
+  await button(sheet, 'Done').click();
+  await expect(field(page, 'Carbs')).toHaveValue('83');
+
+  await button(page, 'Remove a portion of Chapati').click();
+  await button(page, 'Save').click();
+  await expect(shown(page, '64.5').first()).toBeVisible();
+});

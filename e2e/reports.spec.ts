@@ -1,6 +1,6 @@
+import { testLogbook } from '@test/database';
 import { aReading, daysAgo, randomReadings } from '@test/logbooks';
 import { aDoseEvent, aMedicine, randomMedicines, withMedicines } from '@test/medicines';
-import { testLogbook } from '@test/database';
 
 import { periodEnding } from '@/features/readings/domain/period';
 import { doctorPageHtml } from '@/features/reports/application/doctorPage';
@@ -67,7 +67,7 @@ test('a full month’s summary fits on one A4 page, and the document asks for no
     readings: randomReadings({ count: 300 }),
     also: withMedicines(randomMedicines({ days: 30 })),
   });
-  const month = periodEnding('month', localDay());
+  const month = { ...periodEnding('month', localDay()), types: ['glucose', 'bp', 'weight'] };
   const requests = [];
   page.on('request', (request) => requests.push(request.url()));
   await page.setContent(await doctorPageHtml(db, profile, month, { includeNotes: true }));
