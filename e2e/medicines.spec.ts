@@ -1,6 +1,7 @@
 import { aProfile } from '@test/logbooks';
 import { aMedicine, withMedicines } from '@test/medicines';
 
+import { enterPin, firstLaunch } from './support/firstLaunch';
 import { openWith } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
 
@@ -17,8 +18,10 @@ async function openMedicines(page, medicines = [], profiles = [aProfile()]) {
   await expect(shown(page, 'reminders appear only while this page is open')).toBeVisible();
 }
 
-async function addMetforminAtEight(page) {
-  await openMedicines(page);
+async function addMetforminAtEight(page, profile = {}) {
+  await clockShows(page, '07:59');
+  await firstLaunch(page, profile);
+  await button(page, 'Medicines').click();
   await button(page, 'Add medicine').click();
   await field(page, 'Medicine name').fill('Metformin');
   await field(page, 'Strength').fill('500 mg');
@@ -72,6 +75,30 @@ test('another profile’s reminder opens its dose card, where an answer can be c
   await button(card, 'Change answer').click();
   await button(card, 'Remove answer').click();
   await expect(card).toContainText('Due');
+});
+
+test('a locked profile’s reminder names no medicine, and opens only after the PIN', async ({
+  page,
+}) => {
+  await addMetforminAtEight(page, { pin: '2468' });
+  await page.reload();
+  await expect(field(page, 'PIN')).toBeVisible();
+  await clockShows(page, '08:00');
+  await expect(reminder(page)).toContainText('Test: 1 medicine due at 08:00');
+  await reminder(page).getByRole('button', { name: /^Open/ }).click();
+  await expect(reminder(page)).toBeHidden();
+  await expect(page.getByText('Metformin')).toHaveCount(0);
+  await enterPin(page, '2468');
+  await expect(page.getByRole('group', { name: 'Metformin, 08:00' })).toContainText('Due');
+});
+
+test('Home marks a dose as taken in one tap, and can undo it', async ({ page }) => {
+  await clockShows(page, '08:30');
+  await openWith(page, { also: withMedicines({ medicines: [aMedicine()] }) });
+  await button(page, 'Mark taken').click();
+  await expect(shown(page, 'Taken', { exact: true })).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Mark taken')).toBeVisible();
 });
 
 test('missed days can be put right', async ({ page }) => {

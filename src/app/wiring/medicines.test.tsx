@@ -314,6 +314,11 @@ test('a course that starts next month is announced on its first day', async () =
   expect(waiting().map(wallOf)).toEqual(['2026-07-22T08:00']);
 });
 
+test('a course at the very end of the calendar does not hold up the others', async () => {
+  await startWith([aMedicine(), aMedicine({ name: 'Mistyped', startDate: '9999-12-24' })]);
+  expect(timesOn(DAY)).toEqual(['08:00']);
+});
+
 test.each([
   ['pausing the medicine', () => pauseMedicine(db, aMedicine())],
   ['deleting the medicine', () => deleteMedicine(db, aMedicine())],

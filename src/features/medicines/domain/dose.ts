@@ -3,6 +3,7 @@ import type { LiveRecord, Stamp } from '@/shared/records/record';
 import {
   addDays,
   clockOf,
+  daysBetween,
   HOUR_MS,
   localDay,
   localInstant,
@@ -70,6 +71,10 @@ export function statusOf(dose: Dose, now: number): DoseStatus {
   return dose.event?.status ?? 'pending';
 }
 
+/** Its time has come, and it is neither settled nor missed. */
+export const isDue = (dose: Dose, now: number): boolean =>
+  !isSettled(dose) && dose.scheduledAt <= now && !isOver(dose, now);
+
 /** Today's doses, and last night's until they would count as missed. */
 export function todaysDoses(doses: readonly Dose[], now: number): Dose[] {
   const today = localDay(now);
@@ -98,7 +103,8 @@ export function dosesBetween(
   { from, to }: DayRange,
 ): Dose[] {
   const doses = new Map<string, Dose>();
-  for (let day = from; day <= to; day = addDays(day, 1)) {
+  for (let offset = 0, last = daysBetween(from, to); offset <= last; offset++) {
+    const day = addDays(from, offset);
     for (const medicine of medicines) {
       for (const { id, time } of slotsOn(medicine.schedules, day)) {
         const key = { medicineId: medicine.id, day, slotId: id };

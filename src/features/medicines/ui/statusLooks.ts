@@ -33,6 +33,6 @@ export const ANSWER_MESSAGES: Record<Answer, string> = {
 /** In the order that the list shows them. */
 export const STATE_LOOKS: Record<MedicineState, Omit<Look, 'tone'> & Partial<Look>> = {
   current: { label: 'Being taken', icon: 'repeat' },
-  paused: { label: 'Paused', icon: 'pause', tone: 'grey' },
-  stopped: { label: 'Stopped', icon: 'square', tone: 'grey' },
+  paused: { label: 'Paused', icon: 'pause-circle', tone: 'grey' },
+  stopped: { label: 'Stopped', icon: 'stop-circle', tone: 'grey' },
 };

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { sameData } from '@/shared/utils/canonicalJson';
+import { MINUTE_MS } from '@/shared/utils/days';
 import { createSignal } from '@/shared/utils/signal';
 
 import type { ReminderScheduler } from '../application/reminderScheduler';
@@ -12,12 +13,12 @@ export const useRinging = create<{ ringing: Reminder[] }>(() => ({ ringing: [] }
 export const pageResponse = createSignal<ReminderResponse>();
 
 let plan: readonly Reminder[] = [];
-let listeningSince = Infinity;
+let ringsAfter = Infinity;
 const closed = new Set<string>();
 
 function ringWhatIsDue(): void {
   const now = Date.now();
-  const ringing = plan.filter(({ id, at }) => at > listeningSince && at <= now && !closed.has(id));
+  const ringing = plan.filter(({ id, at }) => at > ringsAfter && at <= now && !closed.has(id));
   if (!sameData(ringing, useRinging.getState().ringing)) useRinging.setState({ ringing });
 }
 
@@ -37,7 +38,8 @@ export const pageScheduler: ReminderScheduler = {
     ringWhatIsDue();
   },
   onResponse(listener) {
-    listeningSince = Date.now();
+    // One that came due while the page was loading or reloading still rings.
+    ringsAfter = Date.now() - MINUTE_MS;
     // One long timer would ring late after the computer has slept.
     const timer = setInterval(ringWhatIsDue, 1000);
     const stop = pageResponse.listen(listener);

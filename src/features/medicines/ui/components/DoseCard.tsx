@@ -13,7 +13,7 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 import { localDay } from '@/shared/utils/days';
 
 import { answerDose, withdrawAnswer } from '../../application/answerDose';
-import { canSnooze, isSettled, statusOf, type Answer, type Dose } from '../../domain/dose';
+import { canSnooze, isDue, isSettled, statusOf, type Answer, type Dose } from '../../domain/dose';
 import { describeDoseTime, describeMoment, fullName } from '../../domain/wording';
 import { ANSWER_MESSAGES, lookOf } from '../statusLooks';
 
@@ -36,7 +36,7 @@ export function DoseCard({ dose, now }: { dose: Dose; now: number }): ReactEleme
   const { label, icon, tone } = lookOf(dose, now);
   const story = describeAnswer(dose, now);
   const offers = (action: Answer): boolean =>
-    action !== 'snoozed' || (canSnooze(dose, now) && dose.scheduledAt <= now);
+    action !== 'snoozed' || (isDue(dose, now) && canSnooze(dose, now));
   return (
     <View role="group" aria-label={`${dose.medicine.name}, ${dose.time}`}>
       <Panel>

@@ -12,7 +12,7 @@ import { nameDay } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
 
 import { answerDose, undoAnswer } from '../../application/answerDose';
-import { doseId, isSettled, statusOf, type Dose } from '../../domain/dose';
+import { doseId, isDue, isSettled, statusOf, type Dose } from '../../domain/dose';
 import { describeDoseTime, describeMoment, joinDetails } from '../../domain/wording';
 import { ANSWER_MESSAGES, lookOf } from '../statusLooks';
 
@@ -36,7 +36,6 @@ export function DoseRow({ dose, now, byDay }: Props): ReactElement {
   const status = statusOf(dose, now);
   const { label, icon, tone } = lookOf(dose, now);
   const details = byDay ? [time] : [medicine.strength, describeDoseTime(dose, today)];
-  const isDue = status === 'snoozed' || (status === 'pending' && dueAt <= now);
   return (
     <InsetRow
       icon={icon}
@@ -54,7 +53,7 @@ export function DoseRow({ dose, now, byDay }: Props): ReactElement {
         ) : (
           <ActionButton
             compact
-            look={isDue ? 'main' : 'quiet'}
+            look={isDue(dose, now) ? 'main' : 'quiet'}
             label="Mark taken"
             onPress={take.run}
           />

@@ -87,7 +87,7 @@ export function DayFields({ draft: { days }, faults, onChange }: Props): ReactEl
               role="checkbox"
               label={short}
               spokenLabel={name}
-              icon={days.includes(day) ? 'check' : undefined}
+              icon={days.includes(day) ? 'check-square' : 'square'}
               picked={days.includes(day)}
               onPress={() => toggle(day)}
             />

@@ -21,11 +21,12 @@ function ReminderCard({ id, title, body, subject }: Reminder): ReactElement {
     >
       <View className="flex-row items-start">
         <Touchable
+          aria-label={`Open: ${title}. ${body}`}
           onPress={() => respond('open')}
-          className="min-h-12 flex-1 flex-row items-center gap-3"
+          className="min-h-12 flex-1 flex-row flex-wrap items-center gap-x-3"
         >
           <IconTile name="bell" />
-          <View className="flex-1">
+          <View className="shrink grow basis-[8rem]">
             <ThemedText weight="strong">{title}</ThemedText>
             <ThemedText size="detail" colour="soft">
               {body}
