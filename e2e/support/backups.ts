@@ -11,10 +11,13 @@ export async function downloadBackup(page, meanwhile = async () => {}) {
   return readFile(await (await download).path(), 'utf8');
 }
 
-export async function chooseBackup(page, contents: string | Buffer) {
+export async function chooseBackup(page, file: string | Buffer | { path: string }) {
   await button(page, 'Restore a backup').click();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose file').click();
-  const buffer = Buffer.from(contents);
-  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  await (
+    await chooser
+  ).setFiles(
+    file.path ?? { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(file) },
+  );
 }

@@ -27,7 +27,7 @@ it.each([
   ['[]', 'File: Expected a version and four lists'],
   ['null', 'File: Expected a version and four lists'],
   [fileWith({ version: 2 }), 'version 1 only'],
-  [fileWith({ version: '1' }), 'version 1 only'],
+  [fileWith({ version: '1' }), 'File, version: It must be a number'],
   [fileWith({ exportedAt: 'yesterday' }), 'File, exportedAt'],
   [fileWith({ readings: undefined }), 'File, readings: The list is missing'],
   [fileWith({ readings: [null] }), 'Reading 1'],

@@ -21,7 +21,12 @@ const NOUNS: Record<RecordKind, string> = {
 const list = z.custom<unknown[]>(Array.isArray, 'The list is missing');
 const outlineSchema = z.object(
   {
-    version: z.literal(BACKUP_VERSION, `This app reads version ${BACKUP_VERSION} only`),
+    version: z
+      .number('It must be a number')
+      .refine(
+        (version) => version === BACKUP_VERSION,
+        `This app reads version ${BACKUP_VERSION} only`,
+      ),
     exportedAt: stampSchema,
     profiles: list,
     readings: list,

@@ -40,8 +40,10 @@ export function useSecretCheck(profile: Named, kind: SecretKind, onRight: () => 
     if (kind === 'pin') setTyped('');
     const right = await trySecret(profile.id, kind, typed);
     const wrongTries = (await status.refetch()).data?.wrongTries;
-    if (right) onRight();
-    else if (wrongTries) {
+    if (right) {
+      setTyped('');
+      onRight();
+    } else if (wrongTries) {
       const left = countOf(MAX_WRONG_TRIES - wrongTries, 'try', 'tries');
       throw new Refusal(`${WRONG[kind]}. ${left} left.`);
     }

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
+import { useScreenShown } from '@/shared/hooks/useScreenShown';
 import { FormPage } from '@/shared/ui/FormPage';
 import { ProgressLine } from '@/shared/ui/ProgressLine';
 import { ThemedText } from '@/shared/ui/ThemedText';
@@ -28,14 +29,15 @@ export function Step({
   footer,
   children,
 }: Props): ReactElement {
+  const shown = useScreenShown();
   useEffect(() => {
-    if (Platform.OS !== 'android' || !onBack) return undefined;
+    if (Platform.OS !== 'android' || !shown || !onBack) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [shown, onBack]);
 
   return (
     <FormPage key={question} title={title} leaves="back" onBack={onBack} footer={footer}>

@@ -19,7 +19,7 @@ export function ForgotPinScreen({ profile, onBack }: Props): ReactElement {
   const [proven, setProven] = useState(false);
   const check = useSecretCheck(profile, 'recovery', () => setProven(true));
   // A code that was accepted must not wait for whoever picks up the phone next.
-  useEffect(() => (proven ? onLongAbsence(onBack) : undefined), [proven, onBack]);
+  useEffect(() => onLongAbsence(() => setProven(false)), []);
 
   if (proven) {
     return (
