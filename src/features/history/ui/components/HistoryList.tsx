@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { ReadingFilter } from '@/features/readings/domain/filter';
@@ -43,12 +43,7 @@ interface Props {
   onToggle: Selection['toggle'];
 }
 
-export const HistoryList = memo(function HistoryList({
-  filter,
-  setFilter,
-  selected,
-  onToggle,
-}: Props): ReactElement {
+export function HistoryList({ filter, setFilter, selected, onToggle }: Props): ReactElement {
   const navigation = useNavigation();
   const today = useCurrentDay();
   const results = useResults(filter);
@@ -94,4 +89,4 @@ export const HistoryList = memo(function HistoryList({
       ListFooterComponent={<ListEnd results={results} />}
     />
   );
-});
+}

@@ -34,8 +34,9 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
       <View>
         <ReadingRow
           reading={reading}
-          icon={selecting ? (selected ? 'check-square' : 'square') : undefined}
+          selected={selected}
           onPress={press}
+          onLongPress={() => onToggle(reading.id)}
         >
           {(reading.note !== undefined || reading.tags.length > 0) && (
             <Annotations

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PageHeader } from '@/shared/ui/PageHeader';
@@ -13,10 +13,10 @@ import { useSelection } from '../useSelection';
 
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
+  // Not to be deferred: FlashList changes its own state while rendering, and crashes after a
+  // render that React throws away.
   const [filter, setFilter] = useHistoryFilter();
-  // A typed letter shows at once; the list follows when there is time.
-  const listed = useDeferredValue(filter);
-  const selection = useSelection(listed);
+  const selection = useSelection(filter);
 
   const actions = (
     <>
@@ -31,7 +31,7 @@ export function HistoryScreen(): ReactElement {
   return (
     <View className="flex-1 bg-page">
       {selection.ids ? (
-        <SelectionHeader selection={selection} filter={listed} />
+        <SelectionHeader selection={selection} filter={filter} />
       ) : (
         <PageHeader title="History" actions={actions}>
           <SearchBox
@@ -42,7 +42,7 @@ export function HistoryScreen(): ReactElement {
         </PageHeader>
       )}
       <HistoryList
-        filter={listed}
+        filter={filter}
         setFilter={setFilter}
         selected={selection.ids}
         onToggle={selection.toggle}

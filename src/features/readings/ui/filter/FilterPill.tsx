@@ -1,9 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Children, isValidElement, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { BottomSheet } from '@/shared/ui/BottomSheet';
-import { Choice } from '@/shared/ui/Choice';
+import { Choice, ChoiceStrip } from '@/shared/ui/Choice';
 
 /** A line of pills that scrolls sideways to the edges of a page with the usual gutters. */
 export function FilterBar({
@@ -14,16 +14,9 @@ export function FilterBar({
   children: ReactNode;
 }): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-5 shrink-0 grow-0"
-    >
-      <View role="group" aria-label={label} className="flex-row gap-2 px-5">
-        {children}
-      </View>
-    </ScrollView>
+    <ChoiceStrip role="group" label={label}>
+      {Children.toArray(children).filter(isValidElement)}
+    </ChoiceStrip>
   );
 }
 

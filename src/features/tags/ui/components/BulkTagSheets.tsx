@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { quoted } from '@/features/readings/domain/filterWords';
 import { cleanTag, tagKey, tidyTags } from '@/features/readings/domain/tags';
+import { completeTag, suggestTags } from '@/features/readings/domain/tagSuggestions';
 import { tagsOnReadings } from '@/features/readings/infrastructure/tagQueries';
 import { TagPills } from '@/features/readings/ui/filter/TagPills';
 import { useTags } from '@/features/readings/ui/filter/useTags';
@@ -29,7 +30,12 @@ export function AddTagSheet({ ids, onClose, onDone }: Props): ReactElement {
   const profile = useOpenProfile();
   const changer = useTagChange(onDone);
   const [typed, setTyped] = useState('');
-  const known = tidyTags([...(useTags().data ?? []).map(({ name }) => name)]);
+  const { data: used = [] } = useTags();
+  const known = tidyTags([
+    ...suggestTags(used),
+    ...used.map(({ name }) => name),
+    ...completeTag(used, typed),
+  ]);
   const name = known.find((tag) => tagKey(tag) === tagKey(typed)) ?? cleanTag(typed);
   const ready = !nameProblem(name);
 
