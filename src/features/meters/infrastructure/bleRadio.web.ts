@@ -1,0 +1,3 @@
+import type { MeterRadio } from '../application/meterRadio';
+
+export const bleRadio: MeterRadio | null = null;

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { KINDS } from '@/features/readings/domain/kinds';
+import { describeValue, detailsOf } from '@/features/readings/domain/wording';
+import { CategoryChip } from '@/features/readings/ui/components/CategoryChip';
+import { CriticalBanner } from '@/features/readings/ui/components/CriticalBanner';
+import { InsetRow } from '@/shared/ui/InsetRow';
+import { nameDay } from '@/shared/utils/dateWords';
+import { clockOf, dayOf } from '@/shared/utils/days';
+
+import type { MeterRecord } from '../../domain/meterRecord';
+
+/** A measurement that is not in the logbook yet. */
+export function HeldRecord({ record }: { record: MeterRecord }): ReactElement {
+  const profile = useOpenProfile();
+  const { type, takenAt, doubt } = record;
+  const when = doubt ? [] : [`${nameDay(dayOf(takenAt))}, ${clockOf(takenAt)}`];
+  return (
+    <>
+      <InsetRow
+        icon={KINDS[type].icon}
+        title={describeValue(record, profile)}
+        subtitle={[...detailsOf(record, profile), ...when].join(' · ')}
+        trailing={<CategoryChip reading={record} />}
+      />
+      <CriticalBanner reading={record} />
+    </>
+  );
+}
