@@ -1,9 +1,8 @@
 import { ExportScreen } from '@/features/export/ui/screens/ExportScreen';
-import { removeSharedFiles } from '@/shared/files/shareFile';
+import { ImportScreen } from '@/features/import/ui/screens/ImportScreen';
 
 import type { Wiring } from './wiring';
 
 export const files: Wiring = {
-  screens: { Export: ExportScreen },
-  start: removeSharedFiles,
+  screens: { Export: ExportScreen, Import: ImportScreen },
 };

@@ -11,8 +11,8 @@ import { Loaded } from '@/shared/ui/Loaded';
 import { Problem } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
-import { ProgressLine } from '@/shared/ui/ProgressLine';
 import { ThemedText } from '@/shared/ui/ThemedText';
+import { useProgress } from '@/shared/ui/useProgress';
 import { localDay } from '@/shared/utils/days';
 
 import { loadExtent } from '../../application/loadExtent';
@@ -22,8 +22,9 @@ import { ProfileChoice } from '../components/ProfileChoice';
 import { ExtentRow, ReadingsChoice } from '../components/ReadingsChoice';
 import { useExportedProfile, type ExportedProfile } from '../useExportedProfile';
 
-const FORMATS = optionsOf<ExportFormat>({ csv: 'CSV' });
+const FORMATS = optionsOf<ExportFormat>({ pdf: 'PDF', csv: 'CSV' });
 const PURPOSES: Record<ExportFormat, string> = {
+  pdf: 'For a doctor: a one-page summary, then the logbook. It prints on A4.',
   csv: 'One row for each reading, to open in a spreadsheet or import again.',
 };
 
@@ -38,22 +39,21 @@ function ExportForm({
   const db = useDb();
   const { profile } = who;
   const [filter, setFilter] = useState(() => startingFilter(request, localDay()));
-  const [format, setFormat] = useState<ExportFormat>('csv');
+  const [format, setFormat] = useState<ExportFormat>('pdf');
   const [includeNotes, setIncludeNotes] = useState(true);
-  const [progress, setProgress] = useState({ done: 0, total: 0 });
+  const progress = useProgress();
   const extent = useDbQuery([profile.id, 'exportExtent', filter], () =>
     loadExtent(db, profile, filter),
   );
   const sharing = useAction(() => {
-    const onProgress = (done: number, total: number): void => setProgress({ done, total });
-    onProgress(0, 0);
+    const onProgress = progress.begin('Making the file');
     return shareReadings(db, profile, filter, { format, includeNotes, onProgress });
   });
 
   const footer = (
     <>
       <Problem text={sharing.problem} />
-      {sharing.busy && <ProgressLine label="Making the file" {...progress} />}
+      {sharing.busy && progress.line}
       <ActionButton
         label="Export"
         icon="share-2"
@@ -77,9 +77,8 @@ function ExportForm({
           {PURPOSES[format]}
         </ThemedText>
         <ToggleRow
-          icon="message-square"
           title="Include notes"
-          subtitle="Tags are always included"
+          subtitle="Tags always go in"
           on={includeNotes}
           onChange={setIncludeNotes}
         />
