@@ -5,7 +5,7 @@ import type { DayRange } from '../domain/dose';
 import type { Medicine } from '../domain/medicine';
 import { loadDoses } from './loadDoses';
 
-export interface AdherenceReport {
+interface AdherenceReport {
   overall: Adherence;
   /** The medicines that had a dose on these days, by name. */
   byMedicine: { medicine: Medicine; adherence: Adherence }[];

@@ -12,7 +12,7 @@ import { medicineSchema } from '../domain/medicineSchema';
 import { reschedule, wallTime } from '../domain/schedule';
 import { findMedicine, medicineTable } from '../infrastructure/medicineTable';
 
-export type MedicineKey = Pick<Medicine, 'id' | 'profileId'>;
+type MedicineKey = Pick<Medicine, 'id' | 'profileId'>;
 
 function valid(draft: MedicineDraft): MedicineDraft {
   const [fault] = Object.values(faultsOf(draft));

@@ -24,7 +24,7 @@ export type Answer = (typeof ANSWERS)[number];
 export type DoseStatus = Answer | 'pending' | 'missed';
 
 /** What makes a dose the same dose on every phone and in every time zone. */
-export interface DoseKey {
+interface DoseKey {
   medicineId: string;
   day: Day;
   slotId: string;

@@ -27,7 +27,7 @@ export const plainDoseEventSchema = z.object({
   deleted: notDeletedSchema,
 });
 
-export type PlainDoseEvent = z.infer<typeof plainDoseEventSchema>;
+type PlainDoseEvent = z.infer<typeof plainDoseEventSchema>;
 
 const doseEventSchema = plainDoseEventSchema.extend({
   profileId: idSchema,

@@ -16,7 +16,7 @@ interface OneOff {
 }
 
 /** `refused` means that notifications are off, so nothing rings until they are turned on. */
-export type Outcome = 'set' | 'refused';
+type Outcome = 'set' | 'refused';
 
 export const TRIAL_SECONDS = 5;
 
