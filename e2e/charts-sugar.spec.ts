@@ -1,0 +1,110 @@
+import { aProfile, aReading, daysAgo } from '@test/logbooks';
+import { weekdayAndDate } from '@/shared/utils/dateWords';
+import { addDays, localDay } from '@/shared/utils/days';
+
+import { expectFigures, plot } from './support/charts';
+import { openWith } from './support/seed';
+import { button, choice, expect, shown, test } from './support/test';
+
+const sugar = (days, clock, result, more) =>
+  aReading({
+    takenAt: daysAgo(days, clock),
+    values: typeof result === 'string' ? { offScale: result } : { mgdl: result },
+    ...more,
+  });
+const FASTING = { context: 'fasting' };
+const LUNCH = { context: 'afterMeal', meal: 'lunch' };
+const aWeek = () => [
+  sugar(9, '07:00', 108, FASTING),
+  sugar(4, '07:00', 90, FASTING),
+  sugar(4, '12:00', 99, { context: 'beforeMeal', meal: 'lunch' }),
+  sugar(4, '14:00', 207, { ...LUNCH, note: 'Rice and dal' }),
+  sugar(3, '07:00', 63, { ...FASTING, note: 'थोड़ा चक्कर आया' }),
+  sugar(3, '14:00', 135, LUNCH),
+  sugar(3, '15:00', 'HI', LUNCH),
+  sugar(2, '07:00', 90, FASTING),
+  aReading({
+    type: 'hba1c',
+    takenAt: daysAgo(60),
+    values: { percent: 6.54304, typedIn: 'mmolMol' },
+  }),
+];
+const date = (days) => weekdayAndDate(addDays(localDay(), -days));
+
+test('the sugar view keeps contexts apart, in the person’s unit', async ({ page }) => {
+  await openWith(
+    page,
+    { profiles: [aProfile({ unitGlucose: 'mmol' })], readings: aWeek() },
+    '/charts',
+  );
+  await expectFigures(page, [
+    'Average: 6.3 mmol/L',
+    'Lowest: 3.5 mmol/L',
+    'Highest: HI',
+    'Readings: 7',
+  ]);
+  await expect(plot(page).getByText('HI')).toBeVisible();
+  await expect(shown(page, 'Fasting, Before meal: 3.9–5.5 mmol/L')).toBeVisible();
+  await expect(shown(page, '1 below · 4 within · 2 above')).toBeVisible();
+
+  const fasting = page.getByRole('group', { name: 'Fasting figures' });
+  await expectFigures(fasting, ['Average: 4.5 mmol/L', 'Readings: 3']);
+  await expect(fasting).toContainText('2 of 3 within your target');
+  await expect(fasting).toContainText('Average 1.5 mmol/L lower than the week before');
+  await expect(page.getByRole('heading', { name: '1 low reading' })).toBeVisible();
+  await expect(shown(page, 'थोड़ा चक्कर आया')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^All days/ })).toHaveAccessibleName(
+    /06:00–12:00, 4\.5 mmol\/L/,
+  );
+  await expect(page.getByRole('button', { name: /^48 mmol\/mol/ })).toBeVisible();
+  await button(page, 'Lunch: rise 6.0 mmol/L').click();
+  await expect(page.getByRole('dialog')).toContainText(/5\.5 to 11\.5 mmol\/L.*Rice and dal/);
+  await button(page, 'Close').click();
+
+  await choice(page, 'After meal').click();
+  await expectFigures(page, ['Average: 9.5 mmol/L', 'Readings: 3']);
+  await expect(shown(page, 'Your target: 3.9 to below 7.8 mmol/L')).toBeVisible();
+  await expect(page.getByRole('heading', { name: /low reading|By context/ })).toHaveCount(0);
+});
+
+test('every low can be reached', async ({ page }) => {
+  const readings = Array.from({ length: 5 }, (_, index) =>
+    sugar(index + 1, '07:00', 60 + index, FASTING),
+  );
+  await openWith(page, { readings }, '/charts');
+  await button(page, 'Show earlier lows').click();
+  await expect(page.getByRole('button', { name: /^6\d mg\/dL/ })).toHaveCount(5);
+  await expect(button(page, 'Show earlier lows')).toBeHidden();
+});
+
+test('the logbook holds every reading, and an empty cell adds one for its day and slot', async ({
+  page,
+}) => {
+  await openWith(page, { readings: aWeek() }, '/charts');
+  await choice(page, 'Logbook').click();
+  const table = page.getByRole('table', { name: 'Logbook in mg/dL' });
+  await expect(table.getByRole('columnheader')).toHaveText([
+    'Day',
+    'Fasting',
+    'Before lunch',
+    'After lunch',
+  ]);
+  await expect(table.getByRole('button', { name: /your target/ })).toHaveText([
+    '9007:00',
+    '9912:00',
+    '207↑14:00 •',
+    '63↓07:00 •',
+    '13514:00',
+    'HI↑15:00',
+    '9007:00',
+  ]);
+  await expect(
+    button(table, `Fasting, ${date(3)}, 07:00: 63 mg/dL, Low, below your target, has a note`),
+  ).toBeVisible();
+  await expect(table.getByRole('row').last().getByRole('cell')).toHaveText(['81', '99', '171']);
+
+  await button(table, `Add: After lunch, ${date(2)}`).click();
+  await expect(page).toHaveURL(
+    `/add?type=glucose&day=${addDays(localDay(), -2)}&context=afterMeal&meal=lunch`,
+  );
+});
