@@ -3,6 +3,7 @@ import { weekdayAndDate } from '@/shared/utils/dateWords';
 import { addDays, localDay } from '@/shared/utils/days';
 
 import { expectFigures, plot } from './support/charts';
+import { save } from './support/readings';
 import { openWith } from './support/seed';
 import { button, choice, expect, shown, test } from './support/test';
 
@@ -104,7 +105,10 @@ test('the logbook holds every reading, and an empty cell adds one for its day an
   await expect(table.getByRole('row').last().getByRole('cell')).toHaveText(['81', '99', '171']);
 
   await button(table, `Add: After lunch, ${date(2)}`).click();
-  await expect(page).toHaveURL(
-    `/add?type=glucose&day=${addDays(localDay(), -2)}&context=afterMeal&meal=lunch`,
-  );
+  await page.getByRole('textbox', { name: 'Blood sugar', exact: true }).fill('120');
+  await save(page);
+  await expect(
+    table.getByRole('button', { name: new RegExp(`^After lunch, ${date(2)}, .*120 mg/dL`) }),
+  ).toBeVisible();
+  await expect(table.getByRole('row').last().getByRole('cell')).toHaveText(['81', '99', '154']);
 });

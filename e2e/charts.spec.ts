@@ -4,6 +4,7 @@ import { nameDayRange } from '@/shared/utils/dateWords';
 import { addDays, localDay } from '@/shared/utils/days';
 
 import { expectFigures, plot } from './support/charts';
+import { logReading } from './support/readings';
 import { openWith } from './support/seed';
 import { button, choice, expect, shown, test } from './support/test';
 
@@ -19,16 +20,21 @@ async function chooseType(page, label) {
 test('check 5: five pressure readings this week give the average, lowest, highest and count', async ({
   page,
 }) => {
-  await openWith(page, {
-    readings: [
-      pressure(9, 200, 110),
-      pressure(5, 120, 80),
-      pressure(4, 135, 95),
-      pressure(3, 110, 75),
-      pressure(2, 150, 90),
-      pressure(1, 125, 70),
-    ],
-  });
+  await openWith(page, { readings: [pressure(7, 200, 110)] });
+  const week = [
+    [120, 80],
+    [135, 95],
+    [110, 75],
+    [150, 90],
+    [125, 70],
+  ];
+  for (const [index, [Systolic, Diastolic]] of week.entries()) {
+    await logReading(page, {
+      type: 'Blood pressure',
+      numbers: { Systolic, Diastolic },
+      day: addDays(localDay(), index - 5),
+    });
+  }
   await button(page, 'Charts').click();
   await expect(choice(page, 'Week')).toBeChecked();
   await expectFigures(page, [

@@ -70,9 +70,9 @@ describe('targets', () => {
 });
 
 test.each([
-  [['HI', 100, 120], '110 100 HI', '1 HI counted, but left out of the average'],
-  [['LO', 'HI', 100], '100 LO HI', '1 HI and 1 LO counted, but left out of the average'],
-  [['HI', 'HI'], '– HI HI', '2 HI counted, but left out of the average'],
+  [['HI', 100, 120], '110 100 HI', '1 HI counted, but left out of the average.'],
+  [['LO', 'HI', 100], '100 LO HI', '1 HI and 1 LO counted, but left out of the average.'],
+  [['HI', 'HI'], '– HI HI', '2 HI counted, but left out of the average.'],
   [[100, 100], '100 100 100', undefined],
 ])('the average, lowest and highest of %j are %s', async (results, figures, remark) => {
   const { summary, units, series } = await viewOf(

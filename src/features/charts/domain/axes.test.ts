@@ -5,7 +5,7 @@ import { READING_TYPES } from '@/features/readings/domain/reading';
 import { SUGAR_SCALES } from '@/features/readings/domain/scale';
 import { mainScale } from '@/features/readings/domain/wording';
 
-import { periodTicks, shadedRanges, spacedTicks, valueAxis } from './axes';
+import { levelLabel, periodTicks, shadedRanges, spacedTicks, valueAxis } from './axes';
 import { dotsOf, nearestDot } from './dots';
 import { DAY_MINUTES } from './series';
 
@@ -64,6 +64,14 @@ test.each([
 ])('a %s with ticks %d days apart is labelled %s', (period, days, labels) => {
   const ticks = spacedTicks(periodTicks(periodEnding(period, '2027-01-06')), days * DAY_MINUTES);
   expect(ticks.map(({ label }) => label).join(' ')).toBe(labels);
+});
+
+test('levels are short, and oxygen has none above 100%', () => {
+  expect([500, 2500].map((ml) => levelLabel(ml, mainScale('water', {})))).toEqual(['500', '2.5k']);
+  expect([100, 102].map((percent) => levelLabel(percent, mainScale('spo2', {})))).toEqual([
+    '100',
+    '',
+  ]);
 });
 
 test('a tap picks the nearest dot in both directions', () => {

@@ -31,6 +31,12 @@ export function valueAxis(
   return { bottom: Math.max(0, lowest - room('LO')), top: highest + room('HI') };
 }
 
+/** Short enough for the margin. The axis may reach past 100%, but no label does. */
+export function levelLabel(value: number, { unit }: Scale): string {
+  if (unit === '%' && value > 100) return '';
+  return value >= 1000 ? `${value / 1000}k` : String(value);
+}
+
 const PAIRED_BAND_DEPTH = 10;
 
 /**

@@ -27,7 +27,7 @@ export function describeOffScale({ offScale }: Summary): string | undefined {
     .filter((end) => offScale[end] > 0)
     .map((end) => `${offScale[end]} ${end}`);
   return parts.length > 0
-    ? `${parts.join(' and ')} counted, but left out of the average`
+    ? `${parts.join(' and ')} counted, but left out of the average.`
     : undefined;
 }
 

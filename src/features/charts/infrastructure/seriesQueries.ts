@@ -8,13 +8,7 @@ import { readingsAt } from '@/features/readings/infrastructure/readingQueries';
 import { categorySql, DAY_TOTAL, standingSql } from '@/features/readings/infrastructure/rulesSql';
 import type { Db } from '@/shared/db/tables';
 
-import {
-  DAY_MINUTES,
-  MAX_POINTS,
-  type Axis,
-  type Measure,
-  type StretchAverage,
-} from '../domain/series';
+import { MAX_POINTS, type Axis, type Measure, type StretchAverage } from '../domain/series';
 
 /**
  * One row for each day that has a matching reading, with the day's total as the amount. It stands
@@ -31,7 +25,7 @@ const MINUTE_OF_DAY = sql`(substr(takenAt, 12, 2) * 60 + substr(takenAt, 15, 2))
 
 const minuteSql = ({ firstDay }: Axis): RawBuilder<unknown> =>
   firstDay
-    ? sql`((unixepoch(day) - unixepoch(${firstDay})) / 86400 * ${sql.lit(DAY_MINUTES)} + ${MINUTE_OF_DAY})`
+    ? sql`((unixepoch(substr(takenAt, 1, 16)) - unixepoch(${firstDay})) / 60)`
     : MINUTE_OF_DAY;
 
 /** The row key rides in the low bits of the number, so that one pass finds every extreme's row. */

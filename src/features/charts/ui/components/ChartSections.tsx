@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import type { TagFilter } from '@/features/readings/domain/filter';
@@ -11,6 +11,10 @@ import { loadChartView } from '../../application/loadChartView';
 import { Findings } from './Findings';
 import { PeriodStepper } from './PeriodStepper';
 import { Trend } from './Trend';
+
+// The last view stays while the next one loads; drawing it again would only delay the query.
+const KeptTrend = memo(Trend);
+const KeptFindings = memo(Findings);
 
 interface Props {
   type: ReadingType;
@@ -52,9 +56,11 @@ export function ChartSections({
       )}
       <Panel>
         <PeriodStepper {...dates} shown={view?.filter} />
-        <Loaded query={query}>{(loaded) => <Trend view={loaded} onGoTo={dates.onGoTo} />}</Loaded>
+        <Loaded query={query}>
+          {(loaded) => <KeptTrend view={loaded} onGoTo={dates.onGoTo} />}
+        </Loaded>
       </Panel>
-      {view && <Findings view={view} />}
+      {view && <KeptFindings view={view} />}
     </>
   );
 }

@@ -59,7 +59,12 @@ export function DotKey({
         <Entry key={caption} label={caption}>
           {bands.length > 0 ? (
             <View className="h-3 w-3 border-y border-outline bg-tint" />
-          ) : undefined}
+          ) : (
+            <View className="w-3 flex-row gap-0.5">
+              <View className="h-px grow bg-outline" />
+              <View className="h-px grow bg-outline" />
+            </View>
+          )}
         </Entry>
       ))}
     </View>

@@ -13,7 +13,7 @@ import { CATEGORIES } from '@/features/readings/domain/category';
 import type { Scale } from '@/features/readings/domain/scale';
 import { usePalette } from '@/shared/ui/theme/useTheme';
 
-import { shadedRanges, spacedTicks, valueAxis, type Tick } from '../../domain/axes';
+import { levelLabel, shadedRanges, spacedTicks, valueAxis, type Tick } from '../../domain/axes';
 import { dotsOf, nearestDot, type Dot } from '../../domain/dots';
 import type { ChartPoint, LinePoint, Series } from '../../domain/series';
 import type { ChartTargets } from '../../domain/targetsInUse';
@@ -143,7 +143,7 @@ function SizedPlot({
         legend={false}
         showHorizontalGridLines
         formatXLabel={() => ''}
-        formatYLabel={(value) => (value >= 1000 ? `${value / 1000}k` : String(value))}
+        formatYLabel={(value) => levelLabel(value, scale)}
         yAxisLabelWidth={LABEL_WIDTH}
         yDomain={[axis.bottom, axis.top]}
         referenceBands={shadedRanges(targets.bands, points, scale, axis).map(({ bottom, top }) => ({
@@ -170,6 +170,7 @@ function SizedPlot({
       <Pressable
         accessible={false}
         tabIndex={-1}
+        testID="plot-taps"
         onPress={pickNearest}
         className="absolute inset-0"
       />
@@ -182,6 +183,7 @@ export function Plot(props: Props): ReactElement {
   const [width, setWidth] = useState(0);
   return (
     <View
+      testID="plot"
       className="-ml-4 -mr-3"
       style={{ height: HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}

@@ -24,7 +24,7 @@ export function TimeOfDayPanel({ view }: { view: ChartView }): ReactElement | nu
   const inWords = parts
     .map(({ hours, average }) => `${hours}, ${formatWithUnit(average, scale)}`)
     .join('; ');
-  const sample = timeOfDay.thinned && 'The dots are a sample that keeps the lowest and highest.';
+  const sample = timeOfDay.thinned ? ' The dots are a sample that keeps the extremes.' : '';
   return (
     <Panel title="Time of day">
       <PickablePlot
@@ -37,7 +37,7 @@ export function TimeOfDayPanel({ view }: { view: ChartView }): ReactElement | nu
       >
         <Remarks
           size="caption"
-          lines={['All days over 24 hours, with each hour’s average as the line.', sample]}
+          lines={[`All days over 24 hours, with each hour’s average as the line.${sample}`]}
         />
       </PickablePlot>
       <Figures figures={figures} />

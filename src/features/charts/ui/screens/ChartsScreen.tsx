@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
@@ -40,12 +40,8 @@ function Charts({ type }: { type: ReadingType }): ReactElement {
 
   const isSugar = type === 'glucose';
   const range = periodEnding(period, lastDay ?? today);
-  const dates = {
-    period,
-    range,
-    today,
-    onGoTo: (day: Day) => setLastDay(day < today ? day : undefined),
-  };
+  const onGoTo = useCallback((day: Day) => setLastDay(day < today ? day : undefined), [today]);
+  const dates = { period, range, today, onGoTo };
   return (
     <Page
       title={

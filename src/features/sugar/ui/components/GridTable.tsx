@@ -43,6 +43,7 @@ export function GridTable({
   const measureText = ({ nativeEvent }: LayoutChangeEvent): void =>
     setTextScale((known) => nativeEvent.layout.height / TEXT_SIZES.caption[1] || known);
 
+  const hasOffScale = rows.some(({ cells }) => cells.flat().some(({ values }) => values.offScale));
   const dayWidth = CELL_WIDTH * textScale;
   const widthOf = ({ slot }: GridColumn): number =>
     (slot.meal === 'breakfast' ? BREAKFAST_WIDTH : CELL_WIDTH) * textScale;
@@ -125,6 +126,7 @@ export function GridTable({
       </Animated.ScrollView>
       <View className="px-3">
         <Caption text={`${scale.unit} · ↑ above, ↓ below your target · • has a note`} />
+        {hasOffScale && <Caption text="HI and LO are left out of the averages" />}
       </View>
     </View>
   );
