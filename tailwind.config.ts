@@ -20,6 +20,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles colour placeholders with this one.
+      gray: { 400: 'var(--soft)' },
       ...mapValues(PALETTES.light, (_, name) => `var(--${name})`),
     },
     spacing: { px: '1px', ...Object.fromEntries(halfSteps.map((n) => [n, `${n * 4}px`])) },

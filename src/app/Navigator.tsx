@@ -34,6 +34,13 @@ const PAGES = Object.keys(PAGE_PATHS) as (keyof PageRoutes)[];
 const OWNER = <OwnerButton />;
 const TITLE = { formatter: () => 'BP Sugar Logbook' };
 
+// In a browser a covered page would lose its size, and a long list on it its place. Under a
+// see-through page it keeps both, and `ScreenFrame` hides it.
+const PAGE_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
 // Paths are for browsers. On a phone no other app can open a screen by link.
 const LINKING: LinkingOptions<StackRoutes> = {
   enabled: Platform.OS === 'web',
@@ -103,13 +110,11 @@ export function Navigator(): ReactElement {
       onReady={() => setReady(true)}
     >
       <LogbookOwnerContext value={OWNER}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenLayout={framed} screenOptions={PAGE_OPTIONS}>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Group screenLayout={framed}>
-            {PAGES.map((name) => (
-              <Stack.Screen key={name} name={name} component={WiredScreen} />
-            ))}
-          </Stack.Group>
+          {PAGES.map((name) => (
+            <Stack.Screen key={name} name={name} component={WiredScreen} />
+          ))}
         </Stack.Navigator>
       </LogbookOwnerContext>
     </NavigationContainer>

@@ -115,9 +115,11 @@ const PEEK = 60;
 /** Choices on one line that scrolls sideways to the screen's edges. */
 export function ChoiceStrip({ role, label, startAt, children }: StripProps): ReactElement {
   const scroll = useRef<ScrollView>(null);
-  const [first] = useState(startAt);
-  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+  const [unrevealed, setUnrevealed] = useState(startAt);
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scroll.current?.scrollTo({ x: Math.max(0, layout.x - PEEK), animated: false });
+    setUnrevealed(undefined);
+  }
   return (
     <ScrollView
       ref={scroll}
@@ -128,7 +130,7 @@ export function ChoiceStrip({ role, label, startAt, children }: StripProps): Rea
     >
       <View role={role} aria-label={label} className="flex-row gap-2 px-5">
         {children.map((choice, index) => (
-          <View key={choice.key} onLayout={index === first && index > 1 ? reveal : undefined}>
+          <View key={choice.key} onLayout={index === unrevealed && index > 1 ? reveal : undefined}>
             {choice}
           </View>
         ))}
