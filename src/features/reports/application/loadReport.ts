@@ -5,10 +5,10 @@ import { countReadings } from '@/features/readings/infrastructure/readingQueries
 import { loadContextFigures } from '@/features/sugar/application/loadContextFigures';
 import { loadLows } from '@/features/sugar/application/loadLows';
 import { onlySugar } from '@/features/sugar/infrastructure/sugarQueries';
+import { mostUsedTags } from '@/features/tags/infrastructure/mostUsedTags';
 import type { Db } from '@/shared/db/tables';
 
 import type { SugarDetail, TagCount, TypeReport } from '../domain/report';
-import { mostUsedTags } from '../infrastructure/reportQueries';
 import { loadTypeFigures, summariseType } from './loadTypeFigures';
 
 const TAGS_NAMED = 3;

@@ -8,11 +8,9 @@ import {
   type ReadingValues,
 } from '@/features/readings/domain/reading';
 import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
-import { listTags } from '@/features/readings/infrastructure/tagQueries';
 import type { Db } from '@/shared/db/tables';
 
 import type { TypeFigures } from '../domain/figures';
-import type { TagCount } from '../domain/report';
 
 /** The types that have a matching reading, in the order that screens list them. */
 export async function typesWithReadings(
@@ -42,18 +40,4 @@ export async function countRemarks(
     if (remark) counts.set(remark, (counts.get(remark) ?? 0) + count);
   }
   return [...counts].map(([remark, count]) => ({ remark, count }));
-}
-
-export async function mostUsedTags(
-  db: Db,
-  owner: Owner,
-  filter: ReadingFilter,
-  limit: number,
-): Promise<TagCount[]> {
-  const { rows } = await sql<{ key: string; uses: number }>`
-    select tag.value as key, count(*) as uses
-    from ${matchingReadings(db, owner, filter).selectAll()} as readings, json_each(readings.tagKeys) as tag
-    group by 1 order by 2 desc, 1 limit ${limit}`.execute(db);
-  const names = new Map((await listTags(db, owner.id)).map(({ key, name }) => [key, name]));
-  return rows.map(({ key, uses }) => ({ name: names.get(key) ?? key, uses }));
 }

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { BottomSheet } from '@/shared/ui/BottomSheet';
 import { EmptyState } from '@/shared/ui/EmptyState';
+import { SearchBox } from '@/shared/ui/SearchBox';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
 import { searchFoods, totalCarbs } from '../../domain/food';
 import { FOODS } from '../../infrastructure/foods';
-import { FoodSearchField } from './FoodSearchField';
 import { PortionRow, type MealEditing } from './PortionRow';
 
 const ROWS_AT_FIRST = 20;
@@ -36,7 +36,7 @@ export function FoodSheet({
         </>
       }
     >
-      <FoodSearchField query={query} onChange={setQuery} />
+      <SearchBox label="Search foods" value={query} onChange={setQuery} />
       {/* Tall enough that the sheet, and the search box with it, stays put as the list shrinks. */}
       <View className="min-h-[720px] gap-2">
         {shown.map((food) => (

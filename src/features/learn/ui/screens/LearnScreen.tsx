@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { optionsOf } from '@/shared/ui/Choice';
 import { KeyboardSafe } from '@/shared/ui/KeyboardSafe';
 import { PageHeader } from '@/shared/ui/PageHeader';
+import { SearchBox } from '@/shared/ui/SearchBox';
 import { Segments } from '@/shared/ui/Segments';
 
 import { ArticleList } from '../components/ArticleList';
 import { FoodList } from '../components/FoodList';
-import { FoodSearchField } from '../components/FoodSearchField';
 
 const SECTIONS = optionsOf({ articles: 'Articles', foods: 'Foods' });
 
@@ -22,7 +22,9 @@ export function LearnScreen(): ReactElement {
       <KeyboardSafe>
         <PageHeader title="Learn" onBack={navigation.goBack}>
           <Segments label="Section" options={SECTIONS} value={section} onChange={setSection} />
-          {section === 'foods' && <FoodSearchField query={query} onChange={setQuery} />}
+          {section === 'foods' && (
+            <SearchBox label="Search foods" value={query} onChange={setQuery} />
+          )}
         </PageHeader>
         {section === 'foods' ? <FoodList query={query} /> : <ArticleList />}
       </KeyboardSafe>
