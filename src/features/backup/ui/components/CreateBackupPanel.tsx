@@ -8,11 +8,11 @@ import { ActionButton } from '@/shared/ui/ActionButton';
 import { InsetRow, ToggleRow } from '@/shared/ui/InsetRow';
 import { Notice, Problem } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
+import { useProgress } from '@/shared/ui/useProgress';
 import { formatDay } from '@/shared/utils/dateWords';
 
 import { createBackup } from '../../application/createBackup';
 import { lastBackupDay } from '../../infrastructure/backupQueries';
-import { useProgress } from '../useProgress';
 
 export function CreateBackupPanel({ members }: { members: readonly Member[] }): ReactElement {
   const db = useDb();

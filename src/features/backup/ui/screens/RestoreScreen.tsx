@@ -10,6 +10,7 @@ import { ActionButton } from '@/shared/ui/ActionButton';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Notice, Problem } from '@/shared/ui/Notice';
 import { ThemedText } from '@/shared/ui/ThemedText';
+import { useProgress } from '@/shared/ui/useProgress';
 import { letScreenDraw } from '@/shared/utils/batches';
 import { formatDay } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
@@ -24,7 +25,6 @@ import { InvalidBackup } from '../../domain/backup';
 import { readBackup } from '../../domain/readBackup';
 import { describeTally, type RestoreMode } from '../../domain/tally';
 import { RestorePreview } from '../components/RestorePreview';
-import { useProgress } from '../useProgress';
 
 interface Props {
   onBack: () => void;
