@@ -7,7 +7,7 @@ import { APP_RETURN_URL } from '../domain/protocol';
 import { googleSignIn } from './googleSignIn';
 
 // expo-auth-session runs for real, over a stand-in for the browser that it opens.
-const browser = require(
+const browser = jest.requireActual(
   require.resolve('expo-web-browser', { paths: [require.resolve('expo-auth-session')] }),
 );
 

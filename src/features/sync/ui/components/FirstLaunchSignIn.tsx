@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
-import { ActionButton } from '@/shared/ui/ActionButton';
+import { LinkRow } from '@/shared/ui/InsetRow';
 import { Problem } from '@/shared/ui/Notice';
 
 import { signInOnNewPhone } from '../../application/signIn';
@@ -15,11 +15,10 @@ export function FirstLaunchSignIn(): ReactElement | null {
   if (!SYNC_CONFIGURED) return null;
   return (
     <>
-      <ActionButton
-        look="quiet"
-        icon="log-in"
-        label="Sign in with Google"
-        busy={signIn.busy}
+      <LinkRow
+        icon="cloud"
+        title="Sign in with Google"
+        subtitle={signIn.busy ? 'Signing in…' : 'If it syncs from another phone'}
         onPress={signIn.run}
       />
       <Problem text={signIn.problem} />
