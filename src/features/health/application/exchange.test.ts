@@ -233,6 +233,8 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
     await edit(corrected, { numbers: { count: '222' } });
     await deleteReading(db, asha.id, unwanted.id);
     days.forEach((day) => walk(500, day));
+    await switchOff(db, asha.id, 'steps');
+    await switchOn(db, bridge, asha.id, 'steps');
     await exchange(db, bridge);
     expect(await storedValues(logbook)).toEqual([{ count: 111 }, { count: 222 }]);
   });

@@ -10,7 +10,7 @@ import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import type { Db, Trx } from '@/shared/db/tables';
 import { addDays, localDay, localInstant, toZonedTime, type Day } from '@/shared/utils/days';
 
-import type { Position, SampleType } from '../domain/healthLink';
+import { HISTORY_DAYS, type Position, type SampleType } from '../domain/healthLink';
 import { entryOf } from '../domain/healthSample';
 import type { DailySteps, HealthBridge } from './healthBridge';
 import { changeLink } from './linkState';
@@ -81,7 +81,7 @@ export async function importSteps(
   const totals = await bridge.readSteps(startOf(since));
   return changeLink(db, profile.id, async (link, trx) => {
     if (!link.on.steps) return 0;
-    const imported = link.on.steps.importedSteps ?? {};
+    const imported = link.importedSteps ?? {};
     let changed = 0;
     for (const { day, count } of totals) {
       if (count === imported[day]) continue;
@@ -89,9 +89,12 @@ export async function importSteps(
       imported[day] = count;
       changed++;
     }
-    const next = addDays(localDay(), -STEPS_RECHECK_DAYS);
-    const recent = Object.entries(imported).filter(([day]) => day >= next);
-    link.on.steps = { since: next, importedSteps: Object.fromEntries(recent) };
+    link.on.steps = { since: addDays(localDay(), -STEPS_RECHECK_DAYS) };
+    // Switching steps off and on again reads the whole history.
+    const oldest = addDays(localDay(), -HISTORY_DAYS);
+    link.importedSteps = Object.fromEntries(
+      Object.entries(imported).filter(([day]) => day >= oldest),
+    );
     return changed;
   });
 }

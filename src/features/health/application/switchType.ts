@@ -2,12 +2,9 @@ import type { Db } from '@/shared/db/tables';
 import { addDays, localDay } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
-import type { HealthType } from '../domain/healthLink';
+import { HISTORY_DAYS, type HealthType } from '../domain/healthLink';
 import type { HealthBridge } from './healthBridge';
 import { changeLink, linkedProfile } from './linkState';
-
-/** Health Connect shows an app no more than this of the time before it was given permission. */
-export const HISTORY_DAYS = 30;
 
 /** Changes that have not been sent are kept, in case permission is given again. */
 export function noteRefusal(db: Db, profileId: string, type: HealthType): Promise<void> {

@@ -10,13 +10,14 @@ export type SampleType = Exclude<HealthType, 'steps'>;
 export const isHealthType = (type: ReadingType): type is HealthType =>
   (HEALTH_TYPES as readonly ReadingType[]).includes(type);
 
+/** Health Connect shows an app no more than this of the time before it was given permission. */
+export const HISTORY_DAYS = 30;
+
 /** How far one type has been imported. */
 export interface Position {
   since: Day;
   /** The platform's own mark of what has been read. */
   bookmark?: string;
-  /** The step totals as last imported, which tell a corrected total from an untouched one. */
-  importedSteps?: Record<Day, number>;
 }
 
 /** A typed reading that was added, edited or deleted, of which the platform has yet to hear. */
@@ -35,6 +36,8 @@ export interface HealthLink {
   unsent: Change[];
   /** Readings whose values the platform does not take. */
   unsuitable: Change[];
+  /** The step totals as last imported, which tell a corrected total from an untouched one. */
+  importedSteps?: Record<Day, number>;
   lastImportAt?: Stamp;
   /** Why the last import fell short. */
   problem?: string;

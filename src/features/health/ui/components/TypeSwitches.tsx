@@ -13,8 +13,14 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 
 import { exchange } from '../../application/exchange';
 import type { HealthBridge } from '../../application/healthBridge';
-import { HISTORY_DAYS, switchOff, switchOn } from '../../application/switchType';
-import { HEALTH_TYPES, typesOn, type HealthLink, type HealthType } from '../../domain/healthLink';
+import { switchOff, switchOn } from '../../application/switchType';
+import {
+  HEALTH_TYPES,
+  HISTORY_DAYS,
+  typesOn,
+  type HealthLink,
+  type HealthType,
+} from '../../domain/healthLink';
 
 const HINTS: Partial<Record<HealthType, string>> = {
   heartRate: 'One reading an hour',

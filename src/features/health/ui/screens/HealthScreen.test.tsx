@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { testLogbook } from '@test/database';
 import { aProfile, aReading, daysAgo } from '@test/logbooks';
@@ -18,7 +18,10 @@ jest.mock('react-native-health-connect', () =>
 const PATIENCE = { timeout: 30_000 };
 const see = (text) => screen.findByText(text, {}, PATIENCE);
 const find = (role, query) => screen.findByRole(role, { disabled: false, ...query }, PATIENCE);
-const press = async (name, role = 'button') => void fireEvent.press(await find(role, { name }));
+async function press(name, role = 'button') {
+  const control = await find(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
 
 beforeEach(() => {
   resetStore();
