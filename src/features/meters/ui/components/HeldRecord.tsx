@@ -21,7 +21,7 @@ export function HeldRecord({ record }: { record: MeterRecord }): ReactElement {
       <InsetRow
         icon={KINDS[type].icon}
         title={describeValue(record, profile)}
-        subtitle={[...detailsOf(record, profile), ...when].join(' · ')}
+        subtitle={[...detailsOf(record, profile), ...when].join('\n')}
         trailing={<CategoryChip reading={record} />}
       />
       <CriticalBanner reading={record} />

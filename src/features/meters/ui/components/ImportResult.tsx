@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { dangerOf } from '@/features/readings/domain/assess';
 import { EMERGENCY_POINTER } from '@/features/readings/domain/category';
 import type { Reading } from '@/features/readings/domain/reading';
+import { findReading } from '@/features/readings/infrastructure/readingQueries';
 import { CriticalBanner } from '@/features/readings/ui/components/CriticalBanner';
 import { ReadingRow } from '@/features/readings/ui/components/ReadingRow';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
@@ -37,9 +39,16 @@ export function ImportResult({ saved, skipped }: Intake): ReactElement {
   const navigation = useNavigation();
   const title = saved.length > 0 ? `${countOf(saved.length, 'reading')} saved` : 'No new readings';
   useAnnouncement(title);
+  // Loaded afresh, because the person may edit or delete one from here.
+  const ids = worthShowing(saved).map(({ id }) => id);
+  const { data: shown = [] } = useProfileQuery(['imported', ids], async (db, profile) =>
+    (await Promise.all(ids.map((id) => findReading(db, profile.id, id)))).flatMap(
+      (one) => one ?? [],
+    ),
+  );
   return (
     <Panel title={title}>
-      {worthShowing(saved).flatMap((reading) => [
+      {shown.flatMap((reading) => [
         <ReadingRow
           key={reading.id}
           showsDay

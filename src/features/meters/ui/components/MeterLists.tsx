@@ -81,14 +81,14 @@ export function KnownMeters({ meters, onImport }: Props<KnownMeter>): ReactEleme
           <View className="flex-row flex-wrap gap-x-4 py-1">
             <ActionButton
               compact
-              label="Import"
+              label="Import now"
               spokenLabel={`Import from ${meter.name}`}
               onPress={() => onImport(meter)}
             />
             <ActionButton
               compact
               look="link"
-              label="Forget"
+              label="Forget meter"
               spokenLabel={`Forget ${meter.name}`}
               onPress={() => forget.run(meter)}
             />

@@ -58,7 +58,14 @@ export function WorkNotice({
           onPress={() => Linking.openSettings().catch(showFailure)}
         />
       )}
-      {fault !== 'unsupported' && <ActionButton compact label="Try again" onPress={onRetry} />}
+      {fault !== 'unsupported' && (
+        <ActionButton
+          compact
+          look={expected || fault === 'refused' ? 'link' : 'main'}
+          label="Try again"
+          onPress={onRetry}
+        />
+      )}
     </Notice>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { testLogbook } from '@test/database';
@@ -16,8 +16,10 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 
 const PATIENCE = { timeout: 60_000, interval: 250 };
 const see = (text) => screen.findByText(text, {}, PATIENCE);
-const press = async (name) =>
-  void fireEvent.press(await screen.findByRole('button', { name }, PATIENCE));
+async function press(name) {
+  const button = await screen.findByRole('button', { name }, PATIENCE);
+  await act(async () => void fireEvent.press(button));
+}
 let logbook;
 
 async function open(...meters) {
@@ -81,7 +83,7 @@ test('an import shows progress, then what was saved, critical and skipped', asyn
   await importFrom(new SugarMeter(results));
   await see('4 of 4');
   await see('3 readings saved');
-  expect(screen.getByText(/This reading is very high/)).toBeOnTheScreen();
+  await see(/This reading is very high/);
   expect(screen.getByText(/Skipped 1 result made with control solution/)).toBeOnTheScreen();
   await see('Last import: Today');
 
@@ -135,6 +137,7 @@ test('the person is asked whose readings they are, and when they were taken', as
   await see('3 readings saved');
   await press('Discard this one');
   await press('Discard');
+  await waitFor(() => expect(screen.queryByText('132/80 mmHg')).toBeNull(), PATIENCE);
   await press('Forget Arm cuff');
   await see(/discards 1 reading not yet saved/);
   expect((await storedValues(logbook)).map(({ sys }) => sys)).toEqual([133, 134, 131]);

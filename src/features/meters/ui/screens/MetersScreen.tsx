@@ -28,7 +28,12 @@ function Meters({ radio }: { radio: MeterRadio }): ReactElement {
   const footer = running ? (
     <ActionButton look="quiet" label="Stop" onPress={stop} />
   ) : (
-    <ActionButton icon="bluetooth" label="Find a meter" onPress={search} />
+    <ActionButton
+      look={known.data?.length ? 'quiet' : 'main'}
+      icon="bluetooth"
+      label="Find a meter"
+      onPress={search}
+    />
   );
   const page = { title: TITLE, onBack: navigation.goBack, footer };
 
