@@ -17,7 +17,7 @@ import { summariseDays } from '../infrastructure/seriesQueries';
 import { loadSeries, measureOf } from './loadSeries';
 import { loadTagFinding, type TagFinding } from './loadTagFinding';
 
-export interface ChartRequest {
+interface ChartRequest {
   type: ReadingType;
   period: Period;
   filter: Pick<ReadingFilter, 'contexts' | 'tags'> & DayRange;

@@ -2,7 +2,7 @@ import type { StretchAverage } from './series';
 
 const PART_HOURS = 6;
 
-export interface DayPart {
+interface DayPart {
   /** "06:00–12:00". */
   hours: string;
   average: number;
