@@ -11,7 +11,7 @@ import type { RecordKind, Stamp } from '@/shared/records/record';
 import { asFreshEdit, lastStampOf } from '../domain/freshEdit';
 import { copyMadeAt, discardCopy, eachPieceOfCopy } from '../infrastructure/replaceCopy';
 
-export interface LastReplace {
+interface LastReplace {
   at: Stamp;
   profiles: Profile[];
 }

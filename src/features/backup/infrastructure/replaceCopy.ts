@@ -4,7 +4,7 @@ import type { Db, Trx } from '@/shared/db/tables';
 import type { RecordKind, Stamp } from '@/shared/records/record';
 
 /** A record as it was before a Replace, and the stamp that the Replace left on it. */
-export interface CopiedRecord<Kind extends RecordKind = RecordKind> {
+interface CopiedRecord<Kind extends RecordKind = RecordKind> {
   before: RecordOf<Kind>;
   replacedAt: Stamp;
 }

@@ -36,7 +36,7 @@ export const SUGAR_MAXIMA = [
 /** Narrow enough that a slip of the finger cannot turn a dangerous reading green. */
 export const SUGAR_TARGET_LIMITS = { min: 54, max: 250 };
 
-export type SugarTargetFault = 'outOfLimits' | 'notAboveMinimum';
+type SugarTargetFault = 'outOfLimits' | 'notAboveMinimum';
 
 export function sugarTargetFaults(
   targets: Targets,
