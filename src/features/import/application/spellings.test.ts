@@ -109,7 +109,7 @@ test.each([
   ['2026-02-30 07:00,5.8,', /not a date/],
   ['4 March,5.8,', /not a date with a day, month and year/],
   ['2026-03-04 25:00,5.8,', /not a time/],
-  ['2026-03-04 7:00 μ.μ.,5.8,', /not a date/],
+  ['2026-03-04 7:00 jioni,5.8,', /not a date/],
   [',5.8,', /no date/],
   ['2069-03-04 07:00,5.8,', /in the future/],
   [`2026-03-04 07:00,5.8,${'x'.repeat(501)}`, /at most 500 characters/],
@@ -145,6 +145,29 @@ test.each([
   ],
   ['Date,Sugar,Note\n2026-03-04 07:30,104,good control', '2026-03-04 07:30 104 | good control'],
   ['Datum;Tag;Zeit;BZ\n14.03.2026;Sa;7.30 Uhr;104', '2026-03-14 07:30 104'],
+  ['Date,Sugar,Status\n2026-03-04 07:30,104,Poor control', '2026-03-04 07:30 104'],
+  [
+    'Date,Sugar,Sample\n2026-03-04 07:30,104,Blood\n2026-03-04 07:35,118,Control solution 2',
+    '2026-03-04 07:30 104',
+  ],
+  ['Date,Sugar,Tags\n2026-03-04 07:30,104,\n2026-03-04 07:35,118,Control', '2026-03-04 07:30 104'],
+  ['Date,Sugar,Fasting\n2026-03-04 07:30,104,*', '2026-03-04 07:30 104 | Fasting'],
+  [
+    'Date,Sugar,Description,Tags\n2026-03-04 07:30, 104, "Rice, dal",',
+    '2026-03-04 07:30 104 | Rice, dal',
+  ],
+  ['creationDate,startDate,Sugar\n2026-04-01 10:00,2026-03-04 07:30,104', '2026-03-04 07:30 104'],
+  [
+    'Date,Glucose before exercise (mg/dL)\n2026-03-04 07:30,104',
+    '2026-03-04 07:30 104 | #Glucose before exercise',
+  ],
+  ['Tarehe;Saa;Sukari mg/dL\n14/3/2026;19.05;104', '2026-03-14 19:05 104'],
+  ['Date,AM,PM\n2026-03-04,,104', '2026-03-04 18:00 104 | #PM'],
+  ['Date,Sugar,Ketones,Signs\n2026-03-04 07:30,320,Yes,ketones present', '2026-03-04 07:30 320'],
+  [
+    'Date, Sugar, Meal, Note\n2026-03-04 07:30, 104,,"Rice, dal"',
+    '2026-03-04 07:30 104 | Rice, dal',
+  ],
   ['Date,08:00,20:00\n2026-03-04,,104', '2026-03-04 20:00 104'],
 ])('%p', async (text, reading) => {
   expect(await readingsIn(text)).toEqual([reading]);

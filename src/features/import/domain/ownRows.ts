@@ -87,13 +87,16 @@ export function ownRowReader(columns: OwnColumns, dayOrder: DayOrder): RowReader
 
   function read(row: Row): Outcome {
     const cell = (name: CsvColumn): string => cellOf(row, columns[name]);
+    const written = (name: CsvColumn): string => row.cells[columns[name] ?? -1] ?? '';
+    // Spaces at the ends of a note are its own, unless an editor has padded every cell.
     const text = (name: CsvColumn): string =>
-      withoutFormulaGuard(row.cells[columns[name] ?? -1] ?? '');
+      withoutFormulaGuard(written('time') === cell('time') ? written(name) : cell(name));
     // What cannot be read is passed on as it is, for the schema to refuse.
     const number = (name: CsvColumn): unknown =>
       readDecimal(cell(name)) ?? (cell(name) || undefined);
 
     const type = typeOf(cell('type')) as ReadingType | undefined;
+    if (!cell('type')) return { problem: 'It has no type' };
     if (!type) return { problem: `${cite(cell('type'))} is not a type of reading` };
     const moment = readMoment(cell('date'), cell('time'));
     if ('problem' in moment) return moment;
@@ -102,7 +105,7 @@ export function ownRowReader(columns: OwnColumns, dayOrder: DayOrder): RowReader
     if ('problem' in main) return main;
 
     const offset = readOffset(cell('utc_offset'));
-    const pastMinute = Number(cell('milliseconds').replace(/\D/g, '')) % MINUTE_MS;
+    const pastMinute = Math.floor(readDecimal(cell('milliseconds')) ?? 0) % MINUTE_MS;
     const instant = instantOf(moment.day, { ...moment.time, offset });
     const result = readingSchema.safeParse({
       ...UNSTORED,

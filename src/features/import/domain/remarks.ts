@@ -11,7 +11,7 @@ import {
   type Meaning,
   type NotSugar,
 } from './cells/contextCell';
-import { withoutUnits } from './cells/sugarCell';
+import { holdsNothing, withoutUnits } from './cells/sugarCell';
 import { readTime } from './cells/timeCell';
 import type { Layout, SugarColumn } from './layout';
 import { isTickColumn } from './roles';
@@ -78,17 +78,18 @@ export function remarksReader(
     if (kinds.includes(at)) return samples.some(namesSugar) ? 'namingSugar' : 'namingOthers';
     return RECORD_KIND_WORDS.occurIn(plainWords(heading)) ? 'namingOthers' : undefined;
   });
+  const noteSaysNotSugar = remembering((note) => testOfSomethingElse(note, 'note'));
   const study = remembering((text) => {
     const words = plainWords(text);
     return {
       ...readContext(text),
       key: tagKey(text),
-      ticked: TICK_WORDS.match(words),
+      ticked: TICK_WORDS.match(words) || (words === '' && !holdsNothing(text)),
       alert: ALERT_WORDS.match(words),
       sugar: SUGAR_WORDS.occurIn(words),
       other: OTHER_MEASURE_WORDS.occurIn(words),
       asMark: testOfSomethingElse(text, 'mark'),
-      asRemark: testOfSomethingElse(text, 'remark'),
+      asTag: testOfSomethingElse(text, 'tag'),
     };
   });
 
@@ -114,8 +115,8 @@ export function remarksReader(
     { text, from, sorts: how }: Word,
     { onlySugar }: SugarColumn,
   ): NotSugar | undefined {
-    const { key, asMark, asRemark, alert, meaning, understood, other } = study(text);
-    if (from === 'tag') return asRemark;
+    const { key, asMark, asTag, alert, meaning, understood, other } = study(text);
+    if (from === 'tag') return asTag;
     if (matches.has(key)) return matches.get(key) === 'notSugar' ? 'other' : undefined;
     if (asMark) return asMark;
     if (from === 'kind' && alert) return 'other';
@@ -130,7 +131,7 @@ export function remarksReader(
     const notes = noted.map((at) => cellOf(row, at).replace(/\r\n?/g, '\n')).filter(Boolean);
     const notSugar = [
       ...words.map((word) => whyNotSugar(word, column)),
-      ...notes.map((note) => (note.length < 40 ? study(note).asRemark : undefined)),
+      ...notes.map((note) => (note.length < 40 ? noteSaysNotSugar(note) : undefined)),
     ].find(Boolean);
     if (notSugar) return { notSugar };
 

@@ -16,6 +16,7 @@ import {
   CONTEXT_WORDS,
   DATE_PART_WORDS,
   DATE_WORDS,
+  DESCRIPTION_WORDS,
   KETONE_WORDS,
   NOT_A_READING_WORDS,
   NOTE_WORDS,
@@ -60,7 +61,7 @@ export function isTickColumn({ heading, samples }: Column): boolean {
     samples.every((cell) => isTick(plainWords(cell))) &&
     unitsIn(heading).length === 0 &&
     !SUGAR_WORDS.occurIn(plainWords(heading)) &&
-    ((understood && saysWhen(meaning)) || testOfSomethingElse(heading, 'mark') !== undefined)
+    ((understood && saysWhen(meaning)) || testOfSomethingElse(heading, 'mark') === 'control')
   );
 }
 
@@ -75,13 +76,16 @@ function sugarClaim(column: Column): 'named' | 'slot' | 'timeOfDay' | 'vague' | 
   const { heading, samples } = column;
   const words = wordsOf(column);
   const { meaning, understood } = readHeading(heading);
-  const other = OTHER_MEASURE_WORDS.occurIn(words) || NOT_A_READING_WORDS.occurIn(words);
-  const unqualified = readContext(heading).understood;
-  if (namesOtherUnit(heading) || testOfSomethingElse(heading, 'mark')) return undefined;
-  if (other && !unqualified) return undefined;
+  const hasUnit = unitsIn(heading).length > 0;
+  // "Glucose before exercise (mg/dL)" is sugar, and "Urine glucose (mg/dL)" is not.
+  const timedByOther = hasUnit && SUGAR_WORDS.occurIn(words) && meaning.context;
+  const other =
+    NOT_A_READING_WORDS.occurIn(words) || (OTHER_MEASURE_WORDS.occurIn(words) && !timedByOther);
+  const otherTest = KETONE_WORDS.occurIn(words) || testOfSomethingElse(heading, 'mark');
+  if (namesOtherUnit(heading) || otherTest) return undefined;
+  if (other && !readContext(heading).understood) return undefined;
 
   const amounts = samples.map((cell) => readSugarCell(cell)?.amount).filter(isNumber);
-  const hasUnit = unitsIn(heading).length > 0;
   // A column of "High", "Normal" and "Low" is about the readings, and is not them.
   const onlyOffScale = samples.every((cell) => /^(hi|lo)$/i.test(cell));
   if (amounts.length === 0 && !(hasUnit && onlyOffScale)) return undefined;
@@ -115,7 +119,7 @@ function roleOfWords(column: Column): Role {
   const { samples } = column;
   const heading = wordsOf(column);
   const values = samples.map(plainWords);
-  if (NOTE_WORDS.occurIn(heading)) return 'note';
+  if (NOTE_WORDS.occurIn(heading) || DESCRIPTION_WORDS.match(heading)) return 'note';
   if (samples.some((cell) => unitIn(cell) && plainWords(withoutUnits(cell)) === '')) return 'unit';
   if (most(samples, (cell) => readDecimal(cell) !== undefined)) return 'leftOut';
   // "Tag" is also German for "day".
@@ -136,11 +140,7 @@ function roleOfWords(column: Column): Role {
     (words) =>
       SUGAR_WORDS.occurIn(words) || ALERT_WORDS.match(words) || OTHER_MEASURE_WORDS.occurIn(words),
   );
-  const marksOtherTests = samples.some(
-    (cell, at) =>
-      testOfSomethingElse(cell, 'mark') &&
-      (titledKind || (values[at] ?? '').split(' ').length <= 3),
-  );
+  const marksOtherTests = samples.some((cell) => testOfSomethingElse(cell, 'mark'));
   const listsSugar =
     values.some(SUGAR_WORDS.occurIn) &&
     values.some((words) => OTHER_MEASURE_WORDS.occurIn(words) || KETONE_WORDS.occurIn(words));
@@ -216,7 +216,12 @@ export function proposeRoles(columns: readonly Column[]): Role[] {
   );
   if (!datesHaveTimes) {
     const likely = aboutTheReading(columns, timed, true);
-    assign('time', sugar.length > 1 ? likely : likely.slice(0, 1));
+    // Under a heading in a strange language, only its place tells 19.05 from any other number.
+    const beside = free(({ samples }) =>
+      most(samples, (cell) => /\.\d\d$/.test(cell) && readTime(cell)),
+    ).filter((at) => dates.includes(at - 1));
+    const found = likely.length > 0 ? likely : beside;
+    assign('time', sugar.length > 1 ? found : found.slice(0, 1));
   }
   assign(
     'time',

@@ -32,8 +32,15 @@ function readAlone(text: string, line: number, delimiter: string): Row {
   return { line, cells, damage: paired ? undefined : 'A quote mark is not closed' };
 }
 
+/** Papa Parse sees a quoted cell only when nothing comes before its quote mark. */
+function withoutSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (delimiter.length > 1 || !/ "/.test(text)) return text;
+  return text.replace(new RegExp(`(^|[${delimiter}\\r\\n]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2');
+}
+
 /** The rows that hold anything. Splitting at line feeds also serves files with mixed line ends. */
-export function readRows(text: string, delimiter: string): Row[] {
+export function readRows(written: string, delimiter: string): Row[] {
+  const text = withoutSpacesBeforeQuotes(written, delimiter);
   const newline = lineEndOf(text);
   const rows: Row[] = [];
   let start = 0;

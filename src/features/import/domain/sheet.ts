@@ -27,7 +27,7 @@ export interface Sheet {
 const MAX_LINES = 500_000;
 export const MAX_SAMPLES = 60;
 const MAX_COLUMNS = 300;
-const DELIMITERS = [', ', ',', '; ', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|', ', '];
 const OPENING = { characters: 30_000, rows: 100, datedRows: 10 };
 const LONGEST_HEADING = 200;
 const NO_TABLE =

@@ -95,16 +95,21 @@ export const NOT_SUGAR = {
 };
 export type NotSugar = keyof typeof NOT_SUGAR;
 
-/** A mark speaks of the test itself; a note or tag counts only when that is all it says. */
-export function testOfSomethingElse(text: string, is: 'mark' | 'remark'): NotSugar | undefined {
+/** A mark speaks of the test itself. A tag or a note counts only when that is all it says. */
+export function testOfSomethingElse(
+  text: string,
+  is: 'mark' | 'tag' | 'note',
+): NotSugar | undefined {
   const words = plainWords(text);
-  if (is === 'mark') {
-    if (KETONE_WORDS.occurIn(words)) return 'ketone';
-    return CONTROL_WORDS.occurIn(words) ? 'control' : undefined;
-  }
+  // "Control solution, level 2" names a test. "Good control" and "ketones present" do not.
+  const names = (test: Phrases): boolean =>
+    test.occurIn(words) &&
+    readContext(test.removeFrom(words).replace(/\d|β|\b(beta|low|normal|high)\b/g, '')).understood;
+  if (is === 'mark')
+    return names(KETONE_WORDS) ? 'ketone' : names(CONTROL_WORDS) ? 'control' : undefined;
   // A note of one word, such as "Kontrolle", is more often a check-up.
-  const solution = CONTROL_WORDS.match(words) && / |lo?e?sung|vloeistof/.test(words);
-  return solution ? 'control' : undefined;
+  const specific = is === 'tag' || / |lo?e?sung|vloeistof/.test(words);
+  return specific && CONTROL_WORDS.match(words) ? 'control' : undefined;
 }
 
 const MEAL_TIMES: Record<Meal, [before: ClockTime, after: ClockTime]> = {

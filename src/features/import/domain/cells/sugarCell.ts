@@ -53,6 +53,7 @@ export const withoutUnits = (text: string): string =>
 
 /** With a point or a comma. Nothing that this reads is large enough for a thousands separator. */
 export function readDecimal(cell: string): number | undefined {
+  if (cell === '') return undefined;
   const text = toNarrow(cell).replace(/[,\u066b]/, '.');
   return /^\+?(\d+\.?\d*|\.\d+)(e[+-]?\d\d?)?$/i.test(text) ? Number(text) : undefined;
 }

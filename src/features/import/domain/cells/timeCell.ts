@@ -16,8 +16,8 @@ export interface TimeOfDay {
   offset?: number;
 }
 
-const MORNING = 'a\\.?\\s?m\\.?|vorm\\.?|上午|午前|오전|पूर्वाह्न';
-const AFTERNOON = 'p\\.?\\s?m\\.?|nachm\\.?|下午|午後|오후|अपराह्न';
+const MORNING = 'a\\.?\\s?m\\.?|vorm\\.?|上午|午前|오전|पूर्वाह्न|π\\.?μ\\.?';
+const AFTERNOON = 'p\\.?\\s?m\\.?|nachm\\.?|下午|午後|오후|अपराह्न|μ\\.?μ\\.?';
 const HALF = `${MORNING}|${AFTERNOON}`;
 const ZONE = '(?:utc|gmt)?[+\u2212-]\\d{1,2}(?::?\\d{2})?|utc|gmt|z';
 // A name such as IST means several zones, so the time is taken as it is written.

@@ -53,6 +53,9 @@ export const DAY_PART_WORDS: [ClockTime, Phrases][] = [
   ['12:00', phrases('noon, midday, mittag*, midi, mediodía, днём, днем, दोपहर, 中午, 昼')],
   ['18:00', phrases('evening, abend*, soir, tarde, sera, вечер*, शाम, 晚上, 夕')],
   ['22:00', phrases('night, nacht*, nuit, noche, noite, notte, ночь*, रात, 夜')],
+  // Last, because "am" is also German for "in the".
+  ['07:00', phrases('am')],
+  ['18:00', phrases('pm')],
 ];
 
 export const HOUR_WORDS = phrases(`
@@ -85,5 +88,7 @@ export const CONTROL_WORDS = phrases(`
 export const ALERT_WORDS = phrases(`
   alert*, alarm*, warnung*, avviso, avis, aviso, оповещени*`);
 
-export const TICK_WORDS = phrases('x, y, yes, true, 1, ✓, ✔, ja, oui, sí, sim, да, हाँ, हां, wahr');
+export const TICK_WORDS = phrases(
+  'x, y, yes, true, 1, ✓, ✔, ✅, ☑, ja, oui, sí, sim, да, हाँ, हां, wahr',
+);
 export const UNTICKED_WORDS = phrases('n, no, false, 0, nein, non, não, нет, नहीं, falsch');

@@ -7,12 +7,12 @@ export const DATE_WORDS = phrases(`
 
 export const TIME_WORDS = phrases(`
   time, timestamp, clock, hour, *zeit, heure, horaire, hora, horário, ora, orario, tijd*, czas,
-  godzina, tid, klokk*, aika, saat, jam, waktu, время, час, ώρα, الوقت, समय, वेळ, সময়, நேரம்,
+  godzina, tid, klokk*, kl, klo, aika, saat, jam, waktu, время, час, ώρα, الوقت, समय, वेळ, সময়, நேரம்,
   时间, 時間, 時刻, 시간, 시각`);
 
 /** Dates and times that are about something other than the reading. */
 export const OTHER_MOMENT_WORDS = phrases(`
-  created, modified, updated, upload*, download*, export*, sync*, import*, end, birth*, expir*,
+  creat*, erstell*, modified, updated, upload*, download*, export*, sync*, import*, end, birth*, expir*,
   duration, dauer, durée, duración, durata, длительность, meal time, transmitter`);
 
 export const DATE_PART_WORDS = [
@@ -59,6 +59,10 @@ export const NOTE_WORDS = phrases(`
   remarque*, nota, notas, comentário*, osservazioni, notitie*, opmerking*, notatk*, uwagi,
   anteckning*, notlar, catatan, заметк*, примечани*, комментари*, нотатк*, примітк*, σημειώσεις,
   ملاحظات, नोट*, टिप्पण*, 备注, 備註, 備考, メモ, 메모, 비고`);
+
+/** These mean a note only as a whole heading: "Meal description" is something else. */
+export const DESCRIPTION_WORDS = phrases(`
+  description, details, beschreibung, descripción, описание, विवरण`);
 
 export const TAG_WORDS = phrases(`
   tag, tags, label*, keyword*, schlagw*, stichw*, étiquette*, etiqueta*, etichett*, tagi, тег*,

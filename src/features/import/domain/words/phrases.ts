@@ -48,7 +48,7 @@ export function phrases(list: string): Phrases {
 
 const LONGEST_REMEMBERED = 200;
 
-/** A file says the same few things on every row, so each is worked out once. Longer text is none of them. */
+/** A file says the same few things on every row, so each is worked out once, from its start. */
 export function remembering<Result>(read: (text: string) => Result): (text: string) => Result {
   const known = new Map<string, Result>();
   return (text) => {
