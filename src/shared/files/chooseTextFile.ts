@@ -5,7 +5,7 @@ import { Refusal } from '@/shared/utils/errors';
 import { refuseIfTooLarge } from './fileLimit';
 import { discardCopy, readBytes } from './pickedFile';
 
-export interface TextFile {
+interface TextFile {
   name: string;
   text: string;
 }

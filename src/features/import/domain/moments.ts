@@ -5,7 +5,7 @@ import { isTimeSuffix, readTimeCell, type TimeOfDay } from './cells/timeCell';
 import { cite, type Fault } from './outcome';
 import { remembering } from './words/phrases';
 
-export type MomentReader = (date: string, time: string) => { day: Day; time?: TimeOfDay } | Fault;
+type MomentReader = (date: string, time: string) => { day: Day; time?: TimeOfDay } | Fault;
 
 /** Reads a row's date cell and time cell. Either may hold the time, and both may lack it. */
 export function momentReader(order: DayOrder): MomentReader {

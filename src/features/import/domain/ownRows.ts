@@ -28,7 +28,7 @@ import { cellOf, type Row } from './rows';
 import type { Sheet } from './sheet';
 import { plainWords, remembering } from './words/phrases';
 
-export type OwnColumns = Partial<Record<CsvColumn, number>>;
+type OwnColumns = Partial<Record<CsvColumn, number>>;
 
 /** Where each column is, if this is the app's own export. */
 export function ownColumns({ columns }: Sheet): OwnColumns | undefined {

@@ -16,7 +16,7 @@ import { writesDatesOnce } from './settle';
 import type { Sheet } from './sheet';
 import { remembering } from './words/phrases';
 
-export interface Settings {
+interface Settings {
   dayOrder: DayOrder;
   /** For values whose row names no unit. Unset where each column has its own. */
   unit?: FileUnit;

@@ -24,7 +24,7 @@ export interface Meaning extends SugarSlot {
   roughTime?: ClockTime;
 }
 
-export interface ReadWords {
+interface ReadWords {
   meaning: Meaning;
   /** False when any word is strange: "after walk" and "non-fasting" must not pass for a context. */
   understood: boolean;

@@ -58,7 +58,7 @@ export function readDecimal(cell: string): number | undefined {
   return /^\+?(\d+\.?\d*|\.\d+)(e[+-]?\d\d?)?$/i.test(text) ? Number(text) : undefined;
 }
 
-export interface SugarCell {
+interface SugarCell {
   amount: number | OffScale;
   unit?: FileUnit;
   /** From a sign before the number, as in ">600". */
