@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyError, type FastifyInstance } from 'fastify';
 
 import { MINUTE_MS } from '@/shared/utils/days';
 
@@ -21,7 +21,7 @@ const withoutMessage = ({ name, code, stack = '' }: FastifyError): object => ({
 export async function buildServer(db: Database, config: Config): Promise<FastifyInstance> {
   const app = fastify({
     logger: true,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: 2 * MINUTE_MS,
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,

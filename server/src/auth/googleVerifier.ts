@@ -6,7 +6,7 @@ import { ApiError } from '../apiError';
 import type { Config } from '../config';
 import { sha256 } from './sha256';
 
-export interface Person {
+interface Person {
   subject: string;
   email?: string;
 }

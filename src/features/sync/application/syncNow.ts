@@ -5,7 +5,7 @@ import { explainError } from '@/shared/utils/errors';
 
 import { exchangeAll } from './exchangeAll';
 
-export type SyncActivity = { status: 'idle' | 'syncing' } | { status: 'error'; problem: string };
+type SyncActivity = { status: 'idle' | 'syncing' } | { status: 'error'; problem: string };
 
 export const useSyncActivity = create<SyncActivity>(() => ({ status: 'idle' }));
 
