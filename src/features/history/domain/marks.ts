@@ -1,6 +1,6 @@
 import { foldForSearch } from '@/shared/utils/text';
 
-export interface Stretch {
+interface Stretch {
   text: string;
   marked: boolean;
 }

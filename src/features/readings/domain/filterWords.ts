@@ -15,7 +15,7 @@ function listWith(joiner: 'and' | 'or', items: readonly string[] = []): string |
 // Quotes keep a tag that holds a comma or an "or" apart from its neighbours.
 export const quoted = (text: string): string => `“${text}”`;
 
-export function describeTags({ match, names }: TagFilter): string | undefined {
+function describeTags({ match, names }: TagFilter): string | undefined {
   const list = listWith(match === 'all' ? 'and' : 'or', names.map(quoted));
   return list && `${match === 'without' ? 'Not tagged' : 'Tagged'} ${list}`;
 }

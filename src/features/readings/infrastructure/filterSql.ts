@@ -21,7 +21,7 @@ export type ReadingsQuery = SelectQueryBuilder<
 const isIn = (subject: RawBuilder<unknown>, values: readonly string[]): RawBuilder<SqlBool> =>
   sql`${subject} in (${sql.join(values)})`;
 
-export const carriesTag = (name: string): RawBuilder<SqlBool> =>
+const carriesTag = (name: string): RawBuilder<SqlBool> =>
   sql`exists (select 1 from json_each(readings.tagKeys) where value = ${tagKey(name)})`;
 
 /** The one place where a filter becomes SQL. */

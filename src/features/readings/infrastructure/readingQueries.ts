@@ -13,7 +13,7 @@ import { DAY_TOTAL } from './rulesSql';
 /** Where a page ended. */
 export type Cursor = Pick<ReadingRow, 'day' | 'instant' | 'rowKey'>;
 
-export interface ReadingPage {
+interface ReadingPage {
   readings: LoggedReading[];
   /** Unset on the last page. */
   next?: Cursor;

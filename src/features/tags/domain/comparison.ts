@@ -5,7 +5,7 @@ import { formatAmounts } from '@/features/readings/domain/wording';
 import { countOf } from '@/shared/utils/numbers';
 
 /** Fewer readings than this on either side are counted but not averaged. */
-export const MIN_COMPARED = 3;
+const MIN_COMPARED = 3;
 
 export const COMPARED_TYPES = ['glucose', 'bp'] as const;
 

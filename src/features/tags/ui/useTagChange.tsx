@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import { MAX_TAGS_PER_READING } from '@/features/readings/domain/tags';
 import { useAction } from '@/shared/hooks/useAction';
 import { Problem } from '@/shared/ui/Notice';
-import { ProgressLine } from '@/shared/ui/ProgressLine';
 import { showMessage } from '@/shared/ui/snackbar';
+import { useProgress } from '@/shared/ui/useProgress';
 import type { OnProgress } from '@/shared/utils/batches';
 import { countOf } from '@/shared/utils/numbers';
 
@@ -21,9 +21,10 @@ function describeChange({ changed, full }: TagChange, words: Wording): string {
 }
 
 async function undo(change: TagChange): Promise<void> {
-  const undone = await change.undo((done, total) => {
-    if (done === 0) showMessage(`Undoing on ${countOf(total, 'reading')}…`);
-  });
+  // Repeating the message keeps it on screen for as long as the work lasts.
+  const undone = await change.undo((_, total) =>
+    showMessage(`Undoing on ${countOf(total, 'reading')}…`),
+  );
   showMessage(describeChange(undone, (readings) => `Undone on ${readings}`));
 }
 
@@ -31,24 +32,25 @@ export interface TagChanger {
   run(work: Work, words: Wording): void;
   busy: boolean;
   /** The progress or the failure, to show beside the button. */
-  status: ReactElement;
+  status: ReactNode;
 }
 
 /** Runs a change of tags, then says what it did and offers Undo. */
 export function useTagChange(onDone: () => void): TagChanger {
-  const [progress, setProgress] = useState<{ done: number; total: number }>();
+  const progress = useProgress();
+  const onScreen = useRef(false);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
+
   const { run, busy, problem } = useAction(async (work: Work, words: Wording) => {
-    setProgress(undefined);
-    const change = await work((done, total) => setProgress({ done, total }));
+    const change = await work(progress.begin('Changing the tags…'));
+    // The profile may have locked meanwhile, and its tags must not show on the Lock screen.
+    if (!onScreen.current) return;
     const offer = change.changed > 0 ? { label: 'Undo', run: () => undo(change) } : undefined;
     showMessage(describeChange(change, words), offer);
     onDone();
   });
-  const status =
-    busy && progress ? (
-      <ProgressLine label={`Changing ${countOf(progress.total, 'reading')}…`} {...progress} />
-    ) : (
-      <Problem text={problem} />
-    );
-  return { run, busy, status };
+  return { run, busy, status: busy ? progress.line : <Problem text={problem} /> };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
 
 import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { quoted } from '@/features/readings/domain/filterWords';
@@ -67,8 +67,8 @@ export function RemoveTagSheet({ ids, onClose, onDone }: Props): ReactElement {
   const db = useDb();
   const profile = useOpenProfile();
   const changer = useTagChange(onDone);
-  // Joined, a long selection makes a key that is quick to compare.
-  const tags = useProfileQuery(['tagsOn', ids.join()], () => tagsOnReadings(db, profile.id, ids));
+  // The selection is fixed while the sheet is open, and can be too long for a key.
+  const tags = useProfileQuery(['tagsOn', useId()], () => tagsOnReadings(db, profile.id, ids));
 
   const remove = (tag: string): void =>
     changer.run(

@@ -15,11 +15,11 @@ import { matcherFor } from '@/shared/utils/text';
 
 import { deleteTag, renameTag } from '../../application/changeTags';
 import { nameProblem } from '../../domain/tagEdits';
-import { useTagChange, type TagChanger } from '../useTagChange';
+import { useTagChange } from '../useTagChange';
 import { ChangeSheet } from './ChangeSheet';
 import { TagNameField } from './TagNameField';
 
-export interface EditTagProps {
+interface EditTagProps {
   tag: TagUse;
   /** The profile's other tags. */
   others: readonly TagUse[];
@@ -30,7 +30,7 @@ export interface EditTagProps {
 function useRename({ tag, others, onDone }: EditTagProps, typed: string) {
   const db = useDb();
   const profile = useOpenProfile();
-  const changer: TagChanger = useTagChange(onDone);
+  const changer = useTagChange(onDone);
   const key = tagKey(typed);
   const target = others.find((other) => other.key === key);
   const name = target?.name ?? cleanTag(typed);
