@@ -1,0 +1,138 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { aProfile, aReading, daysAgo } from '@test/logbooks';
+
+import { logReading } from './support/readings';
+import { openWith } from './support/seed';
+import { button, choice, expect, field, shown, test } from './support/test';
+
+const afterMeal = (days, mgdl, tags = [], note = undefined) =>
+  aReading({ takenAt: daysAgo(days), context: 'afterMeal', values: { mgdl }, tags, note });
+const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const COMPARISON = 'After meal, tagged ate out: 173 (3 readings); others: 131 (6)';
+
+test('tagging, merging and comparing, all still there after a reload', async ({ page }) => {
+  const others = [128, 118, 137, 146, 124, 131].map((mgdl, index) => afterMeal(index + 3, mgdl));
+  const tagged = [afterMeal(1, 152, ['ate out']), afterMeal(2, 204, ['ресторан'])];
+  await openWith(page, { readings: [...tagged, ...others] }, '/history');
+  await logReading(page, {
+    numbers: { 'Blood sugar': 164 },
+    choices: ['After meal'],
+    note: 'Café: 50% खाली पेट 🍰\nсахар',
+    tags: [' ATE OUT ', 'late, "heavy"'],
+  });
+  await expect(button(page, 'Filter by ate out')).toHaveCount(2);
+
+  await button(page, 'Tags').click();
+  await button(page, 'ate out').click();
+  await expect(shown(page, 'ate out: 2 readings; others: 7. Comparing needs 3')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'ресторан').click();
+  await button(page, 'Merge').click();
+  await tick(page, 'ate out').click();
+  await expect(shown(page, 'This changes 1 reading.')).toBeVisible();
+  await button(page, 'Merge').click();
+  await expect(shown(page, 'Merged “ресторан” into “ate out” on 1 reading')).toBeVisible();
+
+  await page.reload();
+  await expect(shown(page, '3 readings · last used')).toBeVisible();
+  await expect(button(page, 'ресторан')).toHaveCount(0);
+  await button(page, 'ate out').click();
+  await expect(shown(page, COMPARISON)).toBeVisible();
+
+  await button(page, 'Show in History').click();
+  await expect(shown(page, 'Tagged “ate out”', { exact: true })).toBeVisible();
+  await expect(shown(page, '3 readings', { exact: true })).toBeVisible();
+  await field(page, 'Search notes and tags').fill('cafe 50% खाली 🍰 САХАР "heavy"');
+  await expect(page.getByTestId('match')).toHaveText([
+    'Café',
+    '50%',
+    'खाली',
+    '🍰',
+    'сахар',
+    '"heavy"',
+  ]);
+  await expect(page).toHaveURL(/\/history$/);
+});
+
+test('rename and delete say what they touch, and can be undone', async ({ page }) => {
+  const readings = [afterMeal(1, 101, ['walk'], 'in the park'), afterMeal(2, 102, ['walk', 'Gym'])];
+  await openWith(page, { readings }, '/tags');
+  await button(page, 'walk').click();
+  await button(page, 'Rename').click();
+  await field(page, 'New name').fill('x'.repeat(41));
+  await expect(shown(page, 'A tag can have at most 40 characters')).toBeVisible();
+  await expect(button(page, 'Rename')).toBeDisabled();
+  await field(page, 'New name').fill('gym');
+  await expect(shown(page, '“walk” and “Gym” become one tag')).toBeVisible();
+  await field(page, 'New name').fill('सैर');
+  await expect(shown(page, 'This changes 2 readings.')).toBeVisible();
+  await button(page, 'Rename').click();
+
+  await button(page, 'सैर').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'This takes the tag off 2 readings.')).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'Removed “सैर” from 2 readings')).toBeVisible();
+  await expect(button(page, 'सैर')).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await expect(button(page, 'सैर')).toBeVisible();
+
+  await page.goto('/history');
+  await expect(button(page, 'Filter by सैर')).toHaveCount(2);
+  await expect(shown(page, 'in the park')).toBeVisible();
+});
+
+test('tags, suggestions, Undo and the filter stay with their profile', async ({ page }) => {
+  const ravi = aProfile({ name: 'Ravi', createdAt: '2021-01-01T00:00:00.000Z' });
+  const readings = [
+    afterMeal(1, 101, ['private', 'old'], 'secret'),
+    aReading({ profileId: ravi.id }),
+  ];
+  await openWith(page, { profiles: [aProfile(), ravi], readings }, '/history');
+  await field(page, 'Search notes and tags').fill('secret');
+  await button(page, 'Tags').click();
+  await button(page, 'old').click();
+  await button(page, 'Delete').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+
+  await button(page, 'Test’s logbook. Switch profile').click();
+  await button(page, 'Ravi, No PIN').click();
+  await button(page, 'History').click();
+  await expect(shown(page, '100 mg/dL')).toBeVisible();
+  await expect(field(page, 'Search notes and tags')).toHaveValue('');
+  await button(page, 'Add reading').click();
+  await expect(tick(page, 'exercise')).toBeVisible();
+  await expect(page.getByText(/private|secret|Undo/)).toHaveCount(0);
+});
+
+test('the sheets and the selection pass the accessibility checks', async ({ page }) => {
+  const readings = [1, 2, 3, 4, 5, 6].map((days) =>
+    afterMeal(days, 120, [days > 3 ? 'a' : 'b'], 'note'),
+  );
+  await openWith(page, { readings }, '/history');
+  async function passes(sign) {
+    await expect(sign).toBeVisible();
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
+      .analyze();
+    expect(
+      violations.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`),
+    ).toEqual([]);
+  }
+
+  await field(page, 'Search notes and tags').fill('no');
+  await passes(page.getByTestId('match').first());
+  await button(page, 'Tags: Any tag').click();
+  await passes(choice(page, 'All of'));
+  await button(page, 'Done').click();
+  await button(page, 'Select readings').click();
+  await button(page, 'Select all').click();
+  await passes(shown(page, '6 selected'));
+  await button(page, 'Add tag').click();
+  await passes(button(page, 'exercise'));
+  await page.goto('/tags');
+  await button(page, 'a').click();
+  await passes(shown(page, 'others: 120 (3)'));
+});
