@@ -7,6 +7,7 @@ import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { describeFilter } from '@/features/readings/domain/filterWords';
 import { useCurrentDay } from '@/shared/hooks/useClock';
 import { EmptyState } from '@/shared/ui/EmptyState';
+import { ListCell } from '@/shared/ui/ListCell';
 import { Loaded, Waiting } from '@/shared/ui/Loaded';
 
 import { narrowedToTag, type Entry } from '../../domain/entries';
@@ -63,6 +64,7 @@ export function HistoryList({ filter, setFilter, selected, onToggle }: Props): R
     <FlashList
       ref={list}
       data={results.data}
+      CellRendererComponent={ListCell}
       keyExtractor={({ reading }) => reading.id}
       renderItem={({ item }) => (
         <HistoryRow

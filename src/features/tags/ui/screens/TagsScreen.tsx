@@ -10,6 +10,7 @@ import { CardSlice } from '@/shared/ui/CardSlice';
 import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { LinkRow } from '@/shared/ui/InsetRow';
+import { ListCell } from '@/shared/ui/ListCell';
 import { Loaded } from '@/shared/ui/Loaded';
 import { PageHeader } from '@/shared/ui/PageHeader';
 import { SearchBox } from '@/shared/ui/SearchBox';
@@ -43,6 +44,7 @@ export function TagsScreen({
       </PageHeader>
       <FlashList
         data={listed}
+        CellRendererComponent={ListCell}
         keyExtractor={({ key }) => key}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
