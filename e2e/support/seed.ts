@@ -1,7 +1,10 @@
 import { testLogbook } from '@test/database';
+import { openInMemory } from '@test/stand-ins/expo-sqlite';
 
 // expo-sqlite's browser storage puts a header, which holds the file's name, before its bytes.
 const HEADER_BYTES = 4096;
+// One message to the browser cannot carry a large logbook.
+const PIECE_BYTES = 8_000_000;
 
 export async function databaseFile(contents) {
   const { file } = await testLogbook(contents);
@@ -10,29 +13,54 @@ export async function databaseFile(contents) {
   return Buffer.from(file.sqlite.export());
 }
 
-/** Replaces the browser's database file. The app is left closed. */
-export async function installDatabase(page, bytes: Buffer) {
-  await page.goto('/');
-  await page.getByRole('button').first().waitFor();
+/** Closes the app and gives a handle on its database file, once its worker has let go of it. */
+async function storedFile(page) {
   await page.goto('/metadata.json');
-  await page.route('**/seed.db', (route) => route.fulfill({ body: bytes }));
-  await page.evaluate(async (headerBytes) => {
-    const data = await (await fetch('/seed.db')).arrayBuffer();
+  return page.evaluateHandle(async (headerBytes) => {
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
     for await (const handle of folder.values()) {
-      const header = await (await handle.getFile()).slice(0, headerBytes).arrayBuffer();
-      if (!new TextDecoder().decode(header).includes('logbook.db\0')) continue;
-      // The app's worker may need a moment to let go of the file.
       let writer;
       while (!(writer = await handle.createWritable().catch(() => undefined))) {
         await new Promise((resolve) => setTimeout(resolve, 50));
       }
-      await writer.write(new Blob([header, data]));
-      return writer.close();
+      await writer.abort();
+      const header = await (await handle.getFile()).slice(0, headerBytes).text();
+      if (header.includes('logbook.db\0')) return handle;
     }
     throw new Error('The app has not created its database');
   }, HEADER_BYTES);
-  await page.unroute('**/seed.db');
+}
+
+/** Replaces the browser's database file. The app is left closed. */
+export async function installDatabase(page, bytes: Buffer) {
+  await page.goto('/');
+  await page.getByRole('button').first().waitFor();
+  const file = await storedFile(page);
+  const writer = await file.evaluateHandle(async (handle, headerBytes) => {
+    const stream = await handle.createWritable();
+    await stream.write((await handle.getFile()).slice(0, headerBytes));
+    return stream;
+  }, HEADER_BYTES);
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    await writer.evaluate(
+      async (stream, base64) => stream.write(await (await fetch(`data:;base64,${base64}`)).blob()),
+      bytes.toString('base64', start, start + PIECE_BYTES),
+    );
+  }
+  await writer.evaluate((stream) => stream.close());
+}
+
+/** Gives a function that runs SQL on a copy of the browser's database. The app is left closed. */
+export async function readDatabase(page) {
+  const dataUrl = await (
+    await storedFile(page)
+  ).evaluate(async (handle, headerBytes) => {
+    const reader = new FileReader();
+    reader.readAsDataURL((await handle.getFile()).slice(headerBytes));
+    await new Promise((resolve) => (reader.onload = resolve));
+    return reader.result;
+  }, HEADER_BYTES);
+  return (await openInMemory(Buffer.from(dataUrl.split(',')[1], 'base64'))).getAllAsync;
 }
 
 /** Opens the app at a path on a logbook with these contents; see `testLogbook`. */

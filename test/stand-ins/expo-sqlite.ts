@@ -20,6 +20,12 @@ export async function openInMemory(file?: Uint8Array) {
         statement.free();
       }
     },
+    async prepareAsync(source: string) {
+      return {
+        executeAsync: async (parameters) => ({ getAllAsync: () => this.getAllAsync(source, parameters) }),
+        finalizeAsync: async () => {},
+      };
+    },
     async isInTransactionAsync() {
       try {
         sqlite.exec('begin; rollback');

@@ -13,7 +13,14 @@ import {
 function turnTakingDriver(sqlite: SQLiteDatabase): Driver {
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
-      return { rows: await sqlite.getAllAsync<Row>(sql, parameters as SQLiteBindValue[]) };
+      const statement = await sqlite.prepareAsync(sql);
+      try {
+        const result = await statement.executeAsync<Row>(parameters as SQLiteBindValue[]);
+        return { rows: await result.getAllAsync() };
+      } finally {
+        // Finalising a failed statement fails too, in words that would hide the cause.
+        await statement.finalizeAsync().catch(() => undefined);
+      }
     },
     streamQuery() {
       throw new Error('expo-sqlite does not stream');

@@ -16,9 +16,10 @@ interface RowText {
 
 function RowContent({ icon, tone, title, subtitle }: RowText): ReactElement {
   return (
-    <>
+    // With large text the icon moves above the words instead of squeezing them.
+    <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
       {icon && <IconTile name={icon} tone={tone} />}
-      <View className="flex-1">
+      <View className="shrink grow basis-[6.5rem]">
         <ThemedText>{title}</ThemedText>
         {subtitle ? (
           <ThemedText size="detail" colour="soft">
@@ -26,7 +27,7 @@ function RowContent({ icon, tone, title, subtitle }: RowText): ReactElement {
           </ThemedText>
         ) : null}
       </View>
-    </>
+    </View>
   );
 }
 

@@ -1,0 +1,107 @@
+import { aProfile, aReading, randomReadings } from '@test/logbooks';
+import { randomMedicines, withMedicines } from '@test/medicines';
+import { localDay } from '@/shared/utils/days';
+
+import { fillReading } from './readings';
+import { button, choice, expect, field, shown } from './test';
+
+const readings = [
+  ...randomReadings({ count: 400 }),
+  aReading({ values: { mgdl: 96 }, context: 'fasting', note: 'Slept well', tags: ['exercise'] }),
+];
+const doses = randomMedicines({ days: 30 });
+const medicineId = doses.medicines[0].id;
+
+export const FULL_LOGBOOK = {
+  profiles: [
+    aProfile(),
+    aProfile({ name: 'Lakshmi Venkataraghavan', createdAt: '2021-01-01T00:00:00.000Z' }),
+  ],
+  readings,
+  also: withMedicines(doses),
+};
+
+const tap = (name) => (page) => page.getByRole('button', { name }).first().click();
+
+/** Every screen, and the sheets and states that differ most: a path, then what to do there. */
+export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown>]> = {
+  home: ['/'],
+  'ranges explained': ['/', tap(/Explain the ranges/)],
+  'add sugar': [
+    '/',
+    (page) =>
+      fillReading(page, {
+        numbers: { 'Blood sugar': 45 },
+        choices: ['Before meal'],
+        time: '00:00',
+      }),
+  ],
+  'add pressure': [
+    '/',
+    async (page) => {
+      await fillReading(page, { type: 'Blood pressure', numbers: { Systolic: 70, Diastolic: 90 } });
+      await button(page, 'Save').click();
+    },
+  ],
+  'add foods': ['/add?type=meal', tap('Add foods')],
+  'edit and delete': [`/edit?id=${readings.at(-1).id}`, tap('Delete')],
+  history: ['/history'],
+  'history search': ['/history', (page) => field(page, 'Search notes and tags').fill('walk')],
+  'history tag filter': ['/history', tap(/^Tags: /)],
+  'history dates': ['/history', tap(/^Dates: /)],
+  tags: ['/tags'],
+  'one tag': ['/tags', tap(/^ate out/)],
+  'sugar chart': ['/charts'],
+  'sugar year': ['/charts', (page) => choice(page, 'Year').click()],
+  'sugar grid': ['/charts', (page) => choice(page, 'Logbook').click()],
+  'pressure chart': ['/charts?type=bp'],
+  medicines: ['/medicines'],
+  medicine: [`/medicine?id=${medicineId}`],
+  'medicine form': [`/medicine-form?id=${medicineId}`],
+  doses: [`/doses?day=${localDay()}`],
+  reports: ['/reports'],
+  export: ['/export'],
+  learn: ['/learn'],
+  foods: ['/learn', (page) => page.getByRole('radio', { name: /food/i }).first().click()],
+  article: ['/learn', tap(/pressure/i)],
+  settings: ['/settings'],
+  targets: ['/targets'],
+  disclaimer: ['/disclaimer'],
+  profiles: ['/profiles'],
+  'name and PIN': ['/profile'],
+  'delete data': ['/delete-data'],
+  backup: ['/backup'],
+  restore: ['/backup', tap('Restore a backup')],
+  import: ['/import'],
+  'import preview': [
+    '/import',
+    async (page) => {
+      const chooser = page.waitForEvent('filechooser');
+      await button(page, 'Choose file').click();
+      const buffer = Buffer.from(
+        'Date,Glucose (mg/dL),When,Place\n2026-03-14 08:00,96,wakeup,home\n2026-03-15 08:00,five,,\n',
+      );
+      await (await chooser).setFiles({ name: 'diary.csv', mimeType: 'text/csv', buffer });
+      await shown(page, /five/).first().waitFor();
+    },
+  ],
+  sync: ['/sync'],
+  meters: ['/meters'],
+  health: ['/health'],
+};
+
+export async function settle(page) {
+  await page.getByRole('heading').first().waitFor();
+  // A long list keeps a spinner at its foot, out of sight.
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForTimeout(400);
+}
+
+export async function visit(page, [path, act]) {
+  await page.goto(path);
+  await settle(page);
+  if (!act) return;
+  await act(page);
+  await settle(page);
+}
