@@ -1,7 +1,7 @@
+import type { DayRange } from '@/features/readings/domain/period';
 import type { Db } from '@/shared/db/tables';
 
 import { adherenceOf, type Adherence } from '../domain/adherence';
-import type { DayRange } from '../domain/dose';
 import type { Medicine } from '../domain/medicine';
 import { loadDoses } from './loadDoses';
 

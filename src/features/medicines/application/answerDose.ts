@@ -2,8 +2,8 @@ import type { DoseSubject } from '@/features/reminders/domain/reminder';
 import { commit } from '@/shared/db/commit';
 import { localState } from '@/shared/db/localState';
 import type { Db, Trx } from '@/shared/db/tables';
-import { markDeleted, nextStamp } from '@/shared/records/record';
-import { toZonedTime } from '@/shared/utils/days';
+import { markDeleted, nextStamp, type Stamp } from '@/shared/records/record';
+import { DAY_MS, toZonedTime } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
 import { canSnooze, doseId, isSettled, SNOOZE_MS, type Answer, type Dose } from '../domain/dose';
@@ -11,6 +11,8 @@ import { doseEventTable } from '../infrastructure/doseEventTable';
 import { loadDoses } from './loadDoses';
 
 const REMEMBERED_ANSWERS = 200;
+// Longer than the days on which one dose can be answered and snoozed.
+const SNOOZE_BACKDATING_MS = 7 * DAY_MS;
 
 /** The latest reminder buttons that were acted on. Android can deliver one several times. */
 const answeredReminders = localState<string[]>('answeredReminders');
@@ -30,10 +32,19 @@ async function findAgain(trx: Trx, dose: Dose): Promise<Dose> {
   return current;
 }
 
+/**
+ * A snooze is stamped in the past, though after the version that it replaces. So the last write
+ * can still win everywhere, and a Taken or Skipped that this phone has not seen yet beats it.
+ */
+function snoozeStamp(now: number, previous?: Stamp): Stamp {
+  const earliest = previous ? Date.parse(previous) + 1 : 0;
+  return new Date(Math.max(now - SNOOZE_BACKDATING_MS, earliest)).toISOString();
+}
+
 async function record(trx: Trx, dose: Dose, status: Answer, now: number): Promise<void> {
   const { medicine, medicineId, day, slotId, event } = dose;
   const id = doseId(dose);
-  const previous = (await doseEventTable.find(trx, [id])).get(id);
+  const previous = (await doseEventTable.find(trx, [id])).get(id)?.updatedAt;
   await doseEventTable.put(trx, [
     {
       id,
@@ -45,7 +56,7 @@ async function record(trx: Trx, dose: Dose, status: Answer, now: number): Promis
       status,
       actedAt: new Date(now).toISOString(),
       snoozeUntil: status === 'snoozed' ? new Date(now + SNOOZE_MS).toISOString() : undefined,
-      updatedAt: nextStamp(previous?.updatedAt),
+      updatedAt: status === 'snoozed' ? snoozeStamp(now, previous) : nextStamp(previous),
       deleted: false,
     },
   ]);

@@ -1,6 +1,7 @@
+import type { DayRange } from '@/features/readings/domain/period';
 import type { Db } from '@/shared/db/tables';
 
-import { dosesBetween, type DayRange, type Dose } from '../domain/dose';
+import { dosesBetween, type Dose } from '../domain/dose';
 import type { Medicine } from '../domain/medicine';
 import { doseEventsBetween } from '../infrastructure/doseEventTable';
 import { listMedicines } from '../infrastructure/medicineTable';

@@ -1,3 +1,4 @@
+import type { DayRange } from '@/features/readings/domain/period';
 import { derivedId } from '@/shared/records/derivedId';
 import type { LiveRecord, Stamp } from '@/shared/records/record';
 import {
@@ -46,12 +47,6 @@ export interface Dose extends DoseKey {
   /** When it rings: its time, or the end of its snooze. */
   dueAt: number;
   event?: DoseEvent;
-}
-
-/** Both days are included. */
-export interface DayRange {
-  from: Day;
-  to: Day;
 }
 
 export const doseId = ({ medicineId, day, slotId }: DoseKey): string =>

@@ -1,9 +1,10 @@
+import type { DayRange } from '@/features/readings/domain/period';
 import type { Selectable } from 'kysely';
 
 import { recordTable } from '@/shared/db/recordTable';
 import type { Db, Tables } from '@/shared/db/tables';
 
-import type { Answer, DayRange, DoseEvent } from '../domain/dose';
+import type { Answer, DoseEvent } from '../domain/dose';
 
 const fromRow = (row: Selectable<Tables['doseEvents']>): DoseEvent => ({
   id: row.id,
