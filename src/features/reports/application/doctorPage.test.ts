@@ -154,3 +154,9 @@ test('no readings, or too many, are refused before any is read', async () => {
   );
   expect(onProgress).not.toHaveBeenCalled();
 });
+
+test('the log names a meal’s foods, and keeps the id of one that is not in the list', async () => {
+  const foodIds = ['chapati', 'aloo-gobi', 'chapati', 'from-another-list'];
+  const { rest } = await print({ readings: [on(2, { type: 'meal', values: { foodIds } })] });
+  expect(rest).toContain('Meal, 4 portions Chapati × 2, Aloo gobi, from-another-list');
+});

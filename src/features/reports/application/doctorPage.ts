@@ -1,4 +1,5 @@
 import { loadSeries } from '@/features/charts/application/loadSeries';
+import { FOODS } from '@/features/learn/infrastructure/foods';
 import { adherenceBetween } from '@/features/medicines/application/adherenceBetween';
 import { stateOf } from '@/features/medicines/domain/medicine';
 import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
@@ -90,5 +91,6 @@ export async function doctorPageHtml(
     contexts: hasSugar ? (await loadContextFigures(db, profile, bounded)).contexts : [],
     chart: { subject: charted, series: await loadSeries(db, profile, charted.type, bounded) },
     medicines: await loadMedicines(db, profile.id, period),
+    foods: FOODS,
   });
 }

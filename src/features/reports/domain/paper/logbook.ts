@@ -1,3 +1,4 @@
+import { servingsOf } from '@/features/learn/domain/food';
 import { standingOf } from '@/features/readings/domain/assess';
 import { quoted } from '@/features/readings/domain/filterWords';
 import { KINDS } from '@/features/readings/domain/kinds';
@@ -53,13 +54,24 @@ export function gridSection(paper: Paper, nameDate: DateNamer): Content {
   });
 }
 
+/** "Chapati × 2, Dal". */
+function foodsLine({ values }: LoggedReading, { foods }: Paper): Content {
+  const names = servingsOf(foods, values.foodIds ?? []).map(
+    ({ id, food, portions }) => `${food?.name ?? id}${portions > 1 ? ` × ${portions}` : ''}`,
+  );
+  return names.length > 0 && markup`<div>${names.join(', ')}</div>`;
+}
+
 function logCells(reading: LoggedReading, paper: Paper, nameDate: DateNamer): Content[] {
   const { type, takenAt, note, tags } = reading;
   return [
     nameDate(dayOf(takenAt)),
     clockOf(takenAt),
     describeValue(reading, paper.profile),
-    typed([KINDS[type].label, ...detailsOf(reading, paper.profile)].join(', ')),
+    [
+      typed([KINDS[type].label, ...detailsOf(reading, paper.profile)].join(', ')),
+      foodsLine(reading, paper),
+    ],
     categoryWords(reading, paper),
     [
       paper.includeNotes && note && markup`<div class="note" dir="auto">${note}</div>`,

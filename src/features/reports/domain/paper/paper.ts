@@ -1,4 +1,5 @@
 import type { Series } from '@/features/charts/domain/series';
+import type { Food } from '@/features/learn/domain/food';
 import type { Adherence } from '@/features/medicines/domain/adherence';
 import type { Medicine } from '@/features/medicines/domain/medicine';
 import type { Profile } from '@/features/profiles/domain/profile';
@@ -31,6 +32,8 @@ export interface Paper {
   contexts: ContextFigures[];
   chart: { subject: Subject; series: Series };
   medicines: ListedMedicine[];
+  /** The list that names a meal's foods. */
+  foods: readonly Food[];
 }
 
 /** Gives "3 Jun 2026". */
