@@ -17,7 +17,7 @@ export interface Summaries<Group> {
 const PACKED = sql`coalesce(amount * ${sql.lit(PAIR_BASE)} + secondAmount, amount)`;
 
 /** One type's figures, overall and for each value of an SQL expression, in one pass. */
-export async function summariseBy<Group>(
+async function summariseBy<Group>(
   db: Db,
   owner: Owner,
   type: ReadingType,

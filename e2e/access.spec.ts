@@ -1,0 +1,37 @@
+import { checkAccess } from './support/access';
+import { choosePin } from './support/firstLaunch';
+import { openWith } from './support/seed';
+import { button, field, test } from './support/test';
+import { FULL_LOGBOOK, settle, TOUR, visit } from './support/tour';
+
+for (const [name, stop] of Object.entries(TOUR)) {
+  test(`${name} can be read by everyone`, async ({ page }) => {
+    await openWith(page, FULL_LOGBOOK, '/metadata.json');
+    await visit(page, stop);
+    await checkAccess(page, name);
+  });
+}
+
+test('first launch, the empty tabs and the lock can be read by everyone', async ({ page }) => {
+  test.slow();
+  const check = async (name) => {
+    await settle(page);
+    await checkAccess(page, name);
+  };
+  await page.goto('/');
+  await check('first disclaimer');
+  await button(page, 'Accept').click();
+  await field(page, 'Profile name').fill('Test');
+  await check('first name');
+  await button(page, 'Continue').click();
+  await check('first units');
+  await button(page, 'Continue').click();
+  await check('first PIN');
+  await choosePin(page, '2580');
+  for (const tab of ['Home', 'History', 'Charts', 'Medicines']) {
+    await button(page, tab).click();
+    await check(`empty ${tab}`);
+  }
+  await page.reload();
+  await check('lock');
+});
