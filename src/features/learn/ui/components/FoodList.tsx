@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/shared/ui/EmptyState';
+import { ListCell } from '@/shared/ui/ListCell';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
@@ -22,6 +23,7 @@ export function FoodList({ query }: { query: string }): ReactElement {
       ref={list}
       maintainVisibleContentPosition={{ disabled: true }}
       data={found}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <FoodCard food={item} />}
       keyboardDismissMode="on-drag"
