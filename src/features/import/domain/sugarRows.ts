@@ -1,9 +1,10 @@
 import { noteProblem, timeProblem } from '@/features/readings/domain/entryChecks';
+import { typicalClock } from '@/features/readings/domain/habit';
 import { slotFor } from '@/features/readings/domain/reading';
 import { tagsProblem } from '@/features/readings/domain/tags';
 import { MINUTE_MS, minuteOfDay } from '@/shared/utils/days';
 
-import { saysWhen, usualTime } from './cells/contextCell';
+import { saysWhen } from './cells/contextCell';
 import type { DayOrder } from './cells/dateCell';
 import { holdsNothing, readSugarCell, sugarValues, unitIn, type FileUnit } from './cells/sugarCell';
 import { readTime, zonedTimeOf } from './cells/timeCell';
@@ -78,7 +79,7 @@ export function sugarRowReader(sheet: Sheet, layout: Layout, settings: Settings)
       moment.day,
       written
         ? { ...written, offset: written.offset ?? (inUtc ? 0 : undefined) }
-        : { sinceMidnightMs: minuteOfDay(usualTime(meaning)) * MINUTE_MS },
+        : { sinceMidnightMs: minuteOfDay(typicalClock(meaning, meaning.roughTime)) * MINUTE_MS },
     );
     const problem = timeProblem(takenAt, settings.now) ?? noteProblem(note) ?? tagsProblem(tags);
     if (problem) return { problem };

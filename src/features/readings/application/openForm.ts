@@ -1,13 +1,13 @@
 import type { Profile } from '@/features/profiles/domain/profile';
 import type { Db } from '@/shared/db/tables';
-import { clockOf, localDay, localInstant, toZonedTime, type Day } from '@/shared/utils/days';
+import { clockOf, dayOf, localInstant, toZonedTime, type Day } from '@/shared/utils/days';
 
-import { blankDraft, draftOf, type ReadingDraft } from '../domain/draft';
-import { usualClock, type PastSlot } from '../domain/habit';
+import { blankDraft, carryChanges, draftOf, type ReadingDraft } from '../domain/draft';
+import { isLongPast, usualClock, type PastSlot } from '../domain/habit';
 import { slotFor, type Reading, type ReadingType, type SugarSlot } from '../domain/reading';
 import { recentSugarSlots } from '../infrastructure/habitQueries';
 import { findReading } from '../infrastructure/readingQueries';
-import { keptDraft, lastTypeUsed } from './formMemory';
+import { keptDraft, lastTypeUsed, type KeptDraft } from './formMemory';
 
 /** What a grid cell or a test reminder already knows about the reading. */
 export interface Prefill extends SugarSlot {
@@ -18,10 +18,23 @@ export interface Prefill extends SugarSlot {
 export interface FormStart {
   /** The form with nothing typed in it yet. */
   fresh: ReadingDraft;
-  kept?: { opened: ReadingDraft; draft: ReadingDraft };
+  kept?: KeptDraft;
   /** Set when a reading is being edited. */
   stored?: Reading;
   pastSlots: PastSlot[];
+}
+
+/** A number stays in the unit in which it was typed. One not yet typed takes today's unit. */
+function resumeNew({ opened, draft }: KeptDraft, profile: Profile): KeptDraft {
+  const { numbers, units } = draft;
+  const unitGlucose = numbers.mgdl?.trim() ? units.unitGlucose : profile.unitGlucose;
+  const unitWeight = numbers.kg?.trim() ? units.unitWeight : profile.unitWeight;
+  return { opened, draft: { ...draft, units: { ...units, unitGlucose, unitWeight } } };
+}
+
+/** The reading, its tags and the person's unit may all have changed since the edit was left. */
+function resumeEdit({ opened, draft }: KeptDraft, stored: Reading, profile: Profile): KeptDraft {
+  return { opened: draftOf(stored, profile), draft: carryChanges(opened, draft, stored, profile) };
 }
 
 export async function openNewReading(
@@ -33,11 +46,14 @@ export async function openNewReading(
   const chosenType =
     type ?? (slot.context ? 'glucose' : await lastTypeUsed.read(db, profile.id)) ?? 'glucose';
   const fresh = { ...blankDraft(chosenType, profile), ...slotFor(chosenType, slot) };
-  if (day && day < localDay()) {
-    const clock = usualClock(pastSlots, slot) ?? clockOf(toZonedTime(Date.now()));
-    fresh.takenAt = toZonedTime(localInstant(day, clock));
-  }
-  return { fresh, kept: await keptDraft().read(db, profile.id), pastSlots };
+  const now = toZonedTime(Date.now());
+  if (
+    day &&
+    (day < dayOf(now) || (day === dayOf(now) && isLongPast(pastSlots, slot, clockOf(now))))
+  )
+    fresh.takenAt = toZonedTime(localInstant(day, usualClock(pastSlots, slot)));
+  const kept = await keptDraft().read(db, profile.id);
+  return { fresh, kept: kept && resumeNew(kept, profile), pastSlots };
 }
 
 /** Null when the profile has no such reading. */
@@ -48,9 +64,10 @@ export async function openStoredReading(
 ): Promise<FormStart | null> {
   const stored = await findReading(db, profile.id, id);
   if (!stored) return null;
+  const kept = await keptDraft(id).read(db, profile.id);
   return {
     fresh: draftOf(stored, profile),
-    kept: await keptDraft(id).read(db, profile.id),
+    kept: kept && resumeEdit(kept, stored, profile),
     stored,
     pastSlots: [],
   };

@@ -1,11 +1,11 @@
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
 import { checked } from '@/shared/records/schemas';
-import { changedFields, sameData } from '@/shared/utils/canonicalJson';
+import { sameData } from '@/shared/utils/canonicalJson';
 import { dayOf } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
-import { checkDraft, draftOf, type ReadingDraft } from '../domain/draft';
+import { carryChanges, checkDraft, type ReadingDraft } from '../domain/draft';
 import { KINDS } from '../domain/kinds';
 import type { Reading, ReadingEntry } from '../domain/reading';
 import { readingSchema } from '../domain/readingSchema';
@@ -94,9 +94,7 @@ export function editReading(
     await keptDraft(id).clear(trx, owner.id);
     const stored = await findReading(trx, owner.id, id);
     if (!stored) throw new Refusal('This reading has been deleted.');
-    const current = draftOf(stored, opened.units);
-    const numbers = { ...current.numbers, ...changedFields(opened.numbers, edited.numbers) };
-    const entry = entryOf({ ...current, ...changedFields(opened, edited), numbers }, stored);
+    const entry = entryOf(carryChanges(opened, edited, stored, opened.units), stored);
     const moved = dayOf(entry.takenAt) !== dayOf(stored.takenAt);
     if (moved && (await totalOnSameDay(trx, owner, entry)))
       throw new Refusal('That day already has a total. Edit that one instead.');

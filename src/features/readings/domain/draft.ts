@@ -1,3 +1,4 @@
+import { changedFields, sameData } from '@/shared/utils/canonicalJson';
 import { toZonedTime, type ZonedTime } from '@/shared/utils/days';
 
 import { checkTypedNumber, noteProblem, timeProblem, type NumberFault } from './entryChecks';
@@ -13,7 +14,7 @@ import {
   type SugarSlot,
 } from './reading';
 import { formatStored, type Units } from './scale';
-import { tagsProblem, tidyTags } from './tags';
+import { hasTag, tagsProblem, tidyTags } from './tags';
 import { unitsOf } from './wording';
 
 /** A reading as it stands in the form. */
@@ -69,6 +70,29 @@ export function draftOf(reading: ReadingEntry, personUnits: Units): ReadingDraft
     note,
     tags,
     typedTag: '',
+  };
+}
+
+/** `stored` as it is now, with what the person changed between `opened` and `edited`. */
+export function carryChanges(
+  opened: ReadingDraft,
+  edited: ReadingDraft,
+  stored: ReadingEntry,
+  personUnits: Units,
+): ReadingDraft {
+  const retyped = sameData(opened.units, edited.units)
+    ? changedFields(opened.numbers, edited.numbers)
+    : edited.numbers;
+  const current = draftOf(stored, personUnits);
+  const added = edited.tags.filter((tag) => !hasTag(opened.tags, tag));
+  const left = current.tags.filter((tag) => hasTag(edited.tags, tag) || !hasTag(opened.tags, tag));
+  return {
+    ...current,
+    ...changedFields(opened, edited),
+    // A number means nothing apart from its unit, so the two move together.
+    units: Object.keys(retyped).length > 0 ? edited.units : current.units,
+    numbers: { ...current.numbers, ...retyped },
+    tags: tidyTags([...left, ...added]),
   };
 }
 

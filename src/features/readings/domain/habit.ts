@@ -1,11 +1,18 @@
 import { clockOf, minuteOfDay, type ClockTime } from '@/shared/utils/days';
 
-import { slotFor, type ReadingEntry, type SugarSlot } from './reading';
+import {
+  slotFor,
+  type Meal,
+  type ReadingEntry,
+  type SugarContext,
+  type SugarSlot,
+} from './reading';
 
 export type PastSlot = SugarSlot & Pick<ReadingEntry, 'takenAt'>;
 
 const NEAR_MINUTES = 60;
 const FEWEST_FOR_A_HABIT = 2;
+const LONG_PAST_MINUTES = 4 * 60;
 const MINUTES_IN_DAY = 24 * 60;
 
 function minutesApart(a: ClockTime, b: ClockTime): number {
@@ -34,11 +41,33 @@ export function suggestSlot(past: readonly PastSlot[], clock: ClockTime): SugarS
   });
 }
 
-/** The time of day at which the person last logged this slot; `past` is newest first. */
-export function usualClock(
-  past: readonly PastSlot[],
-  { context, meal }: SugarSlot,
-): ClockTime | undefined {
-  const last = past.find((slot) => slot.context === context && slot.meal === meal);
-  return last && clockOf(last.takenAt);
+const MEAL_TIMES: Record<Meal, [before: ClockTime, after: ClockTime]> = {
+  breakfast: ['07:30', '09:30'],
+  lunch: ['12:30', '14:30'],
+  dinner: ['19:00', '21:00'],
+};
+const CONTEXT_TIMES: Partial<Record<SugarContext, ClockTime>> = {
+  fasting: '07:00',
+  afterMeal: '14:00',
+  bedtime: '22:30',
+};
+
+/** For a reading whose time is not known, so that a day's readings keep their order. */
+export function typicalClock({ context, meal }: SugarSlot, roughly?: ClockTime): ClockTime {
+  if (context === 'afterMeal' && meal) return MEAL_TIMES[meal][1];
+  if (meal && context !== 'fasting' && context !== 'bedtime') return MEAL_TIMES[meal][0];
+  return roughly ?? (context && CONTEXT_TIMES[context]) ?? '12:00';
+}
+
+/** When the person last logged this slot, or else when it is typical; `past` is newest first. */
+export function usualClock(past: readonly PastSlot[], slot: SugarSlot): ClockTime {
+  const last = past.find(({ context, meal }) => context === slot.context && meal === slot.meal);
+  return last ? clockOf(last.takenAt) : typicalClock(slot);
+}
+
+/** Whether a reading for this slot of today is surely being written down afterwards. */
+export function isLongPast(past: readonly PastSlot[], slot: SugarSlot, now: ClockTime): boolean {
+  const hasItsHour = slot.meal !== undefined || slot.context === 'fasting';
+  const latest = Math.max(minuteOfDay(typicalClock(slot)), minuteOfDay(usualClock(past, slot)));
+  return hasItsHour && minuteOfDay(now) - latest > LONG_PAST_MINUTES;
 }

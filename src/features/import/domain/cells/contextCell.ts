@@ -1,4 +1,4 @@
-import type { Meal, SugarContext, SugarSlot } from '@/features/readings/domain/reading';
+import type { SugarContext, SugarSlot } from '@/features/readings/domain/reading';
 import type { ClockTime } from '@/shared/utils/days';
 
 import {
@@ -110,22 +110,4 @@ export function testOfSomethingElse(
   // A note of one word, such as "Kontrolle", is more often a check-up.
   const specific = is === 'tag' || / |lo?e?sung|vloeistof/.test(words);
   return specific && CONTROL_WORDS.match(words) ? 'control' : undefined;
-}
-
-const MEAL_TIMES: Record<Meal, [before: ClockTime, after: ClockTime]> = {
-  breakfast: ['07:30', '09:30'],
-  lunch: ['12:30', '14:30'],
-  dinner: ['19:00', '21:00'],
-};
-const CONTEXT_TIMES: Partial<Record<SugarContext, ClockTime>> = {
-  fasting: '07:00',
-  afterMeal: '14:00',
-  bedtime: '22:30',
-};
-
-/** For a file without times, so that a day's readings keep their order. */
-export function usualTime({ context, meal, roughTime }: Meaning): ClockTime {
-  if (context === 'afterMeal' && meal) return MEAL_TIMES[meal][1];
-  if (meal && context !== 'fasting' && context !== 'bedtime') return MEAL_TIMES[meal][0];
-  return roughTime ?? (context && CONTEXT_TIMES[context]) ?? '12:00';
 }
