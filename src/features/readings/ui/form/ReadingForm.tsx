@@ -167,8 +167,8 @@ export function ReadingForm({
         hours={remindInHours}
         onChange={setRemindInHours}
       />
-      <NoteField {...fieldProps} error={faults.note?.problem} />
       <TagField {...fieldProps} error={faults.tags?.problem} />
+      <NoteField {...fieldProps} error={faults.note?.problem} />
       {stored && <DeleteReadingButton reading={stored} onDeleted={leave} />}
     </FormPage>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { Choice } from '@/shared/ui/Choice';
-import { TextField } from '@/shared/ui/TextField';
+import { FieldLabel, TextField } from '@/shared/ui/TextField';
 
 import { cleanTag, hasTag, tagKey, tagsProblem, tidyTags, withoutTag } from '../../domain/tags';
 import { completeTag, suggestTags } from '../../domain/tagSuggestions';
@@ -52,7 +52,10 @@ export function TagField({
   // The pills sit above the box, where the keyboard does not cover the completions.
   return (
     <>
-      {pills}
+      <View className="gap-1">
+        <FieldLabel text="Tags" />
+        {pills}
+      </View>
       <TextField
         label="Add tag"
         labelInside

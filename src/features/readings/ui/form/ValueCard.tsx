@@ -53,7 +53,9 @@ export function ValueCard(props: Props): ReactElement {
   const typed = readValues(draft, stored);
   const reading: Assessable = { ...draft, values: typed.values };
   reading.dayTotal = restOfDay + (factsOf(reading).amount ?? 0);
-  const complete = fields.every(({ key, optional }) => optional || !typed.faults[key]);
+  const complete =
+    (draft.offScale ?? factsOf(reading).amount) !== undefined &&
+    fields.every(({ key, optional }) => optional || !typed.faults[key]);
   const fitsUnits = faults[fields[0].key]?.fitsUnits;
   const beyondLimits =
     dangerRules !== undefined && fields.some(({ key }) => faults[key]?.outOfRange);
@@ -87,7 +89,7 @@ export function ValueCard(props: Props): ReactElement {
           {offScaleChoice('HI')}
         </View>
         {hintsWhileTyping(reading, draft.units, targets, restOfDay).map((hint) => (
-          <ThemedText key={hint} size="detail" colour="soft" className="text-center">
+          <ThemedText key={hint} size="caption" colour="soft" className="text-center">
             {hint}
           </ThemedText>
         ))}
