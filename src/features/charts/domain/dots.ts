@@ -24,6 +24,18 @@ export function dotsOf(
   });
 }
 
+/** The HIs and LOs with room for their name: those with none like them in the `gap` minutes before. */
+export function namedOffScale(points: readonly ChartPoint[], gap: number): Set<ChartPoint> {
+  return new Set(
+    (['HI', 'LO'] as const).flatMap((end) =>
+      points
+        .filter(({ offScale }) => offScale === end)
+        .sort((a, b) => a.minute - b.minute)
+        .filter(({ minute }, index, all) => minute - (all[index - 1]?.minute ?? -Infinity) >= gap),
+    ),
+  );
+}
+
 /** The dot nearest to a tap, however far away, so that no tap misses. */
 export function nearestDot(
   dots: readonly Dot[],

@@ -11,7 +11,7 @@ import type { ChartPoint } from '../../domain/series';
 import type { ChartTargets } from '../../domain/targetsInUse';
 import { isAnnotated } from './PlotDot';
 
-function Entry({ label, children }: { label: string; children?: ReactElement }): ReactElement {
+function Entry({ label, children }: { label: string; children: ReactElement }): ReactElement {
   return (
     <View className="max-w-full flex-row items-center gap-1">
       {children}
@@ -22,7 +22,7 @@ function Entry({ label, children }: { label: string; children?: ReactElement }):
   );
 }
 
-/** Names each colour, shape and target that the plot uses. */
+/** Names each colour and target that the plot uses. */
 export function DotKey({
   points,
   targets: { bands, captions },
@@ -33,21 +33,22 @@ export function DotKey({
   const palette = usePalette();
   const { targets } = useOpenProfile();
   const used = new Set(points.map(({ reading }) => categoryOf(reading, targets)));
-  const has = (end: string): boolean => points.some(({ offScale }) => offScale === end);
+  const shown = (Object.keys(CATEGORIES) as Category[])
+    .filter((category) => used.has(category))
+    .map((category) => CATEGORIES[category]);
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-      {(Object.keys(CATEGORIES) as Category[])
-        .filter((category) => used.has(category))
-        .map((category) => (
-          <Entry key={category} label={CATEGORIES[category].label}>
-            <View
-              className="h-2 w-2 rounded-full"
-              style={{ backgroundColor: palette[`${CATEGORIES[category].tone}-mark`] }}
-            />
-          </Entry>
-        ))}
-      {has('HI') && <Entry label="▲ HI" />}
-      {has('LO') && <Entry label="▼ LO" />}
+      {[...new Set(shown.map(({ tone }) => tone))].map((tone) => (
+        <Entry
+          key={tone}
+          label={shown.flatMap((each) => (each.tone === tone ? each.label : [])).join(' or ')}
+        >
+          <View
+            className="h-2 w-2 rounded-full"
+            style={{ backgroundColor: palette[`${tone}-mark`] }}
+          />
+        </Entry>
+      ))}
       {points.some(isAnnotated) && (
         <Entry label="Note or tag">
           <View className="rounded-full border border-soft p-0.5">

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
@@ -23,13 +23,10 @@ function PickedReading({ reading }: { reading: LoggedReading }): ReactElement {
   return <NotedReading reading={reading} />;
 }
 
-interface Props extends Omit<ComponentProps<typeof Plot>, 'picked' | 'onPick'> {
-  /** The key and captions. */
-  children: ReactNode;
-}
+type Props = Omit<ComponentProps<typeof Plot>, 'picked' | 'onPick'>;
 
 /** A plot whose points can be tapped, or walked through with buttons, to read each in words. */
-export function PickablePlot({ children, ...plot }: Props): ReactElement {
+export function PickablePlot(plot: Props): ReactElement {
   const navigation = useNavigation();
   const [pickedId, setPickedId] = useState<string>();
   const { points } = plot.series;
@@ -77,7 +74,6 @@ export function PickablePlot({ children, ...plot }: Props): ReactElement {
       <View role="status" className={picked ? 'mb-0' : '-mb-2'}>
         {picked && <PickedReading reading={picked.reading} />}
       </View>
-      {children}
     </>
   );
 }

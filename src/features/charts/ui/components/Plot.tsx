@@ -14,7 +14,7 @@ import type { Scale } from '@/features/readings/domain/scale';
 import { usePalette } from '@/shared/ui/theme/useTheme';
 
 import { levelLabel, shadedRanges, spacedTicks, valueAxis, type Tick } from '../../domain/axes';
-import { dotsOf, nearestDot, type Dot } from '../../domain/dots';
+import { dotsOf, namedOffScale, nearestDot, type Dot } from '../../domain/dots';
 import type { ChartPoint, LinePoint, Series } from '../../domain/series';
 import type { ChartTargets } from '../../domain/targetsInUse';
 import { LABEL_FONT, PlotDot } from './PlotDot';
@@ -22,6 +22,7 @@ import { LABEL_FONT, PlotDot } from './PlotDot';
 const HEIGHT = 216;
 const TICK_DROP = 24;
 const LABEL_WIDTH = 26;
+const OFF_SCALE_LABEL_WIDTH = 36;
 const LETTER_WIDTH = 8.5;
 /** The padding that chart-kit puts around the plot. It matters only for finding the nearest dot. */
 const INSET = { left: LABEL_WIDTH + 18, right: 18, top: 16, bottom: 34 };
@@ -45,6 +46,8 @@ interface Props {
   ticks: readonly Tick[];
   targets: ChartTargets;
   scale: Scale;
+  /** For a line that only shows the order of unlike readings. */
+  faintLine?: boolean;
   picked?: ChartPoint;
   onPick: (point: ChartPoint) => void;
 }
@@ -56,6 +59,7 @@ function SizedPlot({
   ticks,
   targets,
   scale,
+  faintLine,
   picked,
   onPick,
   width,
@@ -86,13 +90,13 @@ function SizedPlot({
     ...dots.map((dot) => ({ minute: dot.minute, mark: dot.value, dot })),
   ];
 
-  const strokeWidth = !series.thinned && dots.length > MANY_DOTS ? 1 : 1.75;
+  const strokeWidth = faintLine || (!series.thinned && dots.length > MANY_DOTS) ? 1 : 1.75;
   const lines: LineChartSeries<Row>[] = [
-    { yKey: 'line', color: palette.link, strokeWidth, dot: false },
+    { yKey: 'line', color: faintLine ? palette.outline : palette.link, strokeWidth, dot: false },
     { yKey: 'secondLine', color: palette.soft, strokeWidth, dot: false },
     { yKey: 'mark', color: 'transparent' },
   ];
-  const fewOffScale = points.filter(({ offScale }) => offScale).length <= 4;
+  const named = namedOffScale(points, (OFF_SCALE_LABEL_WIDTH / plotWidth) * span);
 
   function drawMark({ x, y, dataIndex }: LineChartDotRenderProps<Row>): ReactNode {
     const { dot, tick } = rows[dataIndex] ?? {};
@@ -111,7 +115,7 @@ function SizedPlot({
         colour={palette[`${tone}-mark`]}
         radius={dots.length > 5 * MANY_DOTS ? 2 : dots.length > MANY_DOTS ? 2.75 : 4.5}
         picked={dot.point === picked}
-        named={fewOffScale}
+        named={named.has(dot.point)}
       />
     );
   }

@@ -34,13 +34,12 @@ export function TimeOfDayPanel({ view }: { view: ChartView }): ReactElement | nu
         ticks={CLOCK_TICKS}
         targets={targets}
         scale={scale}
-      >
-        <Remarks
-          size="caption"
-          lines={[`All days over 24 hours, with each hour’s average as the line.${sample}`]}
-        />
-      </PickablePlot>
+      />
       <Figures figures={figures} />
+      <Remarks
+        size="caption"
+        lines={[`All days over 24 hours, with each hour’s average as the line.${sample}`]}
+      />
     </Panel>
   );
 }

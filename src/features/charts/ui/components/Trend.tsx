@@ -73,6 +73,7 @@ function TooFew({ view: { type, filter, series, earlierDay }, onGoTo }: Props): 
 export function Trend({ view, onGoTo }: Props): ReactElement {
   const { type, filter, series, summary, targets, units, measure, sugar } = view;
   const drawn = series.points.length >= 2;
+  const mixed = sugar !== undefined && sugar.contexts.length > 1;
   const figures = figuresOf(view);
   const inWords = figures.map(({ label, value, unit = '' }) => `${label} ${withUnit(value, unit)}`);
   return (
@@ -87,15 +88,15 @@ export function Trend({ view, onGoTo }: Props): ReactElement {
           ticks={periodTicks(filter)}
           targets={targets}
           scale={mainScale(type, units)}
-        >
-          <DotKey points={series.points} targets={targets} />
-        </PickablePlot>
+          faintLine={mixed && !series.thinned}
+        />
       )}
       {summary.count > 0 && <Figures figures={figures} />}
+      {drawn && <DotKey points={series.points} targets={targets} />}
       <Remarks
         size="caption"
         lines={[
-          sugar && sugar.contexts.length > 1 && 'All contexts together. Each is shown apart below.',
+          mixed && 'All contexts together. Each is shown apart below.',
           describeOffScale(summary),
           drawn && explainPlot(type, measure, series),
         ]}

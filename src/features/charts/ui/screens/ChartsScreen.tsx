@@ -1,32 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
-import type { TagFilter } from '@/features/readings/domain/filter';
 import { periodEnding, PERIODS, type Period } from '@/features/readings/domain/period';
-import {
-  READING_TYPES,
-  type ReadingType,
-  type SugarContext,
-} from '@/features/readings/domain/reading';
+import { READING_TYPES, type ReadingType } from '@/features/readings/domain/reading';
 import { latestReadings } from '@/features/readings/infrastructure/readingQueries';
-import { TagFilterChoice } from '@/features/readings/ui/filter/TagFilterChoice';
-import { Logbook } from '@/features/sugar/ui/components/Logbook';
 import { useCurrentDay } from '@/shared/hooks/useClock';
-import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
+import { optionsOf } from '@/shared/ui/Choice';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Page } from '@/shared/ui/Page';
-import { Panel } from '@/shared/ui/Panel';
 import { RoundButton } from '@/shared/ui/RoundButton';
 import { Segments } from '@/shared/ui/Segments';
 import type { Day } from '@/shared/utils/days';
 
 import { ChartSections } from '../components/ChartSections';
-import { PeriodStepper } from '../components/PeriodStepper';
 import { TypeTitle } from '../components/TypeTitle';
-
-const SUGAR_VIEWS = { chart: 'Chart', logbook: 'Logbook' };
 
 function Charts({ type }: { type: ReadingType }): ReactElement {
   const navigation = useNavigation();
@@ -34,11 +22,7 @@ function Charts({ type }: { type: ReadingType }): ReactElement {
   const [period, setPeriod] = useState<Period>('week');
   // Unset, the period ends today and moves on at midnight.
   const [lastDay, setLastDay] = useState<Day>();
-  const [tags, setTags] = useState<TagFilter>();
-  const [context, setContext] = useState<SugarContext>();
-  const [sugarView, setSugarView] = useState<keyof typeof SUGAR_VIEWS>('chart');
 
-  const isSugar = type === 'glucose';
   const range = periodEnding(period, lastDay ?? today);
   const onGoTo = useCallback((day: Day) => setLastDay(day < today ? day : undefined), [today]);
   const dates = { period, range, today, onGoTo };
@@ -63,30 +47,7 @@ function Charts({ type }: { type: ReadingType }): ReactElement {
         <Segments label="Period" options={optionsOf(PERIODS)} value={period} onChange={setPeriod} />
       }
     >
-      <View className="flex-row flex-wrap justify-between gap-2">
-        {isSugar && (
-          <ChoiceGroup
-            label="View"
-            options={optionsOf(SUGAR_VIEWS)}
-            value={sugarView}
-            onChange={setSugarView}
-          />
-        )}
-        <TagFilterChoice value={tags} onChange={setTags} />
-      </View>
-      {isSugar && sugarView === 'logbook' ? (
-        <Panel>
-          <PeriodStepper {...dates} />
-          <Logbook range={range} tags={tags} />
-        </Panel>
-      ) : (
-        <ChartSections
-          key={type}
-          {...{ type, dates, tags }}
-          context={isSugar ? context : undefined}
-          onContextChange={setContext}
-        />
-      )}
+      <ChartSections type={type} dates={dates} />
     </Page>
   );
 }
