@@ -112,6 +112,49 @@ describe.each(ZONES)('in %s', (zone) => {
     expect(await listed(0, 1)).toEqual(['20:00 pending', '08:00 pending']);
   });
 
+  test.each([
+    [['20:00'], ['08:00', '20:00'], ['20:00 pending']],
+    [
+      ['08:00', '20:00'],
+      ['08:00', '14:00', '20:00'],
+      ['08:00 missed', '20:00 pending'],
+    ],
+  ])('typing over %j to get %j asks for 20:00 only once', async (before, after, today) => {
+    const medicine = await add({}, before);
+    clockShows('15:00');
+    const times = after.map((time, row) => ({ id: before[row], time }));
+    await editMedicine(db, medicine, { times });
+    expect(await listed()).toEqual(today);
+    expect(await doses(1)).toHaveLength(after.length);
+  });
+
+  test('a time that is moved away and then added again is asked for once', async () => {
+    const medicine = await add({}, ['20:00']);
+    clockShows('15:00');
+    const moved = { id: '20:00', time: '08:00' };
+    await editMedicine(db, medicine, { times: [moved] });
+    await editMedicine(db, medicine, { times: [moved, { time: '20:00' }] });
+    expect(await listed(0, 1)).toEqual(['20:00 pending', '08:00 pending', '20:00 pending']);
+  });
+
+  test('a taken dose keeps its time when its row is reused, and the new time is asked for', async () => {
+    const medicine = await add();
+    clockShows('08:05');
+    await answerDose(db, (await doses())[0], 'taken');
+    await editMedicine(db, medicine, {
+      times: [{ id: '08:00', time: '20:00' }, { time: '08:00' }],
+    });
+    expect(await listed()).toEqual(['08:00 taken', '20:00 pending']);
+  });
+
+  test('a snoozed dose that is moved past its snooze simply waits for its new time', async () => {
+    const medicine = await add();
+    clockShows('08:00');
+    await answerDose(db, (await doses())[0], 'snoozed');
+    await editMedicine(db, medicine, { times: [{ id: '08:00', time: '09:00' }] });
+    expect(await listed()).toEqual(['09:00 pending']);
+  });
+
   test('a pause, a resumption and a stop change the future only', async () => {
     const medicine = await add({}, ['08:00', '20:00']);
     clockShows('12:00');

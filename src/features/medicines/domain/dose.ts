@@ -62,8 +62,10 @@ export const isSettled = ({ event }: Dose): boolean =>
 const isOver = ({ dueAt }: Dose, now: number): boolean => now >= dueAt + MISSED_AFTER_MS;
 
 export function statusOf(dose: Dose, now: number): DoseStatus {
-  if (!isSettled(dose) && isOver(dose, now)) return 'missed';
-  return dose.event?.status ?? 'pending';
+  if (dose.event && isSettled(dose)) return dose.event.status;
+  if (isOver(dose, now)) return 'missed';
+  // A snooze no longer counts once the dose has been moved past it.
+  return dose.dueAt > dose.scheduledAt ? 'snoozed' : 'pending';
 }
 
 /** Its time has come, and it is neither settled nor missed. */

@@ -15,7 +15,8 @@ function slotsDue({ active, days, startDate, endDate, slots }: Schedule, day: Da
 
 /**
  * The day's doses, each schedule changing only what still lay ahead when it was set.
- * A dose moved to a time that has already passed keeps its old time for that day.
+ * A dose moved to a time that has already passed keeps its old time for that day, and a new slot
+ * at that same time starts the day after.
  */
 export function slotsOn(schedules: readonly Schedule[], day: Day): Slot[] {
   const opening = schedules.findLastIndex(({ from }) => dayOf(from) < day);
@@ -28,21 +29,27 @@ export function slotsOn(schedules: readonly Schedule[], day: Day): Slot[] {
       const successor = wanted.find(({ id }) => id === slot.id);
       return !ahead(successor ?? slot);
     });
-    slots = [...unchanged, ...wanted.filter(ahead)];
+    const repeats = (slot: Slot): boolean =>
+      !slots.some(({ id }) => id === slot.id) && unchanged.some(({ time }) => time === slot.time);
+    slots = [...unchanged, ...wanted.filter((slot) => ahead(slot) && !repeats(slot))];
   }
   return slots;
 }
 
 /**
- * Collapses equal times and gives each a slot. A new time takes over the slot of a removed one,
- * so that removing 08:00 and adding 09:00 is a move, and asks for no second dose.
+ * Collapses equal times and gives each a slot. A time that stays keeps its slot, in whichever row
+ * it was typed. A new time takes over the slot of a removed one, so that removing 08:00 and adding
+ * 09:00 is a move, and asks for no second dose.
  */
 function assignSlots(history: readonly Schedule[], wanted: readonly WantedTime[]): Slot[] {
   const current = history.at(-1)?.slots ?? [];
-  const idByTime = new Map<ClockTime, string | undefined>();
+  const staying = current.filter((slot) => wanted.some(({ time }) => time === slot.time));
+  const idByTime = new Map<ClockTime, string | undefined>(
+    staying.map(({ id, time }) => [time, id]),
+  );
   for (const { id, time } of wanted) {
-    const unmoved = current.some((slot) => slot.id === id && slot.time === time);
-    if (unmoved || !idByTime.get(time)) idByTime.set(time, id);
+    const free = !staying.some((slot) => slot.id === id);
+    if (!idByTime.get(time)) idByTime.set(time, free ? id : undefined);
   }
   const times = [...idByTime.keys()].sort();
   const used = new Set(idByTime.values());
