@@ -123,7 +123,7 @@ test('sugar is told by context, with its lows, in the person’s unit', async ()
   );
   expect(sentences.slice(1)).toEqual([
     'You had 2 lows; the latest was 3.5 mmol/L on Wed 10 Jun at 08:00.',
-    '1 reading was very high or very low.',
+    '1 reading was very low.',
     'The meter showed LO once. Such readings are counted, but not averaged.',
   ]);
   expect(contextSentence(types[0].sugar.contexts[0], profile, 'week')).toEqual({
@@ -131,6 +131,14 @@ test('sugar is told by context, with its lows, in the person’s unit', async ()
     sentence:
       'Your average was 5.0 mmol/L, 1.0 mmol/L lower than the week before. 1 of 2 readings was within your target.',
   });
+});
+
+test('very low and very high sugar are told apart', async () => {
+  const readings = [45, 60, 399, 400, 520].map((mgdl) => sugar(9, mgdl, 'random'));
+  expect((await reportOn(readings)).sentences.slice(-2)).toEqual([
+    '1 reading was very low.',
+    '2 readings were very high.',
+  ]);
 });
 
 test('tags are counted within the period, and the tag filter narrows the report', async () => {

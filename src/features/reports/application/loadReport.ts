@@ -1,4 +1,5 @@
 import type { Profile } from '@/features/profiles/domain/profile';
+import type { Category } from '@/features/readings/domain/category';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { stepRange, type DayRange } from '@/features/readings/domain/period';
 import { countReadings } from '@/features/readings/infrastructure/readingQueries';
@@ -25,10 +26,12 @@ async function loadSugarDetail(
   profile: Profile,
   filter: ReportFilter,
 ): Promise<SugarDetail> {
+  const countCritical = (end: Category): Promise<number> =>
+    countReadings(db, profile, onlySugar({ ...filter, critical: true, categories: [end] }));
   return {
     contexts: (await loadContextFigures(db, profile, filter)).contexts,
     latestLow: (await loadLows(db, profile, filter, 1))[0],
-    critical: await countReadings(db, profile, onlySugar({ ...filter, critical: true })),
+    critical: { low: await countCritical('low'), high: await countCritical('high') },
   };
 }
 

@@ -17,8 +17,8 @@ export type ReportPeriod = 'week' | 'month';
 export interface SugarDetail {
   contexts: ContextFigures[];
   latestLow?: LoggedReading;
-  /** How many readings called for the critical banner. */
-  critical: number;
+  /** How many readings called for the critical banner, at either end. */
+  critical: Record<'low' | 'high', number>;
 }
 
 export interface TypeReport extends TypeFigures {
@@ -45,8 +45,10 @@ export function typeSentences(report: TypeReport, period: ReportPeriod): string[
     averageSentence(report, summary),
     changeSentence(report, summary.numbers?.average, previousAverage, period),
     sugar && lowsSentence(report, sugar.latestLow),
-    sugar?.critical &&
-      `${countOf(sugar.critical, 'reading')} ${wasOrWere(sugar.critical)} very high or very low.`,
+    ...Object.entries(sugar?.critical ?? {}).map(
+      ([end, count]) =>
+        count > 0 && `${countOf(count, 'reading')} ${wasOrWere(count)} very ${end}.`,
+    ),
     offScaleSentence(summary),
     ...report.remarks.map(
       ({ remark, count }) =>
