@@ -92,6 +92,23 @@ test('a locked profile’s reminder names no medicine, and opens only after the 
   await expect(page.getByRole('group', { name: 'Metformin, 08:00' })).toContainText('Due');
 });
 
+test('a double tap on one reminder does not answer the next', async ({ page }) => {
+  const medicines = ['Amlodipine', 'Metformin'].map((name) => aMedicine({ name, startDate: DAY }));
+  await openMedicines(page, medicines);
+  await clockShows(page, '08:00');
+  await expect(reminder(page)).toHaveCount(2);
+  const { x, y } = await button(reminder(page).first(), 'Taken').boundingBox();
+  const tap = () => page.mouse.click(x + 20, y + 20);
+  // With the timers held, the second tap comes at once however busy the machine is.
+  await page.clock.pauseAt(`${DAY}T08:00:01+05:30`);
+  await tap();
+  await expect(reminder(page)).toHaveCount(1);
+  await tap();
+  await page.clock.resume();
+  await button(reminder(page), 'Skipped').click();
+  await expect(week(page)).toHaveAccessibleName('Last 7 days: 50%, 1 of 2 taken, 1 skipped');
+});
+
 test('Home marks a dose as taken in one tap, and can undo it', async ({ page }) => {
   await clockShows(page, '08:30');
   await openWith(page, { also: withMedicines({ medicines: [aMedicine()] }) });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { IconTile } from '@/shared/ui/Icon';
@@ -10,14 +10,23 @@ import type { Reminder, ReminderResponse } from '../../domain/reminder';
 import { pageResponse, pageScheduler, useRinging } from '../../infrastructure/pageScheduler';
 import { DoseButtons } from './DoseButtons';
 
-function ReminderCard({ id, title, body, subject }: Reminder): ReactElement {
-  const respond = (action: ReminderResponse['action']): void =>
+const DOUBLE_TAP_MS = 600;
+
+interface CardProps {
+  reminder: Reminder;
+  onTap: () => void;
+}
+
+function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardProps): ReactElement {
+  const respond = (action: ReminderResponse['action']): void => {
+    onTap();
     pageResponse.emit({ reminderId: id, subject, action });
+  };
   return (
     <View
       role="alert"
       aria-label={`Reminder: ${title}`}
-      className="gap-2 rounded-hero border border-link bg-card p-3 shadow-raised"
+      className="gap-2 rounded-hero border border-link bg-card p-3"
     >
       <View className="flex-row items-start">
         <Touchable
@@ -37,7 +46,10 @@ function ReminderCard({ id, title, body, subject }: Reminder): ReactElement {
           on="card"
           icon="x"
           label="Close reminder"
-          onPress={() => pageScheduler.cancel(id)}
+          onPress={() => {
+            onTap();
+            return pageScheduler.cancel(id);
+          }}
         />
       </View>
       {subject.kind === 'doses' && <DoseButtons onPress={respond} />}
@@ -48,12 +60,18 @@ function ReminderCard({ id, title, body, subject }: Reminder): ReactElement {
 /** Stands in for the phone's notifications in a browser, without blocking the screen beneath. */
 export function PageReminders(): ReactElement | null {
   const { ringing } = useRinging();
+  // The next card slides under the finger, so a double tap would answer another medicine.
+  const [settling, setSettling] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [settling, ringing]);
   if (ringing.length === 0) return null;
   return (
-    <ScrollView className="absolute inset-x-0 top-0 max-h-[70%]">
-      <View className="gap-2 px-3 pb-6 pt-3">
+    <ScrollView className="absolute inset-x-0 top-0 max-h-[70%] rounded-b-hero bg-page shadow-raised">
+      <View className={`gap-2 p-3 ${settling ? 'pointer-events-none' : ''}`}>
         {ringing.map((reminder) => (
-          <ReminderCard key={reminder.id} {...reminder} />
+          <ReminderCard key={reminder.id} reminder={reminder} onTap={() => setSettling(true)} />
         ))}
       </View>
     </ScrollView>
