@@ -114,6 +114,7 @@ test('the tag filter narrows the chart and its figures', async ({ page }) => {
   await button(page, 'Tags: Any tag').click();
   await page.getByRole('checkbox', { name: 'stress' }).click();
   await button(page, 'Done').click();
+  await expect(shown(page, 'Tagged “stress”')).toBeVisible();
   await expectFigures(page, ['Average: 145/95 mmHg', 'Readings: 2']);
   await expect(plot(page).getByTestId('chart-dot')).toHaveCount(4);
 });

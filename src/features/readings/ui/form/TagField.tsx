@@ -42,6 +42,7 @@ export function TagField({
         <Choice
           role="button"
           icon="plus"
+          oneLine
           label={`Create “${typed}”`}
           picked={false}
           onPress={confirmTyped}
