@@ -1,6 +1,2 @@
-import { registerRootComponent } from 'expo';
-
-import { App } from '@/app/App';
 import '@/app/wiring/reminderTask';
-
-registerRootComponent(App);
+import '@/app/launch';

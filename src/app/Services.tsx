@@ -7,7 +7,7 @@ import { useWiring } from './useWiring';
 /** Runs what works behind the screens, such as reminders and sync. */
 export function Services(): ReactNode {
   const db = useDb();
-  const parts = useWiring()?.parts;
+  const parts = useWiring('afterFirstScreen')?.parts;
   useEffect(() => {
     const stops = parts?.map((part) => part.start?.(db));
     return () => stops?.forEach((stop) => stop?.());

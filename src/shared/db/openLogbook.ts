@@ -1,12 +1,12 @@
 import { connect } from './connect';
-import { openFile } from './openFile';
+import { logbookFile } from './logbookFile';
 import type { Db } from './tables';
 
 let opening: Promise<Db> | undefined;
 
 /** The app's one connection, shared by the screens and by background tasks. */
 export function openLogbook(): Promise<Db> {
-  opening ??= openFile('logbook.db')
+  opening ??= logbookFile()
     .then(connect)
     .catch((error: unknown) => {
       opening = undefined;

@@ -1,24 +1,28 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { PALETTES, type Palette } from './tokens';
 
-export type ThemeChoice = 'system' | 'light' | 'dark';
+type Scheme = keyof typeof PALETTES;
+export type ThemeChoice = 'system' | Scheme;
 
-export const useThemeChoice = create<{ choice: ThemeChoice }>()(
-  persist(() => ({ choice: 'system' as ThemeChoice }), {
+const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+export const useThemeChoice = create<{ choice: ThemeChoice; system: Scheme }>()(
+  persist(() => ({ choice: 'system' as ThemeChoice, system: systemScheme() }), {
     name: 'theme',
     storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ choice }) => ({ choice }),
   }),
 );
 
-export function useScheme(): 'light' | 'dark' {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { choice } = useThemeChoice();
-  return choice === 'system' ? system : choice;
-}
+// One listener for the app: `useColorScheme` in every piece of text slows each render.
+Appearance.addChangeListener(() => useThemeChoice.setState({ system: systemScheme() }));
+
+export const useScheme = (): Scheme =>
+  useThemeChoice(({ choice, system }) => (choice === 'system' ? system : choice));
 
 /** For icons, charts and other places that take a colour instead of a class. */
 export const usePalette = (): Palette => PALETTES[useScheme()];

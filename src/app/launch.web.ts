@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+
+import { logbookFile } from '@/shared/db/logbookFile';
+
+import { App } from './App';
+
+// A worker starts only while this thread is free. Given a moment's lead, SQLite's gets ready
+// while the app's modules run, which Metro puts off until `App` is first used.
+const WORKER_LEAD_MS = 15;
+
+// A failure is shown by the app, which asks for the file again.
+logbookFile().catch(() => undefined);
+setTimeout(() => registerRootComponent(App), WORKER_LEAD_MS);
