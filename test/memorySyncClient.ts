@@ -1,4 +1,4 @@
-import { OutOfStep, SessionEnded } from '@/features/sync/application/ports';
+import { OutOfStep, SessionEnded, Unavailable } from '@/features/sync/application/ports';
 import {
   BYTES_PER_REQUEST,
   syncReplySchema,
@@ -40,7 +40,7 @@ function memoryLedger(account) {
   };
 }
 
-const OFFLINE = new Refusal('The server could not be reached.');
+const OFFLINE = new Unavailable('The server could not be reached.');
 
 /** A sync client that keeps records in memory under the real server's rules. */
 export function memorySyncClient() {

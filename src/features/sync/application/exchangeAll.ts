@@ -1,7 +1,7 @@
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
 
-import { syncedProfileIds, type Account } from '../domain/account';
+import { NO_TROUBLE, syncedProfileIds, type Account } from '../domain/account';
 import { countRecords } from '../domain/protocol';
 import { accountState, signedInAccount } from '../infrastructure/accountState';
 import { markUnsent } from '../infrastructure/unsentFlags';
@@ -32,7 +32,7 @@ async function exchangePages(db: Db, session: Session): Promise<void> {
       const account = await storeReply(trx, before, sent, reply);
       const next = await nextRequest(trx, account);
       if (reply.more || next.cursor < reply.cursor || countRecords(next) > 0) return next;
-      await accountState.write(trx, { ...account, lastSyncAt: Date.now() });
+      await accountState.write(trx, { ...account, ...NO_TROUBLE, lastSyncAt: Date.now() });
       return null;
     });
   }

@@ -17,6 +17,9 @@ export class OutOfStep extends Refusal {
   }
 }
 
+/** The server is out of reach or busy, which may pass by itself. */
+export class Unavailable extends Refusal {}
+
 export interface SyncClient {
   signIn(proof: GoogleProof): Promise<SignInReply>;
   sync(token: string, request: SyncRequest): Promise<SyncReply>;

@@ -21,10 +21,10 @@ export async function forgetToken(): Promise<void> {
 }
 
 /** Signs out of sync on this phone. The logbook is not touched. */
-export async function leaveSession(db: Db, signInId: string): Promise<void> {
+export async function leaveSession(db: Db, signInId: string, trouble?: 'signedOut'): Promise<void> {
   const left = await commit(db, async (trx) => {
     const account = await signedInAccount(trx, signInId);
-    if (account) await accountState.write(trx, { ...account, signInId: undefined });
+    if (account) await accountState.write(trx, { ...account, signInId: undefined, trouble });
     return account !== null;
   });
   if (left) await forgetToken();
@@ -42,7 +42,7 @@ export async function withSession(
     if (!token) throw new SessionEnded();
     await work({ signInId: account.signInId, token });
   } catch (error) {
-    if (error instanceof SessionEnded) await leaveSession(db, account.signInId);
+    if (error instanceof SessionEnded) await leaveSession(db, account.signInId, 'signedOut');
     throw error;
   }
 }

@@ -4,6 +4,7 @@ import type { Db } from '@/shared/db/tables';
 import { explainError } from '@/shared/utils/errors';
 
 import { exchangeAll } from './exchangeAll';
+import { noteFailure } from './trouble';
 
 type SyncActivity = { status: 'idle' | 'syncing' } | { status: 'error'; problem: string };
 
@@ -24,6 +25,8 @@ async function run(db: Db): Promise<void> {
     show({ status: 'idle' });
   } catch (error) {
     show({ status: 'error', problem: explainError(error) });
+    // A full disk may be the very failure, and the Sync screen already shows it.
+    await noteFailure(db, error).catch(() => undefined);
   }
 }
 

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@/shared/utils/days';
+
 /** What this phone knows about its account. It outlives a sign-out; the token is kept apart. */
 export interface Account {
   userId: string;
@@ -8,9 +10,24 @@ export interface Account {
   /** Whether each profile syncs, by id. A deleted one stays here, so that its marker is sent. */
   choices: Record<string, boolean>;
   lastSyncAt?: number;
+  /** When the first of an unbroken run of failures happened. */
+  failingSince?: number;
+  /** What the person should hear of without opening the Sync screen. */
+  trouble?: 'failing' | 'signedOut';
 }
 
 export type SignedInAccount = Account & { signInId: string };
+
+export const NO_TROUBLE = { failingSince: undefined, trouble: undefined };
+
+const PATIENCE_MS = 24 * HOUR_MS;
+
+/** A fault that may pass by itself, such as being offline, is trouble only once it has lasted. */
+export function afterFailure(account: Account, mayPass: boolean, now: number): Account {
+  const failingSince = Math.min(account.failingSince ?? now, now);
+  const serious = !mayPass || now - failingSince >= PATIENCE_MS;
+  return { ...account, failingSince, trouble: serious ? 'failing' : account.trouble };
+}
 
 export const syncedProfileIds = ({ choices }: Account): string[] =>
   Object.keys(choices).filter((id) => choices[id]);

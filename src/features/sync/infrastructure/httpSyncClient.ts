@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { Refusal } from '@/shared/utils/errors';
 
-import { OutOfStep, SessionEnded, type SyncClient } from '../application/ports';
+import { OutOfStep, SessionEnded, Unavailable, type SyncClient } from '../application/ports';
 import { signInReplySchema, syncReplySchema } from '../domain/protocol';
 
 const TIMEOUT_MS = 60_000;
@@ -17,11 +17,9 @@ function refusalFor(status: number, { token }: Call): Refusal {
     return token ? new SessionEnded() : new Refusal('The sign-in was not accepted. Try again.');
   }
   if (status === 409) return new OutOfStep();
-  return new Refusal(
-    status === 429 || status >= 500
-      ? `The server is busy or has a fault. Try again later. (${status})`
-      : `The server refused the request. Update the app, then try again. (${status})`,
-  );
+  return status === 429 || status >= 500
+    ? new Unavailable(`The server is busy or has a fault. Try again later. (${status})`)
+    : new Refusal(`The server refused the request. Update the app, then try again. (${status})`);
 }
 
 function read<Reply>(schema: z.ZodType<Reply>, text: string): Reply {
@@ -52,7 +50,9 @@ export function httpSyncClient(serverUrl: string): SyncClient {
       return await response.text();
     } catch (error) {
       if (error instanceof Refusal) throw error;
-      throw new Refusal('The server could not be reached. Check your connection, then try again.');
+      throw new Unavailable(
+        'The server could not be reached. Check your connection, then try again.',
+      );
     } finally {
       clearTimeout(timer);
     }
