@@ -1,4 +1,5 @@
 import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
 
 import { FONTS, PALETTES, RADII, SHADOWS, TEXT_SIZES } from './src/shared/ui/theme/tokens';
 
@@ -8,14 +9,33 @@ const mapValues = <From, To>(
 ): Record<string, To> =>
   Object.fromEntries(Object.entries(table).map(([key, value]) => [key, convert(value, key)]));
 
-// Text is sized in rem and space in px, so a larger browser font acts like a larger phone font.
-const rem = (px: number): string => `${px / 16}rem`;
+const forPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
+
+// A phone enlarges text by itself. In a browser rem does that, while space stays in px.
+const textSize = (px: number): string => (forPhone ? `${px}px` : `${px / 16}rem`);
 const halfSteps = Array.from({ length: 129 }, (_, index) => index / 2);
+
+// NativeWind's own shadows are elevations on Android, which lift a view over its later siblings.
+const shadows = plugin(({ addUtilities }) => {
+  for (const [name, shadow] of Object.entries(SHADOWS)) {
+    addUtilities({
+      [`.shadow-${name}`]: forPhone ? { '-rn-box-shadow': `"${shadow}"` } : { boxShadow: shadow },
+    });
+  }
+});
+
+// A phone ignores the basis of a row's only child that both grows and shrinks, so the row would
+// never wrap. Capping the child at the row's width does the shrinking instead.
+const wrappingBasis = plugin(({ matchUtilities }) => {
+  matchUtilities({ basis: (flexBasis) => ({ flexBasis, flexShrink: '0', maxWidth: '100%' }) });
+});
 
 export default {
   content: ['./src/**/*.{ts,tsx}', '!./src/**/*.test.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
   presets: [require('nativewind/preset')],
+  corePlugins: { flexBasis: false },
+  plugins: [shadows, wrappingBasis],
   darkMode: 'class',
   theme: {
     colors: {
@@ -25,11 +45,13 @@ export default {
       ...mapValues(PALETTES.light, (_, name) => `var(--${name})`),
     },
     spacing: { px: '1px', ...Object.fromEntries(halfSteps.map((n) => [n, `${n * 4}px`])) },
-    fontSize: mapValues(TEXT_SIZES, ([size, line]): [string, string] => [rem(size), rem(line)]),
+    fontSize: mapValues(TEXT_SIZES, ([size, line]): [string, string] => [
+      textSize(size),
+      textSize(line),
+    ]),
     borderRadius: mapValues(RADII, (px) => `${px}px`),
     extend: {
       fontFamily: mapValues(FONTS, (name) => [name, 'sans-serif']),
-      boxShadow: SHADOWS,
       maxWidth: { app: '560px' },
     },
   },

@@ -42,7 +42,7 @@ export function Choice({
         weight={picked ? 'strong' : 'regular'}
         colour={colour}
         numberOfLines={oneLine ? 1 : undefined}
-        className={oneLine ? 'max-w-48 shrink' : 'shrink'}
+        className={oneLine ? 'max-w-48 shrink' : 'min-w-0 shrink'}
       >
         {label}
       </ThemedText>

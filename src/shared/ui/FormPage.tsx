@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldScroll } from './FieldScroll';
 import { KeyboardSafe, PinnedFooter } from './KeyboardSafe';
 import { MintGradient } from './MintGradient';
 import { TitleBar, type TitleBarProps } from './PageHeader';
@@ -34,14 +35,9 @@ export function FormPage({
           />
         </MintGradient>
         <View className="-mt-10 flex-1 overflow-hidden rounded-t-sheet bg-card">
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            className="flex-1"
-          >
+          <FieldScroll ref={scrollRef} className="flex-1">
             <View className="gap-3 px-5 pb-4 pt-6">{children}</View>
-          </ScrollView>
+          </FieldScroll>
           <PinnedFooter>{footer}</PinnedFooter>
         </View>
       </KeyboardSafe>

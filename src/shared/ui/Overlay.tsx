@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldScroll } from './FieldScroll';
 import { KeyboardSafe, PinnedFooter } from './KeyboardSafe';
 import { RoundButton } from './RoundButton';
 import { ThemeScope } from './theme/ThemeScope';
@@ -22,6 +23,7 @@ export function Overlay({ title, onClose, footer, children }: OverlayProps): Rea
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -42,13 +44,9 @@ export function Overlay({ title, onClose, footer, children }: OverlayProps): Rea
                   </ThemedText>
                   <RoundButton on="card" icon="x" label="Close" onPress={onClose} />
                 </View>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  tabIndex={0}
-                  className="shrink grow-0"
-                >
+                <FieldScroll className="shrink grow-0">
                   <View className="gap-3 px-5 py-2">{children}</View>
-                </ScrollView>
+                </FieldScroll>
                 <PinnedFooter>{footer}</PinnedFooter>
               </View>
               <Pressable

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldScroll } from './FieldScroll';
 import { KeyboardSafe, PinnedFooter } from './KeyboardSafe';
 import { PageHeader, type TitleBarProps } from './PageHeader';
 
@@ -19,11 +20,11 @@ export function Page({ headerContent, footer, children, ...titleBar }: Props): R
     <View className="flex-1 bg-page">
       <KeyboardSafe>
         <PageHeader {...titleBar}>{headerContent}</PageHeader>
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1">
+        <FieldScroll className="flex-1">
           <View className="gap-3 px-5 pt-3" style={{ paddingBottom: bottom + 32 }}>
             {children}
           </View>
-        </ScrollView>
+        </FieldScroll>
         {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
       </KeyboardSafe>
     </View>

@@ -54,7 +54,7 @@ export function TitleBar({
 export function HeaderGround({ children }: { children: ReactNode }): ReactElement {
   return (
     <MintGradient
-      className="gap-3 rounded-b-header px-5 pb-5"
+      className="gap-3 overflow-hidden rounded-b-header px-5 pb-5"
       style={{ paddingTop: useSafeAreaInsets().top + 16 }}
     >
       {children}

@@ -28,10 +28,10 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
             role="radio"
             aria-checked={picked}
             onPress={() => onChange(option.value)}
-            className="min-h-12 max-w-full grow p-1"
+            className="max-w-full grow justify-center p-1"
           >
             <View
-              className={`grow items-center justify-center rounded-input px-2 ${picked ? 'bg-card' : 'bg-transparent'}`}
+              className={`min-h-10 items-center justify-center rounded-input px-2 ${picked ? 'bg-card' : 'bg-transparent'}`}
             >
               <ThemedText
                 size="detail"

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 import { Icon, type IconName } from './Icon';
+import { MAX_TEXT_SCALE } from './theme/tokens';
 import { usePalette } from './theme/useTheme';
 import { ThemedText } from './ThemedText';
 
@@ -64,7 +65,7 @@ export function TextField({
           aria-invalid={Boolean(error)}
           placeholder={labelInside ? label : undefined}
           placeholderTextColor={palette.soft}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           {...input}
           onFocus={(event) => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import type { ColourName } from './theme/tokens';
+import { MAX_TEXT_SCALE, type ColourName } from './theme/tokens';
 import { usePalette } from './theme/useTheme';
 
 const SIZES = {
@@ -33,7 +33,7 @@ export function ThemedText({
 }: Props): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...text}
       className={`${SIZES[size]} ${WEIGHTS[weight]} ${className}`}
       style={[{ color: usePalette()[colour] }, style]}

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useScreenShown } from '@/shared/hooks/useScreenShown';
 import { explainError } from '@/shared/utils/errors';
 
 import { ActionButton } from './ActionButton';
@@ -30,8 +31,24 @@ export function showMessage(text: string, action?: Message['action']): void {
 
 export const showFailure = (error: unknown): void => showMessage(explainError(error));
 
+const useLift = create(() => ({ lift: 0 }));
+
+/** For what sits on the tab bar and must stay in sight: messages appear above it. */
+export function UnderMessages({ children }: { children: ReactNode }): ReactElement {
+  const [height, setHeight] = useState(0);
+  const shown = useScreenShown();
+  useEffect(() => {
+    useLift.setState({ lift: shown ? height : 0 });
+    return () => useLift.setState({ lift: 0 });
+  }, [shown, height]);
+  return (
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{children}</View>
+  );
+}
+
 export function SnackbarHost(): ReactElement | null {
   const { message } = useMessage();
+  const { lift } = useLift();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(message?.text);
   useEffect(() => {
@@ -50,9 +67,9 @@ export function SnackbarHost(): ReactElement | null {
     <View
       role="status"
       className="absolute inset-x-5 flex-row flex-wrap items-center justify-end gap-x-1 rounded-card border border-link bg-tint py-1 pl-4 shadow-low"
-      style={{ bottom: bottom + ABOVE_TAB_BAR }}
+      style={{ bottom: bottom + ABOVE_TAB_BAR + lift }}
     >
-      <ThemedText size="detail" className="shrink grow basis-[8rem] py-1">
+      <ThemedText size="detail" className="shrink grow py-1 basis-[8rem]">
         {text}
       </ThemedText>
       {action && (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PALETTES, type Palette } from './tokens';
+import { usePhoneLook } from './usePhoneLook';
 import { useScheme } from './useTheme';
 
 const variablesOf = (palette: Palette): ReturnType<typeof vars> =>
@@ -12,6 +13,7 @@ const VARIABLES = { light: variablesOf(PALETTES.light), dark: variablesOf(PALETT
 
 /** Gives the colour classes inside it their light or dark values. */
 export function ThemeScope({ children }: { children: ReactNode }): ReactElement {
+  usePhoneLook();
   return (
     <View className="flex-1" style={VARIABLES[useScheme()]}>
       {children}

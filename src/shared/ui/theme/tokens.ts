@@ -100,6 +100,9 @@ export const TEXT_SIZES = {
   caption: [12, 16],
 } satisfies Record<string, [number, number]>;
 
+/** How far text follows a phone’s setting. */
+export const MAX_TEXT_SCALE = 2;
+
 export const RADII = {
   none: 0,
   input: 12,

@@ -5,7 +5,7 @@ import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenP
 import { useCurrentDay } from '@/shared/hooks/useClock';
 import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
-import { showFailure } from '@/shared/ui/snackbar';
+import { showFailure, UnderMessages } from '@/shared/ui/snackbar';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { nameMoment } from '@/shared/utils/dateWords';
 
@@ -23,20 +23,22 @@ export function CriticalReadingNotice(): ReactElement | null {
   );
   if (!reading) return null;
   return (
-    <View className="bg-page px-3 pb-4 pt-2">
-      <CriticalBanner reading={reading}>
-        <View className="flex-row flex-wrap items-center justify-between gap-2 pl-8">
-          <ThemedText size="detail" colour="crimson-ink" className="shrink">
-            {describeValue(reading, profile)} · {nameMoment(reading.takenAt)}
-          </ThemedText>
-          <ActionButton
-            look="danger"
-            compact
-            label="Got it"
-            onPress={() => dismissCriticalReading(db, profile.id).catch(showFailure)}
-          />
-        </View>
-      </CriticalBanner>
-    </View>
+    <UnderMessages>
+      <View className="bg-page px-3 pb-4 pt-2">
+        <CriticalBanner reading={reading}>
+          <View className="flex-row flex-wrap items-center justify-between gap-2 pl-8">
+            <ThemedText size="detail" colour="crimson-ink" className="shrink">
+              {describeValue(reading, profile)} · {nameMoment(reading.takenAt)}
+            </ThemedText>
+            <ActionButton
+              look="danger"
+              compact
+              label="Got it"
+              onPress={() => dismissCriticalReading(db, profile.id).catch(showFailure)}
+            />
+          </View>
+        </CriticalBanner>
+      </View>
+    </UnderMessages>
   );
 }

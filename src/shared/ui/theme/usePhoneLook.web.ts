@@ -1,0 +1,2 @@
+/** A browser has a rem of its own. */
+export function usePhoneLook(): void {}
