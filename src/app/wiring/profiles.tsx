@@ -18,7 +18,7 @@ import { showFailure, showMessage } from '@/shared/ui/snackbar';
 import type { Wiring } from './wiring';
 
 const FirstRestore = ({ onBack }: { onBack: () => void }): ReactElement => (
-  <RestoreScreen onBack={onBack} onRestored={showMessage} />
+  <RestoreScreen onBack={onBack} onRestored={(report) => showMessage(report)} />
 );
 
 /** What the gate shows while no profile is open. */

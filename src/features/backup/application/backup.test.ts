@@ -203,6 +203,15 @@ describe('Replace', () => {
       { numRuns: 5 },
     ));
 
+  it('foretells the records of a deleted profile that it brings back', async () => {
+    const { db } = await randomPhone(1, 15);
+    const text = await backUp(db);
+    await deleteProfile(db, ravi.id);
+    const prepared = await prepare(db, text);
+    expect(prepared.replacing.added).toBeGreaterThan(10);
+    expect(await restoreBackup(db, prepared, 'replace')).toEqual(prepared.replacing);
+  });
+
   it('touches only the profiles in the file', async () => {
     const { db } = await testLogbook({ profiles: [me, ravi] });
     const text = await backUp(db, [me]);

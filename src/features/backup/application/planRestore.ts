@@ -6,7 +6,7 @@ import { isLive, markDeleted, ownerOf, type RecordKind } from '@/shared/records/
 import { batchesOf } from '@/shared/utils/batches';
 import { sameData } from '@/shared/utils/canonicalJson';
 
-import { InvalidBackup, sizeOf, type Logbook } from '../domain/backup';
+import { InvalidBackup, liveSizeOf, sizeOf, type Logbook } from '../domain/backup';
 import { asFreshEdit } from '../domain/freshEdit';
 import { countChange, type Change, type RestoreMode, type Tally } from '../domain/tally';
 
@@ -86,9 +86,7 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
   }
 
   if (settle('profiles', here, profile).deleted) {
-    tally.leftDeleted += Object.values(records)
-      .flat()
-      .filter((record) => !record.deleted).length;
+    tally.leftDeleted += liveSizeOf(logbook);
     planning.advance(sizeOf(logbook));
     return;
   }

@@ -7,7 +7,7 @@ import type { OnProgress } from '@/shared/utils/batches';
 import { localDay } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
-import { sizeOf, type Backup, type Logbook } from '../domain/backup';
+import { liveSizeOf, sizeOf, type Backup, type Logbook } from '../domain/backup';
 import { lastStampOf } from '../domain/freshEdit';
 import { emptyTally, type RestoreMode, type Tally } from '../domain/tally';
 import { lastBackupDay } from '../infrastructure/backupQueries';
@@ -19,7 +19,9 @@ import { planRestore } from './planRestore';
 export interface PreparedRestore extends Backup {
   /** The names of the locked profiles whose PIN was not given. */
   leftOut: string[];
-  /** What Replace would do to the profiles that are already here, if any are. */
+  /** The file's profiles that are not on this phone. */
+  absentIds: string[];
+  /** What Replace would do, if any of the profiles is already here. */
   replacing?: Tally;
 }
 
@@ -53,10 +55,13 @@ export async function prepareRestore(
   const advance = progressOver(replaced, onProgress);
   for (const logbook of replaced)
     await planRestore(db, logbook, { mode: 'replace', tally, advance });
+  const absent = logbooks.filter((logbook) => !replaced.includes(logbook));
+  for (const logbook of absent) tally.added += liveSizeOf(logbook);
   return {
     ...backup,
     logbooks,
     leftOut: refused.map(({ name }) => name),
+    absentIds: absent.map(({ profile }) => profile.id),
     replacing: replaced.length > 0 ? tally : undefined,
   };
 }

@@ -24,3 +24,9 @@ export class InvalidBackup extends Refusal {
 
 export const sizeOf = ({ records }: Logbook): number =>
   Object.values(records).reduce((sum, list) => sum + list.length, 0);
+
+/** Leaves out the deletion markers. */
+export const liveSizeOf = ({ records }: Logbook): number =>
+  Object.values(records)
+    .flat()
+    .filter((record) => !record.deleted).length;

@@ -25,16 +25,21 @@ export function countChange(tally: Tally, { before, after }: Change): void {
   else if (existed) tally.removed += 1;
 }
 
-export function describeTally({ added, changed, removed, leftDeleted }: Tally): string {
+export function describeTally(
+  { added, changed, removed, leftDeleted }: Tally,
+  mode: RestoreMode,
+): string {
   const counts = Object.entries({ added, changed, removed, 'left deleted': leftDeleted });
   const parts = counts.flatMap(([what, count]) =>
     count > 0 ? `${countOf(count, 'record')} ${what}` : [],
   );
-  return `${parts.join(', ') || 'nothing needed to change'}.`;
+  const hint = mode === 'merge' && leftDeleted > 0 ? ' Replace brings back what was deleted.' : '';
+  return `${parts.join(', ') || 'nothing needed to change'}.${hint}`;
 }
 
-export function describeLoss({ changed, removed }: Tally): string {
+export function describeReplace({ added, changed, removed }: Tally): string {
   const removal = removed > 0 ? `remove ${countOf(removed, 'newer record')}` : 'remove nothing';
   const overwriting = changed > 0 ? ` and overwrite ${countOf(changed, 'changed record')}` : '';
-  return `Replace will ${removal}${overwriting}.`;
+  const adding = added > 0 ? ` It will add ${countOf(added, 'record')}.` : '';
+  return `Replace will ${removal}${overwriting}.${adding}`;
 }

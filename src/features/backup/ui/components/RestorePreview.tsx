@@ -6,7 +6,7 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
 import type { PreparedRestore } from '../../application/restoreBackup';
-import { describeLoss } from '../../domain/tally';
+import { describeReplace } from '../../domain/tally';
 
 const liveCount = (records: readonly { deleted: boolean }[]): number =>
   records.filter(({ deleted }) => !deleted).length;
@@ -47,7 +47,7 @@ export function RestorePreview({ logbooks, leftOut, replacing }: PreparedRestore
       {replacing && (
         <Notice
           tone={replacing.removed + replacing.changed > 0 ? 'yellow' : undefined}
-          text={`${describeLoss(replacing)} You can undo it afterwards.`}
+          text={`${describeReplace(replacing)} You can undo it afterwards.`}
         />
       )}
     </>

@@ -9,6 +9,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
 
+import { ArrivalNotice } from '../components/ArrivalNotice';
 import { CreateBackupPanel } from '../components/CreateBackupPanel';
 import { UndoReplaceRow } from '../components/UndoReplaceRow';
 import { RestoreScreen } from './RestoreScreen';
@@ -17,19 +18,25 @@ export function BackupScreen(): ReactElement {
   const navigation = useNavigation();
   const members = useMembers();
   const [restoring, setRestoring] = useState(false);
+  const [arrivedIds, setArrivedIds] = useState<string[]>([]);
   const [report, setReport] = useState<string>();
   useAnnouncement(report);
 
   if (restoring) {
-    const finish = (outcome?: string): void => {
+    const finish = (outcome?: string, absentIds: string[] = []): void => {
+      setArrivedIds(absentIds);
       setReport(outcome);
       setRestoring(false);
     };
     return <RestoreScreen onBack={() => finish()} onRestored={finish} />;
   }
+  const arrivals = members.data?.filter(({ profile }) => arrivedIds.includes(profile.id));
   return (
     <Page title="Backup" onBack={navigation.goBack}>
       {report && <Notice tone="green" icon="check-circle" text={report} />}
+      {arrivals?.map(({ profile }) => (
+        <ArrivalNotice key={profile.id} profile={profile} />
+      ))}
       <Loaded query={members}>{(list) => <CreateBackupPanel members={list} />}</Loaded>
       <Panel title="Restore">
         <LinkRow

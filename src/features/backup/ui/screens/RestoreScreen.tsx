@@ -28,8 +28,8 @@ import { RestorePreview } from '../components/RestorePreview';
 
 interface Props {
   onBack: () => void;
-  /** Gets what the restore did, in words. */
-  onRestored: (report: string) => void;
+  /** Gets what the restore did, in words, and the profiles that were not here before it. */
+  onRestored: (report: string, absentIds: string[]) => void;
 }
 
 const TITLE = 'Restore';
@@ -63,7 +63,7 @@ export function RestoreScreen({ onBack, onRestored }: Props): ReactElement {
   });
   const restore = useAction(async (chosen: PreparedRestore, mode: RestoreMode) => {
     const tally = await restoreBackup(db, chosen, mode, progress.begin('Restoring'));
-    onRestored(`Backup restored: ${describeTally(tally)}`);
+    onRestored(`Backup restored: ${describeTally(tally, mode)}`, chosen.absentIds);
   });
 
   if (prepared) {
