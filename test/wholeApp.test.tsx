@@ -17,6 +17,7 @@ import { commit } from '@/shared/db/commit';
 import { openLogbook } from '@/shared/db/openLogbook';
 import { queryClient } from '@/shared/hooks/queryClient';
 import { PALETTES, SHADOWS } from '@/shared/ui/theme/tokens';
+import { useThemeChoice } from '@/shared/ui/theme/useTheme';
 import { localDay } from '@/shared/utils/days';
 
 import { aReading, daysAgo } from './logbooks';
@@ -58,32 +59,40 @@ function loadStyles() {
   injectData(cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: false }));
 }
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }, PATIENCE));
-const hosts = () => screen.root.findAll((node) => typeof node.type === 'string');
-const type = (label, text) =>
-  waitFor(() => {
-    const field = screen.getAllByLabelText(label).find((node) => node.type === 'TextInput');
-    fireEvent.changeText(field, text);
-  }, PATIENCE);
+const flatten = (node) =>
+  typeof node === 'string' ? [] : [node, ...(node.children ?? []).flatMap(flatten)];
+/** What React Native would be asked to draw. */
+const hosts = () => [screen.toJSON() ?? []].flat().flatMap(flatten);
 const styles = () => hosts().map(({ props }) => StyleSheet.flatten(props.style) ?? {});
+const wordsIn = (node) => (node.children ?? []).filter((child) => typeof child === 'string');
+const words = () => hosts().flatMap(wordsIn).join(' ');
+const labelled = (label) => hosts().filter(({ props }) => props.accessibilityLabel === label);
+const shown = (text) => waitFor(() => expect(words()).toContain(text), PATIENCE);
+
+async function press(name) {
+  await waitFor(() => expect(labelled(name)).not.toHaveLength(0), PATIENCE);
+  await act(async () => fireEvent.press(screen.getByLabelText(name)));
+}
+
+async function type(label, text) {
+  const field = () => screen.queryAllByLabelText(label).find((node) => node.type === 'TextInput');
+  await waitFor(() => expect(field()).toBeDefined(), PATIENCE);
+  fireEvent.changeText(field(), text);
+}
 
 async function settle() {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0), PATIENCE);
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0), PATIENCE);
+  await waitFor(
+    () => expect(hosts().map(({ type }) => type)).not.toContain('ActivityIndicator'),
+    PATIENCE,
+  );
 }
 
 /** A chart is drawn once it knows its width. */
 function measurePlots() {
-  for (const plot of screen.queryAllByTestId('plot')) {
+  for (const plot of screen.getAllByTestId('plot')) {
     fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 340, height: 220 } } });
   }
-}
-
-/** A browser shows text that is outside a Text. A phone drops it or crashes. */
-function looseText(node, inText = false) {
-  if (typeof node === 'string') return inText || node === '' ? [] : [node];
-  return node.children.flatMap((child) => looseText(child, inText || node.type === 'Text'));
 }
 
 async function fillLogbook() {
@@ -117,30 +126,39 @@ test(`the whole app starts, saves a reading and opens every screen on ${Platform
   await press('Accept');
   await type('Profile name', 'Asha');
   await press('Continue');
-  await screen.findByText('Which units do you use?', {}, PATIENCE);
+  await shown('Which units do you use?');
   await press('Continue');
   await press('Skip');
   await press('Add reading');
   await type('Blood sugar', '126');
   await press('Save');
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Home'), PATIENCE);
-  await screen.findAllByText(/126/, {}, PATIENCE);
+  await shown('126');
   expect(styles()).toContainEqual(
     expect.objectContaining({ backgroundColor: PALETTES.light.card, boxShadow: SHADOWS.low }),
   );
+  await act(async () => void useThemeChoice.setState({ choice: 'dark' }));
+  const grounds = styles().map((style) => style.backgroundColor);
+  expect(grounds).toContain(PALETTES.dark.card);
+  expect(grounds).not.toContain(PALETTES.light.card);
 
   const params = await fillLogbook();
   for (const name of [...Object.keys(TAB_PATHS), ...Object.keys(PAGE_PATHS)]) {
     await act(async () => navigationRef.navigate(name, params[name]));
     await settle();
-    measurePlots();
+    if (name === 'Charts') measurePlots();
     expect({
       route: navigationRef.getCurrentRoute().name,
-      crashed: screen.queryByText('This screen could not be shown') !== null,
-      failed: screen.queryByText('Try again') !== null,
-      looseText: looseText(screen.root),
+      crashed: words().includes('This screen could not be shown'),
+      failed: labelled('Try again').length > 0,
+      // A browser shows text that is outside a Text. A phone drops it.
+      looseText: hosts()
+        .filter(({ type }) => type !== 'Text')
+        .flatMap(wordsIn)
+        .filter(Boolean),
       // On Android an elevated view covers its later siblings.
       elevated: styles().filter((style) => style.elevation),
+      // Yoga ignores the basis of a lone child that also shrinks.
       neverWraps: styles().filter((style) => style.flexBasis > 0 && style.flexShrink),
     }).toEqual({
       route: name,
