@@ -26,5 +26,6 @@ config.cacheVersion += Object.entries(process.env)
 module.exports = withNativeWind(config, {
   input: './src/app/global.css',
   configPath: './tailwind.config.ts',
-  inlineRem: 16,
+  // rem follows the phone's font scale, so that rows wrap at large text.
+  inlineRem: false,
 });

@@ -15,11 +15,12 @@ test('on a full disk Save says so, keeps what was typed, and works once there is
   site,
 }) => {
   await openWith(page, { readings });
-  await fillReading(page, { numbers: { 'Blood sugar': 143 }, note: 'after the wedding' });
+  await expect(hero(page, 96)).toBeVisible();
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Storage.overrideQuotaForOrigin', { origin: site.url, quotaSize: 1 });
   // The browser has set room aside for files that are open; a restart gives it up.
-  await page.goto('/add');
+  await page.reload();
+  await fillReading(page, { numbers: { 'Blood sugar': 143 }, note: 'after the wedding' });
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('storage is full');
   await expect(field(page, 'Note')).toHaveValue('after the wedding');

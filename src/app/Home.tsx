@@ -5,6 +5,7 @@ import { HomeScreen } from '@/features/home/ui/screens/HomeScreen';
 import { TodaysDoses } from '@/features/medicines/ui/components/TodaysDoses';
 import { UnfinishedReading } from '@/features/readings/ui/components/UnfinishedReading';
 import { TargetsOffer } from '@/features/settings/ui/components/TargetsOffer';
+import { SyncTrouble } from '@/features/sync/ui/components/SyncTrouble';
 
 export function Home(): ReactElement {
   return (
@@ -12,6 +13,7 @@ export function Home(): ReactElement {
       <UnfinishedReading />
       <TodaysDoses />
       <TargetsOffer />
+      <SyncTrouble />
       <BackupNudge />
     </HomeScreen>
   );
