@@ -34,7 +34,7 @@ async function backUpThenDelete(page) {
   await chooseBackup(page, file);
 }
 
-test('a deleted reading is back after a restore with Replace', async ({ page }) => {
+test('acceptance 10: a deleted reading is back after a restore with Replace', async ({ page }) => {
   await backUpThenDelete(page);
   await expect(shown(page, 'It will add 1 record.')).toBeVisible();
   await button(page, 'Replace').click();

@@ -17,7 +17,7 @@ async function chooseType(page, label) {
   await choice(page, label).click();
 }
 
-test('check 5: five pressure readings this week give the average, lowest, highest and count', async ({
+test('acceptance 5: five pressure readings this week give the average, lowest, highest and count', async ({
   page,
 }) => {
   await openWith(page, { readings: [pressure(7, 200, 110)] });

@@ -28,7 +28,9 @@ async function printedText(page) {
   return frames.contentFrame().locator('body').textContent();
 }
 
-test('a week as CSV has one header row and one row for each reading', async ({ page }) => {
+test('acceptance 9: a week as CSV has one header row and one row for each reading', async ({
+  page,
+}) => {
   const pressure = aReading({
     type: 'bp',
     takenAt: daysAgo(1),

@@ -72,7 +72,9 @@ async function setVisibility(page, state) {
   }, state);
 }
 
-test('five wrong PINs bring a 30 second wait, which a restart does not end', async ({ page }) => {
+test('acceptance 8: five wrong PINs bring a 30 second wait, which a restart does not end', async ({
+  page,
+}) => {
   await openHousehold(page);
   await handToRavi(page);
   await owner(page, 'Ravi').click();

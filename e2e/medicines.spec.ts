@@ -30,7 +30,7 @@ async function addMetforminAtEight(page, profile = {}) {
   await expect(shown(page, 'No doses to count yet')).toBeVisible();
 }
 
-test('Taken on a reminder one minute ahead marks the dose and updates adherence', async ({
+test('acceptance 6: Taken on a reminder one minute ahead marks the dose and updates adherence', async ({
   page,
 }) => {
   await addMetforminAtEight(page);
@@ -44,7 +44,9 @@ test('Taken on a reminder one minute ahead marks the dose and updates adherence'
   await expect(shown(page, 'Taken', { exact: true })).toBeVisible();
 });
 
-test('Snooze brings a new reminder ten minutes later, also after a reload', async ({ page }) => {
+test('acceptance 7: Snooze brings a new reminder ten minutes later, also after a reload', async ({
+  page,
+}) => {
   await addMetforminAtEight(page);
   await clockShows(page, '08:00');
   await button(reminder(page), 'Snooze').click();

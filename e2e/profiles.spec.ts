@@ -7,7 +7,9 @@ import { button, choice, expect, field, shown, test } from './support/test';
 const EMPTY_HOME = 'No readings yet – tap + to add your first';
 const owner = (page, name) => button(page, `${name}’s logbook. Switch profile`);
 
-test('a fresh install leads through the disclaimer to an empty Home', async ({ page }) => {
+test('acceptance 1: a fresh install leads through the disclaimer to an empty Home', async ({
+  page,
+}) => {
   await page.goto('/');
   await expect(shown(page, 'A logbook, not a medical device')).toBeVisible();
   await button(page, 'Accept').click();

@@ -90,6 +90,12 @@ test('a reading takes two taps, with the context of the person’s habit', async
   await expect(chip(page, 'Elevated')).toBeVisible();
   expect(await page.evaluate(() => window.taps)).toBe(2);
 
+  await fillReading(page, { choices: ['Lunch'] });
+  await expect(choice(page, 'Lunch')).toBeChecked();
+  await choice(page, 'Lunch').click();
+  await expect(choice(page, 'Lunch')).not.toBeChecked();
+  await button(page, 'Close').click();
+
   await fillReading(page, { time: '09:00' });
   await expect(choice(page, 'Random')).toBeChecked();
   await choice(page, 'Fasting').click();

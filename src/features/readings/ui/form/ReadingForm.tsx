@@ -136,7 +136,7 @@ export function ReadingForm({
           onSubmit={save.run}
         />
       </ValueCard>
-      <SlotChoices {...fieldProps} />
+      <SlotChoices {...fieldProps} stored={stored} />
       {extras.includes('kind') && (
         <TextField
           label="Kind of insulin"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Choice, ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
@@ -8,9 +8,21 @@ import { CONTEXTS, MEALS, slotFor, type SugarSlot } from '../../domain/reading';
 import type { FieldProps } from './useReadingForm';
 
 /** Sugar's context, and the optional meal and hours. A second tap clears an optional choice. */
-export function SlotChoices({ draft, change }: FieldProps): ReactElement {
+export function SlotChoices({
+  draft,
+  change,
+  stored,
+}: FieldProps & { stored?: SugarSlot }): ReactElement {
+  const [own, setOwn] = useState<SugarSlot>(stored ?? {});
   // Any tap makes the whole slot the person's own, so a change of time no longer moves it.
   const choose = (part: SugarSlot): void => change(slotFor(draft.type, { ...draft, ...part }));
+  function toggle(part: Pick<SugarSlot, 'meal' | 'hoursAfter'>): void {
+    const key = 'meal' in part ? 'meal' : 'hoursAfter';
+    // A tap on what the form suggested confirms it; only the person's own choice is cleared.
+    const clears = draft[key] === part[key] && own[key] === part[key];
+    setOwn({ ...own, ...part });
+    choose(clears ? { [key]: undefined } : part);
+  }
   const allowed = slotFor(draft.type, { context: draft.context, meal: 'lunch', hoursAfter: 1 });
   return (
     <>
@@ -33,7 +45,7 @@ export function SlotChoices({ draft, change }: FieldProps): ReactElement {
               key={value}
               label={label}
               picked={draft.meal === value}
-              onPress={() => choose({ meal: draft.meal === value ? undefined : value })}
+              onPress={() => toggle({ meal: value })}
             />
           ))}
           {allowed.hoursAfter &&
@@ -42,9 +54,7 @@ export function SlotChoices({ draft, change }: FieldProps): ReactElement {
                 key={hours}
                 label={`${countOf(hours, 'hour')} after`}
                 picked={draft.hoursAfter === hours}
-                onPress={() =>
-                  choose({ hoursAfter: draft.hoursAfter === hours ? undefined : hours })
-                }
+                onPress={() => toggle({ hoursAfter: hours })}
               />
             ))}
         </View>
