@@ -22,7 +22,9 @@ export async function openInMemory(file?: Uint8Array) {
     },
     async prepareAsync(source: string) {
       return {
-        executeAsync: async (parameters) => ({ getAllAsync: () => this.getAllAsync(source, parameters) }),
+        executeAsync: async (parameters) => ({
+          getAllAsync: () => this.getAllAsync(source, parameters),
+        }),
         finalizeAsync: async () => {},
       };
     },

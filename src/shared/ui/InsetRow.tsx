@@ -59,7 +59,7 @@ export function InsetRow({
         <Body
           {...(onPress && { onPress, onLongPress })}
           {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
-          className="min-h-12 shrink grow basis-[10.5rem] flex-row items-center gap-3"
+          className="min-h-12 shrink grow flex-row items-center gap-3 basis-[10.5rem]"
         >
           <RowContent {...text} />
         </Body>

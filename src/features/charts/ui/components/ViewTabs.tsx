@@ -26,7 +26,7 @@ export function ViewTabs({ value, onChange }: Props): ReactElement {
             aria-checked={picked}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 grow basis-[6rem] items-center justify-center border-b-2 ${picked ? 'border-link' : 'border-line'}`}
+            className={`min-h-12 grow items-center justify-center border-b-2 basis-[6rem] ${picked ? 'border-link' : 'border-line'}`}
           >
             <ThemedText
               size="detail"

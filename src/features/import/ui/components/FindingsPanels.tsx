@@ -25,7 +25,7 @@ function Count({ label, count }: { label: string; count: number }): ReactElement
       accessible
       role="group"
       aria-label={`${label}: ${figure}`}
-      className="grow basis-[7rem] rounded-card bg-inset px-3 py-2"
+      className="grow rounded-card bg-inset px-3 py-2 basis-[7rem]"
     >
       <ThemedText size="headline" colour={count > 0 ? 'ink' : 'soft'}>
         {figure}

@@ -19,7 +19,7 @@ function Span({ days, adherence }: { days: number; adherence: Adherence }): Reac
       accessible
       role="group"
       aria-label={`${label}: ${spoken}`}
-      className="shrink grow basis-[7.5rem] gap-1 rounded-card bg-inset p-3"
+      className="shrink grow gap-1 rounded-card bg-inset p-3 basis-[7.5rem]"
     >
       <ThemedText size="detail" colour="soft">
         {label}

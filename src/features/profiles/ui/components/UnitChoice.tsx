@@ -37,7 +37,7 @@ export function UnitChoice<Unit extends string>({
               aria-label={unit.label}
               accessibilityHint={examples[unit.value]}
               onPress={() => onChange(unit.value)}
-              className={`max-w-full grow basis-[8rem] gap-1 rounded-card border p-4 ${picked ? 'border-link bg-tint' : 'border-line bg-card'}`}
+              className={`max-w-full grow gap-1 rounded-card border p-4 basis-[8rem] ${picked ? 'border-link bg-tint' : 'border-line bg-card'}`}
             >
               <View className="flex-row items-center justify-between gap-2">
                 <ThemedText size="lead" weight="strong" colour={picked ? 'link' : 'ink'}>
