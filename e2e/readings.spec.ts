@@ -96,6 +96,10 @@ test('a reading takes two taps, with the context of the person’s habit', async
   await expect(choice(page, 'Lunch')).not.toBeChecked();
   await button(page, 'Close').click();
 
+  await fillReading(page, { choices: ['Before meal'] });
+  await expect(choice(page, 'Lunch')).not.toBeChecked();
+  await button(page, 'Close').click();
+
   await fillReading(page, { time: '09:00' });
   await expect(choice(page, 'Random')).toBeChecked();
   await choice(page, 'Fasting').click();

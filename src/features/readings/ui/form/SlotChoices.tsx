@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Choice, ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
 import { countOf } from '@/shared/utils/numbers';
 
-import { CONTEXTS, MEALS, slotFor, type SugarSlot } from '../../domain/reading';
+import { CONTEXTS, MEALS, slotFor, type SugarContext, type SugarSlot } from '../../domain/reading';
 import type { FieldProps } from './useReadingForm';
 
 /** Sugar's context, and the optional meal and hours. A second tap clears an optional choice. */
@@ -20,9 +20,15 @@ export function SlotChoices({
     const key = 'meal' in part ? 'meal' : 'hoursAfter';
     // A tap on what the form suggested confirms it; only the person's own choice is cleared.
     const clears = draft[key] === part[key] && own[key] === part[key];
-    setOwn({ ...own, ...part });
-    choose(clears ? { [key]: undefined } : part);
+    const chosen = clears ? { [key]: undefined } : part;
+    setOwn({ ...own, ...chosen });
+    choose(chosen);
   }
+  // A meal that was suggested for one context says nothing about another.
+  const chooseContext = (context: SugarContext): void =>
+    choose(
+      context === draft.context ? {} : { context, meal: own.meal, hoursAfter: own.hoursAfter },
+    );
   const allowed = slotFor(draft.type, { context: draft.context, meal: 'lunch', hoursAfter: 1 });
   return (
     <>
@@ -31,7 +37,7 @@ export function SlotChoices({
           label="When it was measured"
           options={optionsOf(CONTEXTS)}
           value={draft.context}
-          onChange={(context) => choose({ context })}
+          onChange={chooseContext}
         />
       )}
       {allowed.meal && (
