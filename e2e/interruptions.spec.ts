@@ -89,10 +89,11 @@ test('closing the page during a restore leaves the old logbook or the new one, w
 test('closing the page during an import adds all of the file or none of it', async ({ page }) => {
   const ROWS = 2100;
   const random = seededRandom(3);
-  async function startImporting(minute: number) {
+  async function startImporting(round: number) {
     const rows = Array.from(
       { length: ROWS },
-      (_, day) => `${addDays('2015-01-01', day)} 08:${minute + 10},${90 + (day % 50)},walk`,
+      (_, row) =>
+        `${addDays('2015-01-01', round * 50 + Math.floor(row / 42))} 08:${10 + (row % 42)},${90 + (row % 50)},walk`,
     );
     await page.goto('/import');
     await chooseCsv(page, ['Date,Glucose (mg/dL),Tags', ...rows].join('\n'));
@@ -101,14 +102,14 @@ test('closing the page during an import adds all of the file or none of it', asy
   }
 
   await openWith(page, {}, '/metadata.json');
-  await startImporting(ROUNDS);
+  await startImporting(0);
   const duration = await durationOf(() =>
     shown(page, 'readings imported').first().waitFor({ timeout: 120_000 }),
   );
   let before = ROWS;
   const outcomes = [];
   for (let round = 0; round < ROUNDS; round++) {
-    await startImporting(round);
+    await startImporting(round + 1);
     let query;
     ({ page, query } = await closeAfter(page, random() * duration * 1.6));
     const [{ count }] = await query('select count(*) as count from readings');
