@@ -10,6 +10,8 @@ const QUIET_MS = 100;
 const useLoaded = create<{ module?: WiringModule; error?: unknown }>(() => ({}));
 
 function load(): void {
+  // Setting the state again would redraw every open screen each time another one opens.
+  if (useLoaded.getState().module) return;
   import('./wiring').then(
     (module) => useLoaded.setState({ module }),
     (error: unknown) => useLoaded.setState({ error }),
