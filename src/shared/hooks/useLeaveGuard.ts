@@ -3,11 +3,15 @@ import { useRef } from 'react';
 
 import { confirm } from '@/shared/ui/confirm';
 
-/**
- * Asks before Back, a swipe or Close throws typed text away.
- * Returns the function that leaves without asking, for use after a save.
- */
-export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): () => void {
+interface LeaveGuard {
+  /** Leaves without asking, for use after a save. */
+  leave: () => void;
+  /** A form can still be tapped while it slides away. */
+  hasLeft: () => boolean;
+}
+
+/** Asks before Back, a swipe or Close throws typed text away. */
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const finished = useRef(false);
 
@@ -26,9 +30,12 @@ export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): () => v
     navigation.dispatch(data.action);
   });
 
-  return () => {
-    if (finished.current) return;
-    finished.current = true;
-    navigation.goBack();
+  return {
+    leave() {
+      if (finished.current) return;
+      finished.current = true;
+      navigation.goBack();
+    },
+    hasLeft: () => finished.current,
   };
 }

@@ -26,15 +26,13 @@ export function MedicineForm({ medicine }: { medicine?: Medicine }): ReactElemen
   const db = useDb();
   const profile = useOpenProfile();
   const scroller = useRef<ScrollView>(null);
-  const saved = useRef(false);
   const [opened] = useState(() => (medicine ? draftOf(medicine) : newDraft(localDay())));
   const [draft, setDraft] = useState(opened);
   const [tried, setTried] = useState(false);
-  const leave = useLeaveGuard(!sameData(opened, draft));
+  const { leave, hasLeft } = useLeaveGuard(!sameData(opened, draft));
 
   const save = useAction(async () => {
-    // The form can still be tapped while it slides away.
-    if (saved.current) return;
+    if (hasLeft()) return;
     setTried(true);
     const { name, strength, ...schedule } = faultsOf(draft);
     if (name ?? strength) return scroller.current?.scrollTo({ y: 0 });
@@ -42,7 +40,6 @@ export function MedicineForm({ medicine }: { medicine?: Medicine }): ReactElemen
     await (medicine
       ? editMedicine(db, medicine, changedFields(opened, draft))
       : addMedicine(db, profile.id, draft));
-    saved.current = true;
     leave();
     allowReminders(db).catch(showFailure);
   });

@@ -6,8 +6,7 @@ import { describeValue, detailsOf } from '@/features/readings/domain/wording';
 import { CategoryChip } from '@/features/readings/ui/components/CategoryChip';
 import { CriticalBanner } from '@/features/readings/ui/components/CriticalBanner';
 import { InsetRow } from '@/shared/ui/InsetRow';
-import { nameDay } from '@/shared/utils/dateWords';
-import { clockOf, dayOf } from '@/shared/utils/days';
+import { nameMoment } from '@/shared/utils/dateWords';
 
 import type { MeterRecord } from '../../domain/meterRecord';
 
@@ -15,7 +14,7 @@ import type { MeterRecord } from '../../domain/meterRecord';
 export function HeldRecord({ record }: { record: MeterRecord }): ReactElement {
   const profile = useOpenProfile();
   const { type, takenAt, doubt } = record;
-  const when = doubt ? [] : [`${nameDay(dayOf(takenAt))}, ${clockOf(takenAt)}`];
+  const when = doubt ? [] : [nameMoment(takenAt)];
   return (
     <>
       <InsetRow

@@ -1,4 +1,4 @@
-import type { ReadingType } from '../reading';
+import { READING_TYPES, type ReadingType } from '../reading';
 import { cholesterol, hba1c, heartRate, oxygen, weight } from './body';
 import { insulin, meal, steps, water } from './daily';
 import type { ReadingKind } from './kind';
@@ -18,3 +18,5 @@ export const KINDS: Record<ReadingType, ReadingKind> = {
   meal,
   steps,
 };
+
+export const TYPE_OPTIONS = READING_TYPES.map((value) => ({ value, label: KINDS[value].label }));

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Choice, optionsOf, type Option } from '@/shared/ui/Choice';
 
 import { CATEGORIES, type Category } from '../../domain/category';
-import { KINDS } from '../../domain/kinds';
-import { CONTEXTS, READING_TYPES, type ReadingType, type SugarContext } from '../../domain/reading';
+import { TYPE_OPTIONS } from '../../domain/kinds';
+import { CONTEXTS, type ReadingType, type SugarContext } from '../../domain/reading';
 import { FilterPill, firstAndMore } from './FilterPill';
 
 interface Props<Value> {
@@ -47,7 +47,6 @@ function ManyChoice<Value>({
   );
 }
 
-const TYPE_OPTIONS = READING_TYPES.map((value) => ({ value, label: KINDS[value].label }));
 const CONTEXT_OPTIONS = optionsOf(CONTEXTS);
 const CATEGORY_OPTIONS = (Object.keys(CATEGORIES) as Category[])
   .map((value) => ({ value, label: CATEGORIES[value].label }))

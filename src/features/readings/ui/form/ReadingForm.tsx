@@ -21,8 +21,7 @@ import type { FormStart } from '../../application/openForm';
 import { addReading, editReading } from '../../application/saveReading';
 import { dangerOf } from '../../domain/assess';
 import { checkDraft, faultsToShow } from '../../domain/draft';
-import { KINDS } from '../../domain/kinds';
-import { READING_TYPES } from '../../domain/reading';
+import { KINDS, TYPE_OPTIONS } from '../../domain/kinds';
 import { testRemindersAfter, type TestReminder } from '../../domain/testReminder';
 import { DeleteReadingButton } from './DeleteReadingButton';
 import { NoteField } from './NoteField';
@@ -43,8 +42,6 @@ export interface FormExtras {
   onTestReminder: (reminder: TestReminder) => void;
 }
 
-const TYPE_OPTIONS = READING_TYPES.map((type) => ({ value: type, label: KINDS[type].label }));
-
 export function ReadingForm({
   start,
   FoodPicker,
@@ -57,9 +54,8 @@ export function ReadingForm({
   const { stored } = start;
   const { opened, draft, takenAt, unsaved, resumed, change, startAgain, forget } =
     useReadingForm(start);
-  const leave = useLeaveGuard(unsaved, forget);
+  const { leave, hasLeft } = useLeaveGuard(unsaved, forget);
   const scroll = useRef<ScrollView>(null);
-  const saved = useRef(false);
   const [triedToSave, setTriedToSave] = useState(false);
   const [remindInHours, setRemindInHours] = useState<number>();
   const { fields, extras = [] } = KINDS[draft.type];
@@ -68,8 +64,7 @@ export function ReadingForm({
   useEffect(hideMessage, []);
 
   const save = useAction(async () => {
-    // The form is still on screen while it slides away.
-    if (saved.current) return;
+    if (hasLeft()) return;
     const checked = checkDraft(draft, Date.now(), stored);
     if ('faults' in checked) {
       setTriedToSave(true);
@@ -81,7 +76,6 @@ export function ReadingForm({
     const reading = await (stored
       ? editReading(db, profile, stored.id, opened, draft)
       : addReading(db, profile, draft));
-    saved.current = true;
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(console.warn);
     leave();
     // A critical reading is confirmed by its banner, which nothing may cover.

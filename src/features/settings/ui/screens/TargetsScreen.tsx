@@ -61,7 +61,7 @@ export function TargetsScreen(): ReactElement {
   const [editing, setEditing] = useState<TargetKey>();
   const { targets, problems } = readTargets(typed, base, opened);
   const faulty = Object.keys(problems) as TargetKey[];
-  const leave = useLeaveGuard(faulty.length > 0 || !sameData(targets, opened.targets));
+  const { leave } = useLeaveGuard(faulty.length > 0 || !sameData(targets, opened.targets));
 
   const save = useAction(async () => {
     setEditing(undefined);
