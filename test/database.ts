@@ -13,7 +13,7 @@ export async function testLogbook({
   also = async (_trx) => {},
 } = {}) {
   const file = await openInMemory();
-  const db = await connect(file);
+  const db = connect(async () => file);
   await commit(db, async (trx) => {
     await profileTable.put(trx, profiles);
     await readingTable.put(trx, readings);

@@ -39,7 +39,7 @@ async function expectWhole(db) {
 }
 
 test('a version 1 database opens whole', async () => {
-  await expectWhole(await connect(await openInMemory(databaseFile)));
+  await expectWhole(connect(() => openInMemory(databaseFile)));
 });
 
 test('a version 1 backup restores whole', async () => {

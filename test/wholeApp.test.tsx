@@ -14,7 +14,7 @@ import articles from '@/features/learn/infrastructure/articles.json';
 import { medicineTable } from '@/features/medicines/infrastructure/medicineTable';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { commit } from '@/shared/db/commit';
-import { openLogbook } from '@/shared/db/openLogbook';
+import { logbook as db } from '@/shared/db/logbook';
 import { queryClient } from '@/shared/hooks/queryClient';
 import { PALETTES, SHADOWS } from '@/shared/ui/theme/tokens';
 import { useThemeChoice } from '@/shared/ui/theme/useTheme';
@@ -96,7 +96,6 @@ function measurePlots() {
 }
 
 async function fillLogbook() {
-  const db = await openLogbook();
   const { id, profileId } = await db.selectFrom('readings').selectAll().executeTakeFirstOrThrow();
   const medicine = aMedicine({ profileId });
   const readings = [1, 2, 3].map((days) =>

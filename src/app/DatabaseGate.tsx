@@ -1,31 +1,24 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { openLogbook } from '@/shared/db/openLogbook';
-import type { Db } from '@/shared/db/tables';
+import { whenReady } from '@/shared/db/connect';
+import { logbook } from '@/shared/db/logbook';
 import { DbContext } from '@/shared/hooks/useDb';
 
 import { FailurePage } from './FailurePage';
 
+/** Its children start at once, and their queries wait for the file. */
 export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
-  const [outcome, setOutcome] = useState<{ db: Db } | { error: unknown }>();
-  const waiting = outcome === undefined;
+  const [failure, setFailure] = useState<{ error: unknown }>();
   useEffect(() => {
-    if (!waiting) return;
-    openLogbook().then(
-      (db) => setOutcome({ db }),
-      (error: unknown) => setOutcome({ error }),
-    );
-  }, [waiting]);
+    if (!failure) whenReady(logbook).catch((error: unknown) => setFailure({ error }));
+  }, [failure]);
 
-  if (waiting) return null;
-  if ('error' in outcome) {
-    return (
-      <FailurePage
-        title="The logbook could not be opened"
-        error={outcome.error}
-        onRetry={() => setOutcome(undefined)}
-      />
-    );
-  }
-  return <DbContext value={outcome.db}>{children}</DbContext>;
+  if (!failure) return <DbContext value={logbook}>{children}</DbContext>;
+  return (
+    <FailurePage
+      title="The logbook could not be opened"
+      error={failure.error}
+      onRetry={() => setFailure(undefined)}
+    />
+  );
 }

@@ -13,15 +13,15 @@ import { useState, type ComponentType, type ReactElement, type ReactNode } from 
 import { Platform, View } from 'react-native';
 
 import { OwnerButton } from '@/features/profiles/ui/components/OwnerButton';
-import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { CriticalReadingNotice } from '@/features/readings/ui/components/CriticalReadingNotice';
 import { Waiting } from '@/shared/ui/Loaded';
 import { LogbookOwnerContext } from '@/shared/ui/PageHeader';
 import { usePalette, useScheme } from '@/shared/ui/theme/useTheme';
 
 import { CrashBoundary } from './CrashBoundary';
+import { ForOpenProfile } from './HeadStart';
 import { Home } from './Home';
-import { navigationRef, useWantedNavigation } from './navigateFor';
+import { navigationRef, WantedNavigation } from './navigateFor';
 import { PAGE_PATHS, TAB_PATHS, type PageRoutes, type StackRoutes, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { useWiring } from './useWiring';
@@ -67,8 +67,16 @@ function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const framed = ({ children }: { children: ReactNode }): ReactElement => (
-  <ScreenFrame>{children}</ScreenFrame>
+const framed = ({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactNode;
+}): ReactElement => (
+  <ScreenFrame>
+    {route.name === 'Tabs' ? children : <ForOpenProfile>{children}</ForOpenProfile>}
+  </ScreenFrame>
 );
 
 function Tabs(): ReactElement {
@@ -76,7 +84,9 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => (
         <>
-          <CriticalReadingNotice />
+          <ForOpenProfile>
+            <CriticalReadingNotice />
+          </ForOpenProfile>
           <TabBar {...props} />
         </>
       )}
@@ -99,7 +109,6 @@ export function Navigator(): ReactElement {
     colors: { ...base.colors, background: palette.page, primary: palette.link },
   };
   const [ready, setReady] = useState(false);
-  useWantedNavigation(useOpenProfile().id, ready);
 
   return (
     <NavigationContainer
@@ -117,6 +126,7 @@ export function Navigator(): ReactElement {
           ))}
         </Stack.Navigator>
       </LogbookOwnerContext>
+      <ForOpenProfile>{ready && <WantedNavigation />}</ForOpenProfile>
     </NavigationContainer>
   );
 }

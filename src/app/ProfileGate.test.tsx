@@ -11,6 +11,7 @@ import { answerPinRequests, givePin, PIN, resetLocks } from '@test/locks';
 import { aProfile } from '@test/logbooks';
 import { renderScreen } from '@test/renderScreen';
 
+import { ForOpenProfile, HeadStart } from './HeadStart';
 import { ProfileGate } from './ProfileGate';
 
 jest.mock('./useWiring', () => ({ useWiring: () => undefined }));
@@ -39,7 +40,11 @@ async function startWith(active) {
   const logbook = await testLogbook({ profiles: [ravi, asha] });
   renderScreen(
     <ProfileGate>
-      <Logbook />
+      <HeadStart>
+        <ForOpenProfile>
+          <Logbook />
+        </ForOpenProfile>
+      </HeadStart>
     </ProfileGate>,
     logbook,
   );

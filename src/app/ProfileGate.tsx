@@ -43,18 +43,21 @@ function Gate({ activeId, children }: { activeId?: string; children: ReactNode }
       />
     );
   }
-  if (member === undefined || !settled) return null;
+  if (!settled) return null;
   if (member === null) return <FirstLaunch />;
-  if (!open) return <LockedProfile key={id} {...member} />;
+  if (member && !open) return <LockedProfile key={id} {...member} />;
   return (
-    <OpenProfileContext key={id} value={member.profile}>
+    <OpenProfileContext value={member?.profile}>
       {children}
-      {member.hasPin && <AwayCover />}
+      {member?.hasPin && <AwayCover />}
     </OpenProfileContext>
   );
 }
 
-/** Shows its children only for a profile that is past its lock, and starts them afresh for each. */
+/**
+ * Gives its children a profile only when that is past its lock, and starts them afresh for each.
+ * While the profile is being read they are there without one.
+ */
 export function ProfileGate({ children }: { children: ReactNode }): ReactNode {
   const { id, loaded } = useActiveProfileId();
   return loaded && <Gate activeId={id}>{children}</Gate>;

@@ -2,6 +2,8 @@ import { CommonActions, createNavigationContainerRef } from '@react-navigation/n
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+
 import type { StackRoutes } from './routes';
 
 export const navigationRef = createNavigationContainerRef<StackRoutes>();
@@ -19,11 +21,14 @@ export function navigateFor<Name extends keyof StackRoutes>(
   useWanted.setState({ wanted: { profileId, action: CommonActions.navigate(name, params) } });
 }
 
-export function useWantedNavigation(openProfileId: string, ready: boolean): void {
+/** Belongs in a navigator that is ready. */
+export function WantedNavigation(): null {
   const { wanted } = useWanted();
+  const { id } = useOpenProfile();
   useEffect(() => {
-    if (!ready || wanted?.profileId !== openProfileId) return;
+    if (wanted?.profileId !== id) return;
     useWanted.setState({ wanted: undefined });
     navigationRef.dispatch(wanted.action);
-  }, [wanted, openProfileId, ready]);
+  }, [wanted, id]);
+  return null;
 }

@@ -13,6 +13,8 @@ import { forgetAddress } from './forgetAddress';
  */
 export function useHandover(profileId: string | undefined, open: boolean): boolean {
   const [shown, setShown] = useState({ profileId, open });
+  // After nobody there is nothing to clear away.
+  if (!shown.profileId && profileId) setShown({ profileId, open });
   const settled = shown.profileId === profileId && shown.open === open;
 
   useEffect(() => {
@@ -24,7 +26,7 @@ export function useHandover(profileId: string | undefined, open: boolean): boole
     }
     queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
     // An address that was asked for at start-up waits behind the lock for its own profile only.
-    if (shown.open || (shown.profileId && shown.profileId !== profileId)) forgetAddress();
+    if (shown.open || shown.profileId !== profileId) forgetAddress();
     // eslint-disable-next-line react-hooks/set-state-in-effect -- the empty render in between is the point
     setShown({ profileId, open });
   }, [settled, shown, profileId, open]);

@@ -27,7 +27,6 @@ import { deleteProfile } from '@/features/profiles/application/deleteData';
 import { remindToTest, sendTrialReminder } from '@/features/reminders/application/remindToTest';
 import { usePlanning } from '@/features/reminders/application/replanReminders';
 import { ReminderWarning } from '@/features/reminders/ui/components/ReminderWarning';
-import { openLogbook } from '@/shared/db/openLogbook';
 import { addDays, HOUR_MS, localDay, localInstant, toZonedTime } from '@/shared/utils/days';
 
 import { navigateFor } from '../navigateFor';
@@ -47,7 +46,7 @@ jest.mock('expo', () => ({
       ? mockExactAlarms
       : null,
 }));
-jest.mock('@/shared/db/openLogbook');
+jest.mock('@/shared/db/logbook', () => ({ logbook: undefined }));
 jest.mock('../navigateFor', () => ({ navigateFor: jest.fn() }));
 
 const DAY = '2026-06-10';
@@ -76,7 +75,7 @@ async function openApp() {
 async function startWith(medicines = [aMedicine()], profiles = [aProfile()]) {
   clockShows('07:59');
   ({ db, profile } = await testLogbook({ profiles, also: withMedicines({ medicines }) }));
-  openLogbook.mockResolvedValue(db);
+  jest.requireMock('@/shared/db/logbook').logbook = db;
   await openApp();
 }
 

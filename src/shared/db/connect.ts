@@ -14,10 +14,19 @@ const SETTINGS = `
   pragma temp_store = memory;
   pragma cache_size = -65536;`;
 
-/** Makes an open SQLite file ready for use. */
-export async function connect(sqlite: SQLiteDatabase): Promise<Db> {
-  await sqlite.execAsync(SETTINGS);
-  const db = new Kysely<Tables>({ dialect: expoSqliteDialect(sqlite) });
-  await migrate(db);
-  return db;
+type Open = () => Promise<SQLiteDatabase>;
+
+const queryBuilder = (open: Open): Db => new Kysely<Tables>({ dialect: expoSqliteDialect(open) });
+
+/** The first query opens and upgrades the file. If that fails, the next query tries again. */
+export function connect(open: Open): Db {
+  return queryBuilder(async () => {
+    const sqlite = await open();
+    await sqlite.execAsync(SETTINGS);
+    await migrate(queryBuilder(async () => sqlite));
+    return sqlite;
+  });
 }
+
+/** Settles as the first query would, without making one. */
+export const whenReady = (db: Db): Promise<void> => db.connection().execute(async () => undefined);

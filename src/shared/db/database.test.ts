@@ -7,7 +7,7 @@ import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { explainError } from '@/shared/utils/errors';
 
 import { commit, committed } from './commit';
-import { connect } from './connect';
+import { connect, whenReady } from './connect';
 
 const readingCount = async (db) => (await db.selectFrom('readings').select('id').execute()).length;
 
@@ -50,6 +50,14 @@ test('a full disk is named, loses nothing, and the next write works once there i
 test('a database from a newer version is refused and left as it is', async () => {
   const file = await openInMemory();
   await file.execAsync('pragma user_version = 99');
-  await expect(connect(file)).rejects.toThrow(/newer version/);
+  await expect(readingCount(connect(async () => file))).rejects.toThrow(/newer version/);
   expect(await file.getAllAsync('select name from sqlite_schema')).toEqual([]);
+});
+
+test('a file that could not be opened is tried again', async () => {
+  const open = jest.fn(() => openInMemory()).mockRejectedValueOnce(new Error('in use'));
+  const db = connect(open);
+  await expect(whenReady(db)).rejects.toThrow('in use');
+  expect(await Promise.all([readingCount(db), readingCount(db)])).toEqual([0, 0]);
+  expect(open).toHaveBeenCalledTimes(2);
 });

@@ -10,7 +10,8 @@ import {
 } from 'kysely';
 
 /** Hands its one connection out in turn, so no other query can slip into a transaction. */
-function turnTakingDriver(sqlite: SQLiteDatabase): Driver {
+function turnTakingDriver(open: () => Promise<SQLiteDatabase>): Driver {
+  let sqlite: SQLiteDatabase;
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
       const statement = await sqlite.prepareAsync(sql);
@@ -30,7 +31,9 @@ function turnTakingDriver(sqlite: SQLiteDatabase): Driver {
   const endOfTurns: (() => void)[] = [];
 
   return {
-    init: async () => undefined,
+    async init() {
+      sqlite = await open();
+    },
     async acquireConnection() {
       const previous = lastTurn;
       lastTurn = new Promise((resolve) => endOfTurns.push(resolve));
@@ -48,9 +51,9 @@ function turnTakingDriver(sqlite: SQLiteDatabase): Driver {
   };
 }
 
-export function expoSqliteDialect(sqlite: SQLiteDatabase): Dialect {
+export function expoSqliteDialect(open: () => Promise<SQLiteDatabase>): Dialect {
   return {
-    createDriver: () => turnTakingDriver(sqlite),
+    createDriver: () => turnTakingDriver(open),
     createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

@@ -9,6 +9,8 @@ import { usePalette } from './theme/useTheme';
 
 export type IconName = ComponentProps<typeof Feather>['name'];
 
+export const ICON_FONT = Feather.font;
+
 interface IconProps {
   name: IconName;
   colour?: ColourName;

@@ -12,8 +12,12 @@ export function Waiting(): ReactElement {
   return <ActivityIndicator aria-label="Loading" className="p-6" color={usePalette().link} />;
 }
 
+export type Loadable<Result> = Pick<UseQueryResult<Result>, 'data' | 'error'> & {
+  refetch: () => unknown;
+};
+
 interface Props<Result> {
-  query: Pick<UseQueryResult<Result>, 'data' | 'error'> & { refetch: () => unknown };
+  query: Loadable<Result>;
   children: (result: Result) => ReactNode;
 }
 

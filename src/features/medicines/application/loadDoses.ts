@@ -13,8 +13,9 @@ export interface Cabinet {
 
 /** All of a profile's medicines, and their doses on these days. */
 export async function loadDoses(db: Db, profileId: string, range: DayRange): Promise<Cabinet> {
-  const medicines = await listMedicines(db, profileId);
-  if (medicines.length === 0) return { medicines, doses: [] };
-  const events = await doseEventsBetween(db, profileId, range);
+  const [medicines, events] = await Promise.all([
+    listMedicines(db, profileId),
+    doseEventsBetween(db, profileId, range),
+  ]);
   return { medicines, doses: dosesBetween(medicines, events, range) };
 }

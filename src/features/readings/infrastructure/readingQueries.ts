@@ -5,7 +5,7 @@ import { BATCH_SIZE } from '@/shared/utils/batches';
 
 import type { ReadingFilter } from '../domain/filter';
 import { KINDS } from '../domain/kinds';
-import { READING_TYPES, type LoggedReading } from '../domain/reading';
+import { READING_TYPES, type LoggedReading, type ReadingType } from '../domain/reading';
 import { filterSql, leadingTagKeys, matchingReadings, taggedSql, type Owner } from './filterSql';
 import { readingFromRow, type ReadingRow } from './readingTable';
 import { DAY_TOTAL } from './rulesSql';
@@ -157,15 +157,19 @@ export async function findReading(
 }
 
 /** The latest reading of each type that has one, in the order of the types. */
-export async function latestReadings(db: Db, profileId: string): Promise<LoggedReading[]> {
-  const sameType = sql`from readings indexed by readingsByType where profileId = ${profileId} and type = types.value`;
+export async function latestReadings(
+  db: Db,
+  profileId: string,
+  types: readonly ReadingType[] = READING_TYPES,
+): Promise<LoggedReading[]> {
+  const sameType = sql`from readings indexed by readingsByType where profileId = ${profileId} and type = types.column1`;
   // After a flight west the latest reading can lie on an earlier calendar day than the one before it.
   const latest = await readingsAt(
     db,
     sql`select (
           select rowKey ${sameType} and day >= date((select max(day) ${sameType}), '-2 days')
           order by instant desc, rowKey desc limit 1)
-        from json_each(${JSON.stringify(READING_TYPES)}) as types`,
+        from (values ${sql.join(types.map((type) => sql`(${type})`))}) as types`,
   );
-  return READING_TYPES.flatMap((type) => latest.filter((reading) => reading.type === type));
+  return types.flatMap((type) => latest.filter((reading) => reading.type === type));
 }

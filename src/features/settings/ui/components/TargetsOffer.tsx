@@ -2,21 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { Panel } from '@/shared/ui/Panel';
 import { showFailure } from '@/shared/ui/snackbar';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
-import { closeTargetsOffer, shouldOfferTargets } from '../../application/targetsOffer';
+import { closeTargetsOffer } from '../../application/targetsOffer';
 
-export function TargetsOffer(): ReactElement | null {
+export function TargetsOffer(): ReactElement {
   const db = useDb();
   const navigation = useNavigation();
   const { id } = useOpenProfile();
-  const { data: offered } = useProfileQuery(['targetsOffer'], shouldOfferTargets);
-  if (!offered) return null;
 
   const close = (): void => void closeTargetsOffer(db, id).catch(showFailure);
   function accept(): void {

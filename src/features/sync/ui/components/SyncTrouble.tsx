@@ -2,25 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { Notice } from '@/shared/ui/Notice';
 import { showFailure } from '@/shared/ui/snackbar';
 
-import { dismissTrouble, troubleFor } from '../../application/trouble';
+import { dismissTrouble } from '../../application/trouble';
 
 const WORDS = {
   failing: 'Sync is not working. Your logbook is safe on this phone.',
   signedOut: 'Sync has stopped because this phone was signed out. Your logbook is safe here.',
 };
 
-/** Shows nothing while sync works, is off, or is only briefly out of reach. */
-export function SyncTrouble(): ReactElement | null {
+export function SyncTrouble({ trouble }: { trouble: keyof typeof WORDS }): ReactElement {
   const db = useDb();
   const navigation = useNavigation();
-  const trouble = useProfileQuery(['syncTrouble'], (_, { id }) => troubleFor(db, id)).data;
-  if (!trouble) return null;
   return (
     <Notice tone="yellow" icon="cloud-off" text={WORDS[trouble]}>
       <View className="flex-row flex-wrap justify-end gap-2">

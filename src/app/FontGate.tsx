@@ -1,0 +1,22 @@
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { ICON_FONT } from '@/shared/ui/Icon';
+import { FONTS } from '@/shared/ui/theme/tokens';
+
+const FONT_FILES = {
+  [FONTS.regular]: Poppins_400Regular,
+  [FONTS.strong]: Poppins_500Medium,
+  [FONTS.heavy]: Poppins_700Bold,
+  ...ICON_FONT,
+};
+
+export function FontGate({ children }: { children: ReactNode }): ReactNode {
+  const [loaded, error] = useFonts(FONT_FILES);
+  // A browser swaps a font in when it arrives; a phone does not.
+  return loaded || error || Platform.OS === 'web' ? children : null;
+}
