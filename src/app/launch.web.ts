@@ -6,7 +6,7 @@ import { App } from './App';
 
 // A worker starts only while this thread is free. Given a moment's lead, SQLite's gets ready
 // while the app's modules run, which Metro puts off until `App` is first used.
-const WORKER_LEAD_MS = 15;
+const WORKER_LEAD_MS = 25;
 
 // A failure is shown by the app, which asks for the file again.
 logbookFile().catch(() => undefined);
