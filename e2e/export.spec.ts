@@ -126,3 +126,16 @@ test('a locked profile shows and exports nothing until its PIN is given', async 
   await expect(shown(page, '1 reading', { exact: true })).toBeVisible();
   expect(rowsOf(await downloadCsv(page))).toMatchObject([{ value: '187' }]);
 });
+
+test('a profile that was locked on another phone is not exported before it has a PIN', async ({
+  page,
+}) => {
+  const asha = aProfile({ name: 'Asha', locked: true, createdAt: '2026-01-01T00:00:00.000Z' });
+  const readings = [aReading({ profileId: asha.id })];
+  await openWith(page, { profiles: [aProfile({ name: 'Ravi' }), asha], readings }, '/export');
+  await choice(page, 'Asha').click();
+  await expect(shown(page, 'It has no PIN on this phone yet.')).toBeVisible();
+  await button(page, 'Got it').click();
+  await expect(choice(page, 'Ravi')).toBeChecked();
+  await expect(shown(page, /nothing to export/)).toBeVisible();
+});

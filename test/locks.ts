@@ -19,7 +19,8 @@ export function answerPinRequests(pin: string) {
   stopAnswering = usePinRequest.subscribe(async ({ request }) => {
     if (!request) return;
     asked.push(request.profile.name);
-    request.answer(await trySecret(request.profile.id, 'pin', pin));
+    const { opensWith, profile } = request;
+    request.answer(opensWith !== 'nothing' && (await trySecret(profile.id, 'pin', pin)));
   });
   return asked;
 }

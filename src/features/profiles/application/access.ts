@@ -8,7 +8,7 @@ import { readLock } from '../infrastructure/lockStore';
 import { listProfiles } from '../infrastructure/profileTable';
 import { useActiveProfileId } from './activeProfile';
 
-export type Named = Pick<Profile, 'id' | 'name'>;
+export type Named = Pick<Profile, 'id' | 'name' | 'locked'>;
 
 /** Fires with a profile's id after its PIN or fingerprint setting is set, changed or removed. */
 export const lockChanged = createSignal<string>();
@@ -18,7 +18,8 @@ export const useUnlockedId = create<{ id?: string }>(() => ({}));
 
 export interface PinRequest {
   profile: Named;
-  allowsFingerprint: boolean;
+  /** Nothing opens a profile that was locked on another phone, until it has a PIN on this one. */
+  opensWith: 'pin' | 'pinOrFingerprint' | 'nothing';
   answer: (granted: boolean) => void;
 }
 
@@ -26,12 +27,12 @@ export const usePinRequest = create<{ request?: PinRequest }>(() => ({}));
 
 export const withdrawPinRequest = (): void => usePinRequest.getState().request?.answer(false);
 
-function ask(profile: Named, allowsFingerprint: boolean): Promise<boolean> {
+function ask(profile: Named, opensWith: PinRequest['opensWith']): Promise<boolean> {
   withdrawPinRequest();
   return new Promise((resolve) => {
     const request: PinRequest = {
       profile,
-      allowsFingerprint,
+      opensWith,
       answer(granted) {
         if (usePinRequest.getState().request === request) {
           usePinRequest.setState({ request: undefined });
@@ -48,12 +49,12 @@ export const hasPin = async (profileId: string): Promise<boolean> =>
   (await readLock(profileId)) !== undefined;
 
 /**
- * True at once for the open profile and for one without a PIN. Otherwise it asks for the PIN in a
+ * True at once for the open profile and for an unlocked one. Otherwise it asks for the PIN in a
  * sheet, which iOS cannot show over another sheet: call it from a page.
  */
 export async function requestAccess(profile: Named): Promise<boolean> {
-  if (!(await hasPin(profile.id)) || useUnlockedId.getState().id === profile.id) return true;
-  return ask(profile, true);
+  if (!(await hasPin(profile.id))) return !profile.locked || ask(profile, 'nothing');
+  return useUnlockedId.getState().id === profile.id || ask(profile, 'pinOrFingerprint');
 }
 
 export async function requestAccessToEach(profiles: readonly Named[]): Promise<boolean> {
@@ -67,7 +68,7 @@ export const requestAccessToAll = async (db: Db): Promise<boolean> =>
 
 /** Asks for the PIN itself, even of the open profile, before its lock is changed. */
 export const confirmPin = async (profile: Named): Promise<boolean> =>
-  !(await hasPin(profile.id)) || ask(profile, false);
+  !(await hasPin(profile.id)) || ask(profile, 'pin');
 
 export const lockAgain = (): void => useUnlockedId.setState({ id: undefined });
 

@@ -156,6 +156,16 @@ it('asks for a PIN unless the profile is open or has none, and again after a swi
   expect([await requestAccessToAll(db), asked]).toEqual([false, ['Asha']]);
 });
 
+it('keeps a profile that was locked elsewhere shut until it has a PIN here', async () => {
+  const meera = aProfile({ name: 'Meera', locked: true });
+  const { db } = await testLogbook({ profiles: [meera, ravi] });
+  const asked = answerPinRequests(PIN);
+  expect([await requestAccess(meera), await requestAccessToAll(db)]).toEqual([false, false]);
+  expect(asked).toEqual(['Meera', 'Meera']);
+  await givePin(meera);
+  expect(await requestAccess(meera)).toBe(true);
+});
+
 it.each([
   [59_999, 0],
   [60_000, 1],
