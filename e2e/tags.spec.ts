@@ -136,3 +136,21 @@ test('the sheets and the selection pass the accessibility checks', async ({ page
   await button(page, 'a').click();
   await passes(shown(page, 'others: 120 (3)'));
 });
+
+test('a filter follows its tag through a rename and its Undo', async ({ page }) => {
+  await openWith(page, { readings: [afterMeal(1, 152, ['walk']), afterMeal(2, 204)] }, '/history');
+  await button(page, 'Filter by walk').click();
+  await button(page, 'Tags').click();
+  await button(page, 'walk').click();
+  await button(page, 'Rename').click();
+  await field(page, 'New name').fill('stroll');
+  await button(page, 'Rename').click();
+  await expect(shown(page, 'Renamed to “stroll”')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Tags: stroll')).toBeVisible();
+  await expect(shown(page, '152')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Tags: walk')).toBeVisible();
+  await expect(button(page, 'Filter by walk')).toBeVisible();
+  await expect(shown(page, '204')).toHaveCount(0);
+});

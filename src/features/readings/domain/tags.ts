@@ -28,6 +28,12 @@ export function tidyTags(tags: readonly string[]): string[] {
   return [...byKey.values()];
 }
 
+/** A list that has both tags ends with one, where the earlier of them stood. */
+export function withTagReplaced(tags: readonly string[], from: string, to: string): string[] {
+  const key = tagKey(from);
+  return tidyTags(tags.map((tag) => (tagKey(tag) === key ? to : tag)));
+}
+
 /** Why these tidy tags cannot go on one reading. */
 export function tagsProblem(tags: readonly string[]): string | undefined {
   if (tags.length > MAX_TAGS_PER_READING)

@@ -1,10 +1,12 @@
 import { tagSpeller } from '@/features/readings/application/storeReadings';
+import { tagRenamed } from '@/features/readings/application/tagRenamed';
 import type { Reading } from '@/features/readings/domain/reading';
 import { reviseReading } from '@/features/readings/domain/revise';
 import { cleanTag, tagKey } from '@/features/readings/domain/tags';
 import type { Owner } from '@/features/readings/infrastructure/filterSql';
 import { idsOfReadings } from '@/features/readings/infrastructure/readingQueries';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
+import { listTags } from '@/features/readings/infrastructure/tagQueries';
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
 import { isLive } from '@/shared/records/record';
@@ -116,20 +118,34 @@ export function removeTag(
 }
 
 /** Renaming onto another tag merges the two, under that tag's spelling. */
-export function renameTag(
+export async function renameTag(
   db: Db,
   owner: Owner,
   tag: string,
   typed: string,
   onProgress?: OnProgress,
 ): Promise<TagChange> {
-  const plan = async (trx: Trx): Promise<Step[]> => {
-    const name = nameFrom(typed);
-    const spell = await tagSpeller(trx, owner.id);
-    const respelling = tagKey(name) === tagKey(tag);
-    return everyTagged(trx, owner, tag, replacing(tag, respelling ? name : spell(name)));
+  const name = nameFrom(typed);
+  const other = (await listTags(db, owner.id)).find(
+    ({ key }) => key === tagKey(name) && key !== tagKey(tag),
+  );
+  const to = other?.name ?? name;
+  const change = await retag(
+    db,
+    owner,
+    (trx) => everyTagged(trx, owner, tag, replacing(tag, to)),
+    onProgress,
+  );
+  tagRenamed.emit({ from: tag, to });
+  return {
+    ...change,
+    async undo(onUndoProgress) {
+      const undone = await change.undo(onUndoProgress);
+      // After a merge is undone, both tags exist.
+      if (!other) tagRenamed.emit({ from: to, to: tag });
+      return undone;
+    },
   };
-  return retag(db, owner, plan, onProgress);
 }
 
 /** Takes the tag off every reading. The readings stay. */

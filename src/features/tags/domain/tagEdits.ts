@@ -1,10 +1,10 @@
 import {
   hasTag,
   MAX_TAGS_PER_READING,
-  tagKey,
   tagsProblem,
   tidyTags,
   withoutTag,
+  withTagReplaced,
 } from '@/features/readings/domain/tags';
 
 /** What becomes of one reading's tags. */
@@ -20,11 +20,10 @@ export const removing =
   (tags) =>
     withoutTag(tags, name);
 
-/** A reading that has both tags ends with one, where the earlier of them stood. */
-export function replacing(from: string, to: string): TagEdit {
-  const key = tagKey(from);
-  return (tags) => tidyTags(tags.map((tag) => (tagKey(tag) === key ? to : tag)));
-}
+export const replacing =
+  (from: string, to: string): TagEdit =>
+  (tags) =>
+    withTagReplaced(tags, from, to);
 
 /** Takes back the step from `before` to `after`, and keeps whatever was changed since. */
 export function undoing(before: readonly string[], after: readonly string[]): TagEdit {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -7,8 +7,9 @@ import { SearchBox } from '@/shared/ui/SearchBox';
 import { FieldLabel } from '@/shared/ui/TextField';
 import { matcherFor } from '@/shared/utils/text';
 
+import { tagRenamed } from '../../application/tagRenamed';
 import { TAG_MATCHES, type TagFilter } from '../../domain/filter';
-import { hasTag, tidyTags, withoutTag } from '../../domain/tags';
+import { hasTag, tidyTags, withoutTag, withTagReplaced } from '../../domain/tags';
 import { FilterPill, firstAndMore } from './FilterPill';
 import { TagPills } from './TagPills';
 import { useTags } from './useTags';
@@ -29,7 +30,7 @@ function TagChoices({ value, onChange, known }: Props & { known: string[] }): Re
   // The way to match can be chosen before any tag is.
   const [match, setMatch] = useState(value?.match ?? 'any');
   const picked = value?.names ?? [];
-  // A tag that was renamed or deleted since it was picked must still be there to unpick.
+  // A tag that was deleted since it was picked must still be there to unpick.
   const all = tidyTags([...known, ...picked]);
   const found = all.filter(matcherFor(search));
 
@@ -81,6 +82,14 @@ function pillLabel({ match, names }: TagFilter): string | undefined {
 }
 
 export function TagFilterChoice({ value, onChange }: Props): ReactElement {
+  useEffect(
+    () =>
+      tagRenamed.listen(({ from, to }) => {
+        if (!value || !hasTag(value.names, from)) return;
+        onChange({ ...value, names: withTagReplaced(value.names, from, to) });
+      }),
+    [value, onChange],
+  );
   return (
     <FilterPill
       title="Tags"
