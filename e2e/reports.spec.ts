@@ -49,7 +49,7 @@ test('a report tells the week and the month, and steps back in time', async ({ p
   ).toBeVisible();
 });
 
-test('tags narrow a report, and Share opens Export on its dates', async ({ page }) => {
+test('tags narrow a report, and Share opens Export on its dates and tags', async ({ page }) => {
   await openWith(page, { readings: READINGS }, '/reports');
   await button(page, 'Tags: Any tag').click();
   await page.getByRole('checkbox', { name: 'stress' }).click();
@@ -57,7 +57,9 @@ test('tags narrow a report, and Share opens Export on its dates', async ({ page 
   await expect(shown(page, '134/87; the only reading was Stage 1.')).toBeVisible();
 
   await button(page, 'Share').click();
-  await expect(page).toHaveURL(/\/export\?period=week&to=\d{4}-/);
+  await expect(page).toHaveURL(/\/export\?period=week&to=[\d-]+$/);
+  await expect(shown(page, '1 reading')).toBeVisible();
+  await expect(button(page, 'Tags: stress')).toBeVisible();
 });
 
 test('a full month’s summary fits on one A4 page, and the document asks for nothing', async ({

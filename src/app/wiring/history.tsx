@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { HistoryScreen } from '@/features/history/ui/screens/HistoryScreen';
-import { handFilterToHistory } from '@/features/history/ui/useHistoryFilter';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { handFilterTo } from '@/features/readings/ui/filter/handedFilter';
 import { TagsScreen } from '@/features/tags/ui/screens/TagsScreen';
 
 import type { Wiring } from './wiring';
@@ -12,7 +12,7 @@ function Tags(): ReactElement {
   const navigation = useNavigation();
   const { id } = useOpenProfile();
   function showReadings(tag: string): void {
-    handFilterToHistory(id, { tags: { match: 'any', names: [tag] } });
+    handFilterTo('History', id, { tags: { match: 'any', names: [tag] } });
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'History' }));
   }
   return <TagsScreen onShowReadings={showReadings} />;

@@ -25,10 +25,11 @@ const KeptFindings = memo(Findings);
 interface Props {
   type: ReadingType;
   dates: ComponentProps<typeof PeriodStepper>;
+  tags: TagFilter | undefined;
+  onTagsChange: (tags: TagFilter | undefined) => void;
 }
 
-export function ChartSections({ type, dates }: Props): ReactElement {
-  const [tags, setTags] = useState<TagFilter>();
+export function ChartSections({ type, dates, tags, onTagsChange }: Props): ReactElement {
   const [context, setContext] = useState<SugarContext>();
   const [sugarView, setSugarView] = useState<SugarView>('chart');
   const isSugar = type === 'glucose';
@@ -58,7 +59,7 @@ export function ChartSections({ type, dates }: Props): ReactElement {
             onChange={setContext}
           />
         )}
-        <TagFilterChoice value={tags} onChange={setTags} />
+        <TagFilterChoice value={tags} onChange={onTagsChange} />
       </FilterBar>
       <Panel>
         {isSugar && <ViewTabs value={sugarView} onChange={setSugarView} />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import type { TagFilter } from '@/features/readings/domain/filter';
 import { periodEnding, PERIODS, type Period } from '@/features/readings/domain/period';
 import { READING_TYPES, type ReadingType } from '@/features/readings/domain/reading';
 import { latestReadings } from '@/features/readings/infrastructure/readingQueries';
@@ -9,11 +10,11 @@ import { useCurrentDay } from '@/shared/hooks/useClock';
 import { optionsOf } from '@/shared/ui/Choice';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Page } from '@/shared/ui/Page';
-import { RoundButton } from '@/shared/ui/RoundButton';
 import { Segments } from '@/shared/ui/Segments';
 import type { Day } from '@/shared/utils/days';
 
 import { ChartSections } from '../components/ChartSections';
+import { ShareButton } from '../components/ShareButton';
 import { TypeTitle } from '../components/TypeTitle';
 
 function Charts({ type }: { type: ReadingType }): ReactElement {
@@ -22,6 +23,7 @@ function Charts({ type }: { type: ReadingType }): ReactElement {
   const [period, setPeriod] = useState<Period>('week');
   // Unset, the period ends today and moves on at midnight.
   const [lastDay, setLastDay] = useState<Day>();
+  const [tags, setTags] = useState<TagFilter>();
 
   const range = periodEnding(period, lastDay ?? today);
   const onGoTo = useCallback((day: Day) => setLastDay(day < today ? day : undefined), [today]);
@@ -36,18 +38,12 @@ function Charts({ type }: { type: ReadingType }): ReactElement {
           }
         />
       }
-      actions={
-        <RoundButton
-          icon="share-2"
-          label="Share"
-          onPress={() => navigation.navigate('Export', { period, to: range.to, type })}
-        />
-      }
+      actions={<ShareButton period={period} to={range.to} type={type} tags={tags} />}
       headerContent={
         <Segments label="Period" options={optionsOf(PERIODS)} value={period} onChange={setPeriod} />
       }
     >
-      <ChartSections type={type} dates={dates} />
+      <ChartSections type={type} dates={dates} tags={tags} onTagsChange={setTags} />
     </Page>
   );
 }

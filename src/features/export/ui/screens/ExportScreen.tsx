@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { useHandedFilter } from '@/features/readings/ui/filter/handedFilter';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
 import { useDbQuery } from '@/shared/hooks/useDbQuery';
@@ -39,6 +40,7 @@ function ExportForm({
   const db = useDb();
   const { profile } = who;
   const [filter, setFilter] = useState(() => startingFilter(request, localDay()));
+  useHandedFilter('Export', (handed) => setFilter((current) => ({ ...current, ...handed })));
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [includeNotes, setIncludeNotes] = useState(true);
   const progress = useProgress();

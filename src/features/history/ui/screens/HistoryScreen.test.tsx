@@ -5,9 +5,9 @@ import { testLogbook } from '@test/database';
 import { aReading, daysAgo } from '@test/logbooks';
 import { renderScreen } from '@test/renderScreen';
 import { listTags } from '@/features/readings/infrastructure/tagQueries';
+import { handFilterTo } from '@/features/readings/ui/filter/handedFilter';
 import { hideMessage, SnackbarHost } from '@/shared/ui/snackbar';
 
-import { handFilterToHistory } from '../useHistoryFilter';
 import { HistoryScreen } from './HistoryScreen';
 
 // Nothing has a size here, so the list is told one.
@@ -92,14 +92,14 @@ test('a change that ends after the profile has closed names no tag', async () =>
 test('a filter from another screen applies once, and only to its own profile', async () => {
   const logbook = await twoReadings();
   const filter = { tags: { match: 'any', names: ['walk'] } };
-  handFilterToHistory(logbook.profile.id, filter);
+  handFilterTo('History', logbook.profile.id, filter);
   const first = renderScreen(<HistoryScreen />, logbook);
   await find('Tagged “walk”');
   expect(screen.queryByText(/^102/)).toBeNull();
   first.unmount();
 
   renderScreen(<HistoryScreen />, logbook);
-  act(() => handFilterToHistory('another', filter));
+  act(() => handFilterTo('History', 'another', filter));
   await find(/^102/);
   expect(screen.getByRole('button', { name: 'Tags: Any tag' })).toBeTruthy();
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { PeriodStepper } from '@/features/charts/ui/components/PeriodStepper';
+import { ShareButton } from '@/features/charts/ui/components/ShareButton';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import type { TagFilter } from '@/features/readings/domain/filter';
 import { periodEnding, PERIODS } from '@/features/readings/domain/period';
@@ -12,7 +13,6 @@ import { optionsOf } from '@/shared/ui/Choice';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
-import { RoundButton } from '@/shared/ui/RoundButton';
 import { Segments } from '@/shared/ui/Segments';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import type { Day } from '@/shared/utils/days';
@@ -38,13 +38,12 @@ export function ReportsScreen(): ReactElement {
     period,
     filtered: tags !== undefined,
   }));
-  const share = (): void => navigation.navigate('Export', { period, to: range.to });
 
   return (
     <Page
       title="Reports"
       onBack={navigation.goBack}
-      actions={<RoundButton icon="share-2" label="Share" onPress={share} />}
+      actions={<ShareButton period={period} to={range.to} tags={tags} />}
       headerContent={
         <Segments label="Period" options={OPTIONS} value={period} onChange={setPeriod} />
       }
