@@ -35,6 +35,18 @@ test.each([
   expect(fresh.takenAt?.slice(0, 16)).toBe(expected);
 });
 
+test('HbA1c starts in the unit of the latest one', async () => {
+  const hba1c = (day, values) =>
+    aReading({ type: 'hba1c', context: undefined, takenAt: `${day}T09:00:00.000+00:00`, values });
+  const inPercent = hba1c('2026-01-05', { percent: 6.5 });
+  const inMmolMol = hba1c('2026-02-05', { percent: 6.54304, typedIn: 'mmolMol' });
+  const unitAfter = async (...readings) =>
+    (await openNewReading((await testLogbook({ readings })).db, inMgdl, {})).fresh.units.unitHba1c;
+  expect(await unitAfter()).toBeUndefined();
+  expect(await unitAfter(inPercent)).toBeUndefined();
+  expect(await unitAfter(inPercent, inMmolMol)).toBe('mmolMol');
+});
+
 describe('a new reading resumed after a unit switch', () => {
   async function resumed(type, changes) {
     const { db } = await testLogbook();

@@ -5,8 +5,9 @@ import { clockOf, dayOf, localInstant, toZonedTime, type Day } from '@/shared/ut
 import { blankDraft, carryChanges, draftOf, type ReadingDraft } from '../domain/draft';
 import { isLongPast, usualClock, type PastSlot } from '../domain/habit';
 import { slotFor, type Reading, type ReadingType, type SugarSlot } from '../domain/reading';
+import { unitsOf } from '../domain/wording';
 import { recentSugarSlots } from '../infrastructure/habitQueries';
-import { findReading } from '../infrastructure/readingQueries';
+import { findReading, latestReadings } from '../infrastructure/readingQueries';
 import { keptDraft, lastTypeUsed, type KeptDraft } from './formMemory';
 
 /** What a grid cell or a test reminder already knows about the reading. */
@@ -46,6 +47,8 @@ export async function openNewReading(
   const chosenType =
     type ?? (slot.context ? 'glucose' : await lastTypeUsed.read(db, profile.id)) ?? 'glucose';
   const fresh = { ...blankDraft(chosenType, profile), ...slotFor(chosenType, slot) };
+  const [lastHba1c] = await latestReadings(db, profile.id, ['hba1c']);
+  if (lastHba1c) fresh.units = unitsOf(lastHba1c, profile);
   const now = toZonedTime(Date.now());
   if (
     day &&
