@@ -187,3 +187,13 @@ test('a test reminder arrives', async ({ page }) => {
   await button(reminder(page), 'Close reminder').click();
   await expect(reminder(page)).toBeHidden();
 });
+
+test('the day of doses that was stepped to is still there after a reload', async ({ page }) => {
+  await openMedicines(page, [aMedicine()]);
+  await page.goto(`/doses?day=${DAY}`);
+  await button(page, 'Previous day').click();
+  await expect(button(page, 'Previous day')).toBeFocused();
+  await expect(page).toHaveURL('/doses?day=2026-06-09');
+  await page.reload();
+  await expect(page.getByRole('status').filter({ hasText: /^Yesterday$/ })).toBeVisible();
+});

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
@@ -44,10 +44,10 @@ function DayStepper({ day, today, onChange }: StepperProps): ReactElement {
   );
 }
 
-function Doses({ firstDay, ids }: { firstDay: Day; ids?: string[] }): ReactElement {
+function Doses({ day, ids }: { day: Day; ids?: string[] }): ReactElement {
   const navigation = useNavigation();
   const now = useMinute();
-  const [day, setDay] = useState(firstDay);
+  const setDay = (next: Day): void => navigation.dispatch(CommonActions.setParams({ day: next }));
   const query = useDoses(1, day);
   return (
     <Page
@@ -77,7 +77,5 @@ function Doses({ firstDay, ids }: { firstDay: Day; ids?: string[] }): ReactEleme
 export function DosesScreen({ day, ids }: { day: Day; ids?: string }): ReactElement {
   const today = useCurrentDay();
   const known = z.iso.date().safeParse(day).success && day <= addDays(today, 1);
-  return (
-    <Doses key={`${day}/${ids}`} firstDay={known ? day : today} ids={ids?.toString().split(',')} />
-  );
+  return <Doses key={ids} day={known ? day : today} ids={ids?.toString().split(',')} />;
 }
