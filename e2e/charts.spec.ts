@@ -140,3 +140,16 @@ test('Share hands the period and type to Export', async ({ page }) => {
   await button(page, 'Share').click();
   await expect(page).toHaveURL(`/export?period=month&to=${localDay()}&type=bp`);
 });
+
+test('the labels grow with the text, and stay apart on a narrow phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 844 });
+  await openWith(page, { readings: [pressure(3, 132, 84), pressure(1, 120, 80)] });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await button(page, 'Charts').click();
+  const days = plot(page).locator('text', { hasText: /^[A-Z][a-z]{2}$/ });
+  await expect(days.first()).toHaveCSS('font-size', '18px');
+  const boxes = await days.evaluateAll((all) => all.map((day) => day.getBoundingClientRect()));
+  const gaps = boxes.slice(1).map(({ left }, index) => left - boxes[index].right);
+  expect(gaps.length).toBeGreaterThan(1);
+  expect(Math.min(...gaps)).toBeGreaterThan(0);
+});

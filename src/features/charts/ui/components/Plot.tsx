@@ -11,22 +11,34 @@ import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { categoryOf } from '@/features/readings/domain/assess';
 import { CATEGORIES } from '@/features/readings/domain/category';
 import type { Scale } from '@/features/readings/domain/scale';
+import { FONTS, TEXT_SIZES } from '@/shared/ui/theme/tokens';
+import { useTextScale } from '@/shared/ui/theme/useTextScale';
 import { usePalette } from '@/shared/ui/theme/useTheme';
 
 import { levelLabel, shadedRanges, spacedTicks, valueAxis, type Tick } from '../../domain/axes';
 import { dotsOf, namedOffScale, nearestDot, type Dot } from '../../domain/dots';
 import type { ChartPoint, LinePoint, Series } from '../../domain/series';
 import type { ChartTargets } from '../../domain/targetsInUse';
-import { LABEL_FONT, PlotDot } from './PlotDot';
+import { PlotDot } from './PlotDot';
 
 const HEIGHT = 216;
-const TICK_DROP = 24;
-const LABEL_WIDTH = 26;
-const OFF_SCALE_LABEL_WIDTH = 36;
-const LETTER_WIDTH = 8.5;
-/** The padding that chart-kit puts around the plot. It matters only for finding the nearest dot. */
-const INSET = { left: LABEL_WIDTH + 18, right: 18, top: 16, bottom: 34 };
+// Any larger, and the labels would leave a narrow phone little room for the readings.
+const MAX_LABEL_SCALE = 1.5;
 const MANY_DOTS = 36;
+
+function labelSizes(textScale: number) {
+  const scale = Math.min(textScale, MAX_LABEL_SCALE);
+  const levelWidth = 26 * scale;
+  return {
+    font: { fontFamily: FONTS.regular, fontSize: TEXT_SIZES.caption[0] * scale },
+    tickDrop: 15 + 9 * scale,
+    levelWidth,
+    offScaleWidth: 36 * scale,
+    letterWidth: 8.5 * scale,
+    /** The padding that chart-kit puts around the plot. It matters only for finding the nearest dot. */
+    inset: { left: levelWidth + 18, right: 18, top: 16, bottom: 34 },
+  };
+}
 
 /** chart-kit's axis spans its data, so the period's ends and its ticks go in as rows too. */
 type Row = {
@@ -67,13 +79,15 @@ function SizedPlot({
   const palette = usePalette();
   const profile = useOpenProfile();
   const { points, span } = series;
-  const plotWidth = width - INSET.left - INSET.right;
+  const { font, tickDrop, levelWidth, offScaleWidth, letterWidth, inset } =
+    labelSizes(useTextScale());
+  const plotWidth = width - inset.left - inset.right;
 
   const { axis, dots } = useMemo(() => {
     const axis = valueAxis(points, targets.limits, scale);
     return { axis, dots: dotsOf(points, scale, axis) };
   }, [points, targets, scale]);
-  const widestTick = Math.max(...ticks.map((tick) => tick.label.length)) * LETTER_WIDTH;
+  const widestTick = Math.max(...ticks.map((tick) => tick.label.length)) * letterWidth;
   const rows: Row[] = [
     { minute: 0 },
     { minute: span },
@@ -96,13 +110,13 @@ function SizedPlot({
     { yKey: 'secondLine', color: palette.soft, strokeWidth, dot: false },
     { yKey: 'mark', color: 'transparent' },
   ];
-  const named = namedOffScale(points, (OFF_SCALE_LABEL_WIDTH / plotWidth) * span);
+  const named = namedOffScale(points, (offScaleWidth / plotWidth) * span);
 
   function drawMark({ x, y, dataIndex }: LineChartDotRenderProps<Row>): ReactNode {
     const { dot, tick } = rows[dataIndex] ?? {};
     if (!dot) {
       return (
-        <Text {...LABEL_FONT} x={x} y={y + TICK_DROP} textAnchor="middle" fill={palette.soft}>
+        <Text {...font} x={x} y={y + tickDrop} textAnchor="middle" fill={palette.soft}>
           {tick?.label}
         </Text>
       );
@@ -110,7 +124,7 @@ function SizedPlot({
     const { tone } = CATEGORIES[categoryOf(dot.point.reading, profile.targets)];
     return (
       <PlotDot
-        {...{ x, y, palette }}
+        {...{ x, y, font, palette }}
         point={dot.point}
         colour={palette[`${tone}-mark`]}
         radius={dots.length > 5 * MANY_DOTS ? 2 : dots.length > MANY_DOTS ? 2.75 : 4.5}
@@ -125,10 +139,10 @@ function SizedPlot({
     const { offsetX = 0, offsetY = 0 } = nativeEvent as { offsetX?: number; offsetY?: number };
     const tap = { x: nativeEvent.locationX ?? offsetX, y: nativeEvent.locationY ?? offsetY };
     const nearest = nearestDot(dots, tap, ({ minute, value }) => ({
-      x: INSET.left + (minute / span) * plotWidth,
+      x: inset.left + (minute / span) * plotWidth,
       y:
-        INSET.top +
-        ((axis.top - value) / (axis.top - axis.bottom)) * (HEIGHT - INSET.top - INSET.bottom),
+        inset.top +
+        ((axis.top - value) / (axis.top - axis.bottom)) * (HEIGHT - inset.top - inset.bottom),
     }));
     if (nearest) onPick(nearest.point);
   }
@@ -148,7 +162,7 @@ function SizedPlot({
         showHorizontalGridLines
         formatXLabel={() => ''}
         formatYLabel={(value) => levelLabel(value, scale)}
-        yAxisLabelWidth={LABEL_WIDTH}
+        yAxisLabelWidth={levelWidth}
         yDomain={[axis.bottom, axis.top]}
         referenceBands={shadedRanges(targets.bands, points, scale, axis).map(({ bottom, top }) => ({
           y1: bottom,
@@ -167,7 +181,7 @@ function SizedPlot({
           plotBackground: 'transparent',
           grid: palette.line,
           mutedText: palette.soft,
-          typography: { fontFamily: LABEL_FONT.fontFamily, axisLabelSize: LABEL_FONT.fontSize },
+          typography: { fontFamily: font.fontFamily, axisLabelSize: font.fontSize },
         }}
       />
       {/* Keyboards and screen readers reach the same points through the buttons underneath. */}

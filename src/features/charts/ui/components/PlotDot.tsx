@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Text } from 'react-native-svg';
 
-import { FONTS, TEXT_SIZES, type Palette } from '@/shared/ui/theme/tokens';
+import type { Palette } from '@/shared/ui/theme/tokens';
 
 import type { ChartPoint } from '../../domain/series';
-
-export const LABEL_FONT = { fontFamily: FONTS.regular, fontSize: TEXT_SIZES.caption[0] };
 
 export const isAnnotated = ({ reading }: ChartPoint): boolean =>
   reading.note !== undefined || reading.tags.length > 0;
@@ -21,6 +19,7 @@ interface Props {
   picked: boolean;
   /** Whether there is room to write HI or LO beside its arrow. */
   named: boolean;
+  font: { fontFamily: string; fontSize: number };
   palette: Palette;
 }
 
@@ -33,6 +32,7 @@ export function PlotDot({
   radius,
   picked,
   named,
+  font,
   palette,
 }: Props): ReactElement {
   const ringed = isAnnotated(point);
@@ -65,9 +65,9 @@ export function PlotDot({
       )}
       {point.offScale && named && (
         <Text
-          {...LABEL_FONT}
+          {...font}
           x={x - radius * RING - 3}
-          y={y + 4}
+          y={y + font.fontSize / 3}
           textAnchor="end"
           fill={palette.ink}
         >
