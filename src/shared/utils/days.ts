@@ -8,6 +8,7 @@ export type ZonedTime = string;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

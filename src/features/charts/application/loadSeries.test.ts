@@ -2,9 +2,9 @@ import { testLogbook } from '@test/database';
 import { aReading, randomReadings } from '@test/logbooks';
 import { factsOf } from '@/features/readings/domain/assess';
 import { periodEnding } from '@/features/readings/domain/period';
-import { addDays, dayOf, daysBetween } from '@/shared/utils/days';
+import { addDays, DAY_MINUTES, dayOf, daysBetween } from '@/shared/utils/days';
 
-import { DAY_MINUTES, lineOf, nameStretch, periodAxis, TIME_OF_DAY_AXIS } from '../domain/series';
+import { lineOf, nameStretch, periodAxis, TIME_OF_DAY_AXIS } from '../domain/series';
 import { loadSeries } from './loadSeries';
 
 const LAST_DAY = '2026-03-10';

@@ -4,10 +4,10 @@ import { periodEnding } from '@/features/readings/domain/period';
 import { READING_TYPES } from '@/features/readings/domain/reading';
 import { SUGAR_SCALES } from '@/features/readings/domain/scale';
 import { mainScale } from '@/features/readings/domain/wording';
+import { DAY_MINUTES } from '@/shared/utils/days';
 
 import { levelLabel, periodTicks, shadedRanges, spacedTicks, valueAxis } from './axes';
 import { dotsOf, nearestDot } from './dots';
-import { DAY_MINUTES } from './series';
 
 test('the value axis holds every number and is never empty, also for none, one or equal readings', () => {
   const scales = READING_TYPES.map((type) =>

@@ -2,9 +2,9 @@ import type { TargetBand } from '@/features/readings/domain/kinds/kind';
 import { daysIn, type DayRange } from '@/features/readings/domain/period';
 import type { Scale } from '@/features/readings/domain/scale';
 import { formatDay } from '@/shared/utils/dateWords';
-import { addDays } from '@/shared/utils/days';
+import { addDays, DAY_MINUTES } from '@/shared/utils/days';
 
-import { DAY_MINUTES, type ChartPoint } from './series';
+import type { ChartPoint } from './series';
 
 /** In the unit shown. HI and LO are drawn at the ends, clear of every number. */
 export interface ValueAxis {

@@ -2,9 +2,15 @@ import { factsOf } from '@/features/readings/domain/assess';
 import { daysIn, type DayRange } from '@/features/readings/domain/period';
 import type { LoggedReading, OffScale } from '@/features/readings/domain/reading';
 import type { Amounts } from '@/features/readings/domain/summary';
-import { clockOf, dayOf, daysBetween, minuteOfDay, type Day } from '@/shared/utils/days';
+import {
+  clockOf,
+  DAY_MINUTES,
+  dayOf,
+  daysBetween,
+  minuteOfDay,
+  type Day,
+} from '@/shared/utils/days';
 
-export const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
 /** Up to this many readings are all drawn. More are thinned to the extremes of each stretch. */

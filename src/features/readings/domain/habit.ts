@@ -1,4 +1,4 @@
-import { clockOf, minuteOfDay, type ClockTime } from '@/shared/utils/days';
+import { clockOf, DAY_MINUTES, minuteOfDay, type ClockTime } from '@/shared/utils/days';
 
 import {
   slotFor,
@@ -13,11 +13,10 @@ export type PastSlot = SugarSlot & Pick<ReadingEntry, 'takenAt'>;
 const NEAR_MINUTES = 60;
 const FEWEST_FOR_A_HABIT = 2;
 const LONG_PAST_MINUTES = 4 * 60;
-const MINUTES_IN_DAY = 24 * 60;
 
 function minutesApart(a: ClockTime, b: ClockTime): number {
   const gap = Math.abs(minuteOfDay(a) - minuteOfDay(b));
-  return Math.min(gap, MINUTES_IN_DAY - gap);
+  return Math.min(gap, DAY_MINUTES - gap);
 }
 
 function usual<Value>(values: readonly Value[]): Value | undefined {

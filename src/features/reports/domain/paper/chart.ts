@@ -1,13 +1,13 @@
 import { valueAxis, type ValueAxis } from '@/features/charts/domain/axes';
 import { dotsOf } from '@/features/charts/domain/dots';
-import { DAY_MINUTES, lineOf, nameStretch } from '@/features/charts/domain/series';
+import { lineOf, nameStretch } from '@/features/charts/domain/series';
 import { targetsInUse } from '@/features/charts/domain/targetsInUse';
 import { standingOf } from '@/features/readings/domain/assess';
 import { KINDS } from '@/features/readings/domain/kinds';
 import { daysIn } from '@/features/readings/domain/period';
 import { formatInUnit, type Scale } from '@/features/readings/domain/scale';
 import { mainScale } from '@/features/readings/domain/wording';
-import { addDays } from '@/shared/utils/days';
+import { addDays, DAY_MINUTES } from '@/shared/utils/days';
 import { roundTo } from '@/shared/utils/numbers';
 
 import { aside, markup, type Content, type Markup } from './markup';
