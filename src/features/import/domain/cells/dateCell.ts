@@ -2,6 +2,7 @@ import { addDays, type Day } from '@/shared/utils/days';
 
 import { DATE_FILLER_WORDS, monthNamed } from '../words/calendarWords';
 import { plainWords, toNarrow } from '../words/phrases';
+import { endsInShortYear } from './shortYear';
 import { splitOffTime } from './timeCell';
 
 export const DAY_ORDERS = {
@@ -31,7 +32,8 @@ const inAnyOrder = (day: Day | undefined): WrittenDate =>
 
 /** Reads a date that has no time in it. It is empty when the text is not a date with a year. */
 export function readDate(text: string): WrittenDate {
-  const words = plainWords(text.replace(/\(.*\)/, '')).split(' ');
+  const written = text.replace(/\(.*\)/, '');
+  const words = plainWords(written).split(' ');
   const numbers = words.filter((word) => /^\d/.test(word));
   const [first = '', second = '', third] = numbers;
   // A weekday in any language may come first. Any other strange word may change the meaning.
@@ -40,9 +42,17 @@ export function readDate(text: string): WrittenDate {
     .some((word) => !/^\d/.test(word) && !monthNamed(word) && !DATE_FILLER_WORDS.match(word));
   if (strange || numbers.length < 2 || numbers.length > 3) return {};
 
+  if (numbers.every(({ length }) => length < 4) && !endsInShortYear(written)) return {};
+
+  const named = words.filter(monthNamed);
+  // Before a whole date, "mar." is a French or Spanish Tuesday.
+  const wholeDate = named.length > 1 || /\d([./-])\d+\1\d/.test(written);
+  const tuesday = wholeDate && /^mart?$/.test(words[0] ?? '');
+  const [month, otherMonth] = named.slice(tuesday ? 1 : 0).map(monthNamed);
+  // Beside a month's name, a third number is a time or another day, as in "20 May 07.15".
+  if (otherMonth || (month && third)) return {};
+
   if (third === undefined) {
-    // The last, because "mar." before it is a French or Spanish Tuesday.
-    const month = words.map(monthNamed).filter(Boolean).at(-1);
     if (!month) return {};
     const [year, date] = first.length === 4 ? [first, second] : [second, first];
     return inAnyOrder(dayFrom(year, month, date));
