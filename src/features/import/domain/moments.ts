@@ -7,6 +7,12 @@ import { remembering } from './words/phrases';
 
 type MomentReader = (date: string, time: string) => { day: Day; time?: TimeOfDay } | Fault;
 
+const lacksClock = (timeCell: string): boolean => timeCell === '' || isTimeSuffix(timeCell);
+
+/** The text of a row's time, from whichever cells hold it. */
+export const writtenTime = (dateCell: string, timeCell: string): string =>
+  lacksClock(timeCell) ? `${splitMoment(dateCell).time} ${timeCell}`.trim() : timeCell;
+
 /** Reads a row's date cell and time cell. Either may hold the time, and both may lack it. */
 export function momentReader(order: DayOrder): MomentReader {
   const dateOf = remembering(readDate);
@@ -22,7 +28,7 @@ export function momentReader(order: DayOrder): MomentReader {
         : 'with a day, month and year';
       return { problem: `${cite(dateCell)} is not a date ${wanted}` };
     }
-    const onlySuffix = timeCell === '' || isTimeSuffix(timeCell);
+    const onlySuffix = lacksClock(timeCell);
     if (onlySuffix && !timeInDate) return { day };
     const written = onlySuffix ? `${timeInDate} ${timeCell}`.trim() : timeCell;
     const time = timeOf(written) ?? (onlySuffix ? timeOf(timeInDate) : undefined);

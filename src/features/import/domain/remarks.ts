@@ -13,6 +13,7 @@ import {
 } from './cells/contextCell';
 import { holdsNothing, withoutUnits } from './cells/sugarCell';
 import { readTime } from './cells/timeCell';
+import { readHours } from './durations';
 import type { Layout, SugarColumn } from './layout';
 import { isTickColumn } from './roles';
 import { cellOf, type Row } from './rows';
@@ -71,6 +72,7 @@ export function remarksReader(
     columnsWith('tags'),
     columnsWith('note'),
   ];
+  const [hoursAt] = columnsWith('hoursAfter');
   const tickHeadings = columns.map((one) => (isTickColumn(one) ? one.heading : undefined));
   const headingMarks = new Map(sugar.map((one) => [one, markInHeading(one, sugar.length === 1)]));
   const namesSugar = (cell: string): boolean => SUGAR_WORDS.occurIn(plainWords(cell));
@@ -143,10 +145,12 @@ export function remarksReader(
     });
     const firstOf = <Part extends keyof Meaning>(part: Part): Meaning[Part] =>
       meanings.find((meaning) => meaning?.[part])?.[part];
+    const hours = hoursAt === undefined ? undefined : readHours(cellOf(row, hoursAt));
+    const waited = hours === 1 || hours === 2 ? hours : undefined;
     const meaning: Meaning = {
-      context: firstOf('context'),
+      context: firstOf('context') ?? (waited && 'afterMeal'),
       meal: firstOf('meal'),
-      hoursAfter: firstOf('hoursAfter'),
+      hoursAfter: firstOf('hoursAfter') ?? waited,
       roughTime: firstOf('roughTime'),
     };
 

@@ -9,12 +9,14 @@ import {
   withoutUnits,
 } from './cells/sugarCell';
 import { isTimeSuffix, readTime, readTimeCell } from './cells/timeCell';
+import { most, wordsOf } from './columns';
+import { holdsDurations, holdsHoursAfter } from './durations';
+import { clockParts, dateParts } from './parts';
 import { MAX_SAMPLES, type Column } from './sheet';
 import { GERMAN_WEEKDAYS } from './words/calendarWords';
 import { ALERT_WORDS, TICK_WORDS, UNTICKED_WORDS } from './words/contextWords';
 import {
   CONTEXT_WORDS,
-  DATE_PART_WORDS,
   DATE_WORDS,
   DESCRIPTION_WORDS,
   KETONE_WORDS,
@@ -36,6 +38,7 @@ export const ROLES = {
   sugar: 'Blood sugar',
   unit: 'Unit',
   context: 'Context',
+  hoursAfter: 'Hours after the meal',
   note: 'Note',
   tags: 'Tags',
   kind: 'Kind of record',
@@ -46,10 +49,6 @@ export type Role = keyof typeof ROLES;
 // Blood ketones share the unit mmol/L, and are mostly under this; a day's sugar never is.
 const KETONE_CEILING_MMOL = 2.5;
 
-const most = <Item>(samples: readonly Item[], holds: (item: Item) => unknown): boolean =>
-  samples.length > 0 && samples.filter(holds).length * 2 >= samples.length;
-
-const wordsOf = ({ heading }: Column): string => plainWords(withoutUnits(heading));
 const isNumber = (amount: unknown): amount is number => typeof amount === 'number';
 
 /** A column such as "Before meal" or "Control test", with a tick on the rows that it applies to. */
@@ -111,9 +110,16 @@ function holdsDates(column: Column): boolean {
 
 function holdsTimes(column: Column): boolean {
   const { samples } = column;
+  if (holdsDurations(column)) return false;
   if (TIME_WORDS.occurIn(wordsOf(column))) return samples.some(readTimeCell);
   return most(samples, (cell) => readDecimal(cell) === undefined && readTime(cell));
 }
+
+/** "2 hours" under "When", or among words such as "Fasting", is a context like any other. */
+const onlyDurations = (column: Column): boolean =>
+  holdsDurations(column) &&
+  !CONTEXT_WORDS.match(wordsOf(column)) &&
+  !column.samples.some((cell) => !/\d/.test(cell) && saysWhen(readContext(cell).meaning));
 
 function roleOfWords(column: Column): Role {
   const { samples } = column;
@@ -145,14 +151,6 @@ function roleOfWords(column: Column): Role {
     values.some(SUGAR_WORDS.occurIn) &&
     values.some((words) => OTHER_MEASURE_WORDS.occurIn(words) || KETONE_WORDS.occurIn(words));
   return (titledKind && namesKinds) || marksOtherTests || listsSugar ? 'kind' : 'leftOut';
-}
-
-/** The year, month and day columns, for a file that keeps them apart. */
-export function dateParts(columns: readonly Column[]): number[] | undefined {
-  const parts = DATE_PART_WORDS.map((words) =>
-    columns.findIndex((one) => words.match(wordsOf(one))),
-  );
-  return parts.includes(-1) ? undefined : parts;
 }
 
 /** Of several columns of dates or times, those about the reading: the likeliest, and its namesakes. */
@@ -199,6 +197,9 @@ export function proposeRoles(columns: readonly Column[]): Role[] {
     dated.length > 0 ? aboutTheReading(columns, dated, false) : (dateParts(columns) ?? titledDate);
   const timed = free(holdsTimes).filter((at) => !dates.includes(at));
   assign('date', dates, [...dated, ...timed]);
+  const durations = free(onlyDurations);
+  const waits = free((column) => onlyDurations(column) && holdsHoursAfter(column));
+  assign('leftOut', durations);
 
   assign(
     'context',
@@ -209,6 +210,11 @@ export function proposeRoles(columns: readonly Column[]): Role[] {
     free(() => true),
   );
   assign('sugar', sugar);
+  const afterMeals = sugar.filter(
+    (at) => readHeading(columns[at]?.heading ?? '').meaning.context === 'afterMeal',
+  );
+  // With several of either, nothing says which hours go with which reading.
+  if (waits.length === 1 && afterMeals.length <= 1) assign('hoursAfter', waits);
 
   // Spreadsheets write a date alone as midnight.
   const datesHaveTimes = dates.some((at) =>
@@ -221,7 +227,13 @@ export function proposeRoles(columns: readonly Column[]): Role[] {
       most(samples, (cell) => /\.\d\d$/.test(cell) && readTime(cell)),
     ).filter((at) => dates.includes(at - 1));
     const found = likely.length > 0 ? likely : beside;
-    assign('time', sugar.length > 1 ? found : found.slice(0, 1));
+    const titled = likely.filter((at) =>
+      TIME_WORDS.occurIn(plainWords(columns[at]?.heading ?? '')),
+    );
+    const parts = clockParts(columns);
+    const joined = parts.flatMap(({ hour, minute }) => [hour, minute ?? hour]);
+    if (parts.length > 0 && titled.every((at) => joined.includes(at))) assign('time', joined);
+    else assign('time', sugar.length > 1 ? found : [...titled, ...found].slice(0, 1));
   }
   assign(
     'time',

@@ -15,6 +15,7 @@ import type { RemarksReader } from './remarks';
 import { cellOf, type Row } from './rows';
 import { writesDatesOnce } from './settle';
 import type { Sheet } from './sheet';
+import { mayBeTwelveHour, placeInDay } from './twelveHours';
 import { remembering } from './words/phrases';
 
 interface Settings {
@@ -42,6 +43,9 @@ export function sugarRowReader(sheet: Sheet, layout: Layout, settings: Settings)
   const inUtc = [...layout.columnsWith('date'), ...layout.columnsWith('time')].some((at) =>
     /\b(utc|gmt)\b(?!\s?[+-])/i.test(columns[at]?.heading.replace(/_/g, ' ') ?? ''),
   );
+
+  // Asked only once a row has a time, since a file without any would be searched to its end.
+  let twelveHour: boolean | undefined;
 
   /** Without quotes around it, 5,8 arrives as a 5 with an 8 in the next cell. */
   function splitAtComma(row: Row, at: number): boolean {
@@ -74,7 +78,11 @@ export function sugarRowReader(sheet: Sheet, layout: Layout, settings: Settings)
     const dateFromAbove = !date && datesOnce && (time !== '' || saysWhen(meaning));
     const moment = readMoment(dateFromAbove ? (datesAbove.get(column) ?? '') : date, time);
     if ('problem' in moment) return moment;
-    const written = moment.time ?? timeInHeading(column.heading);
+    const placed =
+      moment.time && (twelveHour ??= mayBeTwelveHour(sheet, layout))
+        ? placeInDay(moment.time, meaning)
+        : undefined;
+    const written = placed?.time ?? moment.time ?? timeInHeading(column.heading);
     const takenAt = zonedTimeOf(
       moment.day,
       written
@@ -87,6 +95,7 @@ export function sugarRowReader(sheet: Sheet, layout: Layout, settings: Settings)
     return {
       entry: { type: 'glucose', takenAt, values, ...slot, note: note || undefined, tags },
       timeAssumed: !written,
+      halfOfDay: placed?.halfOfDay,
       dateFromAbove,
       strangeWords,
     };

@@ -15,6 +15,7 @@ export interface Tally {
   /** As first spelled, by `tagKey`. */
   strangeWords: Map<string, string>;
   timesAssumed: number;
+  halvesOfDay: { moved: number; unsure: number };
   datesFromAbove: number;
 }
 
@@ -37,6 +38,7 @@ export function startTally(
     unreadable: [],
     strangeWords: new Map(),
     timesAssumed: 0,
+    halvesOfDay: { moved: 0, unsure: 0 },
     datesFromAbove: 0,
   };
   const isRepeat = repeatSpotter();
@@ -60,6 +62,7 @@ export function startTally(
       else {
         tally.entries.push(outcome.entry);
         if (outcome.timeAssumed) tally.timesAssumed++;
+        if (outcome.halfOfDay) tally.halvesOfDay[outcome.halfOfDay]++;
         if (outcome.dateFromAbove) tally.datesFromAbove++;
         for (const word of outcome.strangeWords ?? []) {
           if (!tally.strangeWords.has(tagKey(word))) tally.strangeWords.set(tagKey(word), word);

@@ -92,6 +92,8 @@ export function splitOffTime(cell: string): { date: string; time: string } {
 
 /** A cell in a column of times. Spreadsheets may put a date, often in 1899, before the time. */
 export function readTimeCell(cell: string): TimeOfDay | undefined {
+  // Among times of day, "2 hrs" is still how long after a meal.
+  if (/^[0-4]\s*hrs?$/i.test(cell)) return undefined;
   const { date, time } = splitOffTime(cell);
   return readTime(/^\d+\D\d+\D\d+[T,]?$/.test(date) ? time : cell);
 }

@@ -13,13 +13,30 @@ export const TIME_WORDS = phrases(`
 /** Dates and times that are about something other than the reading. */
 export const OTHER_MOMENT_WORDS = phrases(`
   creat*, erstell*, modified, updated, upload*, download*, export*, sync*, import*, end, birth*, expir*,
-  duration, dauer, durée, duración, durata, длительность, meal time, transmitter`);
+  meal time, transmitter`);
+
+/** These make a heading about a length of time. */
+export const DURATION_WORDS = phrases(`
+  duration, elapsed, interval*, gap, how long, fasted for, time fasted, *dauer, *abstand, durée, délai,
+  duración, duração, durata, длительность, интервал, अवधि`);
+export const SINCE_WORDS = phrases('since, ago, seit, depuis, desde, спустя');
+/** In the plural, since "hour" and "hora" also mean the time of day. */
+export const DURATION_UNIT_WORDS = phrases(`
+  hours, hrs, minutes, mins, stunden, minuten, heures, horas, minutos, часов, минут, घंटे, मिनट`);
+/** As a whole heading, these say how long it lasted. */
+export const ACTIVITY_WORDS = phrases(`
+  sleep, slept, time slept, time asleep, walk, walking, workout, schlaf, sommeil, sueño, сон, नींद`);
 
 export const DATE_PART_WORDS = [
-  phrases('year, jahr, année, año, ano, anno, jaar, rok, год, वर्ष, साल, 年'),
-  phrases('month, monat, mois, mes, mese, maand, miesiąc, месяц, महीना, माह, 月'),
-  phrases('day, tag, jour, día, giorno, dag, dzień, день, число, दिन, 日'),
+  phrases('year, yyyy, jahr, année, año, ano, anno, jaar, rok, год, वर्ष, साल, 年'),
+  phrases('month, mm, monat, mois, mes, mese, maand, miesiąc, месяц, महीना, माह, 月'),
+  phrases('day, dd, tag, jour, día, giorno, dag, dzień, день, число, दिन, 日'),
 ];
+
+export const HOUR_PART_WORDS = phrases(`
+  hour, hours, hour of day, hr, hrs, hh, h, stunde, std, heure, hora, ora, uur, godzina, час, часы,
+  घंटा, 时, 時, 시`);
+export const MINUTE_PART_WORDS = phrases('minut*, min, mins, mm, mi, m, мин, минут*, मिनट, 分, 분');
 
 export const SUGAR_WORDS = phrases(`
   *gluco*, *gluko*, sugar*, bloodsugar, bg, bgl, bs, bsl, sgv, egv, cgm, cgms, smbg, cbg, *zucker*,

@@ -39,6 +39,7 @@ function Count({ label, count }: { label: string; count: number }): ReactElement
 
 export function CountsPanel({ findings }: { findings: Findings }): ReactElement {
   const { fresh, days, alreadyThere, unreadable, timesAssumed, datesFromAbove } = findings;
+  const { moved, unsure } = findings.halvesOfDay;
   const notSugar = Object.entries(findings.notSugar) as [NotSugar, number][];
   const reasons = notSugar.map(([why, count]) => `${NOT_SUGAR[why]} (${countOf(count, 'row')})`);
   return (
@@ -60,6 +61,17 @@ export function CountsPanel({ findings }: { findings: Findings }): ReactElement 
           tone="yellow"
           icon="clock"
           text={`The file gives no time for ${countOf(timesAssumed, 'reading')}. A usual time is used, such as 07:00 for fasting, or else 12:00.`}
+        />
+      )}
+      {moved > 0 && (
+        <Notice
+          tone="yellow"
+          icon="clock"
+          text={`The file gives no AM or PM. The context sets it for ${countOf(moved, 'reading')}, so 2:30 after lunch is 14:30.${
+            unsure > 0
+              ? ` Nothing says which for ${countOf(unsure, 'other reading')}, so 7:30 stays 07:30. If that is wrong, add AM or PM to every time before you import.`
+              : ''
+          }`}
         />
       )}
       {datesFromAbove > 0 && (
