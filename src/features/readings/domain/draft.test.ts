@@ -48,6 +48,13 @@ test('limits apply in the unit typed', () => {
   );
 });
 
+test('mmol/L takes no second decimal, which would not be shown but would decide the category', () => {
+  expect(problems(check('glucose', { mgdl: '6.95' }, mmol))).toEqual([
+    'Blood sugar must have at most one decimal',
+  ]);
+  expect(check('glucose', { mgdl: '6.90' }, mmol).entry.values).toEqual({ mgdl: 124.2 });
+});
+
 test.each([
   ['6.5', mgdl, 'mmol'],
   ['25.5', mgdl, 'mmol'],

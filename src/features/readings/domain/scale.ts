@@ -39,10 +39,10 @@ const LB_PER_KG = 2.2046;
 
 export const SUGAR_SCALES: Record<SugarUnit, Scale> = {
   mgdl: { ...plainScale(SUGAR_UNITS.mgdl, 20, 600), typedDecimals: 2 },
+  // No second decimal: 6.95 would be shown as 7.0 beside the category of 6.9.
   mmol: {
     ...plainScale(SUGAR_UNITS.mmol, 1.1, 33.3, 1),
     keepsZeros: true,
-    typedDecimals: 2,
     toStored: (mmol) => roundTo(mmol * MGDL_PER_MMOL, 2),
     fromStored: (mgdl) => mgdl / MGDL_PER_MMOL,
   },
