@@ -207,6 +207,7 @@ test('a half-written reading survives a restart, with a tag that was only typed'
   await page.goto('/');
   await button(page, 'Finish your reading').click();
   await expect(number(page)).toHaveValue('143');
+  await expect(shown(page, /This reading \(Today, \d\d:\d\d\) was left unsaved/)).toBeVisible();
   await save(page);
   await expect(button(page, 'Finish your reading')).toHaveCount(0);
 
@@ -258,4 +259,19 @@ test('a before-meal reading can ask for a test reminder, which opens the form on
     'Lunch',
     '2 hours after',
   ]);
+});
+
+test('a typed value is given up for another type only after a question', async ({ page }) => {
+  await openWith(page);
+  await fillReading(page, { numbers: { 'Blood sugar': 143 } });
+  await choice(page, 'Blood pressure').click();
+  await expect(shown(page, 'Blood sugar is not saved yet')).toBeVisible();
+  await button(page, 'Keep editing').click();
+  await expect(number(page)).toHaveValue('143');
+
+  await choice(page, 'Blood pressure').click();
+  await button(page, 'Discard').click();
+  await expect(field(page, 'Systolic')).toBeVisible();
+  await choice(page, 'Blood sugar').click();
+  await expect(number(page)).toHaveValue('');
 });

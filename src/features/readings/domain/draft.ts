@@ -37,13 +37,22 @@ export type DraftFaults = Partial<
   Record<NumberKey, NumberFault> & Record<'takenAt' | 'note' | 'tags' | 'insulinKind', NumberFault>
 >;
 
+/** What a draft holds for its own type only. */
+export const NO_VALUE: Pick<ReadingDraft, 'numbers' | 'offScale' | 'insulinKind' | 'foodIds'> = {
+  numbers: {},
+  offScale: undefined,
+  insulinKind: '',
+  foodIds: [],
+};
+
+export const hasValue = ({ numbers, offScale, insulinKind, foodIds }: ReadingDraft): boolean =>
+  [...Object.values(numbers), offScale, insulinKind, ...foodIds].some(Boolean);
+
 export function blankDraft(type: ReadingType, { unitGlucose, unitWeight }: Units): ReadingDraft {
   return {
     type,
     units: { unitGlucose, unitWeight },
-    numbers: {},
-    insulinKind: '',
-    foodIds: [],
+    ...NO_VALUE,
     note: '',
     tags: [],
     typedTag: '',

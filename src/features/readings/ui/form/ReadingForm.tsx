@@ -9,19 +9,20 @@ import { useMinute } from '@/shared/hooks/useClock';
 import { useDb } from '@/shared/hooks/useDb';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { ActionButton } from '@/shared/ui/ActionButton';
-import { ChoiceGroup } from '@/shared/ui/Choice';
 import { FormPage } from '@/shared/ui/FormPage';
-import { Notice, Problem } from '@/shared/ui/Notice';
+import { Problem } from '@/shared/ui/Notice';
+import { ResumedNotice } from '@/shared/ui/ResumedNotice';
 import { hideMessage, showMessage } from '@/shared/ui/snackbar';
 import { TextField } from '@/shared/ui/TextField';
 import { ThemedText } from '@/shared/ui/ThemedText';
+import { nameMoment } from '@/shared/utils/dateWords';
 import { MINUTE_MS } from '@/shared/utils/days';
 
 import type { FormStart } from '../../application/openForm';
 import { addReading, editReading } from '../../application/saveReading';
 import { dangerOf } from '../../domain/assess';
 import { checkDraft, faultsToShow } from '../../domain/draft';
-import { KINDS, TYPE_OPTIONS } from '../../domain/kinds';
+import { KINDS } from '../../domain/kinds';
 import { testRemindersAfter, type TestReminder } from '../../domain/testReminder';
 import { DeleteReadingButton } from './DeleteReadingButton';
 import { NoteField } from './NoteField';
@@ -29,6 +30,7 @@ import { NumberInputs } from './NumberInputs';
 import { SlotChoices } from './SlotChoices';
 import { TagField } from './TagField';
 import { TestReminderChoice } from './TestReminderChoice';
+import { TypeChoice } from './TypeChoice';
 import { useReadingForm } from './useReadingForm';
 import { ValueCard } from './ValueCard';
 import { WhenField } from './WhenField';
@@ -99,20 +101,17 @@ export function ReadingForm({
       }
     >
       {resumed && (
-        <Notice text="You had not saved this yet. It is as you left it.">
-          <ActionButton look="link" compact label="Start again" onPress={startAgain} />
-        </Notice>
+        <ResumedNotice
+          what={stored ? 'This change' : `This reading (${nameMoment(takenAt)})`}
+          onStartAgain={startAgain}
+        />
       )}
       {!stored && (
-        <ChoiceGroup
-          scrolls
-          label="Type of reading"
-          options={TYPE_OPTIONS}
-          value={draft.type}
-          onChange={(type) => {
+        <TypeChoice
+          draft={draft}
+          change={(changes) => {
             setTriedToSave(false);
-            // Oxygen and HbA1c share a field; every other number waits in case the person switches back.
-            if (type !== draft.type) change({ type, numbers: { ...draft.numbers, percent: '' } });
+            change(changes);
           }}
         />
       )}

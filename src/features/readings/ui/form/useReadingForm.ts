@@ -9,7 +9,7 @@ import { clockOf, toZonedTime, type ZonedTime } from '@/shared/utils/days';
 
 import { keptDraft } from '../../application/formMemory';
 import type { FormStart } from '../../application/openForm';
-import type { ReadingDraft } from '../../domain/draft';
+import { hasValue, type ReadingDraft } from '../../domain/draft';
 import { suggestSlot } from '../../domain/habit';
 
 export interface ReadingFormState {
@@ -28,16 +28,7 @@ export interface ReadingFormState {
 
 function hasContent(opened: ReadingDraft, draft: ReadingDraft, editing: boolean): boolean {
   if (editing) return Object.keys(changedFields(opened, draft)).length > 0;
-  const { numbers, offScale, insulinKind, foodIds, note, tags, typedTag } = draft;
-  return [
-    ...Object.values(numbers),
-    offScale,
-    insulinKind,
-    ...foodIds,
-    note,
-    ...tags,
-    typedTag,
-  ].some(Boolean);
+  return hasValue(draft) || [draft.note, ...draft.tags, draft.typedTag].some(Boolean);
 }
 
 export function useReadingForm({ fresh, kept, stored, pastSlots }: FormStart): ReadingFormState {
