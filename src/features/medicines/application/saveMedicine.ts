@@ -11,6 +11,7 @@ import { draftOf, faultsOf, type MedicineDraft } from '../domain/medicineDraft';
 import { medicineSchema } from '../domain/medicineSchema';
 import { reschedule, wallTime } from '../domain/schedule';
 import { findMedicine, medicineTable } from '../infrastructure/medicineTable';
+import { keptDraft } from './keptDraft';
 
 type MedicineKey = Pick<Medicine, 'id' | 'profileId'>;
 
@@ -44,12 +45,16 @@ function revise(
   return commit(db, async (trx) => {
     const stored = await findMedicine(trx, profileId, id);
     if (!stored) throw new Refusal('This medicine has been deleted.');
+    await keptDraft(id).clear(trx, profileId);
     return store(trx, stored, change(draftOf(stored)));
   });
 }
 
 export const addMedicine = (db: Db, profileId: string, draft: MedicineDraft): Promise<Medicine> =>
-  commit(db, (trx) => store(trx, { id: newId(), profileId }, valid(draft)));
+  commit(db, async (trx) => {
+    await keptDraft().clear(trx, profileId);
+    return store(trx, { id: newId(), profileId }, valid(draft));
+  });
 
 /** Writes only the given fields, so a change that arrived meanwhile is kept. */
 export const editMedicine = (
@@ -80,6 +85,7 @@ export const resumeMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
 export function deleteMedicine(db: Db, { id, profileId }: MedicineKey): Promise<void> {
   return commit(db, async (trx) => {
     const stored = await findMedicine(trx, profileId, id);
+    await keptDraft(id).clear(trx, profileId);
     if (stored) await medicineTable.put(trx, [markDeleted(stored)]);
   });
 }

@@ -10,26 +10,26 @@ import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { FormPage } from '@/shared/ui/FormPage';
 import { Notice, Problem } from '@/shared/ui/Notice';
+import { ResumedNotice } from '@/shared/ui/ResumedNotice';
 import { showFailure } from '@/shared/ui/snackbar';
 import { TextField } from '@/shared/ui/TextField';
-import { changedFields, sameData } from '@/shared/utils/canonicalJson';
-import { localDay } from '@/shared/utils/days';
+import { changedFields } from '@/shared/utils/canonicalJson';
 
 import { addMedicine, editMedicine } from '../../application/saveMedicine';
-import type { Medicine } from '../../domain/medicine';
-import { draftOf, faultsOf, newDraft, type MedicineDraft } from '../../domain/medicineDraft';
+import { faultsOf } from '../../domain/medicineDraft';
+import { useMedicineDraft, type FormStart } from '../useMedicineDraft';
 import { DateFields, DayFields, TimeFields } from './ScheduleFields';
 
 /** Adds a medicine, or edits the given one. */
-export function MedicineForm({ medicine }: { medicine?: Medicine }): ReactElement {
+export function MedicineForm(start: FormStart): ReactElement {
+  const { medicine } = start;
   const navigation = useNavigation();
   const db = useDb();
   const profile = useOpenProfile();
   const scroller = useRef<ScrollView>(null);
-  const [opened] = useState(() => (medicine ? draftOf(medicine) : newDraft(localDay())));
-  const [draft, setDraft] = useState(opened);
+  const { opened, draft, unsaved, resumed, change, startAgain, forget } = useMedicineDraft(start);
   const [tried, setTried] = useState(false);
-  const { leave, hasLeft } = useLeaveGuard(!sameData(opened, draft));
+  const { leave, hasLeft } = useLeaveGuard(unsaved, forget);
 
   const save = useAction(async () => {
     if (hasLeft()) return;
@@ -45,9 +45,7 @@ export function MedicineForm({ medicine }: { medicine?: Medicine }): ReactElemen
   });
 
   const faults = tried ? faultsOf(draft) : {};
-  const onChange = (changes: Partial<MedicineDraft>): void =>
-    setDraft((current) => ({ ...current, ...changes }));
-  const fields = { draft, faults, onChange };
+  const fields = { draft, faults, onChange: change };
   return (
     <FormPage
       title={medicine ? 'Edit medicine' : 'Add medicine'}
@@ -60,6 +58,12 @@ export function MedicineForm({ medicine }: { medicine?: Medicine }): ReactElemen
         </>
       }
     >
+      {resumed && (
+        <ResumedNotice
+          what={medicine ? 'This change' : 'This medicine'}
+          onStartAgain={startAgain}
+        />
+      )}
       <TextField
         label="Medicine name"
         autoFocus={!medicine}
@@ -67,7 +71,7 @@ export function MedicineForm({ medicine }: { medicine?: Medicine }): ReactElemen
         autoCapitalize="words"
         value={draft.name}
         error={faults.name}
-        onChangeText={(name) => onChange({ name })}
+        onChangeText={(name) => change({ name })}
       />
       <TextField
         label="Strength"
@@ -76,7 +80,7 @@ export function MedicineForm({ medicine }: { medicine?: Medicine }): ReactElemen
         autoCapitalize="none"
         value={draft.strength}
         error={faults.strength}
-        onChangeText={(strength) => onChange({ strength })}
+        onChangeText={(strength) => change({ strength })}
       />
       <TimeFields {...fields} />
       <DayFields {...fields} />

@@ -2,28 +2,33 @@ import { useNavigation } from '@react-navigation/native';
 import { useId, type ReactElement } from 'react';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import { FormPage } from '@/shared/ui/FormPage';
 import { Loaded } from '@/shared/ui/Loaded';
-import { Page } from '@/shared/ui/Page';
 
+import { keptDraft } from '../../application/keptDraft';
 import { findMedicine } from '../../infrastructure/medicineTable';
 import { MedicineForm } from '../components/MedicineForm';
 import { MissingMedicine } from '../components/MissingMedicine';
 
-function EditMedicine({ id }: { id: string }): ReactElement {
+function OpeningForm({ id }: { id?: string }): ReactElement {
   const navigation = useNavigation();
   // The form starts from what it is first given, so each visit loads afresh.
-  const query = useProfileQuery(
-    ['medicine', id, useId()],
-    async (db, profile) => (await findMedicine(db, profile.id, id)) ?? null,
-  );
-  if (query.data) return <MedicineForm medicine={query.data} />;
+  const query = useProfileQuery(['medicineForm', id, useId()], async (db, profile) => {
+    const medicine = id ? await findMedicine(db, profile.id, id) : undefined;
+    return id && !medicine ? null : { medicine, kept: await keptDraft(id).read(db, profile.id) };
+  });
+  if (query.data) return <MedicineForm {...query.data} />;
   return (
-    <Page title="Edit medicine" onBack={navigation.goBack}>
+    <FormPage
+      title={id ? 'Edit medicine' : 'Add medicine'}
+      onBack={navigation.goBack}
+      footer={null}
+    >
       <Loaded query={query}>{() => <MissingMedicine />}</Loaded>
-    </Page>
+    </FormPage>
   );
 }
 
 export function MedicineFormScreen({ id }: { id?: string }): ReactElement {
-  return id ? <EditMedicine key={id} id={id} /> : <MedicineForm />;
+  return <OpeningForm key={id} id={id || undefined} />;
 }
