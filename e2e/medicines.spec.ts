@@ -1,7 +1,7 @@
 import { aProfile } from '@test/logbooks';
 import { aMedicine, withMedicines } from '@test/medicines';
 
-import { enterPin, firstLaunch } from './support/firstLaunch';
+import { enterPin, fillProfile, firstLaunch } from './support/firstLaunch';
 import { openWith } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
 
@@ -196,4 +196,53 @@ test('the day of doses that was stepped to is still there after a reload', async
   await expect(page).toHaveURL('/doses?day=2026-06-09');
   await page.reload();
   await expect(page.getByRole('status').filter({ hasText: /^Yesterday$/ })).toBeVisible();
+});
+
+test('a half-written medicine is there again after a restart, until it is saved or discarded', async ({
+  page,
+}) => {
+  await openMedicines(page);
+  const name = field(page, 'Medicine name');
+  const addMedicine = () => button(page, 'Add medicine').click();
+  await addMedicine();
+  await name.fill('Ramipril');
+  await field(page, 'Time').fill('21:15');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await page.goto('/medicines');
+  await addMedicine();
+  await expect(shown(page, 'This medicine was left unsaved.')).toBeVisible();
+  await expect(name).toHaveValue('Ramipril');
+  await expect(field(page, 'Time')).toHaveValue('21:15');
+  await button(page, 'Save').click();
+
+  await addMedicine();
+  await expect(name).toHaveValue('');
+  await name.fill('Aspirin');
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await addMedicine();
+  await expect(name).toHaveValue('');
+});
+
+test('a reminder leaves the page usable, and its dose card is forgotten on a switch', async ({
+  page,
+}) => {
+  await addMetforminAtEight(page, { name: 'Asha', pin: '2468' });
+  await button(page, 'Asha’s logbook. Switch profile').click();
+  await button(page, 'Add profile').click();
+  await fillProfile(page, { name: 'Ravi' });
+  await clockShows(page, '08:00');
+  await expect(reminder(page)).toBeVisible();
+  await button(page, 'Settings').click();
+  await button(page, 'Back').click();
+
+  await reminder(page).getByRole('button', { name: /^Open/ }).click();
+  await button(page, 'Switch profile').click();
+  await page.getByRole('button', { name: /^Ravi/ }).click();
+  await button(page, 'Ravi’s logbook. Switch profile').click();
+  await page.getByRole('button', { name: /^Asha/ }).click();
+  await enterPin(page, '2468');
+  await expect(shown(page, 'Today’s medicines')).toBeVisible();
+  await expect(page).toHaveURL('/');
 });

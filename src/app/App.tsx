@@ -35,12 +35,12 @@ export function App(): ReactElement {
               >
                 <CrashBoundary>
                   <DatabaseGate>
+                    <Services />
                     <ProfileGate>
                       <HeadStart>
                         <Navigator />
                       </HeadStart>
                     </ProfileGate>
-                    <Services />
                   </DatabaseGate>
                 </CrashBoundary>
                 <SnackbarHost />

@@ -2,6 +2,7 @@ import { CommonActions, createNavigationContainerRef } from '@react-navigation/n
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 
 import type { StackRoutes } from './routes';
@@ -11,6 +12,11 @@ export const navigationRef = createNavigationContainerRef<StackRoutes>();
 const useWanted = create<{ wanted?: { profileId: string; action: CommonActions.Action } }>(
   () => ({}),
 );
+
+// Someone who turns to another profile instead has given the visit up.
+useActiveProfileId.subscribe(({ id }) => {
+  if (useWanted.getState().wanted?.profileId !== id) useWanted.setState({ wanted: undefined });
+});
 
 /** Goes to a screen as soon as this profile is open, which may be after its PIN. */
 export function navigateFor<Name extends keyof StackRoutes>(

@@ -57,7 +57,7 @@ function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardPro
   );
 }
 
-/** Stands in for the phone's notifications in a browser, without blocking the screen beneath. */
+/** Stands in for the phone's notifications in a browser, above the screen and covering none of it. */
 export function PageReminders(): ReactElement | null {
   const { ringing } = useRinging();
   // The next card slides under the finger, so a double tap would answer another medicine.
@@ -68,7 +68,7 @@ export function PageReminders(): ReactElement | null {
   }, [settling, ringing]);
   if (ringing.length === 0) return null;
   return (
-    <ScrollView className="absolute inset-x-0 top-0 max-h-[70%] rounded-b-hero bg-page shadow-raised">
+    <ScrollView className="max-h-[45%] shrink-0 grow-0 bg-page">
       <View className={`gap-2 p-3 ${settling ? 'pointer-events-none' : ''}`}>
         {ringing.map((reminder) => (
           <ReminderCard key={reminder.id} reminder={reminder} onTap={() => setSettling(true)} />
