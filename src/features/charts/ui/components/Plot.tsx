@@ -115,8 +115,10 @@ function SizedPlot({
   function drawMark({ x, y, dataIndex }: LineChartDotRenderProps<Row>): ReactNode {
     const { dot, tick } = rows[dataIndex] ?? {};
     if (!dot) {
+      // The last label moves in so that it is not cut off.
+      const centre = Math.min(x, width - ((tick?.label.length ?? 0) * letterWidth) / 2);
       return (
-        <Text {...font} x={x} y={y + tickDrop} textAnchor="middle" fill={palette.soft}>
+        <Text {...font} x={centre} y={y + tickDrop} textAnchor="middle" fill={palette.soft}>
           {tick?.label}
         </Text>
       );
