@@ -44,6 +44,22 @@ test('a second tab is told about the first, and opens once that is closed', asyn
   await expect(hero(second, 96)).toBeVisible();
 });
 
+test('a reload in the middle of a long query still opens the logbook', async ({ page }) => {
+  await openWith(page, { readings });
+  await expect(hero(page, 96)).toBeVisible();
+  await page
+    .workers()
+    .at(-1)
+    .evaluate(() => {
+      setTimeout(() => {
+        for (;;);
+      }, 50);
+    });
+  await page.waitForTimeout(100);
+  await page.reload();
+  await expect(hero(page, 96)).toBeVisible({ timeout: 20_000 });
+});
+
 test('a database from a newer version is refused and left whole', async ({ page }) => {
   const also = (trx) =>
     trx.executeQuery({

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { whenReady } from '@/shared/db/connect';
 import { logbook } from '@/shared/db/logbook';
+import { forgetFailedOpening } from '@/shared/db/openFile';
 import { DbContext } from '@/shared/hooks/useDb';
 
 import { FailurePage } from './FailurePage';
@@ -18,7 +19,10 @@ export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
     <FailurePage
       title="The logbook could not be opened"
       error={failure.error}
-      onRetry={() => setFailure(undefined)}
+      onRetry={() => {
+        forgetFailedOpening();
+        setFailure(undefined);
+      }}
     />
   );
 }

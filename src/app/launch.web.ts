@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { logbookFile } from '@/shared/db/logbookFile';
+import { openLogbookFile } from '@/shared/db/openFile';
 
 import { App } from './App';
 
@@ -9,5 +9,5 @@ import { App } from './App';
 const WORKER_LEAD_MS = 25;
 
 // A failure is shown by the app, which asks for the file again.
-logbookFile().catch(() => undefined);
+openLogbookFile().catch(() => undefined);
 setTimeout(() => registerRootComponent(App), WORKER_LEAD_MS);

@@ -1,5 +1,5 @@
 import { connect } from './connect';
-import { logbookFile } from './logbookFile';
+import { openLogbookFile } from './openFile';
 
 /** The app's one connection, shared by the screens and by background tasks. */
-export const logbook = connect(logbookFile);
+export const logbook = connect(openLogbookFile);

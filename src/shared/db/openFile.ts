@@ -1,3 +1,8 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-export const openFile = (name: string): Promise<SQLiteDatabase> => openDatabaseAsync(name);
+import { LOGBOOK_FILE } from './logbookFile';
+
+export const openLogbookFile = (): Promise<SQLiteDatabase> => openDatabaseAsync(LOGBOOK_FILE);
+
+/** On a phone the next query simply tries again. */
+export function forgetFailedOpening(): void {}

@@ -2,8 +2,13 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { Refusal } from '@/shared/utils/errors';
 
+import { LOGBOOK_FILE } from './logbookFile';
+
 // Long enough for the page before a reload to let go.
 const WAIT_FOR_OTHER_TAB_MS = 2000;
+// How long a browser lets the last page's worker run on, if it was busy when that page closed.
+const WAIT_FOR_LAST_WORKER_MS = 2200;
+const HAS_WAITED = 'waitedForLastWorker';
 
 /** Only one tab can hold the file, so this one claims it for as long as it lives. */
 function claimForThisTab(name: string): Promise<void> {
@@ -17,12 +22,30 @@ function claimForThisTab(name: string): Promise<void> {
   });
 }
 
-export async function openFile(name: string): Promise<SQLiteDatabase> {
+/** Loads the page again, once, when the last page's worker has let go of the file. */
+function outwaitLastWorker(error: unknown): Promise<never> {
+  const stillHeld = String(error).includes('NoModificationAllowedError');
+  if (!stillHeld || sessionStorage.getItem(HAS_WAITED)) throw error;
+  sessionStorage.setItem(HAS_WAITED, 'yes');
+  return new Promise(() => setTimeout(() => location.reload(), WAIT_FOR_LAST_WORKER_MS));
+}
+
+async function open(name: string): Promise<SQLiteDatabase> {
   if (!window.isSecureContext) {
     throw new Refusal('A browser stores the logbook only on localhost or an https address.');
   }
   await claimForThisTab(name);
   // Asks the browser not to evict the logbook when the disk runs low.
   void navigator.storage.persist();
-  return openDatabaseAsync(name);
+  const file = await openDatabaseAsync(name).catch(outwaitLastWorker);
+  sessionStorage.removeItem(HAS_WAITED);
+  return file;
 }
+
+let attempt: Promise<SQLiteDatabase> | undefined;
+
+/** A page has one attempt, since expo-sqlite's worker cannot open the file after failing to. */
+export const openLogbookFile = (): Promise<SQLiteDatabase> => (attempt ??= open(LOGBOOK_FILE));
+
+/** Comes before another attempt. */
+export const forgetFailedOpening = (): void => location.reload();
