@@ -8,6 +8,6 @@ import { App } from './App';
 // while the app's modules run, which Metro puts off until `App` is first used.
 const WORKER_LEAD_MS = 25;
 
-// A failure is shown by the app, which asks for the file again.
+// A failure is shown by the app, which waits on this same attempt.
 openLogbookFile().catch(() => undefined);
 setTimeout(() => registerRootComponent(App), WORKER_LEAD_MS);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { keepDraft } from '@/shared/db/keepDraft';
 import { useDb } from '@/shared/hooks/useDb';
 import { changedFields, sameData } from '@/shared/utils/canonicalJson';
 import { localDay } from '@/shared/utils/days';
@@ -36,11 +37,7 @@ export function useMedicineDraft({ medicine, kept }: FormStart): DraftState {
   const id = medicine?.id;
 
   useEffect(() => {
-    const memory = keptDraft(id);
-    // The form still holds everything if this fails, and Save reports a failing disk.
-    (unsaved ? memory.write(db, { opened, draft }, profileId) : memory.clear(db, profileId)).catch(
-      console.warn,
-    );
+    keepDraft(db, keptDraft(id), profileId, unsaved ? { opened, draft } : undefined);
   }, [db, profileId, id, opened, draft, unsaved]);
 
   return {
@@ -53,6 +50,6 @@ export function useMedicineDraft({ medicine, kept }: FormStart): DraftState {
       setDraft(opened);
       setResumed(false);
     },
-    forget: () => void keptDraft(id).clear(db, profileId).catch(console.warn),
+    forget: () => keepDraft(db, keptDraft(id), profileId, undefined),
   };
 }

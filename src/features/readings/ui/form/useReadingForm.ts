@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { commit } from '@/shared/db/commit';
+import { keepDraft } from '@/shared/db/keepDraft';
 import { useMinute } from '@/shared/hooks/useClock';
 import { useDb } from '@/shared/hooks/useDb';
 import { changedFields } from '@/shared/utils/canonicalJson';
@@ -47,11 +48,7 @@ export function useReadingForm({ fresh, kept, stored, pastSlots }: FormStart): R
     if (typed === opened) return;
     // A resumed draft keeps the time at which it was written.
     const draft = { ...typed, takenAt: typed.takenAt ?? toZonedTime(Date.now()) };
-    const memory = keptDraft(readingId);
-    // The form still holds everything if this fails, and Save reports a failing disk.
-    (unsaved ? memory.write(db, { opened, draft }, profileId) : memory.clear(db, profileId)).catch(
-      console.warn,
-    );
+    keepDraft(db, keptDraft(readingId), profileId, unsaved ? { opened, draft } : undefined);
   }, [db, profileId, readingId, opened, typed, unsaved]);
 
   const takenAt = typed.takenAt ?? toZonedTime(now);
