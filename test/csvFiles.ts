@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { previewImport } from '@/features/import/application/previewImport';
 import { readSheet } from '@/features/import/domain/sheet';
-import { describeSlot } from '@/features/readings/domain/wording';
+import { describeTiming } from '@/features/readings/domain/wording';
 
 import { testLogbook } from './database';
 
@@ -19,10 +19,10 @@ export async function previewOf(text: string, choices = {}) {
 }
 
 /** "2026-05-18 07:10 104 | Fasting | a note | #tag", in mg/dL. */
-export const inBrief = ({ takenAt, values, note, tags, ...slot }) =>
+export const inBrief = ({ takenAt, values, note, tags, ...timing }) =>
   [
     `${takenAt.slice(0, 10)} ${takenAt.slice(11, 16)} ${values.mgdl ?? values.offScale}`,
-    describeSlot(slot),
+    describeTiming(timing),
     note,
     ...tags.map((tag) => `#${tag}`),
   ]

@@ -79,12 +79,12 @@ export function randomReadings({
   const random = seededRandom(seed);
   const between = (low: number, high: number) => Math.round(low + random() * (high - low));
   const pick = (list) => list[Math.floor(random() * list.length)];
-  const sugar = (low: number, high: number, slot) => ({
+  const sugar = (low: number, high: number, timing) => ({
     values:
       random() < 0.004
         ? { offScale: pick(['HI', 'LO']) }
         : { mgdl: random() < 0.03 ? between(45, 69) : between(low, high) },
-    ...slot,
+    ...timing,
   });
   const pressure = () => ({
     type: 'bp',

@@ -2,7 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import { backupDueSince } from '@/features/backup/application/backupDue';
 import { loadHero, loadOtherLatest, type Hero } from '@/features/home/application/latest';
-import { loadDoses, type Cabinet } from '@/features/medicines/application/loadDoses';
+import { loadDoses, type MedicinesAndDoses } from '@/features/medicines/application/loadDoses';
 import type { Profile } from '@/features/profiles/domain/profile';
 import { keptDraft } from '@/features/readings/application/formMemory';
 import type { LoggedReading, ReadingType } from '@/features/readings/domain/reading';
@@ -18,7 +18,7 @@ type ProfileQuery<Result> = [key: QueryKey, load: (db: Db, profile: Profile) => 
 interface UpperHalf {
   hero?: Hero;
   unfinishedType?: ReadingType;
-  cabinet: Cabinet;
+  cabinet: MedicinesAndDoses;
 }
 
 interface LowerHalf {

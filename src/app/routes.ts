@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Period } from '@/features/readings/domain/period';
-import type { ReadingType, SugarSlot } from '@/features/readings/domain/reading';
+import type { ReadingType, SugarTiming } from '@/features/readings/domain/reading';
 import type { Day } from '@/shared/utils/days';
 
 // A screen gets its route's parameters as props. In a browser they come from the address,
@@ -15,7 +15,7 @@ export type TabRoutes = {
 };
 
 export type PageRoutes = {
-  AddReading: (SugarSlot & { type?: ReadingType; day?: Day }) | undefined;
+  AddReading: (SugarTiming & { type?: ReadingType; day?: Day }) | undefined;
   EditReading: { id: string };
   MedicineForm: { id?: string } | undefined;
   Medicine: { id: string };

@@ -1,4 +1,4 @@
-import { keepHealthLinked } from '@/features/health/application/exchange';
+import { keepHealthLinked } from '@/features/health/application/importAndSend';
 import { healthBridge } from '@/features/health/application/healthBridge';
 import { phoneHealth } from '@/features/health/infrastructure/phoneHealth';
 import { HealthScreen } from '@/features/health/ui/screens/HealthScreen';

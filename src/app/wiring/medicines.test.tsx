@@ -229,18 +229,20 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(navigateFor.mock.calls).toEqual([[asha.id, 'Doses', { day: DAY, ids }]]);
   });
 
-  test('a reminder to test sugar survives re-planning and opens the form with its slot', async () => {
+  test('a reminder to test sugar survives re-planning and opens the form with its timing', async () => {
     await startWith([]);
-    const slot = { context: 'afterMeal', meal: 'lunch', hoursAfter: 2 };
-    await remindToTest(db, profile.id, { at: Date.now() + HOUR_MS, slot });
-    expect(await remindToTest(db, profile.id, { at: Date.now() + 2 * HOUR_MS, slot })).toBe('set');
+    const timing = { context: 'afterMeal', meal: 'lunch', hoursAfter: 2 };
+    await remindToTest(db, profile.id, { at: Date.now() + HOUR_MS, timing });
+    expect(await remindToTest(db, profile.id, { at: Date.now() + 2 * HOUR_MS, timing })).toBe(
+      'set',
+    );
     await openApp();
     expect(timesOn(DAY)).toEqual(['09:59']);
     const [reminder] = ringAt('09:59');
     expect(reminder.content.categoryIdentifier).toBeUndefined();
     await tap(reminder);
     expect(navigateFor).toHaveBeenCalledWith(profile.id, 'AddReading', {
-      ...slot,
+      ...timing,
       type: 'glucose',
     });
   });
@@ -360,7 +362,7 @@ test('a test reminder asks for permission, rings in the open app and tells of a 
   expect(ringAt('08:00').map(({ content }) => content.title)).toEqual(['Test reminder']);
   expect(await system.handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
   system.permission = PERMISSIONS.denied;
-  expect(await remindToTest(db, profile.id, { at: Date.now() + HOUR_MS, slot: {} })).toBe(
+  expect(await remindToTest(db, profile.id, { at: Date.now() + HOUR_MS, timing: {} })).toBe(
     'refused',
   );
 });

@@ -1,4 +1,4 @@
-import { FoodPicker } from '@/features/learn/ui/components/FoodPicker';
+import { FoodPicker } from '@/features/foods/ui/components/FoodPicker';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import type { TestReminder } from '@/features/readings/domain/testReminder';
 import type { FormExtras } from '@/features/readings/ui/form/ReadingForm';

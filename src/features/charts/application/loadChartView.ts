@@ -89,7 +89,7 @@ export async function loadChartView(
     units,
     summary,
     series,
-    targets: targetsInUse(type, profile.targets, units, sugar?.slots ?? []),
+    targets: targetsInUse(type, profile.targets, units, sugar?.timings ?? []),
     earlierDay: summary.count === 0 ? await lastDayUpTo(db, profile, request) : undefined,
     sugar,
     timeOfDay,

@@ -2,9 +2,9 @@ import type { Targets } from '@/features/profiles/domain/targets';
 import { KINDS } from '@/features/readings/domain/kinds';
 import type { TargetBand } from '@/features/readings/domain/kinds/kind';
 import { describeSugarTarget } from '@/features/readings/domain/kinds/sugar';
-import { CONTEXTS, type ReadingType, type SugarSlot } from '@/features/readings/domain/reading';
+import { CONTEXTS, type ReadingType, type SugarTiming } from '@/features/readings/domain/reading';
 import { formatStored, withUnit, type Scale, type Units } from '@/features/readings/domain/scale';
-import { describeSlot, mainScale } from '@/features/readings/domain/wording';
+import { describeTiming, mainScale } from '@/features/readings/domain/wording';
 
 export interface ChartTargets {
   /** To shade, in the stored unit. Each is right for every point of its line. */
@@ -31,25 +31,29 @@ function describeBands(bands: readonly TargetBand[], scale: Scale): string {
 }
 
 /** Only the two-hour reading can have a target apart from its context's. */
-function ownSlot({ context = 'random', hoursAfter }: SugarSlot, targets: Targets): SugarSlot {
+function ownTiming({ context = 'random', hoursAfter }: SugarTiming, targets: Targets): SugarTiming {
   const apart = hoursAfter === 2 && targets.glucoseTwoHourMax !== undefined;
   return { context, hoursAfter: apart ? hoursAfter : undefined };
 }
 
-function sugarTargets(targets: Targets, units: Units, slots: readonly SugarSlot[]): ChartTargets {
+function sugarTargets(
+  targets: Targets,
+  units: Units,
+  timings: readonly SugarTiming[],
+): ChartTargets {
   const order = Object.keys(CONTEXTS);
-  const rank = ({ context = 'random', hoursAfter }: SugarSlot): number =>
+  const rank = ({ context = 'random', hoursAfter }: SugarTiming): number =>
     order.indexOf(context) + (hoursAfter ? 0.5 : 0);
   const inUse = new Map<string, { names: Set<string | undefined>; bands: TargetBand[] }>();
-  for (const slot of slots
-    .map((each) => ownSlot(each, targets))
+  for (const timing of timings
+    .map((each) => ownTiming(each, targets))
     .sort((a, b) => rank(a) - rank(b))) {
-    const words = describeSugarTarget(targets, units, slot);
+    const words = describeSugarTarget(targets, units, timing);
     const target = inUse.get(words) ?? {
       names: new Set(),
-      bands: KINDS.glucose.targetBands?.(targets, slot) ?? [],
+      bands: KINDS.glucose.targetBands?.(targets, timing) ?? [],
     };
-    target.names.add(describeSlot(slot));
+    target.names.add(describeTiming(timing));
     inUse.set(words, target);
   }
   const shared = inUse.size === 1;
@@ -63,14 +67,14 @@ function sugarTargets(targets: Targets, units: Units, slots: readonly SugarSlot[
   };
 }
 
-/** What to draw behind one type's points. `slots` are those of the sugar readings shown. */
+/** What to draw behind one type's points. `timings` are those of the sugar readings shown. */
 export function targetsInUse(
   type: ReadingType,
   targets: Targets,
   units: Units,
-  slots: readonly SugarSlot[],
+  timings: readonly SugarTiming[],
 ): ChartTargets {
-  if (type === 'glucose') return sugarTargets(targets, units, slots);
+  if (type === 'glucose') return sugarTargets(targets, units, timings);
   const bands = KINDS[type].targetBands?.(targets, {}) ?? [];
   return {
     bands,

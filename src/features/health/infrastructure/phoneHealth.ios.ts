@@ -16,7 +16,7 @@ import {
   type FilterForSamples,
 } from '@kingstinct/react-native-healthkit';
 
-import { MMHG_PER_KPA } from '@/features/meters/domain/meterRecord';
+import { MMHG_PER_KPA } from '@/features/readings/domain/kinds/pressure';
 import type { Reading, SugarContext } from '@/features/readings/domain/reading';
 import { localDay } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';

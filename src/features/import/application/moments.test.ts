@@ -118,7 +118,7 @@ describe('hours and minutes in columns of their own', () => {
     expect(await onTheDay(text)).toEqual(['07:30 104', '19:05 150']);
   });
 
-  test('each slot may have its pair, and an hour may stand alone', async () => {
+  test('each timing may have its pair, and an hour may stand alone', async () => {
     expect(await onTheDay('Date,Hr,Min,Fasting,Hr,Min,PP\n2026-05-18,7,5,104,14,0,150')).toEqual([
       '07:05 104 | Fasting',
       '14:00 150 | After meal',
@@ -135,7 +135,7 @@ describe('hours and minutes in columns of their own', () => {
 });
 
 describe('times without AM or PM', () => {
-  const SLOTS = 'Date,Time,Fasting,Time,After lunch,Time,Bedtime';
+  const TIMINGS = 'Date,Time,Fasting,Time,After lunch,Time,Bedtime';
   const clocksIn = async (text) => (await onTheDay(text)).map((reading) => reading.slice(0, 5));
 
   test.each([
@@ -146,7 +146,7 @@ describe('times without AM or PM', () => {
     ['0:30,104,2:30,150,10:00,130', ['00:30', '02:30', '10:00']],
     ['7:30 PM,104,2:30,150,10:00,130', ['19:30', '02:30', '10:00']],
   ])('%p is at %p', async (cells, clocks) => {
-    expect(await clocksIn(`${SLOTS}\n18/05/2026,${cells}`)).toEqual(clocks);
+    expect(await clocksIn(`${TIMINGS}\n18/05/2026,${cells}`)).toEqual(clocks);
   });
 
   test.each([

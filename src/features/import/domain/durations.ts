@@ -38,7 +38,7 @@ const isClock = (cell: string): boolean => readTimeCell(cell) !== undefined && !
 /** A column of lengths of time, whose "2h" and "1:30" would pass for times of day. */
 export function holdsDurations(column: Column): boolean {
   const { heading, samples } = column;
-  // "2 hours after lunch" names a slot, and "24 hrs" a clock.
+  // "2 hours after lunch" names a timing, and "24 hrs" a clock.
   const words = wordsOf(column).replace(/(\d+ )+[^ ]+ ?/g, '');
   if (SUGAR_WORDS.occurIn(words) || unitsIn(heading).length > 0) return false;
   if (!most(samples, (cell) => readHours(cell) !== undefined)) return false;

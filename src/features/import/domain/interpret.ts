@@ -6,7 +6,7 @@ import { ownColumns, ownRowReader } from './ownRows';
 import { remarksReader, type WordMatches } from './remarks';
 import { proposeRoles, type Role } from './roles';
 import { cellOf } from './rows';
-import { settleDayOrder, settleUnit, type DayOrderSettling, type UnitSettling } from './settle';
+import { settleDayOrder, settleUnit, type DayOrderInference, type UnitInference } from './settle';
 import type { Sheet } from './sheet';
 import { sugarRowReader } from './sugarRows';
 
@@ -23,15 +23,15 @@ export type Question = 'dateColumn' | 'sugarColumn' | 'dayOrder' | 'unit';
 export interface Interpretation {
   /** Unset for the app's own export, whose columns are known. */
   roles?: readonly Role[];
-  dayOrder?: DayOrderSettling;
-  unit?: UnitSettling;
+  dayOrder?: DayOrderInference;
+  unit?: UnitInference;
   /** What must be answered before any row can be read. */
   questions: Question[];
   readRow?: RowReader;
 }
 
 // Where the order makes no difference, any will do.
-const orderToUse = (file: DayOrderSettling | undefined, choices: Choices): DayOrder | undefined =>
+const orderToUse = (file: DayOrderInference | undefined, choices: Choices): DayOrder | undefined =>
   file ? (choices.dayOrder ?? file.settled) : 'dayFirst';
 
 /** Works out how to read a sheet, and guesses nothing that could change a date or a value. */

@@ -65,9 +65,9 @@ export function layoutOf({ columns }: Sheet, roles: readonly Role[]): Layout {
     if (clocks.length === 1 && !amongSugar && !timedByDuration) return undefined;
     const sharing = sugarAt.filter((one) => partnerOf(one, clocks, firstSugar) === clockAt);
     const owner = sharing.filter((one) => one < clockAt).at(-1) ?? sharing[0];
-    const slotOf = (one = at): string =>
+    const timingOf = (one = at): string =>
       JSON.stringify(readHeading(columns[one]?.heading ?? '').meaning);
-    return slotOf(owner) === slotOf(at) ? undefined : owner;
+    return timingOf(owner) === timingOf(at) ? undefined : owner;
   }
 
   const sugar = columns.flatMap((column, at): SugarColumn[] => {

@@ -7,7 +7,7 @@ export interface Found {
   entry: ReadingEntry;
   /** What the file left unsaid, and the preview must own up to. */
   timeAssumed?: boolean;
-  /** For a time without AM or PM: moved by its slot, or left with nothing to say which. */
+  /** For a time without AM or PM: moved by its timing, or left with nothing to say which. */
   halfOfDay?: 'moved' | 'unsure';
   dateFromAbove?: boolean;
   /** Context words that nobody has matched. They are kept as tags. */

@@ -1,4 +1,4 @@
-import { slotFor, type SugarSlot } from '@/features/readings/domain/reading';
+import { timingFor, type SugarTiming } from '@/features/readings/domain/reading';
 import { MAX_TAG_LENGTH, tagKey, tidyTags } from '@/features/readings/domain/tags';
 import { characterCount } from '@/shared/utils/text';
 
@@ -23,7 +23,7 @@ import { OTHER_MEASURE_WORDS, RECORD_KIND_WORDS, SUGAR_WORDS } from './words/hea
 import { plainWords, remembering } from './words/phrases';
 
 /** What the person says that a strange word means. */
-export type WordMatch = SugarSlot | 'notSugar';
+export type WordMatch = SugarTiming | 'notSugar';
 /** By the word's `tagKey`. */
 export type WordMatches = ReadonlyMap<string, WordMatch>;
 
@@ -155,12 +155,12 @@ export function remarksReader(
     };
 
     // What the context cannot hold stays with the reading, so that no word is lost.
-    const slot = slotFor('glucose', meaning);
+    const timing = timingFor('glucose', meaning);
     const held = (one: Meaning | undefined): boolean =>
       one !== undefined &&
       (one.context
-        ? one.context === slot.context
-        : !one.roughTime && (!one.meal || one.meal === slot.meal));
+        ? one.context === timing.context
+        : !one.roughTime && (!one.meal || one.meal === timing.meal));
     const kept = words.filter(({ from }, at) => from !== 'kind' && !held(meanings[at]));
     const isSentence = ({ text, from }: Word): boolean =>
       from === 'mark' && characterCount(text) > MAX_TAG_LENGTH;

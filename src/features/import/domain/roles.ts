@@ -71,7 +71,7 @@ export function headingSaysSugar({ heading }: Column): boolean {
 }
 
 /** `named`: by a word or a unit. The others are like "Fasting", "Morning" and "Result". */
-function sugarClaim(column: Column): 'named' | 'slot' | 'timeOfDay' | 'vague' | undefined {
+function sugarClaim(column: Column): 'named' | 'timing' | 'timeOfDay' | 'vague' | undefined {
   const { heading, samples } = column;
   const words = wordsOf(column);
   const { meaning, understood } = readHeading(heading);
@@ -94,7 +94,7 @@ function sugarClaim(column: Column): 'named' | 'slot' | 'timeOfDay' | 'vague' | 
       unitIn(heading) === 'mmol' && most(amounts, (amount) => amount < KETONE_CEILING_MMOL);
     return understood || !ketoneSized ? 'named' : undefined;
   }
-  if (understood && meaning.context) return 'slot';
+  if (understood && meaning.context) return 'timing';
   if ((understood && saysWhen(meaning)) || readTime(heading)) return 'timeOfDay';
   const vague = understood && VALUE_WORDS.occurIn(words);
   return vague || most(samples, (cell) => readSugarCell(cell)?.unit) ? 'vague' : undefined;
@@ -172,9 +172,9 @@ function sugarColumns(columns: readonly Column[], candidates: number[]): number[
   );
   const having = (...wanted: string[]): number[] =>
     candidates.filter((at) => wanted.includes(claims[at] ?? ''));
-  if (having('named').length > 0) return having('named', 'slot');
-  const slots = having('slot', 'timeOfDay');
-  return slots.length > 0 ? slots : having('vague').slice(0, 1);
+  if (having('named').length > 0) return having('named', 'timing');
+  const timings = having('timing', 'timeOfDay');
+  return timings.length > 0 ? timings : having('vague').slice(0, 1);
 }
 
 /** Proposes what each column holds, from its heading and its cells. */

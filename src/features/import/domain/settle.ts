@@ -8,19 +8,19 @@ import { cellOf } from './rows';
 import type { Sheet } from './sheet';
 import { remembering } from './words/phrases';
 
-/** Something that the whole file shares. It is unset in a `Settling` where the file cannot say. */
-export interface Settling<Value> {
+/** Something that the whole file shares. `settled` is unset where the file cannot say. */
+export interface Inference<Value> {
   settled?: Value;
   options: Value[];
 }
 
-export type DayOrderSettling = Settling<DayOrder> & { example: string; days: WrittenDate };
+export type DayOrderInference = Inference<DayOrder> & { example: string; days: WrittenDate };
 
 /** Undefined where the order makes no difference, as with 2026-03-04 or 4 March. */
 export function settleDayOrder(
   cells: Iterable<string>,
   heading: string,
-): DayOrderSettling | undefined {
+): DayOrderInference | undefined {
   const texts = new Set<string>();
   for (const cell of cells) texts.add(splitMoment(cell).date);
   const dates = [...texts]
@@ -61,7 +61,7 @@ export function settleDayOrder(
   return { settled, options, example: example.text, days: example.days };
 }
 
-export type UnitSettling = Settling<FileUnit>;
+export type UnitInference = Inference<FileUnit>;
 
 // One typing slip in twenty does not make a file mixed; such rows are reported one by one.
 const AGREEMENT = 0.95;
@@ -86,7 +86,7 @@ export function settleUnit(
   { rows, title }: Sheet,
   { sugar }: Layout,
   readRemarks: RemarksReader,
-): UnitSettling | undefined {
+): UnitInference | undefined {
   const read = remembering(readSugarCell);
   const headingUnits = new Set(sugar.flatMap(({ headingUnit }) => headingUnit ?? []));
   const named = new Set<FileUnit | undefined>(headingUnits);

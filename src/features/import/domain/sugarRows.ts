@@ -1,6 +1,6 @@
 import { noteProblem, timeProblem } from '@/features/readings/domain/entryChecks';
 import { typicalClock } from '@/features/readings/domain/habit';
-import { slotFor } from '@/features/readings/domain/reading';
+import { timingFor } from '@/features/readings/domain/reading';
 import { tagsProblem } from '@/features/readings/domain/tags';
 import { MINUTE_MS, minuteOfDay } from '@/shared/utils/days';
 
@@ -91,9 +91,9 @@ export function sugarRowReader(sheet: Sheet, layout: Layout, settings: Settings)
     );
     const problem = timeProblem(takenAt, settings.now) ?? noteProblem(note) ?? tagsProblem(tags);
     if (problem) return { problem };
-    const slot = slotFor('glucose', meaning);
+    const timing = timingFor('glucose', meaning);
     return {
-      entry: { type: 'glucose', takenAt, values, ...slot, note: note || undefined, tags },
+      entry: { type: 'glucose', takenAt, values, ...timing, note: note || undefined, tags },
       timeAssumed: !written,
       halfOfDay: placed?.halfOfDay,
       dateFromAbove,

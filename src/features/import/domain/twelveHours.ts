@@ -28,7 +28,7 @@ export function mayBeTwelveHour({ columns, rows }: Sheet, { sugar, columnsWith }
   );
 }
 
-// Each slot falls within the twelve hours that start at its hour here.
+// Each timing falls within the twelve hours that start at its hour here.
 const MEAL_FROM: Record<Meal, number> = { breakfast: 3, lunch: 7, dinner: 15 };
 const FROM = { morning: 1, noon: 7, afternoon: 12, night: 18 };
 
@@ -48,11 +48,11 @@ function earliestHour({ context, meal, roughTime }: Meaning, written: number): n
 
 interface PlacedTime {
   time: TimeOfDay;
-  /** Unset where the slot agrees with the time as it is written. */
+  /** Unset where the timing agrees with the time as it is written. */
   halfOfDay?: Found['halfOfDay'];
 }
 
-/** Puts a time that has no AM or PM in the half of the day that its slot belongs to. */
+/** Puts a time that has no AM or PM in the half of the day that its timing belongs to. */
 export function placeInDay(time: TimeOfDay, meaning: Meaning): PlacedTime {
   const hour = Math.floor(time.sinceMidnightMs / HOUR_MS);
   const from = earliestHour(meaning, hour);

@@ -3,10 +3,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { addDays, type Day } from '@/shared/utils/days';
 
-import { loadDoses, type Cabinet } from '../application/loadDoses';
+import { loadDoses, type MedicinesAndDoses } from '../application/loadDoses';
 
 /** The open profile's medicines, and their doses on the `days` days that end on `to`. */
-export function useDoses(days: number, to: Day): UseQueryResult<Cabinet> {
+export function useDoses(days: number, to: Day): UseQueryResult<MedicinesAndDoses> {
   const from = addDays(to, 1 - days);
   // A dose's moment depends on the time zone.
   const offset = new Date().getTimezoneOffset();

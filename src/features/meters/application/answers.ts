@@ -10,7 +10,7 @@ import { Refusal } from '@/shared/utils/errors';
 import type { KnownMeter } from '../domain/meter';
 import type { MeterRecord } from '../domain/meterRecord';
 import { changeMeter } from './knownMeters';
-import { takeIn, type Intake } from './takeIn';
+import { saveOrHold, type Intake } from './saveOrHold';
 
 function release(meter: KnownMeter, records: readonly MeterRecord[]): void {
   const released = new Set(records.map(({ sourceId }) => sourceId));
@@ -29,7 +29,7 @@ export function answerUser(
       meter.isOwnUser[answer.user] = answer.own;
       const records = meter.held.filter(({ user }) => user === answer.user);
       release(meter, records);
-      return takeIn(trx, profileId, meter, records);
+      return saveOrHold(trx, profileId, meter, records);
     }),
   );
 }
@@ -47,7 +47,7 @@ export async function saveHeld(
     changeMeter(trx, profileId, meterId, (meter) => {
       release(meter, records);
       const dated = records.map((record) => ({ ...record, doubt: undefined }));
-      return takeIn(trx, profileId, meter, dated);
+      return saveOrHold(trx, profileId, meter, dated);
     }),
   );
 }

@@ -7,7 +7,7 @@ import { fetchPressure } from './fetchPressure';
 import { fetchSugar } from './fetchSugar';
 import { changeMeter, rememberMeter } from './knownMeters';
 import type { MeterRadio } from './meterRadio';
-import { collectFromOthers, takeIn, type Intake } from './takeIn';
+import { collectFromOthers, saveOrHold, type Intake } from './saveOrHold';
 import { Inbox, type Transfer, type TransferEnd } from './transfer';
 
 export interface ImportProgress extends Intake {
@@ -44,7 +44,7 @@ export async function importFromMeter(
     await rememberMeter(trx, profileId, meter);
     return changeMeter(trx, profileId, meter.id, async (known) => ({
       bookmark: known.bookmark,
-      collected: await takeIn(
+      collected: await saveOrHold(
         trx,
         profileId,
         known,
@@ -63,7 +63,9 @@ export async function importFromMeter(
     async save(arrivals) {
       if (arrivals.length === 0) return;
       const intake = await commit(db, (trx) =>
-        changeMeter(trx, profileId, meter.id, (known) => takeIn(trx, profileId, known, arrivals)),
+        changeMeter(trx, profileId, meter.id, (known) =>
+          saveOrHold(trx, profileId, known, arrivals),
+        ),
       );
       report({ ...withIntake(progress, intake), received: progress.received + arrivals.length });
     },

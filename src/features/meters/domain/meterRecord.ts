@@ -1,4 +1,4 @@
-import { PULSE_SCALE } from '@/features/readings/domain/kinds/pressure';
+import { MMHG_PER_KPA, PULSE_SCALE } from '@/features/readings/domain/kinds/pressure';
 import type { ReadingEntry, ReadingValues, SugarContext } from '@/features/readings/domain/reading';
 import { SUGAR_SCALES } from '@/features/readings/domain/scale';
 import { timeProblem } from '@/features/readings/domain/entryChecks';
@@ -24,7 +24,6 @@ export interface MeterRecord extends ReadingEntry {
   doubt?: Doubt;
 }
 
-export const MMHG_PER_KPA = 7.50062;
 const LONG_AGO_MS = 2 * 365 * DAY_MS;
 
 function timeOf(time: WallTime | undefined, now: number): Pick<MeterRecord, 'takenAt' | 'doubt'> {

@@ -11,7 +11,7 @@ import {
   type ImportProgress,
 } from '../application/importFromMeter';
 import { RadioError, type MeterRadio } from '../application/meterRadio';
-import type { Intake } from '../application/takeIn';
+import type { Intake } from '../application/saveOrHold';
 import type { TransferEnd } from '../application/transfer';
 import type { Meter } from '../domain/meter';
 

@@ -8,7 +8,7 @@ import { readLock } from '../infrastructure/lockStore';
 import { listProfiles } from '../infrastructure/profileTable';
 import { useActiveProfileId } from './activeProfile';
 
-export type Named = Pick<Profile, 'id' | 'name' | 'locked'>;
+export type ProfileIdentity = Pick<Profile, 'id' | 'name' | 'locked'>;
 
 /** Fires with a profile's id after its PIN or fingerprint setting is set, changed or removed. */
 export const lockChanged = createSignal<string>();
@@ -17,7 +17,7 @@ export const lockChanged = createSignal<string>();
 export const useUnlockedId = create<{ id?: string }>(() => ({}));
 
 export interface PinRequest {
-  profile: Named;
+  profile: ProfileIdentity;
   /** Nothing opens a profile that was locked on another phone, until it has a PIN on this one. */
   opensWith: 'pin' | 'pinOrFingerprint' | 'nothing';
   answer: (granted: boolean) => void;
@@ -27,7 +27,7 @@ export const usePinRequest = create<{ request?: PinRequest }>(() => ({}));
 
 export const withdrawPinRequest = (): void => usePinRequest.getState().request?.answer(false);
 
-function ask(profile: Named, opensWith: PinRequest['opensWith']): Promise<boolean> {
+function ask(profile: ProfileIdentity, opensWith: PinRequest['opensWith']): Promise<boolean> {
   withdrawPinRequest();
   return new Promise((resolve) => {
     const request: PinRequest = {
@@ -52,12 +52,12 @@ export const hasPin = async (profileId: string): Promise<boolean> =>
  * True at once for the open profile and for an unlocked one. Otherwise it asks for the PIN in a
  * sheet, which iOS cannot show over another sheet: call it from a page.
  */
-export async function requestAccess(profile: Named): Promise<boolean> {
+export async function requestAccess(profile: ProfileIdentity): Promise<boolean> {
   if (!(await hasPin(profile.id))) return !profile.locked || ask(profile, 'nothing');
   return useUnlockedId.getState().id === profile.id || ask(profile, 'pinOrFingerprint');
 }
 
-export async function requestAccessToEach(profiles: readonly Named[]): Promise<boolean> {
+export async function requestAccessToEach(profiles: readonly ProfileIdentity[]): Promise<boolean> {
   for (const profile of profiles) if (!(await requestAccess(profile))) return false;
   return true;
 }
@@ -67,7 +67,7 @@ export const requestAccessToAll = async (db: Db): Promise<boolean> =>
   requestAccessToEach(await listProfiles(db));
 
 /** Asks for the PIN itself, even of the open profile, before its lock is changed. */
-export const confirmPin = async (profile: Named): Promise<boolean> =>
+export const confirmPin = async (profile: ProfileIdentity): Promise<boolean> =>
   !(await hasPin(profile.id)) || ask(profile, 'pin');
 
 export const lockAgain = (): void => useUnlockedId.setState({ id: undefined });

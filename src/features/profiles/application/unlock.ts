@@ -2,7 +2,7 @@ import { afterWrongTry, digitsOf, secondsToWait, type WrongTries } from '../doma
 import { checkFingerprint, fingerprintEnrolled } from '../infrastructure/fingerprint';
 import { readLock, writeLock } from '../infrastructure/lockStore';
 import { hashSecret } from '../infrastructure/secrets';
-import type { Named } from './access';
+import type { ProfileIdentity } from './access';
 
 export type SecretKind = 'pin' | 'recovery';
 
@@ -33,7 +33,7 @@ export async function trySecret(
   return right;
 }
 
-export async function tryFingerprint({ id, name }: Named): Promise<boolean> {
+export async function tryFingerprint({ id, name }: ProfileIdentity): Promise<boolean> {
   const lock = await readLock(id);
   if (!lock?.fingerprint || secondsToWait(lock, Date.now()) > 0) return false;
   return checkFingerprint(`Open ${name}’s logbook`);

@@ -4,7 +4,7 @@ import { useAction } from '@/shared/hooks/useAction';
 import { Refusal } from '@/shared/utils/errors';
 import { countOf } from '@/shared/utils/numbers';
 
-import type { Named } from '../application/access';
+import type { ProfileIdentity } from '../application/access';
 import { tryFingerprint, trySecret, type SecretKind } from '../application/unlock';
 import { MAX_WRONG_TRIES, pinFault, secondsToWait } from '../domain/lock';
 import { useLockStatus } from './useLocks';
@@ -27,7 +27,11 @@ function onTick(notify: () => void): () => void {
 }
 
 /** The state behind every screen that takes a PIN or a recovery code. */
-export function useSecretCheck(profile: Named, kind: SecretKind, onRight: () => void): SecretCheck {
+export function useSecretCheck(
+  profile: ProfileIdentity,
+  kind: SecretKind,
+  onRight: () => void,
+): SecretCheck {
   const [typed, setTyped] = useState('');
   const status = useLockStatus(profile.id);
   const secondsLeft = useSyncExternalStore(onTick, () =>

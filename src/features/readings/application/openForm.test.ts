@@ -24,14 +24,14 @@ test.each([
   ['2026-03-12', { context: 'beforeMeal', meal: 'dinner' }, undefined],
   ['2026-03-12', { context: 'bedtime' }, undefined],
   ['2026-03-12', { context: 'random' }, undefined],
-])('the grid cell of %s for %j starts at %s', async (day, slot, expected) => {
+])('the grid cell of %s for %j starts at %s', async (day, timing, expected) => {
   const lunch = aReading({
     takenAt: '2026-03-01T15:10:00.000+00:00',
     context: 'afterMeal',
     meal: 'lunch',
   });
   const { db } = await testLogbook({ readings: [lunch] });
-  const { fresh } = await openNewReading(db, inMgdl, { day, ...slot });
+  const { fresh } = await openNewReading(db, inMgdl, { day, ...timing });
   expect(fresh.takenAt?.slice(0, 16)).toBe(expected);
 });
 

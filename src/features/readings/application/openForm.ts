@@ -3,15 +3,15 @@ import type { Db } from '@/shared/db/tables';
 import { clockOf, dayOf, localInstant, toZonedTime, type Day } from '@/shared/utils/days';
 
 import { blankDraft, carryChanges, draftOf, type ReadingDraft } from '../domain/draft';
-import { isLongPast, usualClock, type PastSlot } from '../domain/habit';
-import { slotFor, type Reading, type ReadingType, type SugarSlot } from '../domain/reading';
+import { isLongPast, usualClock, type PastTiming } from '../domain/habit';
+import { timingFor, type Reading, type ReadingType, type SugarTiming } from '../domain/reading';
 import { unitsOf } from '../domain/wording';
-import { recentSugarSlots } from '../infrastructure/habitQueries';
+import { recentSugarTimings } from '../infrastructure/habitQueries';
 import { findReading, latestReadings } from '../infrastructure/readingQueries';
 import { keptDraft, lastTypeUsed, type KeptDraft } from './formMemory';
 
 /** What a grid cell or a test reminder already knows about the reading. */
-export interface Prefill extends SugarSlot {
+export interface Prefill extends SugarTiming {
   type?: ReadingType;
   day?: Day;
 }
@@ -22,7 +22,7 @@ export interface FormStart {
   kept?: KeptDraft;
   /** Set when a reading is being edited. */
   stored?: Reading;
-  pastSlots: PastSlot[];
+  pastTimings: PastTiming[];
 }
 
 /** A number stays in the unit in which it was typed. One not yet typed takes today's unit. */
@@ -41,22 +41,22 @@ function resumeEdit({ opened, draft }: KeptDraft, stored: Reading, profile: Prof
 export async function openNewReading(
   db: Db,
   profile: Profile,
-  { type, day, ...slot }: Prefill,
+  { type, day, ...timing }: Prefill,
 ): Promise<FormStart> {
-  const pastSlots = await recentSugarSlots(db, profile);
+  const pastTimings = await recentSugarTimings(db, profile);
   const chosenType =
-    type ?? (slot.context ? 'glucose' : await lastTypeUsed.read(db, profile.id)) ?? 'glucose';
-  const fresh = { ...blankDraft(chosenType, profile), ...slotFor(chosenType, slot) };
+    type ?? (timing.context ? 'glucose' : await lastTypeUsed.read(db, profile.id)) ?? 'glucose';
+  const fresh = { ...blankDraft(chosenType, profile), ...timingFor(chosenType, timing) };
   const [lastHba1c] = await latestReadings(db, profile.id, ['hba1c']);
   if (lastHba1c) fresh.units = unitsOf(lastHba1c, profile);
   const now = toZonedTime(Date.now());
   if (
     day &&
-    (day < dayOf(now) || (day === dayOf(now) && isLongPast(pastSlots, slot, clockOf(now))))
+    (day < dayOf(now) || (day === dayOf(now) && isLongPast(pastTimings, timing, clockOf(now))))
   )
-    fresh.takenAt = toZonedTime(localInstant(day, usualClock(pastSlots, slot)));
+    fresh.takenAt = toZonedTime(localInstant(day, usualClock(pastTimings, timing)));
   const kept = await keptDraft().read(db, profile.id);
-  return { fresh, kept: kept && resumeNew(kept, profile), pastSlots };
+  return { fresh, kept: kept && resumeNew(kept, profile), pastTimings };
 }
 
 /** Null when the profile has no such reading. */
@@ -72,6 +72,6 @@ export async function openStoredReading(
     fresh: draftOf(stored, profile),
     kept: kept && resumeEdit(kept, stored, profile),
     stored,
-    pastSlots: [],
+    pastTimings: [],
   };
 }

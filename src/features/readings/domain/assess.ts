@@ -2,10 +2,10 @@ import type { Targets } from '@/features/profiles/domain/targets';
 
 import type { Category, Danger, Standing } from './category';
 import { KINDS } from './kinds';
-import type { LoggedReading, ReadingType, SugarSlot } from './reading';
+import type { LoggedReading, ReadingType, SugarTiming } from './reading';
 import { decide, type Facts, type Rule } from './rules';
 
-export type Assessable = Pick<LoggedReading, 'type' | 'values' | 'dayTotal'> & SugarSlot;
+export type Assessable = Pick<LoggedReading, 'type' | 'values' | 'dayTotal'> & SugarTiming;
 
 export function factsOf({ type, values, context, hoursAfter, dayTotal }: Assessable): Facts {
   const { fields, pairedWith } = KINDS[type];

@@ -57,7 +57,7 @@ describe('blood sugar', () => {
     ).toEqual(['Elevated', 'Normal', 'Normal', 'Normal']);
   });
 
-  test('the optional targets apply only to their own slot', () => {
+  test('the optional targets apply only to their own timing', () => {
     const targets = {
       glucoseTwoHourMax: mmol(6.4),
       glucoseBeforeMealMax: 126,

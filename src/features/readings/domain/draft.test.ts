@@ -1,7 +1,7 @@
 import { aProfile, aReading } from '@test/logbooks';
 
 import { blankDraft, checkDraft, draftOf, faultsToShow } from './draft';
-import { suggestSlot } from './habit';
+import { suggestTiming } from './habit';
 import { CONTEXTS } from './reading';
 import { storedReadingSchema } from './readingSchema';
 import { completeTag, suggestTags } from './tagSuggestions';
@@ -145,7 +145,7 @@ describe('suggestions', () => {
 
   test('a habit needs two readings near the hour and a majority', () => {
     const fasting = [past('07:10', 'fasting'), past('06:40', 'fasting')];
-    const contextAt = (slots, clock) => suggestSlot(slots, clock).context;
+    const contextAt = (timings, clock) => suggestTiming(timings, clock).context;
     expect(contextAt(fasting, '07:00')).toBe('fasting');
     expect(contextAt(fasting, '10:00')).toBe('random');
     expect(contextAt(fasting.slice(1), '07:00')).toBe('random');
@@ -185,7 +185,7 @@ describe('suggestions', () => {
     expect(after('2026-03-05T10:30:00Z', 'beforeMeal')).toEqual([
       {
         at: Date.parse('2026-03-05T12:30:00Z'),
-        slot: { context: 'afterMeal', meal: 'lunch', hoursAfter: 2 },
+        timing: { context: 'afterMeal', meal: 'lunch', hoursAfter: 2 },
       },
     ]);
     expect(after('2026-03-05T12:00:00Z', 'fasting')).toEqual([]);

@@ -5,20 +5,20 @@ import { checkTypedNumber, noteProblem, timeProblem, type NumberFault } from './
 import { KINDS } from './kinds';
 import {
   MAX_KIND_LENGTH,
-  slotFor,
+  timingFor,
   type NumberKey,
   type OffScale,
   type ReadingEntry,
   type ReadingType,
   type ReadingValues,
-  type SugarSlot,
+  type SugarTiming,
 } from './reading';
 import { formatStored, type Units } from './scale';
 import { hasTag, tagsProblem, tidyTags } from './tags';
 import { unitsOf } from './wording';
 
 /** A reading as it stands in the form. */
-export interface ReadingDraft extends SugarSlot {
+export interface ReadingDraft extends SugarTiming {
   type: ReadingType;
   units: Units;
   numbers: Partial<Record<NumberKey, string>>;
@@ -75,7 +75,7 @@ export function draftOf(reading: ReadingEntry, personUnits: Units): ReadingDraft
     insulinKind,
     foodIds,
     takenAt,
-    ...slotFor(type, reading),
+    ...timingFor(type, reading),
     note,
     tags,
     typedTag: '',
@@ -165,7 +165,7 @@ export function checkDraft(
 
   if (Object.keys(faults).length > 0) return { faults };
   return {
-    entry: { type, takenAt, values, ...slotFor(type, draft), note: note || undefined, tags },
+    entry: { type, takenAt, values, ...timingFor(type, draft), note: note || undefined, tags },
   };
 }
 

@@ -1,14 +1,14 @@
 import { clockOf, DAY_MINUTES, minuteOfDay, type ClockTime } from '@/shared/utils/days';
 
 import {
-  slotFor,
+  timingFor,
   type Meal,
   type ReadingEntry,
   type SugarContext,
-  type SugarSlot,
+  type SugarTiming,
 } from './reading';
 
-export type PastSlot = SugarSlot & Pick<ReadingEntry, 'takenAt'>;
+export type PastTiming = SugarTiming & Pick<ReadingEntry, 'takenAt'>;
 
 const NEAR_MINUTES = 60;
 const FEWEST_FOR_A_HABIT = 2;
@@ -27,16 +27,16 @@ function usual<Value>(values: readonly Value[]): Value | undefined {
 }
 
 /** What the person usually logs within an hour of this time, otherwise Random. */
-export function suggestSlot(past: readonly PastSlot[], clock: ClockTime): SugarSlot {
+export function suggestTiming(past: readonly PastTiming[], clock: ClockTime): SugarTiming {
   const near = past.filter(
     ({ takenAt, context }) => context && minutesApart(clockOf(takenAt), clock) <= NEAR_MINUTES,
   );
-  const context = usual(near.map((slot) => slot.context)) ?? 'random';
-  const alike = near.filter((slot) => slot.context === context);
-  return slotFor('glucose', {
+  const context = usual(near.map((timing) => timing.context)) ?? 'random';
+  const alike = near.filter((timing) => timing.context === context);
+  return timingFor('glucose', {
     context,
-    meal: usual(alike.map((slot) => slot.meal)),
-    hoursAfter: usual(alike.map((slot) => slot.hoursAfter)),
+    meal: usual(alike.map((timing) => timing.meal)),
+    hoursAfter: usual(alike.map((timing) => timing.hoursAfter)),
   });
 }
 
@@ -52,21 +52,25 @@ const CONTEXT_TIMES: Partial<Record<SugarContext, ClockTime>> = {
 };
 
 /** For a reading whose time is not known, so that a day's readings keep their order. */
-export function typicalClock({ context, meal }: SugarSlot, roughly?: ClockTime): ClockTime {
+export function typicalClock({ context, meal }: SugarTiming, roughly?: ClockTime): ClockTime {
   if (context === 'afterMeal' && meal) return MEAL_TIMES[meal][1];
   if (meal && context !== 'fasting' && context !== 'bedtime') return MEAL_TIMES[meal][0];
   return roughly ?? (context && CONTEXT_TIMES[context]) ?? '12:00';
 }
 
-/** When the person last logged this slot, or else when it is typical; `past` is newest first. */
-export function usualClock(past: readonly PastSlot[], slot: SugarSlot): ClockTime {
-  const last = past.find(({ context, meal }) => context === slot.context && meal === slot.meal);
-  return last ? clockOf(last.takenAt) : typicalClock(slot);
+/** When the person last logged this timing, or else when it is typical; `past` is newest first. */
+export function usualClock(past: readonly PastTiming[], timing: SugarTiming): ClockTime {
+  const last = past.find(({ context, meal }) => context === timing.context && meal === timing.meal);
+  return last ? clockOf(last.takenAt) : typicalClock(timing);
 }
 
-/** Whether a reading for this slot of today is surely being written down afterwards. */
-export function isLongPast(past: readonly PastSlot[], slot: SugarSlot, now: ClockTime): boolean {
-  const hasItsHour = slot.meal !== undefined || slot.context === 'fasting';
-  const latest = Math.max(minuteOfDay(typicalClock(slot)), minuteOfDay(usualClock(past, slot)));
+/** Whether a reading for this timing of today is surely being written down afterwards. */
+export function isLongPast(
+  past: readonly PastTiming[],
+  timing: SugarTiming,
+  now: ClockTime,
+): boolean {
+  const hasItsHour = timing.meal !== undefined || timing.context === 'fasting';
+  const latest = Math.max(minuteOfDay(typicalClock(timing)), minuteOfDay(usualClock(past, timing)));
   return hasItsHour && minuteOfDay(now) - latest > LONG_PAST_MINUTES;
 }

@@ -61,14 +61,14 @@ export interface ReadingValues extends Partial<Record<NumberKey, number>> {
 }
 
 /** When, in relation to meals, sugar was measured. */
-export interface SugarSlot {
+export interface SugarTiming {
   context?: SugarContext;
   meal?: Meal;
   hoursAfter?: 1 | 2;
 }
 
 /** What a person, a file or a device says about a reading. */
-export interface ReadingEntry extends SugarSlot {
+export interface ReadingEntry extends SugarTiming {
   type: ReadingType;
   takenAt: ZonedTime;
   values: ReadingValues;
@@ -94,8 +94,11 @@ export interface LoggedReading extends Reading {
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_KIND_LENGTH = 200;
 
-/** Keeps only the parts of a slot that make sense for this type and context. */
-export function slotFor(type: ReadingType, { context, meal, hoursAfter }: SugarSlot): SugarSlot {
+/** Keeps only the parts of a timing that make sense for this type and context. */
+export function timingFor(
+  type: ReadingType,
+  { context, meal, hoursAfter }: SugarTiming,
+): SugarTiming {
   if (type !== 'glucose')
     return { context: undefined, meal: type === 'meal' ? meal : undefined, hoursAfter: undefined };
   return {

@@ -19,7 +19,7 @@ import {
   MAX_KIND_LENGTH,
   MEALS,
   READING_TYPES,
-  slotFor,
+  timingFor,
   SOURCES,
   type Meal,
   type Reading,
@@ -101,7 +101,7 @@ export const readingSchema = z
   .discriminatedUnion('type', [ofType(firstType), ...otherTypes.map(ofType)])
   .transform((reading): Reading => ({
     ...reading,
-    ...slotFor(reading.type, reading),
+    ...timingFor(reading.type, reading),
     note: reading.note || undefined,
     tags: tidyTags(reading.tags ?? []),
     tagsUpdatedAt: reading.tagsUpdatedAt ?? reading.updatedAt,

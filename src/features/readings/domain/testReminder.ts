@@ -1,10 +1,10 @@
 import { HOUR_MS } from '@/shared/utils/days';
 
-import type { ReadingEntry, SugarSlot } from './reading';
+import type { ReadingEntry, SugarTiming } from './reading';
 
 export interface TestReminder {
   at: number;
-  slot: SugarSlot & { hoursAfter: 1 | 2 };
+  timing: SugarTiming & { hoursAfter: 1 | 2 };
 }
 
 /** The after-meal tests that can still follow a meal or a before-meal reading. */
@@ -16,7 +16,7 @@ export function testRemindersAfter(
   return ([1, 2] as const)
     .map((hoursAfter): TestReminder => ({
       at: Date.parse(takenAt) + hoursAfter * HOUR_MS,
-      slot: { context: 'afterMeal', meal, hoursAfter },
+      timing: { context: 'afterMeal', meal, hoursAfter },
     }))
     .filter(({ at }) => at > now);
 }

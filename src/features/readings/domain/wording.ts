@@ -2,7 +2,7 @@ import { countOf } from '@/shared/utils/numbers';
 
 import { factsOf, type Assessable } from './assess';
 import { KINDS } from './kinds';
-import { CONTEXTS, MEALS, type ReadingEntry, type ReadingType, type SugarSlot } from './reading';
+import { CONTEXTS, MEALS, type ReadingEntry, type ReadingType, type SugarTiming } from './reading';
 import { formatStored, formatWithUnit, withUnit, type Scale, type Units } from './scale';
 
 /** The scale of the number that is charted and averaged. */
@@ -50,7 +50,7 @@ export function describeValue(reading: Assessable, units: Units): string {
 }
 
 /** "Fasting", "Before dinner", "2 h after lunch", or for a meal "Lunch". */
-export function describeSlot({ context, meal, hoursAfter }: SugarSlot): string | undefined {
+export function describeTiming({ context, meal, hoursAfter }: SugarTiming): string | undefined {
   if (context === 'beforeMeal') return `Before ${meal ?? 'meal'}`;
   if (context === 'afterMeal')
     return `${hoursAfter ? `${hoursAfter} h after` : 'After'} ${meal ?? 'meal'}`;
@@ -68,7 +68,7 @@ export function detailsOf(reading: Assessable, units: Units): string[] {
     );
   });
   return [
-    describeSlot(reading),
+    describeTiming(reading),
     ...otherNumbers,
     values.kind,
     values.foodIds?.length ? countOf(values.foodIds.length, 'portion') : undefined,

@@ -1,6 +1,6 @@
 import type { Db } from '@/shared/db/tables';
 
-import type { PastSlot } from '../domain/habit';
+import type { PastTiming } from '../domain/habit';
 import { matchingReadings, type Owner, type ReadingsQuery } from './filterSql';
 
 // About two weeks of a busy logbook: long enough for a habit, short enough to follow a new one.
@@ -11,7 +11,7 @@ const NOTES_OFFERED = 5;
 const newest = (query: ReadingsQuery, limit: number): ReadingsQuery =>
   query.orderBy('day', 'desc').orderBy('instant', 'desc').limit(limit);
 
-export async function recentSugarSlots(db: Db, owner: Owner): Promise<PastSlot[]> {
+export async function recentSugarTimings(db: Db, owner: Owner): Promise<PastTiming[]> {
   const rows = await newest(
     matchingReadings(db, owner, { types: ['glucose'] }),
     RECENT_SUGAR_READINGS,
@@ -25,7 +25,7 @@ export async function recentSugarSlots(db: Db, owner: Owner): Promise<PastSlot[]
         context: context ?? undefined,
         meal: meal ?? undefined,
         hoursAfter: hoursAfter ?? undefined,
-      }) as PastSlot,
+      }) as PastTiming,
   );
 }
 

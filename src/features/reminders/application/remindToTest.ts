@@ -1,3 +1,5 @@
+import type { SugarTiming } from '@/features/readings/domain/reading';
+import type { TestReminder } from '@/features/readings/domain/testReminder';
 import { commit } from '@/shared/db/commit';
 import { localState } from '@/shared/db/localState';
 import type { Db } from '@/shared/db/tables';
@@ -5,14 +7,14 @@ import { sameData } from '@/shared/utils/canonicalJson';
 import { Refusal } from '@/shared/utils/errors';
 
 import { isCurrent } from '../domain/plan';
-import type { Reminder, TestSlot } from '../domain/reminder';
+import type { Reminder } from '../domain/reminder';
 import { canRing } from './reminderScheduler';
 import { allowReminders, usePlanning, type ReminderSource } from './replanReminders';
 
 /** A reminder to test sugar; without a slot, a trial of the reminders themselves. */
 interface OneOff {
   at: number;
-  slot?: TestSlot;
+  slot?: SugarTiming;
 }
 
 /** `refused` means that notifications are off, so nothing rings until they are turned on. */
@@ -50,14 +52,14 @@ async function remindOnce(db: Db, profileId: string, wanted: OneOff): Promise<Ou
   return access && canRing(access) ? 'set' : 'refused';
 }
 
-/** `slot` is a `SugarSlot`. It replaces an earlier reminder for the same slot. */
+/** Replaces an earlier reminder for the same timing. */
 export async function remindToTest(
   db: Db,
   profileId: string,
-  wanted: Required<OneOff>,
+  { at, timing }: TestReminder,
 ): Promise<Outcome> {
-  if (wanted.at <= Date.now()) throw new Refusal('That time has already passed.');
-  return remindOnce(db, profileId, wanted);
+  if (at <= Date.now()) throw new Refusal('That time has already passed.');
+  return remindOnce(db, profileId, { at, slot: timing });
 }
 
 export async function sendTrialReminder(db: Db, profileId: string): Promise<Outcome> {

@@ -1,3 +1,4 @@
+import type { SugarTiming } from '@/features/readings/domain/reading';
 import type { Day } from '@/shared/utils/days';
 
 export const DOSE_ACTIONS = { taken: 'Taken', skipped: 'Skipped', snoozed: 'Snooze' };
@@ -11,11 +12,14 @@ export interface DoseSubject {
   ids: string[];
 }
 
-/** The sugar form's slot, which a reminder carries without reading it. */
-export type TestSlot = object;
+interface SugarTestSubject {
+  kind: 'sugarTest';
+  profileId: string;
+  /** Notifications that are already scheduled carry it under this name. */
+  slot: SugarTiming;
+}
 
-export type Subject =
-  DoseSubject | { kind: 'sugarTest'; profileId: string; slot: TestSlot } | { kind: 'notice' };
+export type Subject = DoseSubject | SugarTestSubject | { kind: 'notice' };
 
 export interface Reminder {
   /** Names one ring: a snoozed or moved dose gets a new id. */

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 
 import { Refusal } from '@/shared/utils/errors';
 
-import { markup } from '../domain/paper/markup';
+import { markup } from '../domain/doctorPage/markup';
 import { doctorPageHtml, MAX_PDF_READINGS } from './doctorPage';
 
 beforeEach(() => setNow('2026-06-07T12:00:00Z'));

@@ -1,5 +1,5 @@
 import { loadSeries } from '@/features/charts/application/loadSeries';
-import { FOODS } from '@/features/learn/infrastructure/foods';
+import { FOODS } from '@/features/foods/infrastructure/foods';
 import { adherenceBetween } from '@/features/medicines/application/adherenceBetween';
 import { stateOf } from '@/features/medicines/domain/medicine';
 import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
@@ -15,8 +15,8 @@ import { dayOf, localDay } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 import { countOf } from '@/shared/utils/numbers';
 
-import { documentHtml } from '../domain/paper/document';
-import type { ListedMedicine } from '../domain/paper/paper';
+import { documentHtml } from '../domain/doctorPage/document';
+import type { ListedMedicine } from '../domain/doctorPage/contents';
 import { loadTypeFigures } from './loadTypeFigures';
 
 /** More than a year at ten readings a day, and already well over a hundred pages. */

@@ -5,7 +5,7 @@ import {
   type Targets,
 } from '@/features/profiles/domain/targets';
 import { checkInScale } from '@/features/readings/domain/entryChecks';
-import type { SugarSlot } from '@/features/readings/domain/reading';
+import type { SugarTiming } from '@/features/readings/domain/reading';
 import {
   formatStored,
   plainScale,
@@ -22,7 +22,7 @@ interface TargetField {
   label: string;
   scale(units: Units): Scale;
   /** The readings whose ranges a sugar maximum moves. */
-  slot?: SugarSlot;
+  timing?: SugarTiming;
 }
 
 function sugarScale({ unitGlucose }: Units): Scale {
@@ -33,19 +33,23 @@ function sugarScale({ unitGlucose }: Units): Scale {
 
 export const TARGET_FIELDS: Record<TargetKey, TargetField> = {
   glucoseFastingMin: { label: 'Low below', scale: sugarScale },
-  glucoseFastingMax: { label: 'Fasting, up to', scale: sugarScale, slot: { context: 'fasting' } },
-  glucosePostMax: { label: 'After meal, below', scale: sugarScale, slot: { context: 'afterMeal' } },
+  glucoseFastingMax: { label: 'Fasting, up to', scale: sugarScale, timing: { context: 'fasting' } },
+  glucosePostMax: {
+    label: 'After meal, below',
+    scale: sugarScale,
+    timing: { context: 'afterMeal' },
+  },
   glucoseBeforeMealMax: {
     label: 'Before meal, up to',
     scale: sugarScale,
-    slot: { context: 'beforeMeal' },
+    timing: { context: 'beforeMeal' },
   },
   glucoseTwoHourMax: {
     label: '2 hours after, below',
     scale: sugarScale,
-    slot: { context: 'afterMeal', hoursAfter: 2 },
+    timing: { context: 'afterMeal', hoursAfter: 2 },
   },
-  glucoseBedtimeMax: { label: 'Bedtime, below', scale: sugarScale, slot: { context: 'bedtime' } },
+  glucoseBedtimeMax: { label: 'Bedtime, below', scale: sugarScale, timing: { context: 'bedtime' } },
   sysMax: { label: 'Systolic, below', scale: () => plainScale('mmHg', 90, 180) },
   diaMax: { label: 'Diastolic, below', scale: () => plainScale('mmHg', 50, 120) },
   weightGoal: { label: 'Weight goal', scale: (units) => WEIGHT_SCALES[units.unitWeight] },

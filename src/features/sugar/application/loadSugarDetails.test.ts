@@ -175,7 +175,7 @@ test('a chosen context narrows the figures, but the others can still be chosen',
   expect(await detailsOf(readings, { contexts: ['fasting'] })).toMatchObject({
     summary: { count: 1, numbers: { average: { amount: 90 } } },
     contextsInUse: ['fasting', 'afterMeal'],
-    slots: [{ context: 'fasting' }],
+    timings: [{ context: 'fasting' }],
   });
   expect((await detailsOf(readings, { contexts: ['bedtime'] })).summary.count).toBe(0);
 });

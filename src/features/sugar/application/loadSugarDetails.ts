@@ -1,6 +1,6 @@
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import type { DayRange } from '@/features/readings/domain/period';
-import type { LoggedReading, SugarContext, SugarSlot } from '@/features/readings/domain/reading';
+import type { LoggedReading, SugarContext, SugarTiming } from '@/features/readings/domain/reading';
 import { summaryOf, type Summary } from '@/features/readings/domain/summary';
 import type { Owner } from '@/features/readings/infrastructure/filterSql';
 import { pageOfReadings } from '@/features/readings/infrastructure/readingQueries';
@@ -9,7 +9,7 @@ import type { Db } from '@/shared/db/tables';
 import type { ContextFigures } from '../domain/contextFigures';
 import type { MealRise } from '../domain/mealRise';
 import { mealRises } from '../infrastructure/pairQueries';
-import { slotsInUse } from '../infrastructure/sugarQueries';
+import { timingsInUse } from '../infrastructure/sugarQueries';
 import { loadContextFigures } from './loadContextFigures';
 import { loadLows } from './loadLows';
 
@@ -23,7 +23,7 @@ export interface SugarDetails {
   contexts: ContextFigures[];
   /** Those that have readings, whichever is chosen. */
   contextsInUse: SugarContext[];
-  slots: SugarSlot[];
+  timings: SugarTiming[];
   rises: MealRise[];
   latestLows: LoggedReading[];
   /** The last one up to the end of the period, however old. */
@@ -37,9 +37,9 @@ export async function loadSugarDetails(
   filter: ReadingFilter & DayRange,
 ): Promise<SugarDetails> {
   const chosen = filter.contexts?.[0];
-  const [figures, slots, rises, latestLows, hba1c] = await Promise.all([
+  const [figures, timings, rises, latestLows, hba1c] = await Promise.all([
     loadContextFigures(db, owner, { ...filter, contexts: undefined }),
-    slotsInUse(db, owner, filter),
+    timingsInUse(db, owner, filter),
     !chosen || AROUND_MEALS.includes(chosen) ? mealRises(db, owner, filter) : [],
     loadLows(db, owner, filter, FIRST_LOWS),
     pageOfReadings(db, owner, { types: ['hba1c'], to: filter.to }, { limit: 1 }),
@@ -49,7 +49,7 @@ export async function loadSugarDetails(
     summary: chosen ? (contexts[0]?.summary ?? summaryOf([])) : figures.overall,
     contexts,
     contextsInUse: figures.contexts.map(({ context }) => context),
-    slots,
+    timings,
     rises,
     latestLows,
     hba1c: hba1c.readings[0],

@@ -8,8 +8,8 @@ import { gridPages } from './gridPages';
 import { logbookGrid } from './logbookGrid';
 
 const week = periodEnding('week', '2026-03-10');
-const sugar = (time, values, slot = {}) =>
-  aReading({ takenAt: `2026-03-${time}:00.000+05:30`, values, ...slot });
+const sugar = (time, values, timing = {}) =>
+  aReading({ takenAt: `2026-03-${time}:00.000+05:30`, values, ...timing });
 
 test('columns in use come in the order of the day, and every day has a row', () => {
   const { columns, rows } = logbookGrid(

@@ -1,19 +1,19 @@
 import { daysIn, type DayRange } from '@/features/readings/domain/period';
 import {
   MEALS,
-  slotFor,
+  timingFor,
   type Meal,
   type ReadingEntry,
-  type SugarSlot,
+  type SugarTiming,
 } from '@/features/readings/domain/reading';
-import { describeSlot } from '@/features/readings/domain/wording';
+import { describeTiming } from '@/features/readings/domain/wording';
 import { addDays, dayOf, type Day } from '@/shared/utils/days';
 
 export interface GridColumn {
   /** "Fasting", "After lunch", "Other". */
   label: string;
   /** What a reading added in this column starts with. */
-  slot: SugarSlot;
+  timing: SugarTiming;
   /** In mg/dL, without HI and LO. Unset when the column has no number. */
   average?: number;
 }
@@ -35,9 +35,9 @@ export const STANDING_ARROWS = { below: '↓', within: '', above: '↑' };
 
 // Naming the meal is optional. Those readings get columns of their own, since a guess could be
 // wrong and an average over before and after would hide both.
-const SLOTS: SugarSlot[] = [
+const TIMINGS: SugarTiming[] = [
   { context: 'fasting' },
-  ...[...(Object.keys(MEALS) as Meal[]), undefined].flatMap((meal): SugarSlot[] => [
+  ...[...(Object.keys(MEALS) as Meal[]), undefined].flatMap((meal): SugarTiming[] => [
     { context: 'beforeMeal', meal },
     { context: 'afterMeal', meal },
   ]),
@@ -45,9 +45,9 @@ const SLOTS: SugarSlot[] = [
   { context: 'random' },
 ];
 
-function columnLabel(slot: SugarSlot): string {
-  const { context, meal } = slotFor('glucose', slot);
-  return (context !== 'random' && describeSlot({ context, meal })) || 'Other';
+function columnLabel(timing: SugarTiming): string {
+  const { context, meal } = timingFor('glucose', timing);
+  return (context !== 'random' && describeTiming({ context, meal })) || 'Other';
 }
 
 function averageOf(readings: readonly ReadingEntry[]): number | undefined {
@@ -72,10 +72,10 @@ export function logbookGrid<Entry extends ReadingEntry>(
     filed.set(label, column.set(day, cell));
   }
 
-  const columns = SLOTS.flatMap((slot) => {
-    const label = columnLabel(slot);
+  const columns = TIMINGS.flatMap((timing) => {
+    const label = columnLabel(timing);
     const column = filed.get(label);
-    return column ? [{ label, slot, average: averageOf([...column.values()].flat()) }] : [];
+    return column ? [{ label, timing, average: averageOf([...column.values()].flat()) }] : [];
   });
   const rows = Array.from({ length: daysIn(range) }, (_, index) => {
     const day = addDays(range.from, index);

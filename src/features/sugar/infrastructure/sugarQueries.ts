@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import type { SugarContext, SugarSlot } from '@/features/readings/domain/reading';
+import type { SugarContext, SugarTiming } from '@/features/readings/domain/reading';
 import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
 import { CONTEXT } from '@/features/readings/infrastructure/rulesSql';
 import type { Db } from '@/shared/db/tables';
@@ -26,11 +26,11 @@ export async function averagesByContext(
 }
 
 /** Each combination of context and hours after a meal that the readings have. */
-export async function slotsInUse(
+export async function timingsInUse(
   db: Db,
   owner: Owner,
   filter: ReadingFilter,
-): Promise<SugarSlot[]> {
+): Promise<SugarTiming[]> {
   const rows = await matchingReadings(db, owner, onlySugar(filter))
     .select([
       CONTEXT.$castTo<SugarContext>().as('context'),

@@ -11,7 +11,7 @@ import { nameDay } from '@/shared/utils/dateWords';
 import { clockOf, dayOf, toZonedTime } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
 
-import { exchange } from '../../application/exchange';
+import { importAndSend } from '../../application/importAndSend';
 import type { HealthBridge } from '../../application/healthBridge';
 import type { HealthLink } from '../../domain/healthLink';
 
@@ -24,7 +24,7 @@ export function LinkStatus({
 }): ReactElement {
   const db = useDb();
   const update = useAction(async () => {
-    const count = await exchange(db, bridge);
+    const count = await importAndSend(db, bridge);
     if (count === undefined) return;
     showMessage(
       count > 0

@@ -11,7 +11,7 @@ import { Panel } from '@/shared/ui/Panel';
 import { showFailure } from '@/shared/ui/snackbar';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
-import { exchange } from '../../application/exchange';
+import { importAndSend } from '../../application/importAndSend';
 import type { HealthBridge } from '../../application/healthBridge';
 import { switchOff, switchOn } from '../../application/switchType';
 import {
@@ -47,7 +47,7 @@ export function TypeSwitches({
     if (typesOn(link).length === 0 && !(await confirmOwner())) return;
     await switchOn(db, bridge, id, type);
     // The first import can be long, and the other switches need not wait for it.
-    exchange(db, bridge).catch(showFailure);
+    importAndSend(db, bridge).catch(showFailure);
   });
   return (
     <Panel title={`Share with ${bridge.name}`}>

@@ -1,6 +1,6 @@
 import { travelTo } from '@test/clock';
 
-import { describeSlot } from '@/features/readings/domain/wording';
+import { describeTiming } from '@/features/readings/domain/wording';
 
 import { momentReader } from '../moments';
 import { readContext } from './contextCell';
@@ -68,9 +68,9 @@ test.each([
   ['朝食前', 'Before breakfast'],
   ['No mark', undefined],
   ['Afternoon', undefined],
-])('%p means %s', (text, slot) => {
+])('%p means %s', (text, timing) => {
   const { meaning, understood } = readContext(text);
-  expect([understood, describeSlot(meaning)]).toEqual([true, slot]);
+  expect([understood, describeTiming(meaning)]).toEqual([true, timing]);
 });
 
 test.each(['After walk', 'non-fasting', 'Before gym', 'After fasting', 'nicht nüchtern', '3'])(

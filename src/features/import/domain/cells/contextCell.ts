@@ -1,4 +1,4 @@
-import type { SugarContext, SugarSlot } from '@/features/readings/domain/reading';
+import type { SugarContext, SugarTiming } from '@/features/readings/domain/reading';
 import type { ClockTime } from '@/shared/utils/days';
 
 import {
@@ -19,7 +19,7 @@ import { KETONE_WORDS, SUGAR_WORDS, VALUE_WORDS } from '../words/headingWords';
 import { plainWords, type Phrases } from '../words/phrases';
 import { withoutUnits } from './sugarCell';
 
-export interface Meaning extends SugarSlot {
+export interface Meaning extends SugarTiming {
   /** From a word such as "morning". */
   roughTime?: ClockTime;
 }

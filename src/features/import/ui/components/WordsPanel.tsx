@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { MEALS, type Meal, type SugarSlot } from '@/features/readings/domain/reading';
-import { describeSlot } from '@/features/readings/domain/wording';
+import { MEALS, type Meal, type SugarTiming } from '@/features/readings/domain/reading';
+import { describeTiming } from '@/features/readings/domain/wording';
 import type { Option } from '@/shared/ui/Choice';
 import { LinkRow } from '@/shared/ui/InsetRow';
 import { Panel } from '@/shared/ui/Panel';
@@ -12,9 +12,9 @@ import type { WordMatch, WordMatches } from '../../domain/remarks';
 import { PickSheet } from './PickSheet';
 import { ShortList } from './ShortList';
 
-const SLOTS: SugarSlot[] = [
+const TIMINGS: SugarTiming[] = [
   { context: 'fasting' },
-  ...[undefined, ...(Object.keys(MEALS) as Meal[])].flatMap((meal): SugarSlot[] => [
+  ...[undefined, ...(Object.keys(MEALS) as Meal[])].flatMap((meal): SugarTiming[] => [
     { context: 'beforeMeal', meal },
     { context: 'afterMeal', meal },
   ]),
@@ -22,7 +22,7 @@ const SLOTS: SugarSlot[] = [
   { context: 'random' },
 ];
 const OPTIONS: Option<WordMatch | undefined>[] = [
-  ...SLOTS.map((slot) => ({ value: slot, label: describeSlot(slot) ?? '' })),
+  ...TIMINGS.map((timing) => ({ value: timing, label: describeTiming(timing) ?? '' })),
   { value: undefined, label: 'Keep as a tag' },
   { value: {}, label: 'Leave the word out' },
   { value: 'notSugar', label: 'Not a sugar reading' },

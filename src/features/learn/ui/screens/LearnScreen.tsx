@@ -9,7 +9,7 @@ import { SearchBox } from '@/shared/ui/SearchBox';
 import { Segments } from '@/shared/ui/Segments';
 
 import { ArticleList } from '../components/ArticleList';
-import { FoodList } from '../components/FoodList';
+import { FoodList } from '@/features/foods/ui/components/FoodList';
 
 const SECTIONS = optionsOf({ articles: 'Articles', foods: 'Foods' });
 

@@ -6,7 +6,7 @@ import { Panel } from '@/shared/ui/Panel';
 import { formatDay } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
 
-import type { Cabinet } from '../../application/loadDoses';
+import type { MedicinesAndDoses } from '../../application/loadDoses';
 import { ADHERENCE_SPANS, recentAdherence } from '../../domain/adherence';
 import type { Dose } from '../../domain/dose';
 import { stateOf, type Medicine } from '../../domain/medicine';
@@ -30,7 +30,11 @@ function describe(medicine: Medicine, doses: readonly Dose[], now: number): stri
 }
 
 /** The medicines being taken, then those that are paused or stopped. */
-export function MedicineList({ medicines, doses, now }: Cabinet & { now: number }): ReactElement {
+export function MedicineList({
+  medicines,
+  doses,
+  now,
+}: MedicinesAndDoses & { now: number }): ReactElement {
   const navigation = useNavigation();
   const today = localDay(now);
   const add = { label: 'Add medicine', onPress: () => navigation.navigate('MedicineForm') };

@@ -5,13 +5,13 @@ import { ReminderWarning } from '@/features/reminders/ui/components/ReminderWarn
 import { useMinute } from '@/shared/hooks/useClock';
 import { localDay } from '@/shared/utils/days';
 
-import type { Cabinet } from '../../application/loadDoses';
+import type { MedicinesAndDoses } from '../../application/loadDoses';
 import { todaysDoses } from '../../domain/dose';
 import { stateOf } from '../../domain/medicine';
 import { TodayPanel } from './TodayPanel';
 
 /** Home's card. Someone who takes no medicine sees nothing. */
-export function TodaysDoses({ medicines, doses }: Cabinet): ReactElement {
+export function TodaysDoses({ medicines, doses }: MedicinesAndDoses): ReactElement {
   const navigation = useNavigation();
   const now = useMinute();
   const takesAny = medicines.some((medicine) => stateOf(medicine, localDay(now)) === 'current');

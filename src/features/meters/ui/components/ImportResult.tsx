@@ -13,7 +13,7 @@ import { Panel } from '@/shared/ui/Panel';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
-import type { Intake } from '../../application/takeIn';
+import type { Intake } from '../../application/saveOrHold';
 import type { Skip } from '../../domain/meterRecord';
 
 const SKIPS: Record<Skip, string> = {

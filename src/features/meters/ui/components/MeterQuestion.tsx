@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Intake } from '../../application/takeIn';
+import type { Intake } from '../../application/saveOrHold';
 import { timeQuestions, userQuestions, type KnownMeter } from '../../domain/meter';
 import { TimeQuestionPanel } from './TimeQuestionPanel';
 import { UserQuestionPanel } from './UserQuestionPanel';

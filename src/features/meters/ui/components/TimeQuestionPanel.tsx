@@ -14,7 +14,7 @@ import { clockOf, dayOf, localInstant, toZonedTime } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
 
 import { discardHeld, saveHeld } from '../../application/answers';
-import type { Intake } from '../../application/takeIn';
+import type { Intake } from '../../application/saveOrHold';
 import type { Meter } from '../../domain/meter';
 import type { Doubt, MeterRecord } from '../../domain/meterRecord';
 import { HeldRecord } from './HeldRecord';

@@ -10,7 +10,7 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
 import { answerUser } from '../../application/answers';
-import type { Intake } from '../../application/takeIn';
+import type { Intake } from '../../application/saveOrHold';
 import type { Meter, UserQuestion } from '../../domain/meter';
 import { HeldRecord } from './HeldRecord';
 

@@ -2,7 +2,7 @@ import type { Targets } from '@/features/profiles/domain/targets';
 
 import type { Category, Danger, Standing } from '../category';
 import { ladderBands, ladderRules, type Band, type Ladder } from '../ladder';
-import type { NumberKey, ReadingValues, SugarSlot } from '../reading';
+import type { NumberKey, ReadingValues, SugarTiming } from '../reading';
 import type { Rule } from '../rules';
 import type { Scale, Units } from '../scale';
 
@@ -51,11 +51,11 @@ export interface ReadingKind {
   /** Personal targets never change these. */
   dangerRules?: readonly Rule<Danger>[];
   /** The categories with their ranges, to explain a chip. */
-  bands?(targets: Targets, units: Units, slot: SugarSlot): Band[];
+  bands?(targets: Targets, units: Units, timing: SugarTiming): Band[];
   /** For charts: one band, or for a pair one for each number. */
-  targetBands?(targets: Targets, slot: SugarSlot): TargetBand[];
+  targetBands?(targets: Targets, timing: SugarTiming): TargetBand[];
   /** The person's own target, in words. */
-  describeTarget?(targets: Targets, units: Units, slot: SugarSlot): string | undefined;
+  describeTarget?(targets: Targets, units: Units, timing: SugarTiming): string | undefined;
   /** Words that the category alone would hide. */
   remark?(values: ReadingValues): string | undefined;
 }

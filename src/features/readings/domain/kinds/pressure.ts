@@ -3,6 +3,8 @@ import { ALWAYS, type Condition } from '../rules';
 import { plainScale } from '../scale';
 import { numberField, type ReadingKind } from './kind';
 
+export const MMHG_PER_KPA = 7.50062;
+
 export const PULSE_SCALE = plainScale('bpm', 30, 220);
 
 const either = (is: '>' | '>=', sys: number, dia: number): Condition => ({

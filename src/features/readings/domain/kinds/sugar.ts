@@ -2,7 +2,7 @@ import type { Targets } from '@/features/profiles/domain/targets';
 
 import type { Category } from '../category';
 import { firstShownFrom, ladderBands, ladderRules, lastShownBelow, type Ladder } from '../ladder';
-import type { SugarSlot } from '../reading';
+import type { SugarTiming } from '../reading';
 import { ALWAYS, holds, type Condition, type Rule } from '../rules';
 import { formatInUnit, SUGAR_SCALES, withUnit, type Units } from '../scale';
 import type { ReadingKind } from './kind';
@@ -24,7 +24,7 @@ const OTHERWISE: SugarTarget = {
   max: (targets) => targets.glucosePostMax,
 };
 
-/** The first that fits a reading's slot applies. */
+/** The first that fits a reading's timing applies. */
 const SUGAR_TARGETS: SugarTarget[] = [
   {
     ...FASTING,
@@ -56,8 +56,8 @@ const SUGAR_TARGETS: SugarTarget[] = [
   OTHERWISE,
 ];
 
-const targetFor = (slot: SugarSlot): SugarTarget =>
-  SUGAR_TARGETS.find(({ when }) => holds(when, slot)) ?? OTHERWISE;
+const targetFor = (timing: SugarTiming): SugarTarget =>
+  SUGAR_TARGETS.find(({ when }) => holds(when, timing)) ?? OTHERWISE;
 
 // Readings and targets are compared as whole mg/dL, so a band that starts at 100 starts at 99.5.
 const roundsTo = (whole: number): number => whole - 0.5;
@@ -89,9 +89,9 @@ function categoryRules(targets: Targets): Rule<Category>[] {
 }
 
 /** "70–99 mg/dL" before food, "70 to below 140 mg/dL" after it. */
-export function describeSugarTarget(targets: Targets, units: Units, slot: SugarSlot): string {
+export function describeSugarTarget(targets: Targets, units: Units, timing: SugarTiming): string {
   const scale = SUGAR_SCALES[units.unitGlucose];
-  const target = targetFor(slot);
+  const target = targetFor(timing);
   const low = formatInUnit(firstShownFrom(normalFrom(targets), scale), scale);
   const above = aboveFrom(target, targets);
   const range = target.inclusive
@@ -129,9 +129,9 @@ export const sugar: ReadingKind = {
       then: 'high',
     },
   ],
-  bands: (targets, units, slot) =>
-    ladderBands(ladderOf(targetFor(slot), targets), SUGAR_SCALES[units.unitGlucose]),
-  targetBands: (targets, slot) => [
-    { low: targets.glucoseFastingMin, high: targetFor(slot).max(targets) },
+  bands: (targets, units, timing) =>
+    ladderBands(ladderOf(targetFor(timing), targets), SUGAR_SCALES[units.unitGlucose]),
+  targetBands: (targets, timing) => [
+    { low: targets.glucoseFastingMin, high: targetFor(timing).max(targets) },
   ],
 };

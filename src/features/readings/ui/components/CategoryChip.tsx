@@ -11,7 +11,7 @@ import { categoryOf, type Assessable } from '../../domain/assess';
 import { CATEGORIES } from '../../domain/category';
 import { KINDS } from '../../domain/kinds';
 import type { Band } from '../../domain/ladder';
-import { describeSlot, unitsOf } from '../../domain/wording';
+import { describeTiming, unitsOf } from '../../domain/wording';
 
 export function BandList({ bands }: { bands: readonly Band[] }): ReactElement {
   return (
@@ -40,7 +40,7 @@ function BandsSheet({
   const bands = kind.bands?.(profile.targets, unitsOf(reading, profile), reading) ?? [];
   return (
     <BottomSheet
-      title={[kind.label, describeSlot(reading)].filter(Boolean).join(' · ')}
+      title={[kind.label, describeTiming(reading)].filter(Boolean).join(' · ')}
       onClose={onClose}
     >
       <BandList bands={bands} />

@@ -27,7 +27,7 @@ import { testRemindersAfter, type TestReminder } from '../../domain/testReminder
 import { DeleteReadingButton } from './DeleteReadingButton';
 import { NoteField } from './NoteField';
 import { NumberInputs } from './NumberInputs';
-import { SlotChoices } from './SlotChoices';
+import { TimingChoices } from './TimingChoices';
 import { TagField } from './TagField';
 import { TestReminderChoice } from './TestReminderChoice';
 import { TypeChoice } from './TypeChoice';
@@ -83,7 +83,7 @@ export function ReadingForm({
     // A critical reading is confirmed by its banner, which nothing may cover.
     if (!dangerOf(reading)) showMessage('Reading saved');
     const reminder = testRemindersAfter(reading, Date.now()).find(
-      ({ slot }) => slot.hoursAfter === remindInHours,
+      ({ timing }) => timing.hoursAfter === remindInHours,
     );
     if (reminder) onTestReminder(reminder);
   });
@@ -129,7 +129,7 @@ export function ReadingForm({
           onSubmit={save.run}
         />
       </ValueCard>
-      <SlotChoices {...fieldProps} stored={stored} />
+      <TimingChoices {...fieldProps} stored={stored} />
       {extras.includes('kind') && (
         <TextField
           label="Kind of insulin"

@@ -19,7 +19,7 @@ export function TestReminderChoice({ offered, hours, onChange }: Props): ReactEl
     <View className="gap-1">
       <FieldLabel text="Remind me to test" />
       <View className="flex-row flex-wrap gap-2">
-        {offered.map(({ slot: { hoursAfter } }) => (
+        {offered.map(({ timing: { hoursAfter } }) => (
           <Choice
             key={hoursAfter}
             role="checkbox"

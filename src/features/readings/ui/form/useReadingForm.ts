@@ -11,7 +11,7 @@ import { clockOf, toZonedTime, type ZonedTime } from '@/shared/utils/days';
 import { keptDraft } from '../../application/formMemory';
 import type { FormStart } from '../../application/openForm';
 import { hasValue, type ReadingDraft } from '../../domain/draft';
-import { suggestSlot } from '../../domain/habit';
+import { suggestTiming } from '../../domain/habit';
 
 export interface ReadingFormState {
   opened: ReadingDraft;
@@ -32,7 +32,7 @@ function hasContent(opened: ReadingDraft, draft: ReadingDraft, editing: boolean)
   return hasValue(draft) || [draft.note, ...draft.tags, draft.typedTag].some(Boolean);
 }
 
-export function useReadingForm({ fresh, kept, stored, pastSlots }: FormStart): ReadingFormState {
+export function useReadingForm({ fresh, kept, stored, pastTimings }: FormStart): ReadingFormState {
   const db = useDb();
   const profileId = useOpenProfile().id;
   const now = useMinute();
@@ -57,7 +57,7 @@ export function useReadingForm({ fresh, kept, stored, pastSlots }: FormStart): R
     void commit(db, (trx) => keptDraft(readingId).clear(trx, profileId)).catch(console.warn);
   return {
     opened,
-    draft: suggests ? { ...typed, ...suggestSlot(pastSlots, clockOf(takenAt)) } : typed,
+    draft: suggests ? { ...typed, ...suggestTiming(pastTimings, clockOf(takenAt)) } : typed,
     takenAt,
     unsaved,
     resumed,

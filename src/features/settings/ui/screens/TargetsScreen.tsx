@@ -77,8 +77,8 @@ export function TargetsScreen(): ReactElement {
   }
 
   function field(key: TargetKey): ReactElement {
-    const { label, scale, slot } = TARGET_FIELDS[key];
-    const previewed = slot && typed[key] !== '' && !problems[key];
+    const { label, scale, timing } = TARGET_FIELDS[key];
+    const previewed = timing && typed[key] !== '' && !problems[key];
     return (
       <View key={key} className="gap-2 pb-2">
         <TextField
@@ -94,7 +94,7 @@ export function TargetsScreen(): ReactElement {
           onBlur={() => setEditing(undefined)}
           error={editing === key ? undefined : problems[key]}
         />
-        {previewed && <BandList bands={KINDS.glucose.bands?.(targets, opened, slot) ?? []} />}
+        {previewed && <BandList bands={KINDS.glucose.bands?.(targets, opened, timing) ?? []} />}
       </View>
     );
   }

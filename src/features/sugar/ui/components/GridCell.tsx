@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { categoryOf, standingOf } from '@/features/readings/domain/assess';
 import { CATEGORIES } from '@/features/readings/domain/category';
-import type { LoggedReading, SugarSlot } from '@/features/readings/domain/reading';
+import type { LoggedReading, SugarTiming } from '@/features/readings/domain/reading';
 import { describeValue, headlineOf } from '@/features/readings/domain/wording';
 import { usePalette } from '@/shared/ui/theme/useTheme';
 import { ThemedText } from '@/shared/ui/ThemedText';
@@ -62,13 +62,13 @@ function PlainTile({
 interface Props {
   readings: readonly LoggedReading[];
   day: Day;
-  slot: SugarSlot;
+  timing: SugarTiming;
   /** The cell in words: "After lunch, Wed 6 Jan". */
   place: string;
 }
 
 /** A tile for each reading, or one that adds a reading. */
-export function GridCell({ readings, day, slot, place }: Props): ReactElement {
+export function GridCell({ readings, day, timing, place }: Props): ReactElement {
   const navigation = useNavigation();
   const [whole, setWhole] = useState(false);
   if (readings.length === 0) {
@@ -76,7 +76,7 @@ export function GridCell({ readings, day, slot, place }: Props): ReactElement {
       <PlainTile
         text="+"
         label={`Add: ${place}`}
-        onPress={() => navigation.navigate('AddReading', { type: 'glucose', day, ...slot })}
+        onPress={() => navigation.navigate('AddReading', { type: 'glucose', day, ...timing })}
       />
     );
   }

@@ -45,8 +45,8 @@ export function GridTable({
 
   const hasOffScale = rows.some(({ cells }) => cells.flat().some(({ values }) => values.offScale));
   const dayWidth = CELL_WIDTH * textScale;
-  const widthOf = ({ slot }: GridColumn): number =>
-    (slot.meal === 'breakfast' ? BREAKFAST_WIDTH : CELL_WIDTH) * textScale;
+  const widthOf = ({ timing }: GridColumn): number =>
+    (timing.meal === 'breakfast' ? BREAKFAST_WIDTH : CELL_WIDTH) * textScale;
   const needed = columns.reduce((sum, column) => sum + widthOf(column), dayWidth);
 
   const line = (
@@ -107,11 +107,11 @@ export function GridTable({
             return line(
               day,
               <Caption text={formatDay(day, 'ddd D')} />,
-              ({ label, slot }, index) => (
+              ({ label, timing }, index) => (
                 <GridCell
                   readings={cells[index] ?? []}
                   day={day}
-                  slot={slot}
+                  timing={timing}
                   place={`${label}, ${date}`}
                 />
               ),

@@ -11,7 +11,7 @@ import { addDays, DAY_MINUTES } from '@/shared/utils/days';
 import { roundTo } from '@/shared/utils/numbers';
 
 import { aside, markup, type Content, type Markup } from './markup';
-import type { DateNamer, Paper } from './paper';
+import type { DateNamer, DoctorPage } from './contents';
 
 const SIZE = { width: 523, height: 140 };
 const PLOT = { left: 30, right: 495, top: 6, bottom: 122 };
@@ -29,7 +29,7 @@ function roundLevels({ bottom, top }: ValueAxis, scale: Scale): number[] {
   return Array.from({ length }, (_, index) => (first + index) * step);
 }
 
-function caption({ chart }: Paper, hasTarget: boolean): string {
+function caption({ chart }: DoctorPage, hasTarget: boolean): string {
   const { subject, series } = chart;
   const { perDay, pairedWith } = KINDS[subject.type];
   const drawn = series.thinned
@@ -50,12 +50,12 @@ const rule = (y: number, look: Markup): Markup =>
 const text = (x: number, y: number, anchor: string, words: string): Markup =>
   markup`<text x="${x}" y="${y + 3}" text-anchor="${anchor}">${words}</text>`;
 
-export function chartFigure(paper: Paper, nameDate: DateNamer): Content {
-  const { subject, series } = paper.chart;
+export function chartFigure(page: DoctorPage, nameDate: DateNamer): Content {
+  const { subject, series } = page.chart;
   if (series.points.length < 2) return undefined;
   const scale = mainScale(subject.type, subject.units);
-  const slots = series.points.map(({ reading }) => reading);
-  const { limits } = targetsInUse(subject.type, paper.profile.targets, subject.units, slots);
+  const timings = series.points.map(({ reading }) => reading);
+  const { limits } = targetsInUse(subject.type, page.profile.targets, subject.units, timings);
   const axis = valueAxis(series.points, limits, scale);
 
   const x = (minute: number): number =>
@@ -82,11 +82,11 @@ export function chartFigure(paper: Paper, nameDate: DateNamer): Content {
       ];
     });
 
-  const days = daysIn(paper.logged);
+  const days = daysIn(page.logged);
   const every = Math.ceil(days / MAX_DATES);
   const dates = Array.from({ length: Math.ceil(days / every) }, (_, index) => {
     const noon = x((index * every + 0.5) * DAY_MINUTES);
-    const date = nameDate(addDays(paper.logged.from, index * every));
+    const date = nameDate(addDays(page.logged.from, index * every));
     return [
       markup`<path d="M${noon} ${SIZE.height - 13}v3" stroke="black" stroke-width="0.5"/>`,
       text(noon, SIZE.height - 5, 'middle', date),
@@ -102,13 +102,13 @@ export function chartFigure(paper: Paper, nameDate: DateNamer): Content {
 
   const dots = dotsOf(series.points, scale, axis).map(({ minute, value, point }) => {
     if (point.offScale) return text(x(minute), shownY(value), 'middle', point.offScale);
-    const outside = (standingOf(point.reading, paper.profile.targets) ?? 'within') !== 'within';
+    const outside = (standingOf(point.reading, page.profile.targets) ?? 'within') !== 'within';
     return markup`<circle cx="${x(minute)}" cy="${shownY(value)}" r="1.9" fill="${outside ? 'black' : 'white'}" stroke="black" stroke-width="0.6"/>`;
   });
 
   const title = `${KINDS[subject.type].label} over time (${scale.unit})`;
   return markup`<figure><h2>${title}</h2>
     <svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" role="img" aria-label="${title}">${[levels, targets, dates, lines, dots]}</svg>
-    ${aside(caption(paper, limits.length > 0))}
+    ${aside(caption(page, limits.length > 0))}
   </figure>`;
 }

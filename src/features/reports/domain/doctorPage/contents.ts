@@ -1,5 +1,5 @@
 import type { Series } from '@/features/charts/domain/series';
-import type { Food } from '@/features/learn/domain/food';
+import type { Food } from '@/features/foods/domain/food';
 import type { Adherence } from '@/features/medicines/domain/adherence';
 import type { Medicine } from '@/features/medicines/domain/medicine';
 import type { Profile } from '@/features/profiles/domain/profile';
@@ -18,7 +18,7 @@ export interface ListedMedicine {
 }
 
 /** Everything that the doctor's document shows. */
-export interface Paper {
+export interface DoctorPage {
   profile: Profile;
   filter: ReadingFilter;
   includeNotes: boolean;

@@ -4,19 +4,25 @@ import { View } from 'react-native';
 import { Choice, ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
 import { countOf } from '@/shared/utils/numbers';
 
-import { CONTEXTS, MEALS, slotFor, type SugarContext, type SugarSlot } from '../../domain/reading';
+import {
+  CONTEXTS,
+  MEALS,
+  timingFor,
+  type SugarContext,
+  type SugarTiming,
+} from '../../domain/reading';
 import type { FieldProps } from './useReadingForm';
 
 /** Sugar's context, and the optional meal and hours. A second tap clears an optional choice. */
-export function SlotChoices({
+export function TimingChoices({
   draft,
   change,
   stored,
-}: FieldProps & { stored?: SugarSlot }): ReactElement {
-  const [own, setOwn] = useState<SugarSlot>(stored ?? {});
-  // Any tap makes the whole slot the person's own, so a change of time no longer moves it.
-  const choose = (part: SugarSlot): void => change(slotFor(draft.type, { ...draft, ...part }));
-  function toggle(part: Pick<SugarSlot, 'meal' | 'hoursAfter'>): void {
+}: FieldProps & { stored?: SugarTiming }): ReactElement {
+  const [own, setOwn] = useState<SugarTiming>(stored ?? {});
+  // Any tap makes the whole timing the person's own, so a change of time no longer moves it.
+  const choose = (part: SugarTiming): void => change(timingFor(draft.type, { ...draft, ...part }));
+  function toggle(part: Pick<SugarTiming, 'meal' | 'hoursAfter'>): void {
     const key = 'meal' in part ? 'meal' : 'hoursAfter';
     // A tap on what the form suggested confirms it; only the person's own choice is cleared.
     const clears = draft[key] === part[key] && own[key] === part[key];
@@ -29,7 +35,7 @@ export function SlotChoices({
     choose(
       context === draft.context ? {} : { context, meal: own.meal, hoursAfter: own.hoursAfter },
     );
-  const allowed = slotFor(draft.type, { context: draft.context, meal: 'lunch', hoursAfter: 1 });
+  const allowed = timingFor(draft.type, { context: draft.context, meal: 'lunch', hoursAfter: 1 });
   return (
     <>
       {draft.type === 'glucose' && (

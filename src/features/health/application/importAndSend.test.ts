@@ -14,7 +14,7 @@ import { storedReadings, storedValues } from '@test/storedReadings';
 import { HEALTH_TYPES, typesOn } from '../domain/healthLink';
 import { phoneHealth as healthConnect } from '../infrastructure/phoneHealth.android';
 import { phoneHealth as appleHealth } from '../infrastructure/phoneHealth.ios';
-import { exchange, keepHealthLinked } from './exchange';
+import { importAndSend, keepHealthLinked } from './importAndSend';
 import { readLink } from './linkState';
 import { switchOff, switchOn } from './switchType';
 
@@ -74,8 +74,8 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
     weigh(71.5);
     weigh(900);
     addRecord({ type: 'heartRate', time: YESTERDAY, values: { bpm: 64 } });
-    expect(await exchange(db, bridge)).toBe(4);
-    expect(await exchange(db, bridge)).toBe(0);
+    expect(await importAndSend(db, bridge)).toBe(4);
+    expect(await importAndSend(db, bridge)).toBe(0);
     expect(await storedValues(logbook)).toEqual([
       { mgdl: 140 },
       { sys: 135, dia: 85 },
@@ -96,12 +96,12 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
     weighMany(2100);
     weigh(80, '2026-11-01T08:00:00Z');
     await switchOn(db, bridge, asha.id, 'weight');
-    expect(await exchange(db, bridge)).toBe(2100);
+    expect(await importAndSend(db, bridge)).toBe(2100);
     weighMany(1100);
-    expect(await exchange(db, bridge)).toBe(1100);
+    expect(await importAndSend(db, bridge)).toBe(1100);
     weigh(72, '2026-12-10T08:00:00Z');
     const reading = jest.spyOn(bridge, 'read');
-    expect(await exchange(db, bridge)).toBe(1);
+    expect(await importAndSend(db, bridge)).toBe(1);
     const pages = await Promise.all(reading.mock.results.map(({ value }) => value));
     expect(pages.flatMap(({ samples }) => samples)).toHaveLength(1);
     reading.mockRestore();
@@ -109,11 +109,11 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
 
   test('a deleted import stays deleted, and stays on the platform', async () => {
     weigh(70);
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     await settled(deleteReading(db, asha.id, (await storedReadings(logbook))[0].id));
     await switchOff(db, asha.id, 'weight');
     await switchOn(db, bridge, asha.id, 'weight');
-    expect(await exchange(db, bridge)).toBe(0);
+    expect(await importAndSend(db, bridge)).toBe(0);
     expect(store.records).toHaveLength(1);
   });
 
@@ -124,7 +124,7 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
         time: Date.parse(YESTERDAY) + minute * 60_000,
         values: { bpm: 60 + minute },
       });
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     expect(await storedValues(logbook)).toEqual([{ bpm: 60 }, { bpm: 120 }]);
   });
 
@@ -143,7 +143,7 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
       expect(sentValues()).toEqual([first]);
       await edit(reading, { numbers: typed(second) });
       expect(sentValues()).toEqual([second]);
-      expect(await exchange(db, bridge)).toBe(0);
+      expect(await importAndSend(db, bridge)).toBe(0);
 
       const undo = await settled(deleteReading(db, asha.id, reading.id));
       expect(sentValues()).toEqual([]);
@@ -170,7 +170,7 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
     await typeIn('weight', { kg: '70' });
     await settled(deleteReading(db, asha.id, (await typeIn('weight', { kg: '7' })).id));
     expect(await storedValues(logbook)).toEqual([{ kg: 70 }]);
-    expect(await exchange(db, bridge)).toBeUndefined();
+    expect(await importAndSend(db, bridge)).toBeUndefined();
     expect((await link()).problem).toContain('Store is busy');
 
     store.failing = false;
@@ -193,7 +193,7 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
   test('a permission that is refused or taken away switches its type off', async () => {
     store.granted.delete('bp');
     store.allows = false;
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     await switchOn(db, bridge, asha.id, 'bp');
     expect(typesOn(await link())).toEqual(['glucose', 'weight', 'heartRate', 'steps']);
     expect((await link()).refused).toEqual(['bp']);
@@ -202,9 +202,9 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
   test('steps of 3,000 and then 5,000 for one day are one row of 5,000', async () => {
     travelTo('Asia/Kolkata');
     walk(3000, '2027-01-05T19:00:00Z');
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     walk(2000);
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     expect(await storedReadings(logbook)).toMatchObject([
       { values: { count: 5000 }, takenAt: '2027-01-06T00:00:00.000+05:30' },
     ]);
@@ -218,9 +218,9 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
       takenAt: '2027-01-06T00:00:00.000+00:00',
       updatedAt: YESTERDAY,
     });
-    expect(await exchange(db, bridge)).toBe(0);
+    expect(await importAndSend(db, bridge)).toBe(0);
     walk(3000);
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     expect(await storedValues(logbook)).toEqual([{ count: 3000 }]);
   });
 
@@ -228,14 +228,14 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
     const days = ['04', '05', '06'].map((day) => `2027-01-${day}T08:00:00Z`);
     await typeIn('steps', { count: '111' }, { takenAt: days[0].replace('Z', '.000+00:00') });
     days.forEach((day) => walk(3000, day));
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     const [, corrected, unwanted] = await storedReadings(logbook);
     await edit(corrected, { numbers: { count: '222' } });
     await deleteReading(db, asha.id, unwanted.id);
     days.forEach((day) => walk(500, day));
     await switchOff(db, asha.id, 'steps');
     await switchOn(db, bridge, asha.id, 'steps');
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     expect(await storedValues(logbook)).toEqual([{ count: 111 }, { count: 222 }]);
   });
 });
@@ -255,14 +255,14 @@ describe('only Health Connect', () => {
   test('takes a reading dated just ahead once its time has come', async () => {
     await typeIn('weight', { kg: '70' }, { takenAt: '2027-01-06T12:03:00.000+00:00' });
     setNow('2027-01-06T12:10:00Z');
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     expect(sentValues()).toEqual([{ kg: 70 }]);
   });
 
   test('knows a record’s offset, and starts again when its token expires', async () => {
     store.tokensExpired = true;
     addRecord({ type: 'weight', time: YESTERDAY, offset: 330, values: { kg: 70 } });
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     expect(await storedReadings(logbook)).toMatchObject([
       { takenAt: '2027-01-05T13:30:00.000+05:30' },
     ]);
@@ -275,15 +275,15 @@ describe('only Apple Health', () => {
   test('may give pressure in kPa', async () => {
     healthKit.pressureUnit = 'kPa';
     addRecord({ type: 'bp', time: YESTERDAY, values: { sys: 135, dia: 85 } });
-    await exchange(db, bridge);
+    await importAndSend(db, bridge);
     expect(await storedValues(logbook)).toEqual([{ sys: 135, dia: 85 }]);
   });
 
   test('hides a refusal to be read, and nothing is missed once that is lifted', async () => {
     healthKit.refusesReading = true;
     weigh(70);
-    expect(await exchange(db, bridge)).toBe(0);
+    expect(await importAndSend(db, bridge)).toBe(0);
     healthKit.refusesReading = false;
-    expect(await exchange(db, bridge)).toBe(1);
+    expect(await importAndSend(db, bridge)).toBe(1);
   });
 });

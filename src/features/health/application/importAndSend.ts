@@ -40,7 +40,7 @@ async function importType(
  * Imports what is new and sends what is waiting, for the linked profile. Returns how many readings
  * came in, or undefined if the platform failed; the link then keeps the reason.
  */
-export function exchange(db: Db, bridge: HealthBridge): Promise<number | undefined> {
+export function importAndSend(db: Db, bridge: HealthBridge): Promise<number | undefined> {
   return inTurn(async () => {
     const profile = await linkedProfile(db);
     if (!profile) return 0;
@@ -62,9 +62,9 @@ export function exchange(db: Db, bridge: HealthBridge): Promise<number | undefin
   });
 }
 
-/** Exchanges now and whenever the app is opened, and sends each typed change. Returns its stop. */
+/** Imports and sends now and whenever the app is opened, and sends each typed change. Returns its stop. */
 export function keepHealthLinked(db: Db, bridge: HealthBridge): () => void {
-  const catchUp = (): void => void exchange(db, bridge).catch(console.error);
+  const catchUp = (): void => void importAndSend(db, bridge).catch(console.error);
   const opening = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   const stopListening = readingChanged.listen(({ before, after }) => {
     // An edit that changes the type leaves a record of the old type to remove.

@@ -1,4 +1,4 @@
-import { servingsOf } from '@/features/learn/domain/food';
+import { servingsOf } from '@/features/foods/domain/food';
 import { standingOf } from '@/features/readings/domain/assess';
 import { quoted } from '@/features/readings/domain/filterWords';
 import { KINDS } from '@/features/readings/domain/kinds';
@@ -15,30 +15,27 @@ import { clockOf, dayOf } from '@/shared/utils/days';
 
 import { categoryWords, isFlagged } from './flagged';
 import { aside, markup, row, table, typed, type Content, type Markup } from './markup';
-import type { DateNamer, Paper } from './paper';
+import type { DateNamer, DoctorPage } from './contents';
 
 // Pages come apart, so each says whose it is.
-const heading = (title: string, { profile }: Paper): Markup =>
+const heading = (title: string, { profile }: DoctorPage): Markup =>
   markup`<h2>${title} · ${typed(profile.name)}</h2>`;
 
-function gridEntry(reading: LoggedReading, { profile }: Paper): Markup {
+function gridEntry(reading: LoggedReading, { profile }: DoctorPage): Markup {
   const arrow = STANDING_ARROWS[standingOf(reading, profile.targets) ?? 'within'];
   const { figure } = headlineOf(reading, profile);
   return markup`<div><span class="${arrow && 'strong'}">${figure}${arrow}</span> <small>${clockOf(reading.takenAt)}</small></div>`;
 }
 
-export function gridSection(paper: Paper, nameDate: DateNamer): Content {
-  const sugar = paper.readings.filter(({ type }) => type === 'glucose');
+export function gridSection(page: DoctorPage, nameDate: DateNamer): Content {
+  const sugar = page.readings.filter(({ type }) => type === 'glucose');
   if (sugar.length === 0) return undefined;
-  const scale = mainScale('glucose', paper.profile);
-  const { columns, rows } = logbookGrid(sugar, paper.logged);
+  const scale = mainScale('glucose', page.profile);
+  const { columns, rows } = logbookGrid(sugar, page.logged);
   const days = rows
     .filter(({ cells }) => cells.some((cell) => cell.length > 0))
     .map(({ day, cells }) =>
-      row([
-        nameDate(day),
-        ...cells.map((cell) => cell.map((reading) => gridEntry(reading, paper))),
-      ]),
+      row([nameDate(day), ...cells.map((cell) => cell.map((reading) => gridEntry(reading, page)))]),
     );
   const averages = columns.map(({ average }) =>
     average === undefined ? '–' : formatStored(average, scale),
@@ -46,7 +43,7 @@ export function gridSection(paper: Paper, nameDate: DateNamer): Content {
   return table({
     className: 'grid',
     title: [
-      heading(`Sugar logbook (${scale.unit})`, paper),
+      heading(`Sugar logbook (${scale.unit})`, page),
       aside('↑ above target, ↓ below target. Days without a sugar reading are left out.'),
     ],
     columns: ['Date', ...columns.map(({ label }) => label)],
@@ -55,47 +52,47 @@ export function gridSection(paper: Paper, nameDate: DateNamer): Content {
 }
 
 /** "Chapati × 2, Dal". */
-function foodsLine({ values }: LoggedReading, { foods }: Paper): Content {
+function foodsLine({ values }: LoggedReading, { foods }: DoctorPage): Content {
   const names = servingsOf(foods, values.foodIds ?? []).map(
     ({ id, food, portions }) => `${food?.name ?? id}${portions > 1 ? ` × ${portions}` : ''}`,
   );
   return names.length > 0 && markup`<div>${names.join(', ')}</div>`;
 }
 
-function logCells(reading: LoggedReading, paper: Paper, nameDate: DateNamer): Content[] {
+function logCells(reading: LoggedReading, page: DoctorPage, nameDate: DateNamer): Content[] {
   const { type, takenAt, note, tags } = reading;
   return [
     nameDate(dayOf(takenAt)),
     clockOf(takenAt),
-    describeValue(reading, paper.profile),
+    describeValue(reading, page.profile),
     [
-      typed([KINDS[type].label, ...detailsOf(reading, paper.profile)].join(', ')),
-      foodsLine(reading, paper),
+      typed([KINDS[type].label, ...detailsOf(reading, page.profile)].join(', ')),
+      foodsLine(reading, page),
     ],
-    categoryWords(reading, paper),
+    categoryWords(reading, page),
     [
-      paper.includeNotes && note && markup`<div class="note" dir="auto">${note}</div>`,
+      page.includeNotes && note && markup`<div class="note" dir="auto">${note}</div>`,
       tags.length > 0 && markup`<div>Tags:${tags.map((tag) => [' ', typed(quoted(tag))])}</div>`,
     ],
   ];
 }
 
-export function logSection(paper: Paper, nameDate: DateNamer): Markup {
-  const rows = paper.readings.map((reading, index) => {
-    const newDay = dayOf(reading.takenAt) !== dayOf(paper.readings[index - 1]?.takenAt ?? '');
-    const looks = [newDay && 'new-day', isFlagged(reading, paper) && 'flagged'];
-    return row(logCells(reading, paper, nameDate), looks.filter(Boolean).join(' '));
+export function logSection(page: DoctorPage, nameDate: DateNamer): Markup {
+  const rows = page.readings.map((reading, index) => {
+    const newDay = dayOf(reading.takenAt) !== dayOf(page.readings[index - 1]?.takenAt ?? '');
+    const looks = [newDay && 'new-day', isFlagged(reading, page) && 'flagged'];
+    return row(logCells(reading, page, nameDate), looks.filter(Boolean).join(' '));
   });
   return table({
     className: 'log',
-    title: heading('Full log', paper),
+    title: heading('Full log', page),
     columns: [
       'Date',
       'Time',
       'Value',
       'Reading',
       'Category',
-      paper.includeNotes ? 'Note and tags' : 'Tags',
+      page.includeNotes ? 'Note and tags' : 'Tags',
     ],
     rows,
   });

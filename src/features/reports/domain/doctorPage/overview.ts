@@ -12,11 +12,11 @@ import { dayOf } from '@/shared/utils/days';
 import { amountsInWords, countFor, type Subject, type TypeFigures } from '../figures';
 import { categoryCounts, offScaleSentence } from '../sentences';
 import { aside, markup, row, section, table, typed, type Content } from './markup';
-import type { DateNamer, ListedMedicine, Paper } from './paper';
+import type { DateNamer, ListedMedicine, DoctorPage } from './contents';
 
 const FIGURE_COLUMNS = ['Target', 'Readings', 'Average', 'Lowest', 'Highest'];
 
-const figuresOf = ({ types }: Paper, wanted: ReadingType): TypeFigures | undefined =>
+const figuresOf = ({ types }: DoctorPage, wanted: ReadingType): TypeFigures | undefined =>
   types.find(({ type }) => type === wanted);
 
 const titleOf = ({ type, units }: Subject): string =>
@@ -27,21 +27,21 @@ function figureCells({ type, units }: Subject, summary: Summary): Content[] {
   return [summary.count, markup`<b>${average.value}</b>`, lowest.value, highest.value];
 }
 
-function sugarTarget({ profile }: Paper, context: SugarContext): Content {
+function sugarTarget({ profile }: DoctorPage, context: SugarContext): Content {
   const usual = describeSugarTarget(profile.targets, profile, { context });
   const atTwoHours = describeSugarTarget(profile.targets, profile, { context, hoursAfter: 2 });
   return usual === atTwoHours ? usual : markup`${usual}<br>At 2 h: ${atTwoHours}`;
 }
 
-export function sugarSection(paper: Paper): Content {
-  const sugar = figuresOf(paper, 'glucose');
+export function sugarSection(page: DoctorPage): Content {
+  const sugar = figuresOf(page, 'glucose');
   if (!sugar) return undefined;
   const line = (name: string, target: Content, summary: Summary): Content[] => {
     const { below, within, above } = summary.standings;
     return [name, target, ...figureCells(sugar, summary), below, within, above];
   };
-  const lines = paper.contexts.map(({ context, summary }) =>
-    line(CONTEXTS[context], sugarTarget(paper, context), summary),
+  const lines = page.contexts.map(({ context, summary }) =>
+    line(CONTEXTS[context], sugarTarget(page, context), summary),
   );
   if (lines.length > 1) lines.push(line('All', '', sugar.summary));
   const offScale = offScaleSentence(sugar.summary);
@@ -55,13 +55,13 @@ export function sugarSection(paper: Paper): Content {
   ]);
 }
 
-export function pressureSection(paper: Paper): Content {
-  const pressure = figuresOf(paper, 'bp');
+export function pressureSection(page: DoctorPage): Content {
+  const pressure = figuresOf(page, 'bp');
   if (!pressure) return undefined;
   const { summary } = pressure;
-  const { sysMax, diaMax } = paper.profile.targets;
+  const { sysMax, diaMax } = page.profile.targets;
   const { within, above } = summary.standings;
-  const pulses = paper.readings.flatMap(({ values }) => values.pulse ?? []);
+  const pulses = page.readings.flatMap(({ values }) => values.pulse ?? []);
   const pulse = Math.round(pulses.reduce((sum, beats) => sum + beats, 0) / pulses.length);
   const counts = [
     ...categoryCounts(summary).map(
@@ -82,7 +82,7 @@ export function pressureSection(paper: Paper): Content {
   ]);
 }
 
-function medicineCells({ medicine, adherence }: ListedMedicine, { today }: Paper): Content[] {
+function medicineCells({ medicine, adherence }: ListedMedicine, { today }: DoctorPage): Content[] {
   const state = stateOf(medicine, today);
   const { taken = 0, skipped = 0, missed = 0, percent } = adherence ?? {};
   return [
@@ -99,13 +99,13 @@ function medicineCells({ medicine, adherence }: ListedMedicine, { today }: Paper
   ];
 }
 
-export function medicinesSection(paper: Paper): Content {
-  if (paper.medicines.length === 0) return undefined;
+export function medicinesSection(page: DoctorPage): Content {
+  if (page.medicines.length === 0) return undefined;
   return section('Medicines', [
     table({
       className: 'figures',
       columns: ['Medicine', 'Schedule now', 'Taken', 'Skipped', 'Missed', 'Adherence'],
-      rows: paper.medicines.map((listed) => row(medicineCells(listed, paper))),
+      rows: page.medicines.map((listed) => row(medicineCells(listed, page))),
     }),
     aside('For the whole period. Missed means that the dose was not marked in the app.'),
   ]);
@@ -127,7 +127,7 @@ function otherLine(figures: TypeFigures, nameDate: DateNamer): Content {
   return markup`<li><b>${label}:</b> ${parts.join('; ') || countFor(type, summary.count)}</li>`;
 }
 
-export function othersSection({ types }: Paper, nameDate: DateNamer): Content {
+export function othersSection({ types }: DoctorPage, nameDate: DateNamer): Content {
   const others = types.filter(({ type }) => type !== 'glucose' && type !== 'bp');
   if (others.length === 0) return undefined;
   const lines = others.map((figures) => otherLine(figures, nameDate));

@@ -18,7 +18,7 @@ export interface Intake {
 }
 
 /** Saves what is certainly the person's and certainly dated, and holds the rest on `meter`. */
-export async function takeIn(
+export async function saveOrHold(
   trx: Trx,
   profileId: string,
   meter: KnownMeter,
