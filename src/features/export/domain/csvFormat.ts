@@ -2,17 +2,20 @@ import Papa from 'papaparse';
 
 import type { Profile } from '@/features/profiles/domain/profile';
 import { categoryOf } from '@/features/readings/domain/assess';
-import { CATEGORIES } from '@/features/readings/domain/category';
 import { KINDS } from '@/features/readings/domain/kinds';
-import {
-  CONTEXTS,
-  MEALS,
-  type LoggedReading,
-  type NumberKey,
-} from '@/features/readings/domain/reading';
-import { formatStored, type Units } from '@/features/readings/domain/scale';
+import type { LoggedReading, NumberKey } from '@/features/readings/domain/reading';
+import { formatStored } from '@/features/readings/domain/scale';
 import { mainScale, unitsOf } from '@/features/readings/domain/wording';
 import { clockOf, dayOf } from '@/shared/utils/days';
+
+import {
+  CSV_CATEGORIES,
+  CSV_CONTEXTS,
+  CSV_MEALS,
+  CSV_TYPES,
+  csvUnit,
+  STORED_UNITS,
+} from './csvWords';
 
 /** What a doctor reads comes first; the last four let the file come back without loss. */
 export const CSV_COLUMNS = [
@@ -51,7 +54,6 @@ export const FURTHER_NUMBERS: readonly [CsvColumn, NumberKey][] = [
   ['triglycerides', 'trig'],
 ];
 
-const STORED_UNITS: Units = { unitGlucose: 'mgdl', unitWeight: 'kg' };
 const LINE_END = '\r\n';
 // A spreadsheet would run such text as a formula. The guard itself is listed so that it can come off.
 const FORMULA_START = /^[=+\-@'\t\r]/;
@@ -72,23 +74,23 @@ export const splitList = (cell: string): string[] =>
 function rowOf(reading: LoggedReading, profile: Profile): CsvRow {
   const { type, takenAt, values, context, meal } = reading;
   const stored = values[KINDS[type].fields[0].key];
-  const scale = mainScale(type, unitsOf(reading, profile));
+  const units = unitsOf(reading, profile);
   const row: CsvRow = {
-    type: KINDS[type].label,
+    type: CSV_TYPES[type],
     date: dayOf(takenAt),
     time: clockOf(takenAt),
-    value: stored === undefined ? values.offScale : formatStored(stored, scale),
-    unit: scale.unit,
-    category: CATEGORIES[categoryOf(reading, profile.targets)].label,
-    context: context && CONTEXTS[context],
-    meal: meal && MEALS[meal],
+    value: stored === undefined ? values.offScale : formatStored(stored, mainScale(type, units)),
+    unit: csvUnit(type, units),
+    category: CSV_CATEGORIES[categoryOf(reading, profile.targets)],
+    context: context && CSV_CONTEXTS[context],
+    meal: meal && CSV_MEALS[meal],
     hours_after: reading.hoursAfter,
     note: reading.note,
     tags: joinList(reading.tags),
     insulin_kind: values.kind,
     foods: joinList(values.foodIds ?? []),
     stored_value: stored,
-    stored_unit: mainScale(type, STORED_UNITS).unit,
+    stored_unit: csvUnit(type, STORED_UNITS),
     milliseconds: Math.round(Number(takenAt.slice(17, 23)) * 1000),
     utc_offset: `UTC${takenAt.slice(-6)}`,
   };

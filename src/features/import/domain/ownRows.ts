@@ -5,18 +5,18 @@ import {
   withoutFormulaGuard,
   type CsvColumn,
 } from '@/features/export/domain/csvFormat';
+import {
+  CSV_CONTEXTS,
+  CSV_MEALS,
+  CSV_TYPES,
+  CSV_UNITS,
+  STORED_UNITS,
+} from '@/features/export/domain/csvWords';
 import { checkNumber } from '@/features/readings/domain/entryChecks';
 import { KINDS } from '@/features/readings/domain/kinds';
-import {
-  CONTEXTS,
-  MEALS,
-  READING_TYPES,
-  type ReadingType,
-  type ReadingValues,
-} from '@/features/readings/domain/reading';
+import { type ReadingType, type ReadingValues } from '@/features/readings/domain/reading';
 import { readingSchema } from '@/features/readings/domain/readingSchema';
-import { formatStored, type Units } from '@/features/readings/domain/scale';
-import { mainScale } from '@/features/readings/domain/wording';
+import { formatStored } from '@/features/readings/domain/scale';
 import { MINUTE_MS, toZonedTime } from '@/shared/utils/days';
 
 import type { DayOrder } from './cells/dateCell';
@@ -42,11 +42,6 @@ export function ownColumns({ columns }: Sheet): OwnColumns | undefined {
   return telling.every((name) => name in found) ? found : undefined;
 }
 
-const EVERY_UNIT: Units[] = [
-  { unitGlucose: 'mgdl', unitWeight: 'kg' },
-  { unitGlucose: 'mmol', unitWeight: 'lb', unitHba1c: 'mmolMol' },
-];
-const TYPE_LABELS = Object.fromEntries(READING_TYPES.map((type) => [type, KINDS[type].label]));
 // The schema checks whole records; these parts are given their real values when it is stored.
 const UNSTORED = { id: 'new', profileId: 'new', updatedAt: new Date(0).toISOString() };
 
@@ -64,9 +59,10 @@ function mainValue(type: ReadingType, cell: (name: CsvColumn) => string): Readin
   const amount = readDecimal(shown);
   if (amount === undefined) return { problem: `${cite(cell('value'))} is not a number` };
   const unit = cell('unit').toLowerCase();
-  const units = EVERY_UNIT.find((one) => mainScale(type, one).unit.toLowerCase() === unit);
-  if (!units) return { problem: `${cite(cell('unit'))} is not a unit for ${KINDS[type].label}` };
+  const named = CSV_UNITS[type].find(([word]) => word.toLowerCase() === unit);
+  if (!named) return { problem: `${cite(cell('unit'))} is not a unit for ${KINDS[type].label}` };
 
+  const units = { ...STORED_UNITS, ...named[1] };
   const [field] = KINDS[type].fields;
   const stored = readDecimal(cell('stored_value'));
   const untouched =
@@ -80,9 +76,9 @@ function mainValue(type: ReadingType, cell: (name: CsvColumn) => string): Readin
 export function ownRowReader(columns: OwnColumns, dayOrder: DayOrder): RowReader {
   const readMoment = momentReader(dayOrder);
   const [typeOf, contextOf, mealOf] = [
-    keyFinder(TYPE_LABELS),
-    keyFinder(CONTEXTS),
-    keyFinder(MEALS),
+    keyFinder(CSV_TYPES),
+    keyFinder(CSV_CONTEXTS),
+    keyFinder(CSV_MEALS),
   ];
 
   function read(row: Row): Outcome {
