@@ -2,58 +2,62 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-// A feature may import the features of earlier rows. Those of the last row may import each other.
-const LAYERS = [
-  ['profiles'],
-  ['readings', 'reminders'],
-  ['medicines', 'sugar', 'tags'],
-  ['charts'],
-  [
-    'history',
-    'home',
-    'settings',
-    'reports',
-    'export',
-    'import',
-    'backup',
-    'learn',
-    'sync',
-    'meters',
-    'health',
-  ],
+// A feature imports only from those before it. docs/architecture.md shows the same order.
+const FEATURES = [
+  'profiles',
+  'foods',
+  'readings',
+  'reminders',
+  'medicines',
+  'routine',
+  'records',
+  'sugar',
+  'pressure',
+  'tags',
+  'charts',
+  'history',
+  'settings',
+  'reports',
+  'export',
+  'import',
+  'backup',
+  'learn',
+  'sync',
+  'meters',
+  'health',
+  'home',
 ];
 
 const TESTS = ['**/*.test.{ts,tsx}'];
-const everywhere = [
-  { group: ['@/app/*'], message: 'Nothing imports the app layer.' },
-  { group: ['@test/*'], message: 'Stand-ins stay in tests.' },
-  { regex: '^(\\.\\./)+(features|shared|app)/', message: 'Use the @/ alias between folders.' },
-];
-const purity = {
+const ALIAS = {
+  regex: '^(\\.\\./)+(features|shared|app)/',
+  message: 'Use the @/ alias between folders.',
+};
+const PURITY = {
   regex:
     '^(react|expo|@expo|@react|kysely|zustand|@tanstack|@/shared/(db|ui|hooks|files))|/(application|infrastructure|ui)/',
   message: 'A domain layer is pure TypeScript.',
 };
-const restrict = (files, ...patterns) => ({
-  files,
-  ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: [...everywhere, ...patterns] }] },
-});
 
-const importDirections = LAYERS.flatMap((row, level) =>
-  row.flatMap((feature) => {
-    const notBelow = level === LAYERS.length - 1 ? [] : LAYERS.slice(level).flat();
-    const upward = {
-      group: notBelow.filter((name) => name !== feature).map((name) => `@/features/${name}/*`),
-      message: 'Imports run one way; wire the two features together in src/app.',
-    };
-    const patterns = upward.group.length > 0 ? [upward] : [];
-    return [
-      restrict([`src/features/${feature}/**`], ...patterns),
-      restrict([`src/features/${feature}/domain/**`], ...patterns, purity),
-    ];
-  }),
-);
+const folderOf = (feature) => `src/features/${feature}`;
+
+// These go by the file that an import leads to, however the import is written.
+const ZONES = [
+  { target: 'src', from: 'test', message: 'Stand-ins stay in tests.' },
+  {
+    target: ['src/shared', 'src/features'],
+    from: 'src/app',
+    message: 'Nothing imports the app layer.',
+  },
+  { target: 'src/shared', from: 'src/features', message: 'Shared code has no business rules.' },
+  ...FEATURES.map((feature, place) => ({
+    target: folderOf(feature),
+    from: 'src/features',
+    // Backup's exception ends once the stored kinds have moved from sync to records.
+    except: [...FEATURES.slice(0, place + 1), ...(feature === 'backup' ? ['sync'] : [])],
+    message: `${feature} may import only from the features before it in eslint.config.js.`,
+  })),
+];
 
 module.exports = defineConfig([
   { ignores: ['**/dist', 'dist-*', '.expo', 'android', 'ios', 'test-results'] },
@@ -79,9 +83,27 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
-  restrict(['src/shared/**'], {
-    group: ['@/features/*'],
-    message: 'Shared code has no business rules.',
-  }),
-  ...importDirections,
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: ZONES }],
+      'no-restricted-imports': ['error', { patterns: [ALIAS] }],
+    },
+  },
+  {
+    files: ['src/features/*/domain/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: [ALIAS, PURITY] }] },
+  },
+  {
+    files: ['src/features/**'],
+    ignores: FEATURES.map((feature) => `${folderOf(feature)}/**`),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Program', message: 'Give this feature its place in eslint.config.js.' },
+      ],
+    },
+  },
 ]);

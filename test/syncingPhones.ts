@@ -1,9 +1,11 @@
 import { reviseReading } from '@/features/readings/domain/revise';
 import { exchangeAll } from '@/features/sync/application/exchangeAll';
-import { askGoogle, syncClient, tokenStore } from '@/features/sync/application/ports';
+import { syncClient } from '@/features/sync/application/ports';
 import { signIn } from '@/features/sync/application/signIn';
 import { RECORD_KINDS } from '@/features/sync/domain/recordRules';
+import * as google from '@/features/sync/infrastructure/googleSignIn';
 import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
+import { tokenStore } from '@/features/sync/infrastructure/tokenStore';
 import { commit } from '@/shared/db/commit';
 import { markDeleted, nextStamp } from '@/shared/records/record';
 
@@ -17,6 +19,8 @@ export function newCloud() {
   return cloud;
 }
 
+export const googleAnswers = (proof) => jest.spyOn(google, 'googleSignIn').mockResolvedValue(proof);
+
 /** A logbook with a token store of its own. Use cases act for the phone that was used last. */
 export async function newPhone({ medicines = [], doseEvents = [], ...contents } = {}) {
   const also = withMedicines({ medicines, doseEvents });
@@ -26,7 +30,7 @@ export async function newPhone({ medicines = [], doseEvents = [], ...contents } 
     file,
     token: null,
     use() {
-      tokenStore.provide({
+      Object.assign(tokenStore, {
         read: async () => phone.token,
         write: async (token) => void (phone.token = token),
         clear: async () => void (phone.token = null),
@@ -35,7 +39,7 @@ export async function newPhone({ medicines = [], doseEvents = [], ...contents } 
     },
     sync: () => exchangeAll(phone.use()),
     async signIn(person = 'asha', openProfileId = profile?.id) {
-      askGoogle.provide(async () => ({ idToken: person }));
+      googleAnswers({ idToken: person });
       await signIn(phone.use(), openProfileId);
       await phone.sync();
     },

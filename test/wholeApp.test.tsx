@@ -7,6 +7,7 @@ import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn
 import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 
+import '@/app/adapters';
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigateFor';
 import { PAGE_PATHS, TAB_PATHS } from '@/app/routes';
@@ -24,8 +25,6 @@ import { aReading, daysAgo } from './logbooks';
 import { aMedicine } from './medicines';
 
 jest.mock('@/app/global.css', () => ({}));
-// Jest cannot run `import()`.
-jest.mock('@/app/useWiring', () => ({ useWiring: () => jest.requireActual('@/app/wiring') }));
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 jest.mock('expo-notifications', () => jest.requireActual('./stand-ins/expo-notifications'));
 jest.mock('react-native-ble-plx', () => jest.requireActual('./stand-ins/react-native-ble-plx'));

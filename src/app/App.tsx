@@ -15,7 +15,6 @@ import { useScheme } from '@/shared/ui/theme/useTheme';
 import { CrashBoundary } from './CrashBoundary';
 import { DatabaseGate } from './DatabaseGate';
 import { FontGate } from './FontGate';
-import { HeadStart } from './HeadStart';
 import { Navigator } from './Navigator';
 import { ProfileGate } from './ProfileGate';
 import { Services } from './Services';
@@ -37,9 +36,7 @@ export function App(): ReactElement {
                   <DatabaseGate>
                     <Services />
                     <ProfileGate>
-                      <HeadStart>
-                        <Navigator />
-                      </HeadStart>
+                      <Navigator />
                     </ProfileGate>
                   </DatabaseGate>
                 </CrashBoundary>

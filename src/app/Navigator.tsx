@@ -5,32 +5,33 @@ import {
   NavigationContainer,
   useIsFocused,
   useNavigation,
-  useRoute,
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { OwnerButton } from '@/features/profiles/ui/components/OwnerButton';
 import { CriticalReadingNotice } from '@/features/readings/ui/components/CriticalReadingNotice';
-import { Waiting } from '@/shared/ui/Loaded';
 import { LogbookOwnerContext } from '@/shared/ui/PageHeader';
 import { usePalette, useScheme } from '@/shared/ui/theme/useTheme';
 
 import { CrashBoundary } from './CrashBoundary';
-import { ForOpenProfile } from './HeadStart';
-import { Home } from './Home';
 import { navigationRef, WantedNavigation } from './navigateFor';
 import { PAGE_PATHS, TAB_PATHS, type PageRoutes, type StackRoutes, type TabRoutes } from './routes';
+import { lazyScreen } from './screens';
 import { TabBar } from './TabBar';
-import { useWiring } from './useWiring';
-import type { Screens } from './wiring/wiring';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const PAGES = Object.keys(PAGE_PATHS) as (keyof PageRoutes)[];
+const TABS = (Object.keys(TAB_PATHS) as (keyof TabRoutes)[]).map((name) => (
+  <Tab.Screen key={name} name={name} getComponent={lazyScreen(name)} />
+));
+const PAGES = (Object.keys(PAGE_PATHS) as (keyof PageRoutes)[]).map((name) => (
+  <Stack.Screen key={name} name={name} getComponent={lazyScreen(name)} />
+));
+
 const OWNER = <OwnerButton />;
 const TITLE = { formatter: () => 'BP Sugar Logbook' };
 
@@ -48,12 +49,6 @@ const LINKING: LinkingOptions<StackRoutes> = {
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: TAB_PATHS }, ...PAGE_PATHS } },
 };
 
-function WiredScreen(): ReactElement {
-  const { name, params } = useRoute();
-  const Wired = useWiring()?.screens[name as keyof Screens] as ComponentType | undefined;
-  return Wired ? <Wired {...params} /> : <Waiting />;
-}
-
 function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   // A browser would let the keyboard wander into a tab that is out of sight.
@@ -67,16 +62,8 @@ function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const framed = ({
-  route,
-  children,
-}: {
-  route: { name: string };
-  children: ReactNode;
-}): ReactElement => (
-  <ScreenFrame>
-    {route.name === 'Tabs' ? children : <ForOpenProfile>{children}</ForOpenProfile>}
-  </ScreenFrame>
+const framed = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenFrame>{children}</ScreenFrame>
 );
 
 function Tabs(): ReactElement {
@@ -84,19 +71,15 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => (
         <>
-          <ForOpenProfile>
-            <CriticalReadingNotice />
-          </ForOpenProfile>
+          <CriticalReadingNotice />
+
           <TabBar {...props} />
         </>
       )}
       screenLayout={framed}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Home" component={Home} />
-      <Tab.Screen name="History" component={WiredScreen} />
-      <Tab.Screen name="Charts" component={WiredScreen} />
-      <Tab.Screen name="Medicines" component={WiredScreen} />
+      {TABS}
     </Tab.Navigator>
   );
 }
@@ -121,12 +104,10 @@ export function Navigator(): ReactElement {
       <LogbookOwnerContext value={OWNER}>
         <Stack.Navigator screenLayout={framed} screenOptions={PAGE_OPTIONS}>
           <Stack.Screen name="Tabs" component={Tabs} />
-          {PAGES.map((name) => (
-            <Stack.Screen key={name} name={name} component={WiredScreen} />
-          ))}
+          {PAGES}
         </Stack.Navigator>
       </LogbookOwnerContext>
-      <ForOpenProfile>{ready && <WantedNavigation />}</ForOpenProfile>
+      {ready && <WantedNavigation />}
     </NavigationContainer>
   );
 }

@@ -11,10 +11,8 @@ import { answerPinRequests, givePin, PIN, resetLocks } from '@test/locks';
 import { aProfile } from '@test/logbooks';
 import { renderScreen } from '@test/renderScreen';
 
-import { ForOpenProfile, HeadStart } from './HeadStart';
 import { ProfileGate } from './ProfileGate';
 
-jest.mock('./useWiring', () => ({ useWiring: () => undefined }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { BIOMETRIC_STRONG: 3 },
   getEnrolledLevelAsync: async () => 3,
@@ -40,11 +38,7 @@ async function startWith(active) {
   const logbook = await testLogbook({ profiles: [ravi, asha] });
   renderScreen(
     <ProfileGate>
-      <HeadStart>
-        <ForOpenProfile>
-          <Logbook />
-        </ForOpenProfile>
-      </HeadStart>
+      <Logbook />
     </ProfileGate>,
     logbook,
   );

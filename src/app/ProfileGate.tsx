@@ -4,18 +4,13 @@ import { lockAgain, switchToProfile, useUnlockedId } from '@/features/profiles/a
 import { onLongAbsence } from '@/features/profiles/application/absence';
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
 import { AwayCover } from '@/features/profiles/ui/components/AwayCover';
+import { LockedProfile } from '@/features/profiles/ui/screens/LockedProfile';
 import { useActiveMember } from '@/features/profiles/ui/useLocks';
 import { OpenProfileContext } from '@/features/profiles/ui/useOpenProfile';
 
 import { FailurePage } from './FailurePage';
-import { LockedProfile } from './LockedProfile';
+import { FirstLaunch } from './FirstLaunch';
 import { useHandover } from './useHandover';
-import { useWiring } from './useWiring';
-
-function FirstLaunch(): ReactNode {
-  const screens = useWiring()?.gateScreens;
-  return screens && <screens.FirstLaunch />;
-}
 
 function Gate({ activeId, children }: { activeId?: string; children: ReactNode }): ReactNode {
   const query = useActiveMember(activeId);
@@ -43,21 +38,18 @@ function Gate({ activeId, children }: { activeId?: string; children: ReactNode }
       />
     );
   }
-  if (!settled) return null;
+  if (!settled || member === undefined) return null;
   if (member === null) return <FirstLaunch />;
-  if (member && !open) return <LockedProfile key={id} {...member} />;
+  if (!open) return <LockedProfile key={id} {...member} />;
   return (
-    <OpenProfileContext value={member?.profile}>
+    <OpenProfileContext value={member.profile}>
       {children}
-      {member?.hasPin && <AwayCover />}
+      {member.hasPin && <AwayCover />}
     </OpenProfileContext>
   );
 }
 
-/**
- * Gives its children a profile only when that is past its lock, and starts them afresh for each.
- * While the profile is being read they are there without one.
- */
+/** Shows its children only for a profile that is past its lock, and starts them afresh for each. */
 export function ProfileGate({ children }: { children: ReactNode }): ReactNode {
   const { id, loaded } = useActiveProfileId();
   return loaded && <Gate activeId={id}>{children}</Gate>;

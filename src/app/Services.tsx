@@ -1,16 +1,41 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import { healthBridge } from '@/features/health/application/healthBridge';
+import { keepHealthLinked } from '@/features/health/application/importAndSend';
+import { clearLeftovers } from '@/features/profiles/application/clearLeftovers';
+import { PinRequestHost } from '@/features/profiles/ui/components/PinRequestHost';
+import { keepPlanning } from '@/features/reminders/application/keepPlanning';
+import { PageReminders } from '@/features/reminders/ui/components/PageReminders';
+import { setChosenTestReminders } from '@/features/reminders/ui/setChosenTestReminders';
+import { syncAutomatically } from '@/features/sync/application/syncAutomatically';
+import { SYNC_CONFIGURED } from '@/features/sync/infrastructure/settings';
+import type { Db } from '@/shared/db/tables';
 import { useDb } from '@/shared/hooks/useDb';
+import { showFailure } from '@/shared/ui/snackbar';
+import { stopAll } from '@/shared/utils/stopAll';
 
-import { useWiring } from './useWiring';
+import { respondToReminders } from './respondToReminders';
 
-/** Runs what works behind the screens, such as reminders and sync. */
-export function Services(): ReactNode {
+function startServices(db: Db): () => void {
+  const health = healthBridge.get();
+  return stopAll(
+    respondToReminders(db),
+    keepPlanning(db),
+    setChosenTestReminders(db),
+    clearLeftovers(db, showFailure),
+    SYNC_CONFIGURED ? syncAutomatically(db) : undefined,
+    health ? keepHealthLinked(db, health) : undefined,
+  );
+}
+
+/** What works behind the screens or shows over them, whether or not a profile is open. */
+export function Services(): ReactElement {
   const db = useDb();
-  const parts = useWiring('afterFirstScreen')?.parts;
-  useEffect(() => {
-    const stops = parts?.map((part) => part.start?.(db));
-    return () => stops?.forEach((stop) => stop?.());
-  }, [db, parts]);
-  return parts?.map(({ Overlay }, index) => Overlay && <Overlay key={index} />);
+  useEffect(() => startServices(db), [db]);
+  return (
+    <>
+      <PinRequestHost />
+      <PageReminders />
+    </>
+  );
 }

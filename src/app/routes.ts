@@ -7,38 +7,49 @@ import type { Day } from '@/shared/utils/days';
 // A screen gets its route's parameters as props. In a browser they come from the address,
 // so each screen checks them. They never hold a person's text, which would stay in the history.
 
-export type TabRoutes = {
-  Home: undefined;
-  History: undefined;
-  Charts: { type?: ReadingType } | undefined;
-  Medicines: undefined;
+/** A web path, whose type also names the route's parameters. */
+type Path<Params> = string & { takes?: [Params] };
+
+const path = <Params = undefined>(text: string): Path<Params> => text;
+
+export const TAB_PATHS = {
+  Home: path(''),
+  History: path('history'),
+  Charts: path<{ type?: ReadingType } | undefined>('charts'),
+  Medicines: path('medicines'),
 };
 
-export type PageRoutes = {
-  AddReading: (SugarTiming & { type?: ReadingType; day?: Day }) | undefined;
-  EditReading: { id: string };
-  MedicineForm: { id?: string } | undefined;
-  Medicine: { id: string };
+export const PAGE_PATHS = {
+  AddReading: path<(SugarTiming & { type?: ReadingType; day?: Day }) | undefined>('add'),
+  EditReading: path<{ id: string }>('edit'),
+  MedicineForm: path<{ id?: string } | undefined>('medicine-form'),
+  Medicine: path<{ id: string }>('medicine'),
   /** The dose card; `ids` are dose ids, joined by commas. */
-  Doses: { day: Day; ids?: string };
-  Tags: undefined;
-  Reports: undefined;
-  Export: { period?: Period; to?: Day; type?: ReadingType } | undefined;
-  Learn: undefined;
-  Article: { id: string };
-  Settings: undefined;
-  Targets: undefined;
-  Disclaimer: undefined;
-  Profiles: undefined;
-  ProfileSettings: undefined;
-  DeleteData: undefined;
-  Backup: undefined;
-  Import: undefined;
-  Sync: undefined;
-  Meters: undefined;
-  Health: undefined;
+  Doses: path<{ day: Day; ids?: string }>('doses'),
+  Tags: path('tags'),
+  Reports: path('reports'),
+  Export: path<{ period?: Period; to?: Day; type?: ReadingType } | undefined>('export'),
+  Learn: path('learn'),
+  Article: path<{ id: string }>('article'),
+  Settings: path('settings'),
+  Targets: path('targets'),
+  Disclaimer: path('disclaimer'),
+  Profiles: path('profiles'),
+  ProfileSettings: path('profile'),
+  DeleteData: path('delete-data'),
+  Backup: path('backup'),
+  Import: path('import'),
+  Sync: path('sync'),
+  Meters: path('meters'),
+  Health: path('health'),
 };
 
+type RoutesOf<Paths extends Record<string, Path<unknown>>> = {
+  [Name in keyof Paths]: NonNullable<Paths[Name]['takes']>[0];
+};
+
+export type TabRoutes = RoutesOf<typeof TAB_PATHS>;
+export type PageRoutes = RoutesOf<typeof PAGE_PATHS>;
 export type StackRoutes = PageRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
 
 declare global {
@@ -47,34 +58,3 @@ declare global {
     interface RootParamList extends StackRoutes {}
   }
 }
-
-export const TAB_PATHS: Record<keyof TabRoutes, string> = {
-  Home: '',
-  History: 'history',
-  Charts: 'charts',
-  Medicines: 'medicines',
-};
-
-export const PAGE_PATHS: Record<keyof PageRoutes, string> = {
-  AddReading: 'add',
-  EditReading: 'edit',
-  MedicineForm: 'medicine-form',
-  Medicine: 'medicine',
-  Doses: 'doses',
-  Tags: 'tags',
-  Reports: 'reports',
-  Export: 'export',
-  Learn: 'learn',
-  Article: 'article',
-  Settings: 'settings',
-  Targets: 'targets',
-  Disclaimer: 'disclaimer',
-  Profiles: 'profiles',
-  ProfileSettings: 'profile',
-  DeleteData: 'delete-data',
-  Backup: 'backup',
-  Import: 'import',
-  Sync: 'sync',
-  Meters: 'meters',
-  Health: 'health',
-};

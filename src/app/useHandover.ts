@@ -13,7 +13,7 @@ import { forgetAddress } from './forgetAddress';
  */
 export function useHandover(profileId: string | undefined, open: boolean): boolean {
   const [shown, setShown] = useState({ profileId, open });
-  // After nobody there is nothing to clear away.
+  // The first profile to be shown has no earlier logbook to wait for.
   if (!shown.profileId && profileId) setShown({ profileId, open });
   const settled = shown.profileId === profileId && shown.open === open;
 

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
 import {
   SqliteAdapter,
@@ -27,20 +28,17 @@ function turnTakingDriver(open: () => Promise<SQLiteDatabase>): Driver {
       throw new Error('expo-sqlite does not stream');
     },
   };
-  let lastTurn = Promise.resolve();
-  const endOfTurns: (() => void)[] = [];
+  const inUse = new Mutex();
 
   return {
     async init() {
       sqlite = await open();
     },
     async acquireConnection() {
-      const previous = lastTurn;
-      lastTurn = new Promise((resolve) => endOfTurns.push(resolve));
-      await previous;
+      await inUse.acquire();
       return connection;
     },
-    releaseConnection: async () => endOfTurns.shift()?.(),
+    releaseConnection: async () => inUse.release(),
     beginTransaction: () => sqlite.execAsync('begin immediate'),
     commitTransaction: () => sqlite.execAsync('commit'),
     async rollbackTransaction() {

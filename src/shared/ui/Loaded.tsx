@@ -12,7 +12,7 @@ export function Waiting(): ReactElement {
   return <ActivityIndicator aria-label="Loading" className="p-6" color={usePalette().link} />;
 }
 
-export type Loadable<Result> = Pick<UseQueryResult<Result>, 'data' | 'error'> & {
+type Loadable<Result> = Pick<UseQueryResult<Result>, 'data' | 'error'> & {
   refetch: () => unknown;
 };
 

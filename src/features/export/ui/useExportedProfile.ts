@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { requestAccess } from '@/features/profiles/application/access';
 import type { Profile } from '@/features/profiles/domain/profile';
@@ -7,6 +6,7 @@ import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { useAction, type Action } from '@/shared/hooks/useAction';
 import { useDbQuery } from '@/shared/hooks/useDbQuery';
+import { onBackground } from '@/shared/utils/appState';
 
 export interface ExportedProfile {
   profile: Profile;
@@ -24,12 +24,7 @@ export function useExportedProfile(): ExportedProfile {
   });
 
   // Whoever picks the phone up next has not given the other person's PIN.
-  useEffect(() => {
-    const leaving = AppState.addEventListener('change', (state) => {
-      if (state === 'background') setGrantedId(undefined);
-    });
-    return () => leaving.remove();
-  }, []);
+  useEffect(() => onBackground(() => setGrantedId(undefined)), []);
 
   return { profile: everyone.find(({ id }) => id === grantedId) ?? open, everyone, choose };
 }

@@ -1,10 +1,12 @@
-import { AppState } from 'react-native';
+import { Mutex } from 'async-mutex';
 
 import type { Profile } from '@/features/profiles/domain/profile';
 import { readingChanged } from '@/features/readings/application/readingChanged';
 import type { Db } from '@/shared/db/tables';
 import { nextStamp } from '@/shared/records/record';
+import { onForeground } from '@/shared/utils/appState';
 import { explainError } from '@/shared/utils/errors';
+import { stopAll } from '@/shared/utils/stopAll';
 
 import { typesOn, type HealthType } from '../domain/healthLink';
 import type { HealthBridge } from './healthBridge';
@@ -13,14 +15,8 @@ import { changeLink, linkedProfile, readLink } from './linkState';
 import { noteChange, sendChanges } from './sendToPlatform';
 import { noteRefusal } from './switchType';
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-/** One job at a time, so that a deletion cannot overtake the write before it. */
-function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(job);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+// One job at a time, so that a deletion cannot overtake the write before it.
+const platform = new Mutex();
 
 async function importType(
   db: Db,
@@ -41,7 +37,7 @@ async function importType(
  * came in, or undefined if the platform failed; the link then keeps the reason.
  */
 export function importAndSend(db: Db, bridge: HealthBridge): Promise<number | undefined> {
-  return inTurn(async () => {
+  return platform.runExclusive(async () => {
     const profile = await linkedProfile(db);
     if (!profile) return 0;
     let imported = 0;
@@ -65,21 +61,19 @@ export function importAndSend(db: Db, bridge: HealthBridge): Promise<number | un
 /** Imports and sends now and whenever the app is opened, and sends each typed change. Returns its stop. */
 export function keepHealthLinked(db: Db, bridge: HealthBridge): () => void {
   const catchUp = (): void => void importAndSend(db, bridge).catch(console.error);
-  const opening = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   const stopListening = readingChanged.listen(({ before, after }) => {
     // An edit that changes the type leaves a record of the old type to remove.
     for (const reading of before?.type === after?.type ? [after] : [before, after]) {
       if (!reading) continue;
       noteChange(db, reading)
         .then((noted) =>
-          noted ? inTurn(() => sendChanges(db, bridge, reading.profileId)) : undefined,
+          noted
+            ? platform.runExclusive(() => sendChanges(db, bridge, reading.profileId))
+            : undefined,
         )
         .catch(console.error);
     }
   });
   catchUp();
-  return () => {
-    opening.remove();
-    stopListening();
-  };
+  return stopAll(onForeground(catchUp), stopListening);
 }

@@ -1,8 +1,7 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import { useScreenShown } from '@/shared/hooks/useScreenShown';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 
 const NONE: ReadonlySet<string> = new Set();
 
@@ -19,16 +18,7 @@ export function useSelection(filter: ReadingFilter): Selection {
   const [made, setMade] = useState<{ ids: ReadonlySet<string>; filter: ReadingFilter }>();
   const ids = made && (made.filter === filter ? made.ids : NONE);
   const stop = useCallback(() => setMade(undefined), []);
-
-  const ownsBack = useScreenShown() && ids !== undefined && Platform.OS === 'android';
-  useEffect(() => {
-    if (!ownsBack) return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      stop();
-      return true;
-    });
-    return () => listener.remove();
-  }, [ownsBack, stop]);
+  useAndroidBack(ids && stop);
 
   return useMemo(
     () => ({

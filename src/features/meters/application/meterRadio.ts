@@ -1,5 +1,3 @@
-import { createPort } from '@/shared/utils/port';
-
 import type { Meter } from '../domain/meter';
 
 export type RadioFault = 'off' | 'refused' | 'locationOff' | 'unsupported' | 'notFound';
@@ -31,6 +29,3 @@ export interface MeterRadio {
   scan(onFound: (meter: Meter) => void, signal: AbortSignal): Promise<void>;
   connect(meter: Meter, listener: Listener, signal: AbortSignal): Promise<MeterLink>;
 }
-
-/** Null in a browser. */
-export const meterRadio = createPort<MeterRadio | null>('meter radio');

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { onAppState } from '@/shared/utils/appState';
 
 import { BACKGROUND_LIMIT_MS } from '../domain/lock';
 
@@ -7,7 +7,7 @@ export function onLongAbsence(lock: () => void): () => void {
   let leftAt: number | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const subscription = AppState.addEventListener('change', (state) => {
+  const stopWatching = onAppState((state) => {
     if (state === 'background' && leftAt === undefined) {
       leftAt = Date.now();
       timer = setTimeout(lock, BACKGROUND_LIMIT_MS);
@@ -20,7 +20,7 @@ export function onLongAbsence(lock: () => void): () => void {
     }
   });
   return () => {
-    subscription.remove();
+    stopWatching();
     clearTimeout(timer);
   };
 }

@@ -15,17 +15,11 @@ export function useOpenProfile(): Profile {
   return profile;
 }
 
-export const profileKey = ({ id, updatedAt }: Profile, key: QueryKey): QueryKey => [
-  id,
-  updatedAt,
-  ...key,
-];
-
 /** `useDbQuery` for the open profile's data. It loads again when the units or targets change. */
 export function useProfileQuery<Result>(
   key: QueryKey,
   load: (db: Db, profile: Profile) => Promise<Result>,
 ): UseQueryResult<Result> {
   const profile = useOpenProfile();
-  return useDbQuery(profileKey(profile, key), (db) => load(db, profile));
+  return useDbQuery([profile.id, profile.updatedAt, ...key], (db) => load(db, profile));
 }

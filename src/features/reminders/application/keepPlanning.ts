@@ -1,9 +1,9 @@
-import { AppState } from 'react-native';
-
 import { lockChanged } from '@/features/profiles/application/access';
 import { committed } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
+import { onForeground } from '@/shared/utils/appState';
 import { HOUR_MS } from '@/shared/utils/days';
+import { stopAll } from '@/shared/utils/stopAll';
 
 import { replanReminders } from './replanReminders';
 
@@ -15,17 +15,10 @@ export function keepPlanning(db: Db): () => void {
   const stopCommits = committed.listen((kinds) => {
     if (PLANNED_FROM.some((kind) => kinds.has(kind))) replan();
   });
-  const stopLocks = lockChanged.listen(replan);
-  const returning = AppState.addEventListener('change', (state) => {
-    if (state === 'active') replan();
-  });
   // A page can stay open for longer than the plan lasts.
   const timer = setInterval(replan, HOUR_MS);
   replan();
-  return () => {
-    stopCommits();
-    stopLocks();
-    returning.remove();
-    clearInterval(timer);
-  };
+  return stopAll(stopCommits, lockChanged.listen(replan), onForeground(replan), () =>
+    clearInterval(timer),
+  );
 }

@@ -12,6 +12,8 @@ export interface ReminderScheduler {
   /** How many reminders may wait at once. */
   limit: number;
   needsOpenPage: boolean;
+  /** From now on, a reminder that falls due is shown although the app is open. */
+  showWhileOpen(): void;
   access(): Promise<ReminderAccess>;
   /** Shows the system's question. */
   requestAccess(): Promise<void>;

@@ -5,6 +5,7 @@ import type { Profile } from '@/features/profiles/domain/profile';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import type { Db } from '@/shared/db/tables';
 import { explainError } from '@/shared/utils/errors';
+import { oneRunAtATime } from '@/shared/utils/oneRunAtATime';
 import { createPort } from '@/shared/utils/port';
 
 import { planReminders } from '../domain/plan';
@@ -46,22 +47,8 @@ async function replanNow(db: Db): Promise<void> {
   }
 }
 
-let latest = Promise.resolve();
-let waitingFor: Db | undefined;
-
-/**
- * Plans for every profile. Runs never overlap, and calls made during one share the next.
- * A failure is kept in `usePlanning` for the screens to show.
- */
-export function replanReminders(db: Db): Promise<void> {
-  if (waitingFor === db) return latest;
-  waitingFor = db;
-  latest = latest.then(() => {
-    waitingFor = undefined;
-    return replanNow(db);
-  });
-  return latest;
-}
+/** Plans for every profile. A failure is kept in `usePlanning` for the screens to show. */
+export const replanReminders = oneRunAtATime(replanNow);
 
 /** Asks for notifications if the system still lets it, and plans with the answer. */
 export async function allowReminders(db: Db): Promise<void> {

@@ -37,15 +37,11 @@ export const pageScheduler: ReminderScheduler = {
     closed.add(id);
     ringWhatIsDue();
   },
-  onResponse(listener) {
+  showWhileOpen() {
     // One that came due while the page was loading or reloading still rings.
     ringsAfter = Date.now() - MINUTE_MS;
     // One long timer would ring late after the computer has slept.
-    const timer = setInterval(ringWhatIsDue, 1000);
-    const stop = pageResponse.listen(listener);
-    return () => {
-      clearInterval(timer);
-      stop();
-    };
+    setInterval(ringWhatIsDue, 1000);
   },
+  onResponse: pageResponse.listen,
 };

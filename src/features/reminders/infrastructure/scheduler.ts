@@ -103,7 +103,7 @@ export const scheduler: ReminderScheduler = {
     state === 'inexact' ? exactAlarms()?.openSettings() : openSettings(),
   replanAll,
   cancel,
-  onResponse(listener) {
+  showWhileOpen() {
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: true,
@@ -112,6 +112,8 @@ export const scheduler: ReminderScheduler = {
         shouldSetBadge: false,
       }),
     });
+  },
+  onResponse(listener) {
     const pass = (raw: Notifications.NotificationResponse | null): void => {
       if (!raw) return;
       Notifications.clearLastNotificationResponse();

@@ -1,5 +1,5 @@
 import { aProfile, aReading } from '@test/logbooks';
-import { newCloud, newPhone, phonesInStep, syncInTurn } from '@test/syncingPhones';
+import { googleAnswers, newCloud, newPhone, phonesInStep, syncInTurn } from '@test/syncingPhones';
 
 import { hasPin, usePinRequest } from '@/features/profiles/application/access';
 import { deleteAllData, deleteProfile } from '@/features/profiles/application/deleteData';
@@ -9,7 +9,7 @@ import { letScreenDraw } from '@/shared/utils/batches';
 import { signedInAccount } from '../infrastructure/accountState';
 import { chooseProfile } from './chooseProfile';
 import { deleteAccount } from './deleteAccount';
-import { askGoogle, SessionEnded } from './ports';
+import { SessionEnded } from './ports';
 import { signIn, signInOnNewPhone, signOut } from './signIn';
 
 jest.mock('expo-secure-store', () => jest.requireActual('@test/stand-ins/expo-secure-store'));
@@ -89,7 +89,7 @@ describe('signing in and out', () => {
   test('cancelling at Google leaves the phone without an account or a request', async () => {
     cloud = newCloud();
     const phone = await newPhone(household);
-    askGoogle.provide(async () => undefined);
+    googleAnswers(undefined);
     expect(await signIn(phone.use(), asha.id)).toBe(false);
     await phone.sync();
     expect([cloud.calls, cloud.accounts.size]).toEqual([0, 0]);
@@ -97,7 +97,7 @@ describe('signing in and out', () => {
 
   test('a new phone is told when the account is empty, and stays signed out', async () => {
     const phone = await newPhone({ profiles: [] });
-    askGoogle.provide(async () => ({ idToken: 'nobody yet' }));
+    googleAnswers({ idToken: 'nobody yet' });
     await expect(signInOnNewPhone(phone.use())).rejects.toThrow('no logbook yet');
     expect([await signedInAccount(phone.db), phone.token]).toEqual([null, null]);
   });

@@ -4,7 +4,8 @@ import type { Db } from '@/shared/db/tables';
 import { Refusal } from '@/shared/utils/errors';
 
 import { accountState, signedInAccount } from '../infrastructure/accountState';
-import { SessionEnded, syncClient, tokenStore } from './ports';
+import { tokenStore } from '../infrastructure/tokenStore';
+import { SessionEnded, syncClient } from './ports';
 import { withSession } from './session';
 import { forgetSyncProblem } from './syncNow';
 
@@ -25,7 +26,7 @@ export async function deleteAccount(
       'This phone was already signed out, so nothing was deleted now. Sign in to delete the account.',
     );
   }
-  await tokenStore.get().clear();
+  await tokenStore.clear();
   if (alsoOnPhone) await deleteAllData(db);
   else await commit(db, (trx) => accountState.clear(trx));
   forgetSyncProblem();

@@ -27,15 +27,4 @@ export interface SyncClient {
   deleteAccount(token: string): Promise<void>;
 }
 
-export interface TokenStore {
-  read(): Promise<string | null>;
-  write(token: string): Promise<void>;
-  clear(): Promise<void>;
-}
-
-/** Gives undefined when the person cancels. */
-export type AskGoogle = () => Promise<GoogleProof | undefined>;
-
 export const syncClient = createPort<SyncClient>('sync client');
-export const tokenStore = createPort<TokenStore>('token store');
-export const askGoogle = createPort<AskGoogle>('Google sign-in');

@@ -2,7 +2,8 @@ import { commit } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
 
 import { accountState, signedInAccount } from '../infrastructure/accountState';
-import { SessionEnded, syncClient, tokenStore } from './ports';
+import { tokenStore } from '../infrastructure/tokenStore';
+import { SessionEnded, syncClient } from './ports';
 
 export interface Session {
   signInId: string;
@@ -11,9 +12,9 @@ export interface Session {
 
 /** Works offline too: the token is forgotten here whether or not the server hears of it. */
 export async function forgetToken(): Promise<void> {
-  const token = await tokenStore.get().read();
+  const token = await tokenStore.read();
   if (!token) return;
-  await tokenStore.get().clear();
+  await tokenStore.clear();
   syncClient
     .get()
     .signOut(token)
@@ -38,7 +39,7 @@ export async function withSession(
   const account = await signedInAccount(db);
   if (!account) return;
   try {
-    const token = await tokenStore.get().read();
+    const token = await tokenStore.read();
     if (!token) throw new SessionEnded();
     await work({ signInId: account.signInId, token });
   } catch (error) {

@@ -5,9 +5,12 @@ import { Refusal } from '@/shared/utils/errors';
 
 import { syncedProfileIds, type Account } from '../domain/account';
 import { accountState, signedInAccount } from '../infrastructure/accountState';
+import { googleSignIn } from '../infrastructure/googleSignIn';
+import { SYNC_SETTINGS } from '../infrastructure/settings';
+import { tokenStore } from '../infrastructure/tokenStore';
 import { liveIds } from '../infrastructure/unsentFlags';
 import { storeChoice } from './chooseProfile';
-import { askGoogle, syncClient, tokenStore } from './ports';
+import { syncClient } from './ports';
 import { leaveSession } from './session';
 import { forgetSyncProblem, syncNow, useSyncActivity } from './syncNow';
 
@@ -17,10 +20,10 @@ import { forgetSyncProblem, syncNow, useSyncActivity } from './syncNow';
  * Gives false when the person cancels.
  */
 export async function signIn(db: Db, openProfileId?: string): Promise<boolean> {
-  const proof = await askGoogle.get()();
+  const proof = await googleSignIn(SYNC_SETTINGS);
   if (!proof) return false;
   const { token, userId, email } = await syncClient.get().signIn(proof);
-  await tokenStore.get().write(token);
+  await tokenStore.write(token);
   await commit(db, async (trx) => {
     const before = await accountState.read(trx);
     const here = await liveIds(trx, 'profiles');

@@ -1,10 +1,12 @@
-import { AppState } from 'react-native';
-
+import { dataWiped } from '@/features/profiles/application/deleteData';
 import { committed } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
+import { onForeground } from '@/shared/utils/appState';
+import { stopAll } from '@/shared/utils/stopAll';
 
 import { signedInAccount } from '../infrastructure/accountState';
 import { hasUnsent } from './nextRequest';
+import { forgetToken } from './session';
 import { syncNow } from './syncNow';
 
 // Lets a few edits in a row, or an Undo, travel together.
@@ -21,13 +23,11 @@ export function syncAutomatically(db: Db): () => void {
     clearTimeout(timer);
     timer = setTimeout(async () => (await hasUnsent(db)) && syncNow(db), PAUSE_AFTER_EDIT_MS);
   });
-  const returning = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void syncIfSignedIn();
-  });
   void syncIfSignedIn();
-  return () => {
-    clearTimeout(timer);
-    stopListening();
-    returning.remove();
-  };
+  return stopAll(
+    stopListening,
+    onForeground(() => void syncIfSignedIn()),
+    dataWiped.listen(() => void forgetToken()),
+    () => clearTimeout(timer),
+  );
 }

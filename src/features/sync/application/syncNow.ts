@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { Db } from '@/shared/db/tables';
 import { explainError } from '@/shared/utils/errors';
+import { oneRunAtATime } from '@/shared/utils/oneRunAtATime';
 
 import { exchangeAll } from './exchangeAll';
 import { noteFailure } from './trouble';
@@ -14,11 +15,7 @@ const show = (activity: SyncActivity): void => useSyncActivity.setState(activity
 
 export const forgetSyncProblem = (): void => show({ status: 'idle' });
 
-let running: Promise<void> = Promise.resolve();
-let waiting: Promise<void> | undefined;
-
 async function run(db: Db): Promise<void> {
-  waiting = undefined;
   show({ status: 'syncing' });
   try {
     await exchangeAll(db);
@@ -30,8 +27,5 @@ async function run(db: Db): Promise<void> {
   }
 }
 
-/** One sync runs at a time, with at most one more behind it. A failure goes to `useSyncActivity`. */
-export function syncNow(db: Db): Promise<void> {
-  waiting ??= running = running.then(() => run(db));
-  return waiting;
-}
+/** A failure goes to `useSyncActivity`. */
+export const syncNow = oneRunAtATime(run);

@@ -27,7 +27,7 @@ function signInOn(system, answer) {
     if (!answer) return { type: 'cancel' };
     return { type: 'success', url: `${returnUrl}${answer.replace('STATE', asked.state)}` };
   });
-  return googleSignIn(settings)();
+  return googleSignIn(settings);
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -12,8 +12,7 @@ import { Platform } from 'react-native';
 
 import { Refusal } from '@/shared/utils/errors';
 
-import type { AskGoogle } from '../application/ports';
-import { APP_RETURN_URL, RELAY_PATH } from '../domain/protocol';
+import { APP_RETURN_URL, RELAY_PATH, type GoogleProof } from '../domain/protocol';
 import type { SyncSettings } from './settings';
 
 type Common = Omit<AuthRequestConfig, 'redirectUri'>;
@@ -58,18 +57,19 @@ const inPopUp: Flow = async (common, settings) => {
   return answerOf(await request.promptAsync(settings), 'id_token');
 };
 
-/** The token carries the hash of a secret that stays in the app, and is worthless without it. */
-export const googleSignIn =
-  (settings: SyncSettings): AskGoogle =>
-  async () => {
-    const secret = randomUUID() + randomUUID();
-    const common = {
-      clientId: settings.clientId,
-      scopes: ['openid', 'email'],
-      prompt: Prompt.SelectAccount,
-      extraParams: { nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, secret) },
-    };
-    const flow = { ios: withCodeExchange, android: throughRelay }[Platform.OS as string] ?? inPopUp;
-    const idToken = await flow(common, settings);
-    return idToken ? { idToken, secret } : undefined;
+/**
+ * The token carries the hash of a secret that stays in the app, and is worthless without it.
+ * Gives undefined when the person cancels.
+ */
+export async function googleSignIn(settings: SyncSettings): Promise<GoogleProof | undefined> {
+  const secret = randomUUID() + randomUUID();
+  const common = {
+    clientId: settings.clientId,
+    scopes: ['openid', 'email'],
+    prompt: Prompt.SelectAccount,
+    extraParams: { nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, secret) },
   };
+  const flow = { ios: withCodeExchange, android: throughRelay }[Platform.OS as string] ?? inPopUp;
+  const idToken = await flow(common, settings);
+  return idToken ? { idToken, secret } : undefined;
+}

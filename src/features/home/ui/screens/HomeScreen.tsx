@@ -1,23 +1,42 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { BackupNudge } from '@/features/backup/ui/components/BackupNudge';
+import { TodaysDoses } from '@/features/medicines/ui/components/TodaysDoses';
+import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import { UnfinishedReading } from '@/features/readings/ui/components/UnfinishedReading';
+import { TargetsOffer } from '@/features/settings/ui/components/TargetsOffer';
+import { SyncTrouble } from '@/features/sync/ui/components/SyncTrouble';
+import { useCurrentDay } from '@/shared/hooks/useClock';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Loaded, type Loadable } from '@/shared/ui/Loaded';
+import { Loaded } from '@/shared/ui/Loaded';
 import { HeaderGround } from '@/shared/ui/PageHeader';
-import type { Day } from '@/shared/utils/days';
 
-import type { Hero } from '../../application/latest';
+import { loadHome, type HomeContents } from '../../application/loadHome';
 import { Greeting } from '../components/Greeting';
 import { HeroCard } from '../components/HeroCard';
+import { HomeLinks } from '../components/HomeLinks';
+import { LatestReadings } from '../components/LatestReadings';
 
-interface Props {
-  query: Loadable<{ hero?: Hero }>;
-  today: Day;
-  /** The cards under the header. */
-  children: ReactNode;
+function Cards({ home }: { home: HomeContents }): ReactElement {
+  return (
+    <>
+      {home.unfinishedType && <UnfinishedReading type={home.unfinishedType} />}
+      <TodaysDoses {...home.medicinesAndDoses} />
+      {home.offersTargets && <TargetsOffer />}
+      {home.syncTrouble && <SyncTrouble trouble={home.syncTrouble} />}
+      {home.unbackedSince && <BackupNudge since={home.unbackedSince} />}
+      {home.others.length > 0 && <LatestReadings readings={home.others} />}
+    </>
+  );
 }
 
-export function HomeScreen({ query, today, children }: Props): ReactElement {
+export function HomeScreen(): ReactElement {
+  const today = useCurrentDay();
+  // A dose's moment depends on the time zone.
+  const query = useProfileQuery(['home', today, new Date().getTimezoneOffset()], (db, profile) =>
+    loadHome(db, profile, today),
+  );
   return (
     <ScrollView className="flex-1 bg-page">
       <HeaderGround>
@@ -34,7 +53,10 @@ export function HomeScreen({ query, today, children }: Props): ReactElement {
           }
         </Loaded>
       </HeaderGround>
-      <View className="gap-3 px-5 pb-8 pt-3">{children}</View>
+      <View className="gap-3 px-5 pb-8 pt-3">
+        {query.data && <Cards home={query.data} />}
+        {!query.isPending && <HomeLinks />}
+      </View>
     </ScrollView>
   );
 }

@@ -7,8 +7,6 @@ import { renderScreen } from '@test/renderScreen';
 import { air, Cuff, resetAir, SugarMeter } from '@test/stand-ins/react-native-ble-plx';
 import { storedValues } from '@test/storedReadings';
 
-import { meterRadio } from '../../application/meterRadio';
-import { bleRadio } from '../../infrastructure/bleRadio';
 import { MetersScreen } from './MetersScreen';
 
 jest.mock('react-native-ble-plx', () => jest.requireActual('@test/stand-ins/react-native-ble-plx'));
@@ -26,7 +24,6 @@ async function open(...meters) {
   logbook = await testLogbook();
   jest.useFakeTimers({ now: new Date('2027-01-06T12:00:00Z') });
   resetAir(...meters);
-  meterRadio.provide(bleRadio);
   renderScreen(<MetersScreen />, logbook);
   await see(/Bring in the readings/);
 }

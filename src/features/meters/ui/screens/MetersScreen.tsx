@@ -10,7 +10,8 @@ import { Panel } from '@/shared/ui/Panel';
 import { PhoneOnlyPage } from '@/shared/ui/PhoneOnlyPage';
 
 import { listMeters } from '../../application/knownMeters';
-import { meterRadio, type MeterRadio } from '../../application/meterRadio';
+import type { MeterRadio } from '../../application/meterRadio';
+import { bleRadio } from '../../infrastructure/bleRadio';
 import { ImportingPanel } from '../components/ImportingPanel';
 import { ImportResult } from '../components/ImportResult';
 import { FoundMeters, KnownMeters } from '../components/MeterLists';
@@ -77,8 +78,7 @@ function Meters({ radio }: { radio: MeterRadio }): ReactElement {
 }
 
 export function MetersScreen(): ReactElement {
-  const radio = meterRadio.get();
-  if (radio) return <Meters radio={radio} />;
+  if (bleRadio) return <Meters radio={bleRadio} />;
   return (
     <PhoneOnlyPage
       title={TITLE}

@@ -3,11 +3,7 @@ import { AppState } from 'react-native';
 
 import { Icon } from '@/shared/ui/Icon';
 import { MintGradient } from '@/shared/ui/MintGradient';
-
-function onAppState(notify: () => void): () => void {
-  const subscription = AppState.addEventListener('change', notify);
-  return () => subscription.remove();
-}
+import { onAppState } from '@/shared/utils/appState';
 
 const isAway = (): boolean =>
   AppState.currentState === 'background' || AppState.currentState === 'inactive';

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { useScreenShown } from '@/shared/hooks/useScreenShown';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { FormPage } from '@/shared/ui/FormPage';
 import { ProgressLine } from '@/shared/ui/ProgressLine';
 import { ThemedText } from '@/shared/ui/ThemedText';
@@ -29,15 +29,7 @@ export function Step({
   footer,
   children,
 }: Props): ReactElement {
-  const shown = useScreenShown();
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !shown || !onBack) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [shown, onBack]);
+  useAndroidBack(onBack);
 
   return (
     <FormPage key={question} title={title} leaves="back" onBack={onBack} footer={footer}>

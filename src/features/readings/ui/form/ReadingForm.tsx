@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { FoodPicker } from '@/features/foods/ui/components/FoodPicker';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { useAction } from '@/shared/hooks/useAction';
 import { useMinute } from '@/shared/hooks/useClock';
@@ -20,35 +21,23 @@ import { MINUTE_MS } from '@/shared/utils/days';
 
 import type { FormStart } from '../../application/openForm';
 import { addReading, editReading } from '../../application/saveReading';
+import { testReminderChosen } from '../../application/testReminderChosen';
 import { dangerOf } from '../../domain/assess';
 import { checkDraft, faultsToShow } from '../../domain/draft';
 import { KINDS } from '../../domain/kinds';
-import { testRemindersAfter, type TestReminder } from '../../domain/testReminder';
+import { testRemindersAfter } from '../../domain/testReminder';
 import { DeleteReadingButton } from './DeleteReadingButton';
 import { NoteField } from './NoteField';
 import { NumberInputs } from './NumberInputs';
-import { TimingChoices } from './TimingChoices';
 import { TagField } from './TagField';
 import { TestReminderChoice } from './TestReminderChoice';
+import { TimingChoices } from './TimingChoices';
 import { TypeChoice } from './TypeChoice';
 import { useReadingForm } from './useReadingForm';
 import { ValueCard } from './ValueCard';
 import { WhenField } from './WhenField';
 
-/** What the form borrows from features above it. */
-export interface FormExtras {
-  FoodPicker: ComponentType<{
-    foodIds: string[];
-    onChange: (foodIds: string[], carbsG: number | undefined) => void;
-  }>;
-  onTestReminder: (reminder: TestReminder) => void;
-}
-
-export function ReadingForm({
-  start,
-  FoodPicker,
-  onTestReminder,
-}: FormExtras & { start: FormStart }): ReactElement {
+export function ReadingForm({ start }: { start: FormStart }): ReactElement {
   const db = useDb();
   const profile = useOpenProfile();
   const navigation = useNavigation();
@@ -85,7 +74,7 @@ export function ReadingForm({
     const reminder = testRemindersAfter(reading, Date.now()).find(
       ({ timing }) => timing.hoursAfter === remindInHours,
     );
-    if (reminder) onTestReminder(reminder);
+    if (reminder) testReminderChosen.emit({ profileId: profile.id, reminder });
   });
 
   return (

@@ -19,7 +19,7 @@ import {
 } from '../../application/openForm';
 import { READING_TYPES } from '../../domain/reading';
 import { contextSchema, mealSchema } from '../../domain/readingSchema';
-import { ReadingForm, type FormExtras } from '../form/ReadingForm';
+import { ReadingForm } from '../form/ReadingForm';
 
 // In a browser these come from the address, as text.
 const prefillSchema = z
@@ -33,12 +33,12 @@ const prefillSchema = z
   .partial()
   .catch({});
 
-interface OpeningProps extends FormExtras {
+interface OpeningProps {
   title: string;
   open: (db: Db, profile: Profile) => Promise<FormStart | null>;
 }
 
-function OpeningForm({ title, open, ...extras }: OpeningProps): ReactElement {
+function OpeningForm({ title, open }: OpeningProps): ReactElement {
   const navigation = useNavigation();
   const db = useDb();
   const profile = useOpenProfile();
@@ -49,7 +49,7 @@ function OpeningForm({ title, open, ...extras }: OpeningProps): ReactElement {
     staleTime: 'static',
     gcTime: 0,
   });
-  if (start.data) return <ReadingForm start={start.data} {...extras} />;
+  if (start.data) return <ReadingForm start={start.data} />;
   return (
     <FormPage title={title} onBack={navigation.goBack} footer={null}>
       <Loaded query={start}>
@@ -59,28 +59,23 @@ function OpeningForm({ title, open, ...extras }: OpeningProps): ReactElement {
   );
 }
 
-export function AddReadingScreen({
-  prefill,
-  ...extras
-}: FormExtras & { prefill: Prefill }): ReactElement {
+export function AddReadingScreen(prefill: Prefill): ReactElement {
   const wanted = prefillSchema.parse(prefill);
   return (
     <OpeningForm
       key={JSON.stringify(wanted)}
       title="Add reading"
       open={(db, profile) => openNewReading(db, profile, wanted)}
-      {...extras}
     />
   );
 }
 
-export function EditReadingScreen({ id, ...extras }: FormExtras & { id: string }): ReactElement {
+export function EditReadingScreen({ id }: { id: string }): ReactElement {
   return (
     <OpeningForm
       key={id}
       title="Edit reading"
       open={(db, profile) => openStoredReading(db, profile, String(id))}
-      {...extras}
     />
   );
 }

@@ -1,9 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { handFilterTo } from '@/features/readings/ui/filter/handedFilter';
 import { useTags } from '@/features/readings/ui/filter/useTags';
 import { useCurrentDay } from '@/shared/hooks/useClock';
 import { CardSlice } from '@/shared/ui/CardSlice';
@@ -21,12 +23,9 @@ import { TagSheet } from '../components/TagSheet';
 const NO_TAGS =
   'No tags yet. Add one to a reading, such as “ate out”, to find and compare it here.';
 
-export function TagsScreen({
-  onShowReadings,
-}: {
-  onShowReadings: (tag: string) => void;
-}): ReactElement {
+export function TagsScreen(): ReactElement {
   const navigation = useNavigation();
+  const profile = useOpenProfile();
   const today = useCurrentDay();
   const { bottom } = useSafeAreaInsets();
   const query = useTags();
@@ -36,6 +35,12 @@ export function TagsScreen({
   const tags = query.data ?? [];
   const listed = arrangeTags(tags, search, order);
   const open = tags.find(({ key }) => key === openKey);
+
+  function showReadings(tag: string): void {
+    setOpenKey(undefined);
+    handFilterTo('History', profile.id, { tags: { match: 'any', names: [tag] } });
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'History' }));
+  }
 
   return (
     <View className="flex-1 bg-page">
@@ -86,10 +91,7 @@ export function TagsScreen({
           tag={open}
           others={tags.filter((tag) => tag !== open)}
           onClose={() => setOpenKey(undefined)}
-          onShowReadings={() => {
-            setOpenKey(undefined);
-            onShowReadings(open.name);
-          }}
+          onShowReadings={() => showReadings(open.name)}
         />
       )}
     </View>

@@ -1,5 +1,3 @@
-import './reminderPorts';
-
 import { registerTaskAsync, type NotificationTaskPayload } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 

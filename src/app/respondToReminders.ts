@@ -1,21 +1,12 @@
-import './reminderPorts';
-
 import { actOnReminder } from '@/features/medicines/application/actOnReminder';
-import { DosesScreen } from '@/features/medicines/ui/screens/DosesScreen';
-import { MedicineFormScreen } from '@/features/medicines/ui/screens/MedicineFormScreen';
-import { MedicineScreen } from '@/features/medicines/ui/screens/MedicineScreen';
-import { MedicinesScreen } from '@/features/medicines/ui/screens/MedicinesScreen';
 import { ANSWER_MESSAGES } from '@/features/medicines/ui/statusLooks';
 import { switchToProfile } from '@/features/profiles/application/access';
-import { keepPlanning } from '@/features/reminders/application/keepPlanning';
 import { reminderScheduler } from '@/features/reminders/application/reminderScheduler';
 import type { ReminderResponse, Subject } from '@/features/reminders/domain/reminder';
-import { PageReminders } from '@/features/reminders/ui/components/PageReminders';
 import type { Db } from '@/shared/db/tables';
 import { showFailure, showMessage } from '@/shared/ui/snackbar';
 
-import { navigateFor } from '../navigateFor';
-import type { Wiring } from './wiring';
+import { navigateFor } from './navigateFor';
 
 function open(subject: Subject): void {
   if (subject.kind === 'notice') return;
@@ -35,22 +26,6 @@ async function respond(db: Db, response: ReminderResponse): Promise<void> {
   if (action !== 'open' && answered > 0) showMessage(ANSWER_MESSAGES[action]);
 }
 
-export const medicines: Wiring = {
-  screens: {
-    Medicines: MedicinesScreen,
-    MedicineForm: MedicineFormScreen,
-    Medicine: MedicineScreen,
-    Doses: DosesScreen,
-  },
-  start(db) {
-    const stopResponses = reminderScheduler
-      .get()
-      .onResponse((response) => void respond(db, response).catch(showFailure));
-    const stopPlanning = keepPlanning(db);
-    return () => {
-      stopResponses();
-      stopPlanning();
-    };
-  },
-  Overlay: PageReminders,
-};
+/** Acts on each tap on a reminder. Returns the function that stops. */
+export const respondToReminders = (db: Db): (() => void) =>
+  reminderScheduler.get().onResponse((response) => void respond(db, response).catch(showFailure));

@@ -1,0 +1,57 @@
+import { backupDueSince } from '@/features/backup/application/backupDue';
+import { loadDoses, type MedicinesAndDoses } from '@/features/medicines/application/loadDoses';
+import type { Profile } from '@/features/profiles/domain/profile';
+import { keptDraft } from '@/features/readings/application/formMemory';
+import { periodEnding } from '@/features/readings/domain/period';
+import type { LoggedReading, ReadingType } from '@/features/readings/domain/reading';
+import type { Summary } from '@/features/readings/domain/summary';
+import { latestReadings } from '@/features/readings/infrastructure/readingQueries';
+import { summarise } from '@/features/readings/infrastructure/summaryQueries';
+import { shouldOfferTargets } from '@/features/settings/application/targetsOffer';
+import { troubleFor } from '@/features/sync/application/trouble';
+import type { Db } from '@/shared/db/tables';
+import { addDays, type Day } from '@/shared/utils/days';
+
+interface Hero {
+  reading: LoggedReading;
+  /** The week's readings of the same type and context. */
+  week: Summary;
+}
+
+export interface HomeContents {
+  /** The latest sugar, or for someone who logs none the latest of the next type that they do log. */
+  hero?: Hero;
+  /** The latest reading of each other type. */
+  others: LoggedReading[];
+  unfinishedType?: ReadingType;
+  medicinesAndDoses: MedicinesAndDoses;
+  offersTargets: boolean;
+  syncTrouble: Awaited<ReturnType<typeof troubleFor>>;
+  unbackedSince: Day | null;
+}
+
+async function withWeek(
+  db: Db,
+  profile: Profile,
+  reading: LoggedReading,
+  today: Day,
+): Promise<Hero> {
+  const contexts = reading.type === 'glucose' ? [reading.context ?? 'random'] : [];
+  const filter = { ...periodEnding('week', today), contexts };
+  return { reading, week: await summarise(db, profile, reading.type, filter) };
+}
+
+/** All of Home is read together and drawn at once, so no card moves under a finger. */
+export async function loadHome(db: Db, profile: Profile, today: Day): Promise<HomeContents> {
+  const [first, ...others] = await latestReadings(db, profile.id);
+  return {
+    hero: first && (await withWeek(db, profile, first, today)),
+    others,
+    unfinishedType: (await keptDraft().read(db, profile.id))?.draft.type,
+    // Last night's dose can still be due.
+    medicinesAndDoses: await loadDoses(db, profile.id, { from: addDays(today, -1), to: today }),
+    offersTargets: await shouldOfferTargets(db, profile),
+    syncTrouble: await troubleFor(db, profile.id),
+    unbackedSince: await backupDueSince(db, profile.id, today),
+  };
+}
