@@ -2,6 +2,8 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const oneClock = require('./eslint.clock');
+
 // A feature imports only from those before it. docs/architecture.md shows the same order.
 const FEATURES = [
   'profiles',
@@ -35,7 +37,7 @@ const ALIAS = {
 };
 const PURITY = {
   regex:
-    '^(react|expo|@expo|@react|kysely|zustand|@tanstack|@/shared/(db|ui|hooks|files))|/(application|infrastructure|ui)/',
+    '^(react|expo|@expo|@react|kysely|zustand|@tanstack|@/shared/(db|ui|hooks|files|clock/(phone|system)))|/(application|infrastructure|ui)/',
   message: 'A domain layer is pure TypeScript.',
 };
 
@@ -96,6 +98,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: [ALIAS, PURITY] }] },
   },
+  ...oneClock,
   {
     files: ['src/features/**'],
     ignores: FEATURES.map((feature) => `${folderOf(feature)}/**`),

@@ -12,6 +12,7 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
-    '^(expo-sqlite|expo-crypto|expo-secure-store)$': '<rootDir>/test/stand-ins/$1.ts',
+    '^(expo-sqlite|expo-crypto|expo-localization|expo-secure-store)$':
+      '<rootDir>/test/stand-ins/$1.ts',
   },
 };

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { setHourStyle, travelTo } from './clock';
+
 fc.configureGlobal({ seed: 20270106 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -10,6 +12,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@expo/vector-icons/Feather', () => 'Feather');
+
+beforeEach(() => {
+  travelTo('UTC');
+  setHourStyle('24');
+});
 
 afterEach(() => {
   globalThis.setTimeZone('UTC');

@@ -1,3 +1,5 @@
+import { localDay, localInstant } from '@/shared/utils/days';
+
 export const OWN_APP = 'org.bpsugarlogbook.app';
 
 /** What both stand-in platforms hold. A record is `{ type, time, values, origin, … }`. */
@@ -47,7 +49,7 @@ export function failIfDown() {
 export function dailyTotals(records) {
   const totals = new Map();
   for (const { time, values } of records) {
-    const midnight = new Date(time).setHours(0, 0, 0, 0);
+    const midnight = localInstant(localDay(time.getTime()), '00:00');
     totals.set(midnight, (totals.get(midnight) ?? 0) + values.count);
   }
   return [...totals];

@@ -7,12 +7,14 @@ import {
 
 import type { Db } from '@/shared/db/tables';
 
+import { useClock } from './useClock';
 import { useDb } from './useDb';
 import { useScreenShown } from './useScreenShown';
 
 /**
- * Loads from the database, and again after each commit; a hidden screen waits until it is shown.
- * The key must hold everything that `load` depends on. Return null, not undefined, for "nothing".
+ * Loads from the database, and again after each commit or change of zone or hour style; a hidden
+ * screen waits until it is shown. The key must hold everything else that `load` depends on.
+ * Return null, not undefined, for "nothing".
  * While a new key loads, the previous result stays on screen.
  */
 export function useDbQuery<Result>(
@@ -20,6 +22,7 @@ export function useDbQuery<Result>(
   load: (db: Db) => Promise<Result>,
 ): UseQueryResult<Result> {
   const db = useDb();
+  useClock();
   return useQuery({
     queryKey: key,
     queryFn: () => load(db),

@@ -2,7 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import { formatDay } from '@/shared/utils/dateWords';
+import { useClock } from '@/shared/hooks/useClock';
+import { formatDay, nameTime } from '@/shared/utils/dateWords';
 import { clockOf, dayOf, localInstant, toZonedTime } from '@/shared/utils/days';
 
 import type { DateTimeFieldProps } from './dateTimeFieldProps';
@@ -14,6 +15,8 @@ import { Touchable } from './Touchable';
 
 // No clock change falls on this day, so every time of day exists on it.
 const PLAIN_DAY = '2026-01-15';
+// An iPhone's picker takes its hour style only from a locale.
+const IOS_LOCALES = { '12': 'en_US@hours=h12', '24': 'en_GB@hours=h23' };
 
 export function DateTimeField({
   label,
@@ -23,9 +26,11 @@ export function DateTimeField({
   error,
 }: DateTimeFieldProps): ReactElement {
   const scheme = useScheme();
-  const shown = mode === 'date' ? formatDay(value) : value;
+  const { timeZone, hourStyle } = useClock();
+  const shown = mode === 'date' ? formatDay(value) : nameTime(value);
   const picker = {
     mode,
+    timeZoneName: timeZone,
     value: new Date(
       mode === 'date' ? localInstant(value, '12:00') : localInstant(PLAIN_DAY, value),
     ),
@@ -40,6 +45,7 @@ export function DateTimeField({
           <DateTimePicker
             {...picker}
             accessibilityLabel={label}
+            locale={mode === 'time' ? IOS_LOCALES[hourStyle] : undefined}
             display="compact"
             themeVariant={scheme}
           />
@@ -47,7 +53,7 @@ export function DateTimeField({
       ) : (
         <Touchable
           aria-label={`${label}, ${shown}`}
-          onPress={() => DateTimePickerAndroid.open(picker)}
+          onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: hourStyle === '24' })}
           className="min-h-12 flex-row items-center gap-2 rounded-input border border-line bg-inset px-3"
         >
           <Icon name={mode === 'date' ? 'calendar' : 'clock'} colour="link" />

@@ -1,22 +1,19 @@
+import { DAY_MS, MINUTE_MS } from '@/shared/clock/durations';
+import { offsetAt } from '@/shared/clock/zoneOffsets';
+
+export * from '@/shared/clock/durations';
+
 /** A calendar day, `YYYY-MM-DD`. Days sort as text. */
 export type Day = string;
-/** A wall-clock time, `HH:mm`. */
+/** A wall-clock time as it is stored, `HH:mm`. People are shown `nameTime` of it. */
 export type ClockTime = string;
 /** A moment with the UTC offset of the place where it happened: `2026-03-05T00:15:00.000+05:30`. */
 export type ZonedTime = string;
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-export const DAY_MINUTES = DAY_MS / MINUTE_MS;
-
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Writes a moment at a UTC offset in minutes east, by default the phone's at that moment. */
-export function toZonedTime(
-  instant: number,
-  offset: number = -new Date(instant).getTimezoneOffset(),
-): ZonedTime {
+export function toZonedTime(instant: number, offset: number = offsetAt(instant)): ZonedTime {
   const wall = new Date(instant + offset * MINUTE_MS).toISOString().slice(0, -1);
   const size = Math.abs(offset);
   return `${wall}${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
@@ -42,8 +39,10 @@ export function minuteOfDay(clock: ClockTime): number {
  * forward, and one that it repeats is the first of the two.
  */
 export function localInstant(day: Day, clock: ClockTime): number {
-  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  return new Date(year, month - 1, date, 0, minuteOfDay(clock)).getTime();
+  const wall = Date.parse(day) + minuteOfDay(clock) * MINUTE_MS;
+  const [earlier, later] = [offsetAt(wall - DAY_MS), offsetAt(wall + DAY_MS)];
+  const holds = (offset: number): boolean => offsetAt(wall - offset * MINUTE_MS) === offset;
+  return wall - (holds(earlier) || !holds(later) ? earlier : later) * MINUTE_MS;
 }
 
 export function addDays(day: Day, count: number): Day {

@@ -1,7 +1,7 @@
 import type { TargetBand } from '@/features/readings/domain/kinds/kind';
 import { daysIn, type DayRange } from '@/features/readings/domain/period';
 import type { Scale } from '@/features/readings/domain/scale';
-import { formatDay } from '@/shared/utils/dateWords';
+import { formatDay, nameHour } from '@/shared/utils/dateWords';
 import { addDays, DAY_MINUTES } from '@/shared/utils/days';
 
 import type { ChartPoint } from './series';
@@ -63,15 +63,13 @@ export interface Tick {
   label: string;
 }
 
-export const CLOCK_TICKS: Tick[] = ['00', '06', '12', '18', '24'].map((hour) => ({
-  minute: Number(hour) * 60,
-  label: `${hour}:00`,
-}));
+export const clockTicks = (): Tick[] =>
+  [0, 6, 12, 18, 24].map((hour) => ({ minute: hour * 60, label: nameHour(hour) }));
 
 /** Clock times for a day, weekdays for a week, dates for a month and months beyond that. */
 export function periodTicks(range: DayRange): Tick[] {
   const length = daysIn(range);
-  if (length === 1) return CLOCK_TICKS;
+  if (length === 1) return clockTicks();
   const days = Array.from({ length }, (_, index) => ({ index, day: addDays(range.from, index) }));
   const [pattern, marked] =
     length <= 7

@@ -1,14 +1,14 @@
+import { nameHour } from '@/shared/utils/dateWords';
+
 import type { StretchAverage } from './series';
 
 const PART_HOURS = 6;
 
 interface DayPart {
-  /** "06:00–12:00". */
+  /** "06:00–12:00" or "6 am–12 pm". */
   hours: string;
   average: number;
 }
-
-const clock = (hour: number): string => `${String(hour).padStart(2, '0')}:00`;
 
 /** Gathers hourly averages into the quarters of the day that have a number. */
 export function dayParts(hourly: readonly StretchAverage[]): DayPart[] {
@@ -18,7 +18,7 @@ export function dayParts(hourly: readonly StretchAverage[]): DayPart[] {
     const measured = within.reduce((sum, hour) => sum + hour.measured, 0);
     const total = within.reduce((sum, hour) => sum + hour.amount * hour.measured, 0);
     return measured > 0
-      ? [{ hours: `${clock(start)}–${clock(end)}`, average: total / measured }]
+      ? [{ hours: `${nameHour(start)}–${nameHour(end)}`, average: total / measured }]
       : [];
   });
 }

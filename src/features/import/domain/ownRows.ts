@@ -103,7 +103,7 @@ export function ownRowReader(columns: OwnColumns, dayOrder: DayOrder): RowReader
     const offset = readOffset(cell('utc_offset'));
     const pastMinute = Math.floor(readDecimal(cell('milliseconds')) ?? 0) % MINUTE_MS;
     const instant = instantOf(moment.day, { ...moment.time, offset });
-    const result = readingSchema.safeParse({
+    const reading = {
       ...UNSTORED,
       type,
       takenAt: toZonedTime(instant + (instant % MINUTE_MS ? 0 : pastMinute), offset),
@@ -118,12 +118,12 @@ export function ownRowReader(columns: OwnColumns, dayOrder: DayOrder): RowReader
       hoursAfter: number('hours_after'),
       note: text('note'),
       tags: splitList(text('tags')),
+    };
+    // The schema's own messages come first; this stands in for zod's.
+    const result = readingSchema.safeParse(reading, {
+      error: ({ path = [] }) => `Its ${plainWords(String(path.at(-1)))} cannot be read`,
     });
-    if (!result.success) {
-      const [{ path = [], message = '' } = {}] = result.error.issues;
-      const own = path[0] === 'values' && /^[A-Z]/.test(message) && !/^(Invalid|Too)/.test(message);
-      return { problem: own ? message : `Its ${plainWords(String(path.at(-1)))} cannot be read` };
-    }
+    if (!result.success) return { problem: result.error.issues[0]?.message ?? '' };
     const { takenAt, values, context, meal, hoursAfter, note, tags } = result.data;
     return { entry: { type, takenAt, values, context, meal, hoursAfter, note, tags } };
   }

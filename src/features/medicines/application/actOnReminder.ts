@@ -1,6 +1,7 @@
 import { reminderScheduler } from '@/features/reminders/application/reminderScheduler';
 import { replanReminders } from '@/features/reminders/application/replanReminders';
 import type { ReminderResponse } from '@/features/reminders/domain/reminder';
+import { catchUpWithPhoneClock } from '@/shared/clock/phoneClock';
 import type { Db } from '@/shared/db/tables';
 
 import { answerReminder } from './answerDose';
@@ -13,6 +14,7 @@ export async function actOnReminder(
   db: Db,
   { reminderId, subject, action }: ReminderResponse,
 ): Promise<number> {
+  await catchUpWithPhoneClock();
   const answered =
     subject.kind === 'doses' && action !== 'open'
       ? await answerReminder(db, reminderId, subject, action)

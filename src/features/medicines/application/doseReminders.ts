@@ -1,7 +1,7 @@
 import type { Addressee, ReminderSource } from '@/features/reminders/application/replanReminders';
 import { isCurrent, PLANNED_DAYS } from '@/features/reminders/domain/plan';
 import type { Reminder } from '@/features/reminders/domain/reminder';
-import { weekdayAndDate } from '@/shared/utils/dateWords';
+import { nameTimeFrom } from '@/shared/utils/dateWords';
 import { addDays, localDay } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
 
@@ -19,7 +19,7 @@ type DueTogether = [Dose, ...Dose[]];
 function reminderFor(doses: DueTogether, { id, name, locked }: Addressee): Reminder {
   const [first] = doses;
   const { medicine, day, time, dueAt: at } = first;
-  const due = `due at ${time}${localDay(at) === day ? '' : ` on ${weekdayAndDate(day)}`}`;
+  const due = `due at ${nameTimeFrom(localDay(at), `${day}T${time}`)}`;
   const subject = { kind: 'doses' as const, profileId: id, day, ids: doses.map(doseId) };
   if (locked) {
     const title = `${name}: ${countOf(doses.length, 'medicine')} ${due}`;

@@ -1,5 +1,5 @@
-import { formatDay, nameDay, weekdayAndDate } from '@/shared/utils/dateWords';
-import { clockOf, dayOf, toZonedTime, type Day } from '@/shared/utils/days';
+import { formatDay, nameMomentFrom } from '@/shared/utils/dateWords';
+import type { Day } from '@/shared/utils/days';
 
 import type { Dose } from './dose';
 import { EVERY_DAY, type Medicine } from './medicine';
@@ -29,12 +29,6 @@ export const describeDates = ({ startDate, endDate }: Medicine): string =>
 
 /** "08:00", or "Yesterday, 08:00" on any other day. */
 export const describeDoseTime = ({ day, time }: Dose, today: Day): string =>
-  day === today ? time : `${nameDay(day, today)}, ${time}`;
-
-/** "08:02", with the date when it is not the dose's own. */
-export function describeMoment(instant: number, { day }: Dose): string {
-  const at = toZonedTime(instant);
-  return dayOf(at) === day ? clockOf(at) : `${clockOf(at)} on ${weekdayAndDate(dayOf(at))}`;
-}
+  nameMomentFrom(today, `${day}T${time}`);
 
 export const fullName = ({ name, strength }: Medicine): string => `${name} ${strength}`.trim();

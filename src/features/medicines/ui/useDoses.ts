@@ -8,9 +8,7 @@ import { loadDoses, type MedicinesAndDoses } from '../application/loadDoses';
 /** The open profile's medicines, and their doses on the `days` days that end on `to`. */
 export function useDoses(days: number, to: Day): UseQueryResult<MedicinesAndDoses> {
   const from = addDays(to, 1 - days);
-  // A dose's moment depends on the time zone.
-  const offset = new Date().getTimezoneOffset();
-  return useProfileQuery(['doses', from, to, offset], (db, profile) =>
+  return useProfileQuery(['doses', from, to], (db, profile) =>
     loadDoses(db, profile.id, { from, to }),
   );
 }

@@ -8,7 +8,7 @@ const SILENCE_MS = 5000;
 export async function fetchPressure({ link, inbox, save }: Transfer): Promise<TransferEnd> {
   await pause(SETTLE_MS);
   // Records that come with a wrong time are put to the person, so a refusal here loses nothing.
-  if (link.has('clock')) await link.write('clock', encodeClock(new Date())).catch(() => undefined);
+  if (link.has('clock')) await link.write('clock', encodeClock(Date.now())).catch(() => undefined);
   link.subscribe('pressure');
 
   const timesSeen = new Map<string, number>();

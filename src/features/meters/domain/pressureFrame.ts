@@ -1,3 +1,5 @@
+import { toZonedTime } from '@/shared/utils/days';
+
 import { hasBit, readFrame, sfloat, type WallTime } from './frameReader';
 
 /** Blood Pressure Measurement (2A35). A number that the cuff could not measure is NaN. */
@@ -48,8 +50,7 @@ export function decodePressure(bytes: Uint8Array): PressureFrame | undefined {
 }
 
 /** Date Time (2A08), for a cuff whose clock only a phone can set. */
-export function encodeClock(now: Date): Uint8Array {
-  const year = now.getFullYear();
-  const time = [now.getHours(), now.getMinutes(), now.getSeconds()];
-  return Uint8Array.of(year & 0xff, year >> 8, now.getMonth() + 1, now.getDate(), ...time);
+export function encodeClock(now: number): Uint8Array {
+  const [year = 0, ...monthToSecond] = toZonedTime(now).split(/\D/, 6).map(Number);
+  return Uint8Array.of(year & 0xff, year >> 8, ...monthToSecond);
 }

@@ -29,6 +29,12 @@ export function formatAmounts(
   return secondAmount === undefined ? first : `${first}/${formatStored(secondAmount, scale)}`;
 }
 
+/** False for a meal without carbs, whose headline is the name of its type. */
+export function hasFigure(reading: Assessable): boolean {
+  const { amount, offScale } = factsOf(reading);
+  return amount !== undefined || offScale !== undefined;
+}
+
 /** A reading's headline: "135/85" and "mmHg", or "HI" and no unit. */
 export function headlineOf(
   reading: Assessable,

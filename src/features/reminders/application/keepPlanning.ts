@@ -1,4 +1,5 @@
 import { lockChanged } from '@/features/profiles/application/access';
+import { clockChanged } from '@/shared/clock/clock';
 import { committed } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
 import { onForeground } from '@/shared/utils/appState';
@@ -18,7 +19,11 @@ export function keepPlanning(db: Db): () => void {
   // A page can stay open for longer than the plan lasts.
   const timer = setInterval(replan, HOUR_MS);
   replan();
-  return stopAll(stopCommits, lockChanged.listen(replan), onForeground(replan), () =>
-    clearInterval(timer),
+  return stopAll(
+    stopCommits,
+    lockChanged.listen(replan),
+    clockChanged.listen(replan),
+    onForeground(replan),
+    () => clearInterval(timer),
   );
 }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { hasPin } from '@/features/profiles/application/access';
 import type { Profile } from '@/features/profiles/domain/profile';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
+import { catchUpWithPhoneClock } from '@/shared/clock/phoneClock';
 import type { Db } from '@/shared/db/tables';
 import { explainError } from '@/shared/utils/errors';
 import { oneRunAtATime } from '@/shared/utils/oneRunAtATime';
@@ -37,6 +38,7 @@ async function wantedReminders(db: Db, now: number): Promise<Reminder[]> {
 
 async function replanNow(db: Db): Promise<void> {
   try {
+    await catchUpWithPhoneClock();
     const scheduler = reminderScheduler.get();
     const access = await scheduler.access();
     const wanted = canRing(access) ? await wantedReminders(db, Date.now()) : [];

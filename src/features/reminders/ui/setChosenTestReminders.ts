@@ -2,14 +2,14 @@ import { testReminderChosen } from '@/features/readings/application/testReminder
 import type { TestReminder } from '@/features/readings/domain/testReminder';
 import type { Db } from '@/shared/db/tables';
 import { showFailure, showMessage } from '@/shared/ui/snackbar';
-import { clockOf, toZonedTime } from '@/shared/utils/days';
+import { nameTimeOf } from '@/shared/utils/dateWords';
 
 import { remindToTest } from '../application/remindToTest';
 
 async function setAndTell(db: Db, profileId: string, reminder: TestReminder): Promise<void> {
   showMessage(
     (await remindToTest(db, profileId, reminder)) === 'set'
-      ? `Saved. You will be reminded to test at ${clockOf(toZonedTime(reminder.at))}.`
+      ? `Saved. You will be reminded to test at ${nameTimeOf(reminder.at)}.`
       : 'Saved, but the reminder cannot ring: notifications are off. See the Medicines tab.',
   );
 }

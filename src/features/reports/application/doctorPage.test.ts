@@ -46,7 +46,7 @@ test('page one gives the name, dates, targets, sugar by context, pressure and me
     'Test Home readings, 1 Jun 2026 – 7 Jun 2026',
     'Fasting 70–99 mg/dL 2 95 90 100 0 1 1',
     'After meal 70 to below 140 mg/dL 1 180 180 180 0 0 1',
-    '4 Jun 2026 08:00 · 185/95 mmHg, Crisis (critical)',
+    '4 Jun 2026, 08:00 · 185/95 mmHg, Crisis (critical)',
     'below 120/80 2 135/75 85/55 185/95 1 1',
     'Below 90/60: 1 · Average pulse: 80 bpm',
     'Metformin 500 mg Mon, Thu at 08:00 1 0 1 50%',
@@ -72,7 +72,7 @@ test('a person who uses mmol/L sees no mg/dL, and LO is never averaged', async (
     readings: [sugar(1, 126, 'fasting'), on(2, { values: { offScale: 'LO' }, context: 'fasting' })],
   });
   expect(pageOne).toContain('Fasting 3.9–5.5 mmol/L 2 7.0 LO 7.0 1 0 1');
-  expect(pageOne).toContain('2 Jun 2026 08:00 · LO, Low (critical)');
+  expect(pageOne).toContain('2 Jun 2026, 08:00 · LO, Low (critical)');
   expect(html).not.toContain('mg/dL');
 });
 
@@ -80,7 +80,7 @@ test('an old critical reading stays on page one among many later lows, and all f
   const lows = Array.from({ length: 20 }, () => sugar(5, 65));
   const { pageOne, rest } = await print({ readings: [sugar(1, 450), ...lows] });
   expect(pageOne).toContain('Sugar below target: 20 · Critical, low or high: 1');
-  expect(pageOne).toContain('1 Jun 2026 08:00 · 450 mg/dL, High (critical)');
+  expect(pageOne).toContain('1 Jun 2026, 08:00 · 450 mg/dL, High (critical)');
   expect(pageOne).toContain('12 of 21');
   expect(rest.match(/· 65 mg\/dL, Low/g)).toHaveLength(20);
 });

@@ -5,8 +5,8 @@ import type { Units } from '@/features/readings/domain/scale';
 import type { Amounts } from '@/features/readings/domain/summary';
 import { describeValue, mainScale } from '@/features/readings/domain/wording';
 import { describeChange, type ContextFigures } from '@/features/sugar/domain/contextFigures';
-import { formatDay } from '@/shared/utils/dateWords';
-import { clockOf, dayOf } from '@/shared/utils/days';
+import { formatDay, nameTimeOf } from '@/shared/utils/dateWords';
+import { dayOf } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
 
 import { amountsInWords, type TypeFigures } from './figures';
@@ -35,7 +35,7 @@ export interface TagCount {
 function lowsSentence({ summary, units }: TypeReport, latest: LoggedReading | undefined): string {
   if (!latest) return 'No reading was low.';
   const count = summary.categories.low ?? 0;
-  const when = `${formatDay(dayOf(latest.takenAt), 'ddd D MMM')} at ${clockOf(latest.takenAt)}`;
+  const when = `${formatDay(dayOf(latest.takenAt), 'ddd D MMM')} at ${nameTimeOf(latest.takenAt)}`;
   return `You had ${countOf(count, 'low')}${count > 1 ? '; the latest was' : ':'} ${describeValue(latest, units)} on ${when}.`;
 }
 

@@ -10,6 +10,7 @@ import { describeTiming } from '@/features/readings/domain/wording';
 import { addDays, dayOf, type Day } from '@/shared/utils/days';
 
 export interface GridColumn {
+  key: string;
   /** "Fasting", "After lunch", "Other". */
   label: string;
   /** What a reading added in this column starts with. */
@@ -45,10 +46,13 @@ const TIMINGS: SugarTiming[] = [
   { context: 'random' },
 ];
 
-function columnLabel(timing: SugarTiming): string {
-  const { context, meal } = timingFor('glucose', timing);
-  return (context !== 'random' && describeTiming({ context, meal })) || 'Other';
+function columnKey(timing: SugarTiming): string {
+  const { context = 'random', meal = '' } = timingFor('glucose', timing);
+  return `${context}/${meal}`;
 }
+
+const columnLabel = (timing: SugarTiming): string =>
+  (timing.context !== 'random' && describeTiming(timing)) || 'Other';
 
 function averageOf(readings: readonly ReadingEntry[]): number | undefined {
   const numbers = readings.flatMap(({ values }) => values.mgdl ?? []);
@@ -64,22 +68,28 @@ export function logbookGrid<Entry extends ReadingEntry>(
 ): LogbookGrid<Entry> {
   const filed = new Map<string, Map<Day, Entry[]>>();
   for (const reading of readings) {
-    const label = columnLabel(reading);
+    const key = columnKey(reading);
     const day = dayOf(reading.takenAt);
-    const column = filed.get(label) ?? new Map<Day, Entry[]>();
+    const column = filed.get(key) ?? new Map<Day, Entry[]>();
     const cell = column.get(day) ?? [];
     cell.push(reading);
-    filed.set(label, column.set(day, cell));
+    filed.set(key, column.set(day, cell));
   }
 
   const columns = TIMINGS.flatMap((timing) => {
-    const label = columnLabel(timing);
-    const column = filed.get(label);
-    return column ? [{ label, timing, average: averageOf([...column.values()].flat()) }] : [];
+    const key = columnKey(timing);
+    const column = filed.get(key);
+    if (!column) return [];
+    return {
+      key,
+      label: columnLabel(timing),
+      timing,
+      average: averageOf([...column.values()].flat()),
+    };
   });
   const rows = Array.from({ length: daysIn(range) }, (_, index) => {
     const day = addDays(range.from, index);
-    return { day, cells: columns.map(({ label }) => filed.get(label)?.get(day) ?? []) };
+    return { day, cells: columns.map(({ key }) => filed.get(key)?.get(day) ?? []) };
   });
   return { columns, rows };
 }

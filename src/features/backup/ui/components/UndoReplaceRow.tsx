@@ -7,8 +7,7 @@ import { ActionButton } from '@/shared/ui/ActionButton';
 import { confirm } from '@/shared/ui/confirm';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Problem } from '@/shared/ui/Notice';
-import { formatDay } from '@/shared/utils/dateWords';
-import { clockOf, dayOf, toZonedTime } from '@/shared/utils/days';
+import { formatDay, nameMoment } from '@/shared/utils/dateWords';
 
 import { findLastReplace, undoReplace } from '../../application/undoReplace';
 
@@ -26,13 +25,12 @@ export function UndoReplaceRow({ onUndone }: { onUndone: () => void }): ReactEle
   });
 
   if (!last) return null;
-  const at = toZonedTime(Date.parse(last.at));
   return (
     <>
       <InsetRow
         icon="rotate-ccw"
         title="Last Replace"
-        subtitle={`${formatDay(dayOf(at))}, ${clockOf(at)}`}
+        subtitle={nameMoment(last.at, formatDay)}
         trailing={
           <ActionButton
             compact

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LowsPanel } from '@/features/sugar/ui/components/LowsPanel';
 import { MealRisesPanel } from '@/features/sugar/ui/components/MealRisesPanel';
 import { NotedReading } from '@/features/sugar/ui/components/NotedReading';
+import { useClock } from '@/shared/hooks/useClock';
 import { Panel } from '@/shared/ui/Panel';
 
 import type { ChartView } from '../../application/loadChartView';
@@ -13,6 +14,7 @@ import { TimeOfDayPanel } from './TimeOfDayPanel';
 
 /** The cards under the chart. Each leaves itself out when it has nothing to say. */
 export function Findings({ view }: { view: ChartView }): ReactElement {
+  useClock();
   const { sugar, filter, summary, period, units } = view;
   return (
     <>

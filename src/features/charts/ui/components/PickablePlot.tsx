@@ -9,16 +9,15 @@ import { NotedReading } from '@/features/sugar/ui/components/NotedReading';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { RoundButton } from '@/shared/ui/RoundButton';
-import { nameDay } from '@/shared/utils/dateWords';
-import { clockOf, dayOf } from '@/shared/utils/days';
+import { nameMoment } from '@/shared/utils/dateWords';
 
 import { Plot } from './Plot';
 
 function PickedReading({ reading }: { reading: LoggedReading }): ReactElement {
   const profile = useOpenProfile();
-  const when = [nameDay(dayOf(reading.takenAt)), clockOf(reading.takenAt)];
+  const when = nameMoment(reading.takenAt);
   useAnnouncement(
-    [describeValue(reading, profile), ...detailsOf(reading, profile), ...when].join(', '),
+    [describeValue(reading, profile), ...detailsOf(reading, profile), when].join(', '),
   );
   return <NotedReading reading={reading} />;
 }

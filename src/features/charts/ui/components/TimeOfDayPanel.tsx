@@ -6,7 +6,7 @@ import { Figures } from '@/shared/ui/Figures';
 import { Panel } from '@/shared/ui/Panel';
 
 import type { ChartView } from '../../application/loadChartView';
-import { CLOCK_TICKS } from '../../domain/axes';
+import { clockTicks } from '../../domain/axes';
 import { dayParts } from '../../domain/dayParts';
 import { PickablePlot } from './PickablePlot';
 import { Remarks } from './Remarks';
@@ -31,7 +31,7 @@ export function TimeOfDayPanel({ view }: { view: ChartView }): ReactElement | nu
         label={`All days laid over 24 hours. Averages: ${inWords}.`}
         series={timeOfDay}
         line={timeOfDay.averages}
-        ticks={CLOCK_TICKS}
+        ticks={clockTicks()}
         targets={targets}
         scale={scale}
       />

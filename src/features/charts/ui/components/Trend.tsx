@@ -6,6 +6,7 @@ import { formatStored, withUnit } from '@/features/readings/domain/scale';
 import { summaryFigures } from '@/features/readings/domain/summaryFigures';
 import { mainScale } from '@/features/readings/domain/wording';
 import { NotedReading } from '@/features/sugar/ui/components/NotedReading';
+import { useClock } from '@/shared/hooks/useClock';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Figures, type Figure } from '@/shared/ui/Figures';
@@ -71,6 +72,7 @@ function TooFew({ view: { type, filter, series, earlierDay }, onGoTo }: Props): 
 
 /** The chart with its figures. */
 export function Trend({ view, onGoTo }: Props): ReactElement {
+  useClock();
   const { type, filter, series, summary, targets, units, measure, sugar } = view;
   const drawn = series.points.length >= 2;
   const mixed = sugar !== undefined && sugar.contexts.length > 1;

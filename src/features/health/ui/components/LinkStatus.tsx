@@ -7,8 +7,7 @@ import { InsetRow } from '@/shared/ui/InsetRow';
 import { Notice, Problem } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
 import { showMessage } from '@/shared/ui/snackbar';
-import { nameDay } from '@/shared/utils/dateWords';
-import { clockOf, dayOf, toZonedTime } from '@/shared/utils/days';
+import { nameMoment } from '@/shared/utils/dateWords';
 import { countOf } from '@/shared/utils/numbers';
 
 import { importAndSend } from '../../application/importAndSend';
@@ -32,13 +31,12 @@ export function LinkStatus({
         : `Nothing new. If you expected something, check this app’s permissions in ${bridge.permissionsPlace}.`,
     );
   });
-  const last = link.lastImportAt && toZonedTime(Date.parse(link.lastImportAt));
   const unsent = link.unsent.filter(({ type }) => link.on[type]).length;
   return (
     <Panel title="Updates">
       <InsetRow
         icon="refresh-cw"
-        title={last ? `${nameDay(dayOf(last))}, ${clockOf(last)}` : 'Not updated yet'}
+        title={link.lastImportAt ? nameMoment(link.lastImportAt) : 'Not updated yet'}
         subtitle="It updates whenever you open the app."
       />
       {unsent > 0 && (

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ReadingRow } from '@/features/readings/ui/components/ReadingRow';
+import { useClock } from '@/shared/hooks/useClock';
 import { CardSlice } from '@/shared/ui/CardSlice';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { dayOf, type Day } from '@/shared/utils/days';
@@ -22,6 +23,7 @@ interface Props extends Entry {
 
 export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
   const { reading, first, last, today, search, selected, onOpen, onToggle, onTagPress } = props;
+  useClock();
   const selecting = selected !== undefined;
   const press = (): void => (selecting ? onToggle : onOpen)(reading.id);
   return (

@@ -8,10 +8,10 @@ import { useMinute } from '@/shared/hooks/useClock';
 import { RoundButton } from '@/shared/ui/RoundButton';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { weekdayAndDate } from '@/shared/utils/dateWords';
-import { localDay } from '@/shared/utils/days';
+import { clockOf, localDay, toZonedTime, type ClockTime } from '@/shared/utils/days';
 
-const partOfDay = (hour: number): string =>
-  hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening';
+const partOfDay = (time: ClockTime): string =>
+  time < '12:00' ? 'morning' : time < '17:00' ? 'afternoon' : 'evening';
 
 export function Greeting(): ReactElement {
   const navigation = useNavigation();
@@ -22,7 +22,7 @@ export function Greeting(): ReactElement {
       <OwnerButton />
       <View className="shrink grow basis-[8rem]">
         <ThemedText role="heading" aria-level={1} size="lead" weight="strong" colour="header-ink">
-          Good {partOfDay(new Date(now).getHours())}, {name}
+          Good {partOfDay(clockOf(toZonedTime(now)))}, {name}
         </ThemedText>
         <ThemedText size="detail" colour="header-ink">
           {weekdayAndDate(localDay(now))}

@@ -12,8 +12,8 @@ import { CategoryChip } from '@/features/readings/ui/components/CategoryChip';
 import { Figures } from '@/shared/ui/Figures';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
-import { nameMoment } from '@/shared/utils/dateWords';
-import { clockOf, dayOf, type Day } from '@/shared/utils/days';
+import { nameMomentFrom } from '@/shared/utils/dateWords';
+import type { Day } from '@/shared/utils/days';
 
 interface Props {
   reading: LoggedReading;
@@ -42,8 +42,7 @@ export function HeroCard({ reading, week, today }: Props): ReactElement {
   const profile = useOpenProfile();
   const { label } = KINDS[reading.type];
   const { figure, unit } = headlineOf(reading, profile);
-  const when =
-    dayOf(reading.takenAt) === today ? clockOf(reading.takenAt) : nameMoment(reading.takenAt);
+  const when = nameMomentFrom(today, reading.takenAt);
   return (
     <View className="rounded-hero bg-card px-5 py-4 shadow-low">
       <ThemedText size="detail" colour="soft">

@@ -33,10 +33,7 @@ function Cards({ home }: { home: HomeContents }): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const today = useCurrentDay();
-  // A dose's moment depends on the time zone.
-  const query = useProfileQuery(['home', today, new Date().getTimezoneOffset()], (db, profile) =>
-    loadHome(db, profile, today),
-  );
+  const query = useProfileQuery(['home', today], (db, profile) => loadHome(db, profile, today));
   return (
     <ScrollView className="flex-1 bg-page">
       <HeaderGround>

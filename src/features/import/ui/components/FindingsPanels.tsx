@@ -10,8 +10,7 @@ import { InsetRow } from '@/shared/ui/InsetRow';
 import { Notice } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
 import { ThemedText } from '@/shared/ui/ThemedText';
-import { formatDay, nameDayRange } from '@/shared/utils/dateWords';
-import { clockOf, dayOf } from '@/shared/utils/days';
+import { formatDay, nameDayRange, nameMoment, nameTime } from '@/shared/utils/dateWords';
 import { countOf } from '@/shared/utils/numbers';
 
 import type { Findings } from '../../application/previewImport';
@@ -60,16 +59,16 @@ export function CountsPanel({ findings }: { findings: Findings }): ReactElement 
         <Notice
           tone="yellow"
           icon="clock"
-          text={`The file gives no time for ${countOf(timesAssumed, 'reading')}. A usual time is used, such as 07:00 for fasting, or else 12:00.`}
+          text={`The file gives no time for ${countOf(timesAssumed, 'reading')}. A usual time is used, such as ${nameTime('07:00')} for fasting, or else ${nameTime('12:00')}.`}
         />
       )}
       {moved > 0 && (
         <Notice
           tone="yellow"
           icon="clock"
-          text={`The file gives no AM or PM. The context sets it for ${countOf(moved, 'reading')}, so 2:30 after lunch is 14:30.${
+          text={`The file gives no AM or PM. The context sets it for ${countOf(moved, 'reading')}, so 2:30 after lunch is ${nameTime('14:30')}.${
             unsure > 0
-              ? ` Nothing says which for ${countOf(unsure, 'other reading')}, so 7:30 stays 07:30. If that is wrong, add AM or PM to every time before you import.`
+              ? ` Nothing says which for ${countOf(unsure, 'other reading')}, so 7:30 stays ${nameTime('07:30')}. If that is wrong, add AM or PM to every time before you import.`
               : ''
           }`}
         />
@@ -88,7 +87,7 @@ export function CountsPanel({ findings }: { findings: Findings }): ReactElement 
 function EntryRow({ entry }: { entry: ReadingEntry }): ReactElement {
   const profile = useOpenProfile();
   const { type, takenAt, note, tags } = entry;
-  const when = `${formatDay(dayOf(takenAt))}, ${clockOf(takenAt)}`;
+  const when = nameMoment(takenAt, formatDay);
   const details = [
     ...(type === 'glucose' ? [] : [KINDS[type].label]),
     ...detailsOf(entry, profile),

@@ -10,19 +10,20 @@ import { InsetRow } from '@/shared/ui/InsetRow';
 import { Problem } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
 import { ThemedText } from '@/shared/ui/ThemedText';
+import { nameTime, nameTimeFrom } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
 
 import { answerDose, withdrawAnswer } from '../../application/answerDose';
 import { canSnooze, isDue, isSettled, statusOf, type Answer, type Dose } from '../../domain/dose';
-import { describeDoseTime, describeMoment, fullName } from '../../domain/wording';
+import { describeDoseTime, fullName } from '../../domain/wording';
 import { ANSWER_MESSAGES, lookOf } from '../statusLooks';
 
 function describeAnswer(dose: Dose, now: number): string | undefined {
   const status = statusOf(dose, now);
-  if (status === 'snoozed') return `Snoozed until ${describeMoment(dose.dueAt, dose)}`;
+  if (status === 'snoozed') return `Snoozed until ${nameTimeFrom(dose.day, dose.dueAt)}`;
   if (!dose.event?.actedAt || !isSettled(dose)) return undefined;
   const { status: answer, actedAt } = dose.event;
-  return `${ANSWER_MESSAGES[answer]} at ${describeMoment(Date.parse(actedAt), dose)}`;
+  return `${ANSWER_MESSAGES[answer]} at ${nameTimeFrom(dose.day, actedAt)}`;
 }
 
 /** One dose with its answers. A settled dose changes only after Change answer, never by a double tap. */
@@ -38,7 +39,7 @@ export function DoseCard({ dose, now }: { dose: Dose; now: number }): ReactEleme
   const offers = (action: Answer): boolean =>
     action !== 'snoozed' || (isDue(dose, now) && canSnooze(dose, now));
   return (
-    <View role="group" aria-label={`${dose.medicine.name}, ${dose.time}`}>
+    <View role="group" aria-label={`${dose.medicine.name}, ${nameTime(dose.time)}`}>
       <Panel>
         <InsetRow
           icon={icon}

@@ -8,12 +8,12 @@ import { Badge } from '@/shared/ui/Badge';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Problem } from '@/shared/ui/Notice';
 import { showMessage } from '@/shared/ui/snackbar';
-import { nameDay } from '@/shared/utils/dateWords';
+import { nameDay, nameTime, nameTimeFrom } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
 
 import { answerDose, undoAnswer } from '../../application/answerDose';
 import { doseId, isDue, isSettled, statusOf, type Dose } from '../../domain/dose';
-import { describeDoseTime, describeMoment, joinDetails } from '../../domain/wording';
+import { describeDoseTime, joinDetails } from '../../domain/wording';
 import { ANSWER_MESSAGES, lookOf } from '../statusLooks';
 
 interface Props {
@@ -35,7 +35,7 @@ export function DoseRow({ dose, now, byDay }: Props): ReactElement {
   const today = localDay(now);
   const status = statusOf(dose, now);
   const { label, icon, tone } = lookOf(dose, now);
-  const details = byDay ? [time] : [medicine.strength, describeDoseTime(dose, today)];
+  const details = byDay ? [nameTime(time)] : [medicine.strength, describeDoseTime(dose, today)];
   return (
     <InsetRow
       icon={icon}
@@ -44,7 +44,7 @@ export function DoseRow({ dose, now, byDay }: Props): ReactElement {
       subtitle={joinDetails(
         ...details,
         status === 'missed' && label,
-        status === 'snoozed' && `${label} until ${describeMoment(dueAt, dose)}`,
+        status === 'snoozed' && `${label} until ${nameTimeFrom(day, dueAt)}`,
       )}
       onPress={() => navigation.navigate('Doses', { day, ids: doseId(dose) })}
       trailing={

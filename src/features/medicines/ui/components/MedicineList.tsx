@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LinkRow } from '@/shared/ui/InsetRow';
 import { Panel } from '@/shared/ui/Panel';
-import { formatDay } from '@/shared/utils/dateWords';
+import { formatDay, nameTimes } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
 
 import type { MedicinesAndDoses } from '../../application/loadDoses';
@@ -21,7 +21,7 @@ function describe(medicine: Medicine, doses: readonly Dose[], now: number): stri
   const [days] = ADHERENCE_SPANS;
   const { percent } = recentAdherence(own, days, now);
   return [
-    joinDetails(describeDays(medicine.days), medicine.times.join(', ')),
+    joinDetails(describeDays(medicine.days), nameTimes(medicine.times)),
     medicine.startDate > today && `Starts ${formatDay(medicine.startDate)}`,
     percent !== undefined && `${percent}% taken in ${days} days`,
   ]

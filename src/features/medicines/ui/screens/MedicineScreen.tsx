@@ -8,6 +8,7 @@ import { InsetRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
+import { nameTimes } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
 
 import { LONGEST_SPAN } from '../../domain/adherence';
@@ -34,7 +35,7 @@ function Schedule({ medicine, state }: { medicine: Medicine; state: MedicineStat
     <Panel title={fullName(medicine)} action={edit}>
       <InsetRow
         icon="clock"
-        title={medicine.times.join(', ')}
+        title={nameTimes(medicine.times)}
         subtitle={`${describeDays(medicine.days)}\n${describeDates(medicine)}`}
         trailing={state !== 'current' && <Badge label={STATE_LOOKS[state].label} tone="grey" />}
       />

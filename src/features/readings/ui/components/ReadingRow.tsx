@@ -3,14 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { ThemedText } from '@/shared/ui/ThemedText';
-import { nameMoment } from '@/shared/utils/dateWords';
-import { clockOf } from '@/shared/utils/days';
+import { nameMoment, nameTimeOf } from '@/shared/utils/dateWords';
 
 import { categoryOf } from '../../domain/assess';
 import { CATEGORIES } from '../../domain/category';
 import { KINDS } from '../../domain/kinds';
 import type { LoggedReading } from '../../domain/reading';
-import { detailsOf, headlineOf } from '../../domain/wording';
+import { detailsOf, hasFigure, headlineOf } from '../../domain/wording';
 import { CategoryChip } from './CategoryChip';
 
 interface Props {
@@ -38,11 +37,11 @@ export function ReadingRow({
   const { figure, unit } = headlineOf(reading, profile);
   // "Fasting" or "mmHg" already says which type it is.
   const named =
-    reading.context !== undefined || kind.pairedWith !== undefined || figure === kind.label;
+    reading.context !== undefined || kind.pairedWith !== undefined || !hasFigure(reading);
   const details = [...(named ? [] : [kind.label]), ...detailsOf(reading, profile)];
   const subtitle = showsDay
     ? [details.join(' · '), nameMoment(reading.takenAt)].filter(Boolean).join('\n')
-    : [...details, clockOf(reading.takenAt)].join(' · ');
+    : [...details, nameTimeOf(reading.takenAt)].join(' · ');
   return (
     <InsetRow
       icon={selected === undefined ? kind.icon : selected ? 'check-square' : 'square'}

@@ -3,7 +3,7 @@ import { CATEGORIES } from '@/features/readings/domain/category';
 import { KINDS } from '@/features/readings/domain/kinds';
 import type { LoggedReading } from '@/features/readings/domain/reading';
 import { describeTiming, describeValue } from '@/features/readings/domain/wording';
-import { clockOf, dayOf } from '@/shared/utils/days';
+import { nameMoment } from '@/shared/utils/dateWords';
 
 import { aside, markup, section, type Content, type Markup } from './markup';
 import type { DateNamer, DoctorPage } from './contents';
@@ -25,7 +25,7 @@ export function categoryWords(reading: LoggedReading, { profile }: DoctorPage): 
 
 function list(readings: readonly LoggedReading[], page: DoctorPage, nameDate: DateNamer): Markup {
   return markup`<ul>${readings.map((reading) => {
-    const when = `${nameDate(dayOf(reading.takenAt))} ${clockOf(reading.takenAt)}`;
+    const when = nameMoment(reading.takenAt, nameDate);
     const value = `${describeValue(reading, page.profile)}, ${categoryWords(reading, page)}`;
     const what = describeTiming(reading) ?? KINDS[reading.type].label;
     return markup`<li>${when} · <span class="${dangerOf(reading) && 'strong'}">${value}</span> · ${what}</li>`;

@@ -11,7 +11,8 @@ import {
   mainScale,
 } from '@/features/readings/domain/wording';
 import { logbookGrid, STANDING_ARROWS } from '@/features/sugar/domain/logbookGrid';
-import { clockOf, dayOf } from '@/shared/utils/days';
+import { nameTimeOf } from '@/shared/utils/dateWords';
+import { dayOf } from '@/shared/utils/days';
 
 import { categoryWords, isFlagged } from './flagged';
 import { aside, markup, row, table, typed, type Content, type Markup } from './markup';
@@ -24,7 +25,7 @@ const heading = (title: string, { profile }: DoctorPage): Markup =>
 function gridEntry(reading: LoggedReading, { profile }: DoctorPage): Markup {
   const arrow = STANDING_ARROWS[standingOf(reading, profile.targets) ?? 'within'];
   const { figure } = headlineOf(reading, profile);
-  return markup`<div><span class="${arrow && 'strong'}">${figure}${arrow}</span> <small>${clockOf(reading.takenAt)}</small></div>`;
+  return markup`<div><span class="${arrow && 'strong'}">${figure}${arrow}</span> <small>${nameTimeOf(reading.takenAt)}</small></div>`;
 }
 
 export function gridSection(page: DoctorPage, nameDate: DateNamer): Content {
@@ -63,7 +64,7 @@ function logCells(reading: LoggedReading, page: DoctorPage, nameDate: DateNamer)
   const { type, takenAt, note, tags } = reading;
   return [
     nameDate(dayOf(takenAt)),
-    clockOf(takenAt),
+    nameTimeOf(takenAt),
     describeValue(reading, page.profile),
     [
       typed([KINDS[type].label, ...detailsOf(reading, page.profile)].join(', ')),

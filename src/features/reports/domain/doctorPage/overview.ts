@@ -7,6 +7,7 @@ import { CONTEXTS, type ReadingType, type SugarContext } from '@/features/readin
 import type { Summary } from '@/features/readings/domain/summary';
 import { summaryFigures } from '@/features/readings/domain/summaryFigures';
 import { describeValue, mainScale } from '@/features/readings/domain/wording';
+import { nameTimes } from '@/shared/utils/dateWords';
 import { dayOf } from '@/shared/utils/days';
 
 import { amountsInWords, countFor, type Subject, type TypeFigures } from '../figures';
@@ -88,7 +89,7 @@ function medicineCells({ medicine, adherence }: ListedMedicine, { today }: Docto
   return [
     [typed(medicine.name), ' ', typed(medicine.strength)],
     {
-      current: `${describeDays(medicine.days)} at ${medicine.times.join(', ')}`,
+      current: `${describeDays(medicine.days)} at ${nameTimes(medicine.times)}`,
       paused: 'Paused',
       stopped: `Stopped. ${describeDates(medicine)}`,
     }[state],

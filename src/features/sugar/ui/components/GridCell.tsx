@@ -9,7 +9,8 @@ import { describeValue, headlineOf } from '@/features/readings/domain/wording';
 import { usePalette } from '@/shared/ui/theme/useTheme';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
-import { clockOf, type Day } from '@/shared/utils/days';
+import { nameTimeOf } from '@/shared/utils/dateWords';
+import type { Day } from '@/shared/utils/days';
 
 import { STANDING_ARROWS } from '../../domain/logbookGrid';
 
@@ -22,11 +23,11 @@ function ReadingTile({ reading, place }: { reading: LoggedReading; place: string
   const profile = useOpenProfile();
   const { label, tone } = CATEGORIES[categoryOf(reading, profile.targets)];
   const standing = standingOf(reading, profile.targets) ?? 'within';
-  const clock = clockOf(reading.takenAt);
+  const when = nameTimeOf(reading.takenAt);
   const noted = reading.note !== undefined;
   return (
     <Touchable
-      aria-label={`${place}, ${clock}: ${describeValue(reading, profile)}, ${label}, ${standing} your target${noted ? ', has a note' : ''}`}
+      aria-label={`${place}, ${when}: ${describeValue(reading, profile)}, ${label}, ${standing} your target${noted ? ', has a note' : ''}`}
       onPress={() => navigation.navigate('EditReading', { id: reading.id })}
       className={TILE}
       style={{ backgroundColor: usePalette()[`${tone}-fill`] }}
@@ -35,7 +36,7 @@ function ReadingTile({ reading, place }: { reading: LoggedReading; place: string
         {headlineOf(reading, profile).figure + STANDING_ARROWS[standing]}
       </ThemedText>
       <ThemedText size="caption" colour={`${tone}-ink`}>
-        {noted ? `${clock} •` : clock}
+        {noted ? `${when} •` : when}
       </ThemedText>
     </Touchable>
   );

@@ -64,7 +64,7 @@ export function GridTable({
       </Animated.View>
       {columns.map((column, index) => (
         <View
-          key={column.label}
+          key={column.key}
           role={cellRole}
           className="grow justify-center gap-0.5 p-px"
           style={{ flexBasis: widthOf(column) }}

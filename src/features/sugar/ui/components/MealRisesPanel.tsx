@@ -9,8 +9,7 @@ import { BottomSheet } from '@/shared/ui/BottomSheet';
 import { InsetRow, LinkRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Panel } from '@/shared/ui/Panel';
-import { weekdayAndDate } from '@/shared/utils/dateWords';
-import { clockOf, dayOf } from '@/shared/utils/days';
+import { nameMoment, weekdayAndDate } from '@/shared/utils/dateWords';
 import { countOf } from '@/shared/utils/numbers';
 import { capitalise } from '@/shared/utils/text';
 
@@ -41,7 +40,7 @@ function Pairs({
             <InsetRow
               key={reading.id}
               title={capitalise(describeRise(pair, scale))}
-              subtitle={`${describeEnds(pair, scale)} · ${weekdayAndDate(dayOf(reading.takenAt))}, ${clockOf(reading.takenAt)}`}
+              subtitle={`${describeEnds(pair, scale)} · ${nameMoment(reading.takenAt, weekdayAndDate)}`}
             >
               <NoteAndTags reading={reading} />
             </InsetRow>

@@ -7,8 +7,7 @@ import { ActionButton } from '@/shared/ui/ActionButton';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Notice } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
-import { nameDay } from '@/shared/utils/dateWords';
-import { clockOf, dayOf, toZonedTime } from '@/shared/utils/days';
+import { nameDay, nameMoment } from '@/shared/utils/dateWords';
 
 import { hasUnsent } from '../../application/nextRequest';
 import { syncNow, useSyncActivity } from '../../application/syncNow';
@@ -28,13 +27,13 @@ export function StatusPanel({ account }: { account: Account }): ReactElement {
   const activity = useSyncActivity();
   const unsent = useDbQuery(['sync', 'unsent'], hasUnsent).data;
   const resting = syncedProfileIds(account).length === 0 ? 'off' : unsent ? 'waiting' : 'idle';
-  const last = account.lastSyncAt === undefined ? undefined : toZonedTime(account.lastSyncAt);
+  const last = account.lastSyncAt;
   return (
     <Panel title="Status">
       <InsetRow
         {...STATES[activity.status === 'idle' ? resting : activity.status]}
         subtitle={
-          last ? `Last sync: ${nameDay(dayOf(last), today)}, ${clockOf(last)}` : 'Not synced yet'
+          last ? `Last sync: ${nameMoment(last, (day) => nameDay(day, today))}` : 'Not synced yet'
         }
       />
       {activity.status === 'error' && (
