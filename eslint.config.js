@@ -55,8 +55,7 @@ const ZONES = [
   ...FEATURES.map((feature, place) => ({
     target: folderOf(feature),
     from: 'src/features',
-    // Backup's exception ends once the stored kinds have moved from sync to records.
-    except: [...FEATURES.slice(0, place + 1), ...(feature === 'backup' ? ['sync'] : [])],
+    except: FEATURES.slice(0, place + 1),
     message: `${feature} may import only from the features before it in eslint.config.js.`,
   })),
 ];

@@ -74,7 +74,7 @@ test('a bad file is refused with its cause, and changes nothing', async ({ page 
   const pressure = { ...reading, id: 'p', type: 'bp', values: { sys: 'abc', dia: 80 } };
   await openWith(page, { readings: [aReading({ values: { mgdl: 93 } })] }, '/backup');
   for (const [file, cause] of [
-    [fileOf({ version: 2 }), 'This app reads version 1 only'],
+    [fileOf({ version: 3 }), 'This app reads versions 1 and 2 only'],
     [fileOf({}).slice(0, -20), 'It is not JSON'],
     [fileOf({ readings: [reading, pressure] }), 'Reading 2, values.sys: Systolic must be a number'],
     [Buffer.from([0xff, 0xd8, 0xff, 0xe0]), 'not UTF-8'],

@@ -1,7 +1,7 @@
 import { profileTable } from '@/features/profiles/infrastructure/profileTable';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { commit } from '@/shared/db/commit';
-import { connect } from '@/shared/db/connect';
+import { connect } from '@/features/records/infrastructure/connect';
 
 import { aProfile } from './logbooks';
 import { openInMemory } from './stand-ins/expo-sqlite';

@@ -1,19 +1,20 @@
 import { OutOfStep, SessionEnded, Unavailable } from '@/features/sync/application/ports';
-import {
-  BYTES_PER_REQUEST,
-  syncReplySchema,
-  syncRequestSchema,
-} from '@/features/sync/domain/protocol';
+import { BYTES_PER_REQUEST, syncReplySchema } from '@/features/sync/domain/protocol';
 import { ownerOf } from '@/shared/records/record';
 import { Refusal } from '@/shared/utils/errors';
 
-import { exchange } from '../server/src/sync/exchange';
+import { answerSync } from '../server/src/sync/answerSync';
+import { readSyncRequest } from '../server/src/sync/readSyncRequest';
+
+let statesMade = 0;
 
 /** The server's ledger on a Map, which keeps its rows in the order of their positions. */
 function memoryLedger(account) {
   const entries = () => [...account.rows.values()].map(({ entry }) => entry);
+  const start = account.counter;
   return {
     counter: () => account.counter,
+    format: account.format,
     find: async (kind, ids) =>
       new Map(
         ids.flatMap((id) => {
@@ -35,8 +36,20 @@ function memoryLedger(account) {
       }
     },
     dosesOf: async (id) => entries().filter(({ record }) => record.medicineId === id),
-    after: async (cursor, limit) =>
-      [...account.rows.values()].filter(({ position }) => position > cursor).slice(0, limit),
+    async after(cursor, limit) {
+      const page = [...account.rows.values()]
+        .filter(({ position }) => position > cursor)
+        .slice(0, limit);
+      return { entries: page.map(({ entry }) => entry), cursor: page.at(-1)?.position };
+    },
+    hasBeenIn: async (state) => account.states.includes(state),
+    async finish(format) {
+      if (account.counter > start) account.format = format;
+      if (account.counter > start || account.states.length === 0) {
+        account.states = [...account.states, `state-${statesMade++}`];
+      }
+      return account.states.at(-1);
+    },
   };
 }
 
@@ -68,6 +81,11 @@ export function memorySyncClient() {
     loseNextReply() {
       client.beforeReply = () => Promise.reject(OFFLINE);
     },
+    /** Copies the server's data, and gives the function that puts the copy back. */
+    backUp() {
+      const copy = new Map(accounts);
+      return () => copy.forEach((account, person) => accounts.set(person, account));
+    },
     held: (kind, person = 'asha') =>
       [...accounts.get(person).rows.values()]
         .filter(({ entry }) => entry.kind === kind)
@@ -75,7 +93,13 @@ export function memorySyncClient() {
 
     async signIn({ idToken: person }) {
       if (!accounts.has(person)) {
-        accounts.set(person, { userId: `user ${made++}`, counter: 0, rows: new Map() });
+        accounts.set(person, {
+          userId: `user ${made++}`,
+          counter: 0,
+          format: 1,
+          states: [],
+          rows: new Map(),
+        });
       }
       const token = `token ${made++}`;
       tokens.set(token, person);
@@ -85,11 +109,11 @@ export function memorySyncClient() {
       const person = personOf(token);
       const body = JSON.stringify(sent);
       if (Buffer.byteLength(body) > BYTES_PER_REQUEST) throw new Refusal('Too large');
-      const request = syncRequestSchema.parse(JSON.parse(body));
+      const request = readSyncRequest(JSON.parse(body));
       const now = Date.now() - client.phoneLead;
       client.requests.push({ ...request, now });
       const draft = { ...accounts.get(person), rows: new Map(accounts.get(person).rows) };
-      const reply = await exchange(memoryLedger(draft), request, now).catch((error) => {
+      const reply = await answerSync(memoryLedger(draft), request, now).catch((error) => {
         throw error.statusCode === 409 ? new OutOfStep() : error;
       });
       accounts.set(person, draft);

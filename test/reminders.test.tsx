@@ -49,7 +49,7 @@ jest.mock('expo', () => ({
       ? mockExactAlarms
       : null,
 }));
-jest.mock('@/shared/db/logbook', () => ({ logbook: undefined }));
+jest.mock('@/features/records/infrastructure/logbook', () => ({ logbook: undefined }));
 jest.mock('@/app/navigateFor', () => ({ navigateFor: jest.fn() }));
 
 const DAY = '2026-06-10';
@@ -78,7 +78,7 @@ async function openApp() {
 async function startWith(medicines = [aMedicine()], profiles = [aProfile()]) {
   clockShows('07:59');
   ({ db, profile } = await testLogbook({ profiles, also: withMedicines({ medicines }) }));
-  jest.requireMock('@/shared/db/logbook').logbook = db;
+  jest.requireMock('@/features/records/infrastructure/logbook').logbook = db;
   await openApp();
 }
 

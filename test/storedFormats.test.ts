@@ -4,8 +4,8 @@ import { prepareRestore, restoreBackup } from '@/features/backup/application/res
 import { readBackup } from '@/features/backup/domain/readBackup';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { latestReadings, pageOfReadings } from '@/features/readings/infrastructure/readingQueries';
-import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
-import { connect } from '@/shared/db/connect';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
+import { connect } from '@/features/records/infrastructure/connect';
 
 import { testLogbook } from './database';
 import { openInMemory } from './stand-ins/expo-sqlite';
@@ -22,7 +22,9 @@ async function expectWhole(db) {
       db,
       records.map(({ id }) => id),
     );
-    expect(records.map(({ id }) => stored.get(id))).toMatchObject(records);
+    expect(records.map(({ id }) => stored.get(id))).toMatchObject(
+      records.map(({ tagsUpdatedAt: _, ...record }) => record),
+    );
   }
   const [profile] = await listProfiles(db);
   expect((await latestReadings(db, profile.id)).length).toBe(11);

@@ -1,13 +1,13 @@
-import { reviseReading } from '@/features/readings/domain/revise';
+import { STORED_KINDS } from '@/features/records/domain/kinds';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { exchangeAll } from '@/features/sync/application/exchangeAll';
 import { syncClient } from '@/features/sync/application/ports';
 import { signIn } from '@/features/sync/application/signIn';
-import { RECORD_KINDS } from '@/features/sync/domain/recordRules';
 import * as google from '@/features/sync/infrastructure/googleSignIn';
-import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
 import { tokenStore } from '@/features/sync/infrastructure/tokenStore';
 import { commit } from '@/shared/db/commit';
-import { markDeleted, nextStamp } from '@/shared/records/record';
+import { asFreshEdit, revise } from '@/shared/records/parts';
+import { markDeleted, RECORD_KINDS } from '@/shared/records/record';
 
 import { testLogbook } from './database';
 import { withMedicines } from './medicines';
@@ -47,14 +47,10 @@ export async function newPhone({ medicines = [], doseEvents = [], ...contents } 
     put: (kind, ...records) => commit(db, (trx) => RECORD_TABLES[kind].put(trx, records)),
     async edit(kind, record, changes = {}) {
       const stored = await phone.find(kind, record);
-      const edited =
-        kind === 'readings' && !stored.deleted
-          ? reviseReading(stored, changes)
-          : {
-              ...(stored.deleted ? record : stored),
-              ...changes,
-              updatedAt: nextStamp(stored.updatedAt),
-            };
+      const { parts } = STORED_KINDS[kind];
+      const edited = stored.deleted
+        ? asFreshEdit(parts, stored, { ...record, ...changes })
+        : revise(parts, stored, changes);
       await phone.put(kind, edited);
       return edited;
     },

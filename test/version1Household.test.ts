@@ -27,9 +27,9 @@ import { readResponse } from '@/features/reminders/infrastructure/notificationPa
 import { shouldOfferTargets } from '@/features/settings/application/targetsOffer';
 import { hasUnsent, nextRequest } from '@/features/sync/application/nextRequest';
 import { signedInAccount } from '@/features/sync/infrastructure/accountState';
-import { secureTokenStore } from '@/features/sync/infrastructure/secureTokenStore';
+import { tokenStore } from '@/features/sync/infrastructure/tokenStore';
 import { commit } from '@/shared/db/commit';
-import { connect } from '@/shared/db/connect';
+import { connect } from '@/features/records/infrastructure/connect';
 import { useThemeChoice } from '@/shared/ui/theme/useTheme';
 import { changedFields } from '@/shared/utils/canonicalJson';
 
@@ -194,7 +194,7 @@ describe('the phone', () => {
   });
 
   test('is still signed in, and sends what it had not sent', async () => {
-    expect(await secureTokenStore.read()).toBe(phone.secureStorage['sync.token']);
+    expect(await tokenStore.read()).toBe(phone.secureStorage['sync.token']);
     const account = await signedInAccount(db);
     expect(account).toMatchObject({
       email: 'household@example.org',

@@ -15,7 +15,7 @@ import articles from '@/features/learn/infrastructure/articles.json';
 import { medicineTable } from '@/features/medicines/infrastructure/medicineTable';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { commit } from '@/shared/db/commit';
-import { logbook as db } from '@/shared/db/logbook';
+import { logbook as db } from '@/features/records/infrastructure/logbook';
 import { queryClient } from '@/shared/hooks/queryClient';
 import { PALETTES, SHADOWS } from '@/shared/ui/theme/tokens';
 import { useThemeChoice } from '@/shared/ui/theme/useTheme';

@@ -16,6 +16,7 @@ const configSchema = z.object({
   TRUSTED_PROXIES: z.string().default('').transform(listOf),
   REQUESTS_PER_ADDRESS: whole.min(1).default(12_000),
   REQUESTS_PER_ACCOUNT: whole.min(1).default(1200),
+  MEGABYTES_PER_ACCOUNT: whole.min(1).default(500),
 });
 
 export type Config = z.infer<typeof configSchema>;

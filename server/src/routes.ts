@@ -5,7 +5,6 @@ import {
   BYTES_PER_REQUEST,
   RELAY_PATH,
   signInRequestSchema,
-  syncRequestSchema,
   type SignInReply,
 } from '@/features/sync/domain/protocol';
 
@@ -15,7 +14,8 @@ import { RELAY_PAGE } from './auth/relayPage';
 import { endSession, findSession, openSession, removeAccount, type Session } from './auth/sessions';
 import type { Config } from './config';
 import type { Database } from './db/tables';
-import { exchange } from './sync/exchange';
+import { answerSync } from './sync/answerSync';
+import { readSyncRequest } from './sync/readSyncRequest';
 import { withLedger } from './sync/sqlLedger';
 
 const sessionOf = (request: FastifyRequest): Session => request.getDecorator<Session>('session');
@@ -52,10 +52,12 @@ export function addAccountRoutes(app: FastifyInstance, db: Database, config: Con
   });
 
   app.post('/sync', { bodyLimit: BYTES_PER_REQUEST }, async (request) => {
-    const changes = parseBody(syncRequestSchema, request.body);
-    return withLedger(db, sessionOf(request).account_id, (ledger) =>
-      exchange(ledger, changes, Date.now()),
-    );
+    const changes = readSyncRequest(request.body);
+    const account = {
+      accountId: sessionOf(request).account_id,
+      mostBytes: config.MEGABYTES_PER_ACCOUNT * 1024 * 1024,
+    };
+    return withLedger(db, account, (ledger) => answerSync(ledger, changes, Date.now()));
   });
 
   app.delete('/session', async (request, reply) => {

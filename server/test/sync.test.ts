@@ -121,6 +121,45 @@ describe('POST /sync', () => {
     assert.deepEqual([reply.medicines, reply.doseEvents], asJson([[medicine], [dose]]));
   });
 
+  test('an app of version 1 is served in its own format until a newer one writes', async () => {
+    const { token, sync, everything } = await backend.signIn();
+    const oldApp = (lists) =>
+      backend.call('POST', '/sync', { token, body: { cursor: 0, ...lists } });
+    const reading = { ...aReading({ tags: ['walk'] }), tagsUpdatedAt: '2026-01-01T00:00:00.000Z' };
+    await oldApp({ profiles: [profile], readings: [reading] });
+    await sync();
+    const [served] = (await oldApp()).body.readings;
+    assert.deepEqual(
+      [served.updatedAt, served.tagsUpdatedAt],
+      [reading.updatedAt, reading.tagsUpdatedAt],
+    );
+
+    await sync({ readings: [aReading()] });
+    const before = await everything();
+    const refused = await oldApp({ readings: [markDeleted(reading)] });
+    assert.deepEqual(
+      [refused.status, refused.body],
+      [426, { error: 'Update the app to keep syncing' }],
+    );
+    assert.deepEqual(await everything(), before);
+  });
+
+  test('every state that the account has been in is known again', async () => {
+    const { sync, reply, cursor } = await accountWith();
+    const later = await sync({ readings: [aReading()] });
+    assert.notEqual(later.state, reply.state);
+    assert.equal((await sync({ cursor, state: reply.state })).state, later.state);
+  });
+
+  test('a page of long records is cut by its size', async () => {
+    const { sync, everything } = await accountWith([]);
+    const long = () => Array.from({ length: 100 }, () => aReading({ note: 'ख'.repeat(10_000) }));
+    for (const readings of [long(), long()]) await sync({ readings });
+    const first = await sync();
+    assert.deepEqual([first.more, first.readings.length < 150], [true, true]);
+    assert.equal((await everything()).readings.length, 200);
+  });
+
   const good = aReading();
   const withGood = (bad) => ({ body: { cursor: 0, readings: [good, bad] } });
   for (const [fault, sent, status, message] of [
@@ -132,6 +171,31 @@ describe('POST /sync', () => {
       withGood({ ...aReading(), values: { mgdl: 'abc' } }),
       400,
       /^readings.1.values.mgdl/,
+    ],
+    [
+      'a stamp before the year 1',
+      withGood({ ...aReading(), updatedAt: '0000-01-01T00:00:00+14:00' }),
+      400,
+      /year/,
+    ],
+    [
+      'a tag that outgrows its limit when normalised',
+      withGood({ ...aReading(), tags: ['\u0958'.repeat(200)] }),
+      400,
+      /too long/,
+    ],
+    [
+      'a million schedules',
+      { body: { cursor: 0, medicines: [{ ...medicine, schedules: Array(1_300_000).fill({}) }] } },
+      400,
+      /at most/,
+    ],
+    ['a version from the future', { body: { version: 3, cursor: 0 } }, 501, /versions up to 2/],
+    [
+      'a state never given',
+      { body: { cursor: 0, state: 'unknown', readings: [good] } },
+      409,
+      /start from 0/,
     ],
     ['an id twice', withGood(good), 400, /same id/],
     ['1,001 records', { body: { cursor: 0, readings: Array(1001).fill(0) } }, 400, /at most 1000/],
@@ -145,7 +209,8 @@ describe('POST /sync', () => {
   ]) {
     test(`${fault} gets ${status} and changes nothing`, async () => {
       const { token, logbook, everything } = await accountWith();
-      const answer = await backend.call('POST', '/sync', { token, ...sent });
+      const body = sent.body && { version: 2, ...sent.body };
+      const answer = await backend.call('POST', '/sync', { token, ...sent, body });
       assert.equal(answer.status, status);
       assert.match(answer.body.error, message);
       assert.deepEqual(await everything(), logbook);

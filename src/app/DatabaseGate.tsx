@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { whenReady } from '@/shared/db/connect';
-import { logbook } from '@/shared/db/logbook';
+import { whenReady } from '@/features/records/infrastructure/connect';
+import { logbook } from '@/features/records/infrastructure/logbook';
 import { forgetFailedOpening } from '@/shared/db/openFile';
 import { DbContext } from '@/shared/hooks/useDb';
 

@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 
 import { actOnReminder } from '@/features/medicines/application/actOnReminder';
 import { readResponse } from '@/features/reminders/infrastructure/notificationPayload';
-import { logbook } from '@/shared/db/logbook';
+import { logbook } from '@/features/records/infrastructure/logbook';
 
 const TASK = 'answerReminder';
 

@@ -10,6 +10,10 @@ const steps = (...statements: string[]): Migration => ({
   },
 });
 
+const replaceInBodies = (pattern: string, replacement: string): string =>
+  `update entries set body = regexp_replace(body, '${pattern}', '${replacement}', 'g')
+    where body ~ '${pattern}'`;
+
 /** They run in the order of their names. A released one never changes. */
 const MIGRATIONS = {
   '0001': steps(
@@ -23,6 +27,22 @@ const MIGRATIONS = {
     `create index entries_in_order on entries (account_id, position)`,
     `create index entries_by_medicine on entries (account_id, medicine_id)
       where medicine_id is not null`,
+  ),
+  '0002': steps(
+    `alter table accounts add format integer not null default 1, add bytes bigint not null default 0,
+      add writes bigint not null default 0, add state text`,
+    `create table states (${OWNER}, serial integer not null, name text not null,
+      primary key (account_id, serial))`,
+    `create index states_by_name on states (account_id, name)`,
+    // The stamps that were pulled back are now kept by their time alone.
+    replaceInBodies('"(?:updatedAt|tagsUpdatedAt) ([^"]+Z)":', '"\\1":'),
+    // Version 1 took stamps that lie outside the four-digit years, which no app can read.
+    replaceInBodies(
+      '"(\\w+At|snoozeUntil)":"(?:[+-]\\d{6}|0000|9999)-[^"]+Z"',
+      '"\\1":"1970-01-01T00:00:00.000Z"',
+    ),
+    `update accounts set bytes =
+      (select coalesce(sum(octet_length(body)), 0) from entries where account_id = accounts.id)`,
   ),
 };
 

@@ -1,30 +1,42 @@
-import { medicineOf } from '@/features/sync/domain/protocol';
-import { RECORD_RULES, type RecordOf } from '@/features/sync/domain/recordRules';
+import {
+  isParentKind,
+  mergeRecords,
+  parentId,
+  STORED_KINDS,
+  type ParentKind,
+  type RecordOf,
+} from '@/features/records/domain/kinds';
 import { ownerOf, type RecordKind } from '@/shared/records/record';
 import { sameData } from '@/shared/utils/canonicalJson';
 
-import { ApiError } from '../apiError';
-import type { Ledger, ParentKind, RecordEntry } from './ledger';
+import { ApiError, parseBody } from '../apiError';
+import type { Ledger, RecordEntry } from './ledger';
 import { pullStampsBack } from './pullStampsBack';
 
 /** Leaves out the children of a deleted parent, so that no orphan is ever stored. */
-async function withLiveParent<Child extends RecordOf>(
+async function withLiveParents<Child extends RecordOf>(
   ledger: Ledger,
-  kind: ParentKind,
-  children: Child[],
-  parentOf: (child: Child) => string | undefined,
-): Promise<Child[]> {
-  const parents = await ledger.find(
-    kind,
-    children.flatMap((child) => parentOf(child) ?? []),
-  );
-  return children.filter((child) => {
-    const id = parentOf(child);
-    if (id === undefined) return true;
-    const parent = parents.get(id);
-    if (!parent) throw new ApiError(409, `${child.id} needs ${id} in ${kind}; send that first`);
-    return !parent.record.deleted;
-  });
+  kind: RecordKind,
+  sent: Child[],
+): Promise<{ children: Child[]; deletedParents: RecordEntry[] }> {
+  let children = sent;
+  const deletedParents: RecordEntry[] = [];
+  for (const link of STORED_KINDS[kind].parents) {
+    const parents = await ledger.find(
+      link.kind,
+      children.flatMap((child) => parentId(child, link) ?? []),
+    );
+    deletedParents.push(...[...parents.values()].filter(({ record }) => record.deleted));
+    children = children.filter((child) => {
+      const id = parentId(child, link);
+      if (id === undefined) return true;
+      const parent = parents.get(id);
+      if (!parent)
+        throw new ApiError(409, `${child.id} needs ${id} in ${link.kind}; send that first`);
+      return !parent.record.deleted;
+    });
+  }
+  return { children, deletedParents };
 }
 
 /** Keeps a parent's children in step with what has just happened to it. */
@@ -45,38 +57,40 @@ async function followParent(
   }
 }
 
-/** Merges sent records into the ledger. Gives the settled version of each that was accepted. */
+/**
+ * Merges sent records into the ledger. Gives the settled version of each, or the deletion of the
+ * parent for which it was dropped.
+ */
 export async function acceptRecords<Kind extends RecordKind>(
   ledger: Ledger,
   kind: Kind,
   sent: RecordOf<Kind>[],
   now: number,
-): Promise<RecordEntry<Kind>[]> {
-  const owned =
-    kind === 'profiles' ? sent : await withLiveParent(ledger, 'profiles', sent, ownerOf);
-  const records = await withLiveParent(ledger, 'medicines', owned, medicineOf);
+): Promise<RecordEntry[]> {
+  const { children, deletedParents } = await withLiveParents(ledger, kind, sent);
   const stored = await ledger.find(
     kind,
-    records.map(({ id }) => id),
+    children.map(({ id }) => id),
   );
 
-  const settled = records.map((record) => {
+  const settled = children.map((record) => {
     const held = stored.get(record.id);
     const entry = pullStampsBack({ kind, record }, held, now);
-    return held ? { ...entry, record: RECORD_RULES[kind].merge(held.record, entry.record) } : entry;
+    return held ? { ...entry, record: mergeRecords(kind, held.record, entry.record) } : entry;
   });
-  await ledger.append(
-    settled.filter((entry) => {
-      const held = stored.get(entry.record.id);
-      return !held || !sameData(held, entry);
-    }),
-  );
+  const changed = settled.filter((entry) => {
+    const held = stored.get(entry.record.id);
+    return !held || !sameData(held, entry);
+  });
+  // One record that a phone cannot read would make it refuse every reply.
+  for (const { record } of changed) parseBody(STORED_KINDS[kind].schema, record);
+  await ledger.append(changed);
 
-  if (kind === 'profiles' || kind === 'medicines') {
+  if (isParentKind(kind)) {
     for (const { record } of settled) {
       const held = stored.get(record.id);
       if (held) await followParent(ledger, kind, held.record, record);
     }
   }
-  return settled;
+  return [...deletedParents, ...settled];
 }

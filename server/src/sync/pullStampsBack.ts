@@ -1,35 +1,34 @@
-import type { RecordKind, Stamp } from '@/shared/records/record';
+import { STORED_KINDS } from '@/features/records/domain/kinds';
+import { stampsOf, withStamps } from '@/shared/records/parts';
+import { isLive, type RecordKind, type Stamp } from '@/shared/records/record';
 import { MINUTE_MS } from '@/shared/utils/days';
 
 import type { RecordEntry } from './ledger';
 
 const ALLOWED_LEAD_MS = 5 * MINUTE_MS;
-const STAMP_FIELDS = ['updatedAt', 'tagsUpdatedAt'] as const;
-
-type Stamps = Partial<Record<(typeof STAMP_FIELDS)[number], Stamp>>;
 
 /**
  * Gives a stamp from a clock that runs ahead the server's time, and remembers that time,
  * so that sending the same edit again cannot beat a later one.
  */
 export function pullStampsBack<Kind extends RecordKind>(
-  sent: RecordEntry<Kind>,
+  { kind, record }: RecordEntry<Kind>,
   stored: RecordEntry<Kind> | undefined,
   now: number,
 ): RecordEntry<Kind> {
-  const claims: Stamps = sent.record;
-  const held: Stamps = stored?.record ?? {};
-  const stamps: Stamps = {};
+  const previous = stored ? Date.parse(stored.record.updatedAt) : 0;
   let pulled = stored?.pulled;
-  for (const field of STAMP_FIELDS) {
-    const claimed = claims[field];
-    if (!claimed) continue;
-    const key = `${field} ${claimed}`;
-    const previous = Date.parse(held[field] ?? '') || 0;
-    if (!pulled?.[key] && Date.parse(claimed) > Math.max(now + ALLOWED_LEAD_MS, previous)) {
-      pulled = { ...pulled, [key]: new Date(Math.max(now, previous + 1)).toISOString() };
+  function settle(claimed: Stamp): Stamp {
+    if (!pulled?.[claimed] && Date.parse(claimed) > Math.max(now + ALLOWED_LEAD_MS, previous)) {
+      pulled = { ...pulled, [claimed]: new Date(Math.max(now, previous + 1)).toISOString() };
     }
-    stamps[field] = pulled?.[key] ?? claimed;
+    return pulled?.[claimed] ?? claimed;
   }
-  return { kind: sent.kind, record: { ...sent.record, ...stamps }, pulled };
+
+  const updatedAt = settle(record.updatedAt);
+  if (!pulled) return { kind, record };
+  if (!isLive(record)) return { kind, record: { ...record, updatedAt }, pulled };
+  const claims = Object.entries(stampsOf(STORED_KINDS[kind].parts, record));
+  const stamps = Object.fromEntries(claims.map(([part, claimed]) => [part, settle(claimed)]));
+  return { kind, record: withStamps(record, stamps), pulled };
 }

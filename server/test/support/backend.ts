@@ -7,6 +7,8 @@ import path from 'node:path';
 
 import { Client } from 'pg';
 
+import { FORMAT } from '@/features/records/domain/kinds';
+
 import { CLIENT_ID, startProvider } from './provider';
 
 async function administer(statement: string) {
@@ -105,7 +107,7 @@ export async function startBackend({ settings: extra = {}, storage: given = unde
     const body = { idToken: await provider.idToken({ sub }) };
     const { token, userId } = await succeed('POST', '/auth/google', { body });
     const sync = (changes = {}) =>
-      succeed('POST', '/sync', { token, body: { cursor: 0, ...changes } });
+      succeed('POST', '/sync', { token, body: { version: FORMAT, cursor: 0, ...changes } });
     async function everything() {
       const byId = { profiles: {}, readings: {}, medicines: {}, doseEvents: {} };
       for (let page = { cursor: 0, more: true }; page.more;) {

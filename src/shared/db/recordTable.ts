@@ -11,7 +11,7 @@ import { BATCH_SIZE, batchesOf } from '@/shared/utils/batches';
 
 import { listOf, upsertRows } from './bulk';
 import { noteWrite } from './commit';
-import type { Db, Tables, Trx } from './tables';
+import type { Db, RecordColumns, Tables, Trx } from './tables';
 
 /** How every kind of record is written, and how backup and sync read it. */
 export interface RecordTable<Live extends LiveRecord> {
@@ -34,9 +34,21 @@ export interface RecordTable<Live extends LiveRecord> {
 }
 
 interface RowCodec<Live, Kind extends RecordKind> {
-  toRow(record: Live): Insertable<Tables[Kind]>;
+  toRow(record: Live): Omit<Insertable<Tables[Kind]>, keyof RecordColumns>;
   fromRow(row: Selectable<Tables[Kind]>): Live;
 }
+
+/** The fields that every kind of record has, for its `fromRow`. */
+export const recordFromRow = ({
+  id,
+  updatedAt,
+  stamps,
+}: Selectable<RecordColumns>): LiveRecord => ({
+  id,
+  updatedAt,
+  stamps: stamps ? (JSON.parse(stamps) as LiveRecord['stamps']) : undefined,
+  deleted: false,
+});
 
 export function recordTable<Live extends LiveRecord, Kind extends RecordKind>(
   kind: Kind,
@@ -65,7 +77,13 @@ export function recordTable<Live extends LiveRecord, Kind extends RecordKind>(
       await upsertRows(
         trx,
         kind,
-        live.map((record) => ({ ...toRow(record), unsent })),
+        live.map((record) => ({
+          id: record.id,
+          updatedAt: record.updatedAt,
+          stamps: record.stamps ? JSON.stringify(record.stamps) : null,
+          unsent,
+          ...toRow(record),
+        })),
       );
     }
     if (markers.length > 0) {

@@ -5,9 +5,10 @@ import type { RecordKind } from '@/shared/records/record';
 /** JSON text. */
 type Json = string;
 
-interface RecordColumns {
+export interface RecordColumns {
   id: string;
   updatedAt: string;
+  stamps: Json | null;
   /** 1 until the sync server has this version. */
   unsent: Generated<0 | 1>;
 }
@@ -32,7 +33,6 @@ interface Readings extends RecordColumns {
   hoursAfter: number | null;
   note: string | null;
   tags: Json;
-  tagsUpdatedAt: string;
   source: string;
   sourceId: string | null;
   // The rest derive from the columns above, so that SQLite can filter, sort and aggregate.
@@ -87,7 +87,7 @@ interface DoseEvents extends RecordColumns {
   snoozeUntil: string | null;
 }
 
-interface Deletions extends RecordColumns {
+interface Deletions extends Omit<RecordColumns, 'stamps'> {
   kind: RecordKind;
   profileId: string;
 }

@@ -1,12 +1,16 @@
 /** An ISO 8601 time in UTC with milliseconds, so stamps sort as text. */
 export type Stamp = string;
 
-/** The four lists that a backup holds and sync carries, parents first. */
-export type RecordKind = 'profiles' | 'readings' | 'medicines' | 'doseEvents';
+/** The lists that a backup holds and sync carries, parents first. */
+export const RECORD_KINDS = ['profiles', 'readings', 'medicines', 'doseEvents'] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export interface LiveRecord {
   id: string;
+  /** When any part of it last changed. */
   updatedAt: Stamp;
+  /** When each part that is older than `updatedAt` last changed; see `parts.ts`. */
+  stamps?: Partial<Record<string, Stamp>>;
   deleted: false;
 }
 

@@ -3,12 +3,16 @@ import { z } from 'zod';
 import { offsetOf, toZonedTime } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
-import type { DeletionMarker } from './record';
+import { MAIN, type Parts } from './parts';
+import type { DeletionMarker, LiveRecord } from './record';
 
 const isoTime = z.iso.datetime({ offset: true });
 
 export const idSchema = z.string().regex(/^[\w.:-]{1,64}$/, 'Not a valid id');
-export const stampSchema = isoTime.transform((time) => new Date(time).toISOString());
+/** An offset can carry a time out of the four-digit years, where it neither sorts nor reads back. */
+export const stampSchema = isoTime
+  .transform((time) => new Date(time).toISOString())
+  .refine((stamp) => stamp >= '0001' && stamp < '9999', 'The year must be from 1 to 9998');
 export const zonedTimeSchema = isoTime.transform((time) =>
   toZonedTime(Date.parse(time), offsetOf(time)),
 );
@@ -29,6 +33,41 @@ export const optional = <Value>(
     .nullish()
     .transform((value) => value ?? undefined)
     .optional();
+
+/**
+ * Checks the length first and stops at the first bad item. zod's own array would read every item
+ * and keep a message for each, which lets a small input fill the memory.
+ */
+export const listSchema = <Item>(item: z.ZodType<Item>, most: number): z.ZodType<Item[]> =>
+  z.custom<unknown[]>(Array.isArray, 'It must be a list').transform((list, { issues }) => {
+    if (list.length > most) {
+      issues.push({ code: 'custom', message: `It can hold at most ${most} items`, input: list });
+      return z.NEVER;
+    }
+    const items: Item[] = [];
+    for (const input of list) {
+      const result = item.safeParse(input);
+      if (!result.success) {
+        const { message, path = [] } = result.error.issues[0] ?? {};
+        issues.push({ code: 'custom', message, path: [items.length, ...path], input });
+        return z.NEVER;
+      }
+      items.push(result.data);
+    }
+    return items;
+  });
+
+/** The `stamps` field of a record with these parts. Pass the record through `withTidyStamps`. */
+export const partStampsSchema = <Live>(
+  parts: Parts<Live>,
+): z.ZodOptional<z.ZodType<LiveRecord['stamps']>> =>
+  optional(
+    z.object(
+      Object.fromEntries(
+        [MAIN, ...Object.keys(parts)].map((name) => [name, optional(stampSchema)]),
+      ),
+    ),
+  );
 
 /** Drops whatever else a deleted record still carries. */
 export const markerSchema = z.object({

@@ -3,11 +3,12 @@ import fc from 'fast-check';
 import { hasPin } from '@/features/profiles/application/access';
 import { deleteProfile } from '@/features/profiles/application/deleteData';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
-import { RECORD_KINDS } from '@/features/sync/domain/recordRules';
-import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
+import { READING_PARTS } from '@/features/readings/domain/readingParts';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { commit } from '@/shared/db/commit';
 import { shareText } from '@/shared/files/shareFile';
-import { markDeleted, nextStamp } from '@/shared/records/record';
+import { revise } from '@/shared/records/parts';
+import { markDeleted, nextStamp, RECORD_KINDS } from '@/shared/records/record';
 import { addDays, localDay } from '@/shared/utils/days';
 import { setNow, travelTo, ZONES } from '@test/clock';
 import { testLogbook } from '@test/database';
@@ -60,7 +61,7 @@ async function everything(db) {
 const contents = async (db) =>
   (await everything(db))
     .filter(({ deleted }) => !deleted)
-    .map(({ updatedAt, tagsUpdatedAt, ...rest }) => rest);
+    .map(({ updatedAt, stamps, ...rest }) => rest);
 
 async function randomPhone(seed, count) {
   const readings = [me, ravi].flatMap(({ id }) => randomReadings({ count, seed, profileId: id }));
@@ -81,7 +82,7 @@ async function randomPhone(seed, count) {
 async function liveOn(db, seed) {
   const records = (await everything(db)).filter(({ deleted }) => !deleted);
   for (const [index, reading] of records.filter(({ takenAt }) => takenAt).entries()) {
-    const retagged = { ...reading, tags: ['later'], tagsUpdatedAt: nextStamp() };
+    const retagged = revise(READING_PARTS, reading, { tags: ['later'] });
     const change = [markDeleted(reading), edited(reading, { note: 'later' }), retagged][
       (index + seed) % 5
     ];
@@ -122,7 +123,7 @@ describe('a backup', () => {
     await createBackup(db, [me], onProgress);
     const file = JSON.parse(shareText.mock.calls.at(-1)[2].join(''));
     expect(Object.keys(file)).toEqual(['version', 'exportedAt', ...RECORD_KINDS]);
-    expect(file).toMatchObject({ version: 1, exportedAt: '2026-06-03T12:00:00.000Z' });
+    expect(file).toMatchObject({ version: 2, exportedAt: '2026-06-03T12:00:00.000Z' });
     expect(file.readings).toHaveLength(2001);
     expect(onProgress).toHaveBeenLastCalledWith(2002, 2002);
   });
@@ -249,7 +250,7 @@ describe('Replace', () => {
     const { db } = await testLogbook({ readings: [same, deleted, retagged] });
     const text = await backUp(db);
     const marker = markDeleted(deleted);
-    await put(db, 'readings', marker, { ...retagged, tags: [], tagsUpdatedAt: nextStamp() });
+    await put(db, 'readings', marker, revise(READING_PARTS, retagged, { tags: [] }));
     for (const table of ['profiles', 'readings', 'deletions'])
       await db.updateTable(table).set({ unsent: 0 }).execute();
 
@@ -258,8 +259,12 @@ describe('Replace', () => {
     expect(await RECORD_TABLES.profiles.unsent(db, me.id, 9)).toEqual([]);
     expect(new Set(await RECORD_TABLES.readings.unsent(db, me.id, 9))).toEqual(
       new Set([
-        { ...deleted, updatedAt: justAfter, tagsUpdatedAt: justAfter },
-        { ...retagged, tagsUpdatedAt: justAfter },
+        { ...deleted, updatedAt: justAfter },
+        {
+          ...retagged,
+          updatedAt: justAfter,
+          stamps: { main: retagged.updatedAt, note: retagged.updatedAt },
+        },
       ]),
     );
   });

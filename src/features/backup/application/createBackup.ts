@@ -1,15 +1,15 @@
 import { hasPin } from '@/features/profiles/application/access';
 import type { Profile } from '@/features/profiles/domain/profile';
-import { RECORD_KINDS, type RecordOf } from '@/features/sync/domain/recordRules';
-import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
+import { FORMAT, type RecordOf } from '@/features/records/domain/kinds';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { commit } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
 import { refuseIfTooLarge } from '@/shared/files/fileLimit';
 import { shareText } from '@/shared/files/shareFile';
+import { RECORD_KINDS } from '@/shared/records/record';
 import type { OnProgress } from '@/shared/utils/batches';
 import { localDay } from '@/shared/utils/days';
 
-import { BACKUP_VERSION } from '../domain/backup';
 import { countRecords, lastBackupDay } from '../infrastructure/backupQueries';
 import { permittedOf } from './permitted';
 
@@ -21,7 +21,7 @@ function writeBackup(
 ): Promise<string[]> {
   return db.transaction().execute(async (trx) => {
     const total = await countRecords(trx, profileIds);
-    const pieces = [`{"version":${BACKUP_VERSION},"exportedAt":"${new Date().toISOString()}"`];
+    const pieces = [`{"version":${FORMAT},"exportedAt":"${new Date().toISOString()}"`];
     let done = 0;
     let bytes = 0;
     for (const kind of RECORD_KINDS) {

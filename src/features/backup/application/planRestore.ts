@@ -1,18 +1,28 @@
-import { medicineOf } from '@/features/sync/domain/protocol';
-import { RECORD_KINDS, RECORD_RULES, type RecordOf } from '@/features/sync/domain/recordRules';
-import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
+import {
+  medicineOf,
+  mergeRecords,
+  STORED_KINDS,
+  type RecordOf,
+} from '@/features/records/domain/kinds';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import type { Db } from '@/shared/db/tables';
-import { isLive, markDeleted, ownerOf, type RecordKind } from '@/shared/records/record';
+import { asFreshEdit } from '@/shared/records/parts';
+import {
+  isLive,
+  markDeleted,
+  ownerOf,
+  RECORD_KINDS,
+  type RecordKind,
+} from '@/shared/records/record';
 import { batchesOf } from '@/shared/utils/batches';
 import { sameData } from '@/shared/utils/canonicalJson';
 
 import { InvalidBackup, liveSizeOf, sizeOf, type Logbook } from '../domain/backup';
-import { asFreshEdit } from '../domain/freshEdit';
-import { countChange, type Change, type RestoreMode, type Tally } from '../domain/tally';
+import { countChange, type Change, type RestoreMode, type ChangeCounts } from '../domain/changes';
 
 interface Planning {
   mode: RestoreMode;
-  tally: Tally;
+  counts: ChangeCounts;
   /** Gets the changes a batch at a time, in an order that is safe to write. */
   take?: <Kind extends RecordKind>(kind: Kind, changes: Change<Kind>[]) => Promise<void>;
   /** Gets the number of the file's records that have just been dealt with. */
@@ -21,7 +31,7 @@ interface Planning {
 
 /** Works out what a restore does to one profile. The preview and the restore itself both use it. */
 export async function planRestore(db: Db, logbook: Logbook, planning: Planning): Promise<void> {
-  const { mode, tally } = planning;
+  const { mode, counts } = planning;
   const { id } = logbook.profile;
   const here = (await RECORD_TABLES.profiles.find(db, [id])).get(id);
   // The lock of a profile that is already here belongs to this phone.
@@ -31,7 +41,7 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
   const returningMedicines = new Set<string | undefined>();
 
   async function take<Kind extends RecordKind>(kind: Kind, changes: Change<Kind>[]): Promise<void> {
-    for (const change of changes) countChange(tally, change);
+    for (const change of changes) countChange(counts, change);
     if (changes.length > 0) await planning.take?.(kind, changes);
   }
 
@@ -53,8 +63,9 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
   ): RecordOf<Kind> {
     // Newer answers outlive a Replace, or this morning's dose would be asked for again.
     const answered = kind === 'doseEvents' && local && !returningMedicines.has(medicineOf(filed));
-    if (mode === 'replace' && here && !answered) return asFreshEdit(local, filed);
-    return local ? RECORD_RULES[kind].merge(local, filed) : filed;
+    if (mode === 'replace' && here && !answered)
+      return asFreshEdit(STORED_KINDS[kind].parts, local, filed);
+    return local ? mergeRecords(kind, local, filed) : filed;
   }
 
   async function settleBatch<Kind extends RecordKind>(
@@ -72,13 +83,13 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
         throw new InvalidBackup('It holds a record of another profile on this phone.');
       }
       if (deletedMedicines.has(medicineOf(filed))) {
-        tally.leftDeleted += 1;
+        counts.leftDeleted += 1;
         continue;
       }
       const after = before && sameData(before, filed) ? before : settle(kind, before, filed);
       if (kind === 'medicines' && after.deleted) deletedMedicines.add(filed.id);
       if (kind === 'medicines' && before?.deleted !== false) returningMedicines.add(filed.id);
-      if (after.deleted && !filed.deleted) tally.leftDeleted += 1;
+      if (after.deleted && !filed.deleted) counts.leftDeleted += 1;
       if (after !== before && !(before && sameData(before, after))) changes.push({ before, after });
     }
     await take(kind, changes);
@@ -86,7 +97,7 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
   }
 
   if (settle('profiles', here, profile).deleted) {
-    tally.leftDeleted += liveSizeOf(logbook);
+    counts.leftDeleted += liveSizeOf(logbook);
     planning.advance(sizeOf(logbook));
     return;
   }
@@ -95,7 +106,7 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
       new Set(list.map((record) => record.id));
     const keptMedicines = idsOf(records.medicines.filter(isLive));
     await removeUnless('doseEvents', (dose) => keptMedicines.has(medicineOf(dose)));
-    for (const kind of ['medicines', 'readings'] as const) {
+    for (const kind of RECORD_KINDS.filter((each) => STORED_KINDS[each].parents.length === 1)) {
       const filed = idsOf(records[kind]);
       await removeUnless(kind, (record) => filed.has(record.id));
     }

@@ -1,5 +1,5 @@
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
-import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { commit } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
 import { markDeleted } from '@/shared/records/record';
@@ -8,8 +8,7 @@ import { localDay } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
 import { liveSizeOf, sizeOf, type Backup, type Logbook } from '../domain/backup';
-import { lastStampOf } from '../domain/freshEdit';
-import { emptyTally, type RestoreMode, type Tally } from '../domain/tally';
+import { noChanges, type RestoreMode, type ChangeCounts } from '../domain/changes';
 import { lastBackupDay } from '../infrastructure/backupQueries';
 import { addToCopy, discardCopy } from '../infrastructure/replaceCopy';
 import { permittedOf } from './permitted';
@@ -22,7 +21,7 @@ export interface PreparedRestore extends Backup {
   /** The file's profiles that are not on this phone. */
   absentIds: string[];
   /** What Replace would do, if any of the profiles is already here. */
-  replacing?: Tally;
+  replacing?: ChangeCounts;
 }
 
 function progressOver(
@@ -51,18 +50,18 @@ export async function prepareRestore(
   if (logbooks.length === 0) throw new Refusal('A locked profile is restored only with its PIN.');
 
   const replaced = logbooks.filter((logbook) => isAmong(permitted, logbook));
-  const tally = emptyTally();
+  const counts = noChanges();
   const advance = progressOver(replaced, onProgress);
   for (const logbook of replaced)
-    await planRestore(db, logbook, { mode: 'replace', tally, advance });
+    await planRestore(db, logbook, { mode: 'replace', counts, advance });
   const absent = logbooks.filter((logbook) => !replaced.includes(logbook));
-  for (const logbook of absent) tally.added += liveSizeOf(logbook);
+  for (const logbook of absent) counts.added += liveSizeOf(logbook);
   return {
     ...backup,
     logbooks,
     leftOut: refused.map(({ name }) => name),
     absentIds: absent.map(({ profile }) => profile.id),
-    replacing: replaced.length > 0 ? tally : undefined,
+    replacing: replaced.length > 0 ? counts : undefined,
   };
 }
 
@@ -72,18 +71,18 @@ export function restoreBackup(
   { logbooks, exportedAt }: PreparedRestore,
   mode: RestoreMode,
   onProgress?: OnProgress,
-): Promise<Tally> {
+): Promise<ChangeCounts> {
   return commit(db, async (trx) => {
     const existing = new Set((await listProfiles(trx)).map(({ id }) => id));
     if (mode === 'replace') for (const id of existing) await discardCopy(trx, id);
 
-    const tally = emptyTally();
+    const counts = noChanges();
     const advance = progressOver(logbooks, onProgress);
     for (const logbook of logbooks) {
       const { id } = logbook.profile;
       await planRestore(trx, logbook, {
         mode,
-        tally,
+        counts,
         advance,
         async take(kind, changes) {
           await RECORD_TABLES[kind].put(
@@ -96,13 +95,13 @@ export function restoreBackup(
           } else if (mode === 'replace') {
             const copies = changes.map(({ before, after }) => ({
               before: before ?? (after.deleted ? after : markDeleted(after)),
-              replacedAt: lastStampOf(after),
+              replacedAt: after.updatedAt,
             }));
             await addToCopy(trx, id, kind, copies);
           }
         },
       });
     }
-    return tally;
+    return counts;
   });
 }

@@ -2,13 +2,13 @@ import { requestAccessToEach } from '@/features/profiles/application/access';
 import type { Profile } from '@/features/profiles/domain/profile';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
-import { RECORD_KINDS, type RecordOf } from '@/features/sync/domain/recordRules';
-import { RECORD_TABLES } from '@/features/sync/infrastructure/recordTables';
+import { STORED_KINDS, type RecordOf } from '@/features/records/domain/kinds';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
-import type { RecordKind, Stamp } from '@/shared/records/record';
+import { asFreshEdit } from '@/shared/records/parts';
+import { RECORD_KINDS, type RecordKind, type Stamp } from '@/shared/records/record';
 
-import { asFreshEdit, lastStampOf } from '../domain/freshEdit';
 import { copyMadeAt, discardCopy, eachPieceOfCopy } from '../infrastructure/replaceCopy';
 
 interface LastReplace {
@@ -40,12 +40,13 @@ async function putBack<Kind extends RecordKind>(
     );
     const edits = copies.flatMap(({ before, replacedAt }): RecordOf<Kind>[] => {
       const local = locals.get(before.id);
-      const editedSince = local && lastStampOf(local) > replacedAt;
+      const editedSince = local && local.updatedAt > replacedAt;
       const orphan = 'medicineId' in before && !medicines.has(before.medicineId);
       if (editedSince || orphan) return [];
       const edit = asFreshEdit(
+        STORED_KINDS[kind].parts,
         local,
-        'locked' in before ? { ...before, locked: profile.locked } : before,
+        'locked' in before ? ({ ...before, locked: profile.locked } as RecordOf<Kind>) : before,
       );
       return edit === local ? [] : [edit];
     });

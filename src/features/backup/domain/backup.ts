@@ -1,9 +1,7 @@
 import type { Profile } from '@/features/profiles/domain/profile';
-import type { RecordLists } from '@/features/sync/domain/recordRules';
+import type { RecordLists } from '@/features/records/domain/kinds';
 import type { Stamp } from '@/shared/records/record';
 import { Refusal } from '@/shared/utils/errors';
-
-export const BACKUP_VERSION = 1;
 
 /** One profile's part of a backup. `records.profiles` holds just that profile. */
 export interface Logbook {

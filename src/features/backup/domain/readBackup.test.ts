@@ -26,7 +26,7 @@ it.each([
   [fileWith({}).slice(0, -1), 'not JSON'],
   ['[]', 'File: Expected a version and four lists'],
   ['null', 'File: Expected a version and four lists'],
-  [fileWith({ version: 2 }), 'version 1 only'],
+  [fileWith({ version: 3 }), 'versions 1 and 2 only'],
   [fileWith({ version: '1' }), 'File, version: It must be a number'],
   [fileWith({ exportedAt: 'yesterday' }), 'File, exportedAt'],
   [fileWith({ readings: undefined }), 'File, readings: The list is missing'],

@@ -2,20 +2,20 @@ import { z } from 'zod';
 
 import { adoptDoseEvent, plainDoseEventSchema } from '@/features/medicines/domain/doseEventSchema';
 import type { Medicine } from '@/features/medicines/domain/medicine';
-import { RECORD_KINDS, RECORD_RULES, type RecordOf } from '@/features/sync/domain/recordRules';
+import {
+  countRecords,
+  FORMAT,
+  noRecords,
+  schemaFor,
+  STORED_KINDS,
+  type RecordOf,
+} from '@/features/records/domain/kinds';
 import { lastWrite } from '@/shared/records/lastWrite';
 import { isLive, type RecordKind } from '@/shared/records/record';
 import { stampSchema } from '@/shared/records/schemas';
 import { BATCH_SIZE, letScreenDraw, type OnProgress } from '@/shared/utils/batches';
 
-import { BACKUP_VERSION, InvalidBackup, type Backup, type Logbook } from './backup';
-
-const NOUNS: Record<RecordKind, string> = {
-  profiles: 'Profile',
-  readings: 'Reading',
-  medicines: 'Medicine',
-  doseEvents: 'Dose',
-};
+import { InvalidBackup, type Backup, type Logbook } from './backup';
 
 // The records are checked one by one later, so that the first fault ends the work.
 const list = z.custom<unknown[]>(Array.isArray, 'The list is missing');
@@ -24,8 +24,8 @@ const outlineSchema = z.object(
     version: z
       .number('It must be a number')
       .refine(
-        (version) => version === BACKUP_VERSION,
-        `This app reads version ${BACKUP_VERSION} only`,
+        (version) => version === 1 || version === FORMAT,
+        `This app reads versions 1 and ${FORMAT} only`,
       ),
     exportedAt: stampSchema,
     profiles: list,
@@ -58,7 +58,7 @@ const isPlainDose = (input: unknown): boolean =>
 /** Checks the whole file, and sorts its records by profile. */
 export async function readBackup(text: string, onProgress?: OnProgress): Promise<Backup> {
   const file = parse(outlineSchema, parseJson(text), 'File');
-  const total = RECORD_KINDS.reduce((sum, kind) => sum + file[kind].length, 0);
+  const total = countRecords(file);
   let done = 0;
 
   async function readList<Item extends { id: string }>(
@@ -67,7 +67,7 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
   ): Promise<Map<string, Item>> {
     const items = new Map<string, Item>();
     for (const [index, input] of file[kind].entries()) {
-      const place = `${NOUNS[kind]} ${index + 1}`;
+      const place = `${STORED_KINDS[kind].noun} ${index + 1}`;
       const item = read(input, place);
       if (items.has(item.id)) throw new InvalidBackup(`${place}: Its id is used twice.`);
       items.set(item.id, item);
@@ -78,9 +78,8 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
     return items;
   }
 
-  const profiles = await readList('profiles', (input, place) =>
-    parse(RECORD_RULES.profiles.schema, input, place),
-  );
+  const profileSchema = schemaFor('profiles', file.version);
+  const profiles = await readList('profiles', (input, place) => parse(profileSchema, input, place));
   function owned<Item extends { profileId: string }>(schema: z.ZodType<Item>) {
     return (input: unknown, place: string): Item => {
       const item = parse(schema, input, place);
@@ -88,8 +87,8 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
       throw new InvalidBackup(`${place}: Its profile is not in the file.`);
     };
   }
-  const readings = await readList('readings', owned(RECORD_RULES.readings.schema));
-  const medicines = await readList('medicines', owned(RECORD_RULES.medicines.schema));
+  const readings = await readList('readings', owned(schemaFor('readings', file.version)));
+  const medicines = await readList('medicines', owned(schemaFor('medicines', file.version)));
 
   const doses = new Map<string, RecordOf<'doseEvents'>>();
   function keepDose(dose: RecordOf<'doseEvents'> | undefined): void {
@@ -107,6 +106,7 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
     }
     return isLive(medicine) ? medicine : undefined;
   }
+  const readDose = owned(schemaFor('doseEvents', file.version));
   await readList('doseEvents', (input, place): { id: string } => {
     if (isPlainDose(input)) {
       const plain = parse(plainDoseEventSchema, input, place);
@@ -114,7 +114,7 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
       keepDose(medicine && adoptDoseEvent(plain, medicine));
       return plain;
     }
-    const dose = owned(RECORD_RULES.doseEvents.schema)(input, place);
+    const dose = readDose(input, place);
     if (dose.deleted || medicineFor(dose, place)) keepDose(dose);
     return dose;
   });
@@ -122,7 +122,7 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
   // A restore never deletes a profile, so a deleted one is passed over with its records.
   const logbooks = new Map<string, Logbook>();
   for (const profile of [...profiles.values()].filter(isLive)) {
-    const records = { profiles: [profile], readings: [], medicines: [], doseEvents: [] };
+    const records = { ...noRecords(), profiles: [profile] };
     logbooks.set(profile.id, { profile, records });
   }
   if (logbooks.size === 0) throw new InvalidBackup('It holds no profile.');

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { listOf } from '@/shared/db/bulk';
 import { localState } from '@/shared/db/localState';
 import type { Db } from '@/shared/db/tables';
+import { RECORD_KINDS } from '@/shared/records/record';
 import type { Day } from '@/shared/utils/days';
 
 /** The day on which a profile was last put in a backup file. */
@@ -10,7 +11,7 @@ export const lastBackupDay = localState<Day>('lastBackup');
 
 /** The records and deletion markers that a backup of these profiles holds. */
 export async function countRecords(db: Db, profileIds: readonly string[]): Promise<number> {
-  const counts = ['readings', 'medicines', 'doseEvents', 'deletions'].map(
+  const counts = [...RECORD_KINDS.filter((kind) => kind !== 'profiles'), 'deletions'].map(
     (table) =>
       sql`(select count(*) from ${sql.table(table)} where profileId in ${listOf(profileIds)})`,
   );

@@ -1,4 +1,4 @@
-import type { RecordOf } from '@/features/sync/domain/recordRules';
+import { FORMAT, schemaFor, type RecordOf } from '@/features/records/domain/kinds';
 import { localState, type LocalState } from '@/shared/db/localState';
 import type { Db, Trx } from '@/shared/db/tables';
 import type { RecordKind, Stamp } from '@/shared/records/record';
@@ -12,6 +12,8 @@ interface CopiedRecord<Kind extends RecordKind = RecordKind> {
 /** The copy is kept in pieces, each of one kind, so that none is large. */
 interface CopyIndex {
   madeAt: Stamp;
+  /** The format of its records. Version 1 did not write it. */
+  format?: number;
   pieces: RecordKind[];
 }
 
@@ -30,6 +32,7 @@ export async function addToCopy(
 ): Promise<void> {
   const index = (await copyIndex.read(trx, profileId)) ?? {
     madeAt: new Date().toISOString(),
+    format: FORMAT,
     pieces: [],
   };
   await piece(index.pieces.length).write(trx, records, profileId);
@@ -42,9 +45,12 @@ export async function eachPieceOfCopy<Kind extends RecordKind>(
   kind: Kind,
   visit: (records: CopiedRecord<Kind>[]) => Promise<void>,
 ): Promise<void> {
-  const pieces = (await copyIndex.read(trx, profileId))?.pieces ?? [];
+  const { pieces = [], format = 1 } = (await copyIndex.read(trx, profileId)) ?? {};
+  const schema = schemaFor(kind, format);
   for (const [position, held] of pieces.entries()) {
-    if (held === kind) await visit((await piece<Kind>(position).read(trx, profileId)) ?? []);
+    if (held !== kind) continue;
+    const copies = (await piece<Kind>(position).read(trx, profileId)) ?? [];
+    await visit(copies.map((copy) => ({ ...copy, before: schema.parse(copy.before) })));
   }
 }
 

@@ -5,9 +5,10 @@ import {
   storeDeviceReadings,
   type DeviceEntry,
 } from '@/features/readings/application/storeDeviceReadings';
-import { reviseReading } from '@/features/readings/domain/revise';
+import { READING_PARTS } from '@/features/readings/domain/readingParts';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import type { Db, Trx } from '@/shared/db/tables';
+import { revise } from '@/shared/records/parts';
 import { addDays, localDay, localInstant, toZonedTime, type Day } from '@/shared/utils/days';
 
 import { HISTORY_DAYS, type Position, type SampleType } from '../domain/healthLink';
@@ -67,7 +68,7 @@ async function storeSteps(
   const corrected = lastImported !== undefined && stored.values.count !== lastImported;
   if (stored.sourceId !== entry.sourceId || corrected) return false;
   if (stored.values.count !== count)
-    await readingTable.put(trx, [reviseReading(stored, { values: entry.values })]);
+    await readingTable.put(trx, [revise(READING_PARTS, stored, { values: entry.values })]);
   return true;
 }
 

@@ -1,6 +1,7 @@
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
 import { newId } from '@/shared/records/newId';
+import { revise } from '@/shared/records/parts';
 import { markDeleted, nextStamp } from '@/shared/records/record';
 import { checked } from '@/shared/records/schemas';
 import { localDay } from '@/shared/utils/days';
@@ -8,6 +9,7 @@ import { Refusal } from '@/shared/utils/errors';
 
 import { stateOf, type Medicine } from '../domain/medicine';
 import { draftOf, faultsOf, type MedicineDraft } from '../domain/medicineDraft';
+import { MEDICINE_PARTS } from '../domain/medicineParts';
 import { medicineSchema } from '../domain/medicineSchema';
 import { reschedule, wallTime } from '../domain/schedule';
 import { findMedicine, medicineTable } from '../infrastructure/medicineTable';
@@ -23,30 +25,35 @@ function valid(draft: MedicineDraft): MedicineDraft {
 
 async function store(
   trx: Trx,
-  before: MedicineKey & Partial<Medicine>,
+  before: MedicineKey | Medicine,
   draft: MedicineDraft,
 ): Promise<Medicine> {
-  const medicine = checked(medicineSchema, {
-    ...before,
+  const stored = 'schedules' in before ? before : undefined;
+  const fields = {
     name: draft.name.trim(),
     strength: draft.strength.trim(),
-    ...reschedule(before.schedules ?? [], draft, draft.times, wallTime(Date.now())),
-    updatedAt: nextStamp(before.updatedAt),
-  });
+    ...reschedule(stored?.schedules ?? [], draft, draft.times, wallTime(Date.now())),
+  };
+  const medicine = checked(
+    medicineSchema,
+    stored
+      ? revise(MEDICINE_PARTS, stored, fields)
+      : { ...before, ...fields, updatedAt: nextStamp() },
+  );
   await medicineTable.put(trx, [medicine]);
   return medicine;
 }
 
-function revise(
+function change(
   db: Db,
   { id, profileId }: MedicineKey,
-  change: (current: MedicineDraft) => MedicineDraft,
+  edit: (current: MedicineDraft) => MedicineDraft,
 ): Promise<Medicine> {
   return commit(db, async (trx) => {
     const stored = await findMedicine(trx, profileId, id);
     if (!stored) throw new Refusal('This medicine has been deleted.');
     await keptDraft(id).clear(trx, profileId);
-    return store(trx, stored, change(draftOf(stored)));
+    return store(trx, stored, edit(draftOf(stored)));
   });
 }
 
@@ -61,13 +68,13 @@ export const editMedicine = (
   db: Db,
   key: MedicineKey,
   changes: Partial<MedicineDraft>,
-): Promise<Medicine> => revise(db, key, (current) => valid({ ...current, ...changes }));
+): Promise<Medicine> => change(db, key, (current) => valid({ ...current, ...changes }));
 
 export const pauseMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  revise(db, key, (current) => ({ ...current, active: false }));
+  change(db, key, (current) => ({ ...current, active: false }));
 
 export const stopMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  revise(db, key, (current) => {
+  change(db, key, (current) => {
     const today = localDay();
     const startDate = current.startDate < today ? current.startDate : today;
     return { ...current, active: false, startDate, endDate: today };
@@ -75,7 +82,7 @@ export const stopMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
 
 /** A paused medicine keeps its end date. A stopped one starts again without one. */
 export const resumeMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  revise(db, key, (current) => ({
+  change(db, key, (current) => ({
     ...current,
     active: true,
     endDate: stateOf(current, localDay()) === 'stopped' ? undefined : current.endDate,

@@ -1,13 +1,13 @@
 import type { DayRange } from '@/features/readings/domain/period';
 import type { Selectable } from 'kysely';
 
-import { recordTable } from '@/shared/db/recordTable';
+import { recordFromRow, recordTable } from '@/shared/db/recordTable';
 import type { Db, Tables } from '@/shared/db/tables';
 
 import type { Answer, DoseEvent } from '../domain/dose';
 
 const fromRow = (row: Selectable<Tables['doseEvents']>): DoseEvent => ({
-  id: row.id,
+  ...recordFromRow(row),
   profileId: row.profileId,
   medicineId: row.medicineId,
   day: row.day,
@@ -16,14 +16,11 @@ const fromRow = (row: Selectable<Tables['doseEvents']>): DoseEvent => ({
   status: row.status as Answer,
   actedAt: row.actedAt ?? undefined,
   snoozeUntil: row.snoozeUntil ?? undefined,
-  updatedAt: row.updatedAt,
-  deleted: false,
 });
 
 export const doseEventTable = recordTable<DoseEvent, 'doseEvents'>('doseEvents', {
   fromRow,
   toRow: (event) => ({
-    id: event.id,
     profileId: event.profileId,
     medicineId: event.medicineId,
     day: event.day,
@@ -32,7 +29,6 @@ export const doseEventTable = recordTable<DoseEvent, 'doseEvents'>('doseEvents',
     status: event.status,
     actedAt: event.actedAt ?? null,
     snoozeUntil: event.snoozeUntil ?? null,
-    updatedAt: event.updatedAt,
   }),
 });
 

@@ -1,12 +1,12 @@
 import type { Selectable } from 'kysely';
 
-import { recordTable } from '@/shared/db/recordTable';
+import { recordFromRow, recordTable } from '@/shared/db/recordTable';
 import type { Db, Tables } from '@/shared/db/tables';
 
 import type { Medicine, Schedule } from '../domain/medicine';
 
 const fromRow = (row: Selectable<Tables['medicines']>): Medicine => ({
-  id: row.id,
+  ...recordFromRow(row),
   profileId: row.profileId,
   name: row.name,
   strength: row.strength,
@@ -16,14 +16,11 @@ const fromRow = (row: Selectable<Tables['medicines']>): Medicine => ({
   endDate: row.endDate ?? undefined,
   active: row.active === 1,
   schedules: JSON.parse(row.schedules) as Schedule[],
-  updatedAt: row.updatedAt,
-  deleted: false,
 });
 
 export const medicineTable = recordTable<Medicine, 'medicines'>('medicines', {
   fromRow,
   toRow: (medicine) => ({
-    id: medicine.id,
     profileId: medicine.profileId,
     name: medicine.name,
     strength: medicine.strength,
@@ -33,7 +30,6 @@ export const medicineTable = recordTable<Medicine, 'medicines'>('medicines', {
     endDate: medicine.endDate ?? null,
     active: medicine.active ? 1 : 0,
     schedules: JSON.stringify(medicine.schedules),
-    updatedAt: medicine.updatedAt,
   }),
 });
 

@@ -1,11 +1,13 @@
 import { commit } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
 import { newId } from '@/shared/records/newId';
+import { revise } from '@/shared/records/parts';
 import { isLive, nextStamp } from '@/shared/records/record';
 import { checked } from '@/shared/records/schemas';
 import { Refusal } from '@/shared/utils/errors';
 
 import type { Profile } from '../domain/profile';
+import { PROFILE_PARTS } from '../domain/profileParts';
 import { profileSchema } from '../domain/profileSchema';
 import type { Targets } from '../domain/targets';
 import { profileTable } from '../infrastructure/profileTable';
@@ -33,12 +35,8 @@ export function changeProfile(db: Db, id: string, changes: ProfileChanges): Prom
   return commit(db, async (trx) => {
     const current = (await profileTable.find(trx, [id])).get(id);
     if (!isLive(current)) throw new Refusal('This profile has been deleted.');
-    const profile = checked(profileSchema, {
-      ...current,
-      ...changes,
-      targets: { ...current.targets, ...changes.targets },
-      updatedAt: nextStamp(current.updatedAt),
-    });
+    const targets = { ...current.targets, ...changes.targets };
+    const profile = checked(profileSchema, revise(PROFILE_PARTS, current, { ...changes, targets }));
     await profileTable.put(trx, [profile]);
     return profile;
   });

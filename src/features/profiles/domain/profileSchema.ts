@@ -1,16 +1,19 @@
 import { z } from 'zod';
 
+import { withTidyStamps } from '@/shared/records/parts';
 import type { Stored } from '@/shared/records/record';
 import {
   idSchema,
   markerSchema,
   notDeletedSchema,
   optional,
+  partStampsSchema,
   stampSchema,
   textSchema,
 } from '@/shared/records/schemas';
 
 import type { Profile } from './profile';
+import { PROFILE_PARTS } from './profileParts';
 import { DEFAULT_TARGETS, sugarTargetFaults } from './targets';
 
 const positive = z.number().positive();
@@ -33,17 +36,20 @@ const targetsSchema = z
     'Sugar targets must lie between 54 and 250 mg/dL, each maximum above the minimum',
   );
 
-export const profileSchema = z.object({
-  id: idSchema,
-  name: textSchema(200).refine((name) => name.trim() !== '', 'A profile needs a name'),
-  unitGlucose: z.enum(['mgdl', 'mmol']),
-  unitWeight: z.enum(['kg', 'lb']),
-  locked: z.boolean().default(false),
-  targets: targetsSchema.prefault({}),
-  createdAt: stampSchema,
-  updatedAt: stampSchema,
-  deleted: notDeletedSchema,
-}) satisfies z.ZodType<Profile>;
+export const profileSchema = z
+  .object({
+    id: idSchema,
+    name: textSchema(200).refine((name) => name.trim() !== '', 'A profile needs a name'),
+    unitGlucose: z.enum(['mgdl', 'mmol']),
+    unitWeight: z.enum(['kg', 'lb']),
+    locked: z.boolean().default(false),
+    targets: targetsSchema.prefault({}),
+    createdAt: stampSchema,
+    updatedAt: stampSchema,
+    stamps: partStampsSchema(PROFILE_PARTS),
+    deleted: notDeletedSchema,
+  })
+  .transform((profile): Profile => withTidyStamps(PROFILE_PARTS, profile));
 
 export const storedProfileSchema: z.ZodType<Stored<Profile>> = z.discriminatedUnion('deleted', [
   profileSchema,

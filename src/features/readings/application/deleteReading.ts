@@ -1,8 +1,10 @@
 import { commit } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
-import { markDeleted, nextStamp } from '@/shared/records/record';
+import { revive } from '@/shared/records/parts';
+import { markDeleted } from '@/shared/records/record';
 
 import type { Reading } from '../domain/reading';
+import { READING_PARTS } from '../domain/readingParts';
 import { findReading } from '../infrastructure/readingQueries';
 import { readingTable } from '../infrastructure/readingTable';
 import { keptDraft } from './formMemory';
@@ -12,7 +14,7 @@ async function bringBack(db: Db, reading: Reading): Promise<void> {
   const after = await commit(db, async (trx) => {
     const stored = (await readingTable.find(trx, [reading.id])).get(reading.id);
     if (!stored?.deleted) return undefined;
-    const revived = { ...reading, updatedAt: nextStamp(stored.updatedAt) };
+    const revived = revive(READING_PARTS, reading, stored);
     await readingTable.put(trx, [revived]);
     return revived;
   });

@@ -64,6 +64,7 @@ test('editing the note in mmol/L leaves 199 mg/dL and the tags’ stamp alone', 
     ...reading,
     note: 'late',
     updatedAt: expect.not.stringMatching(reading.updatedAt),
+    stamps: { main: reading.updatedAt, tags: reading.updatedAt },
   });
 });
 
@@ -89,9 +90,9 @@ test('changing only tags does not stamp the rest', async () => {
   const { db } = await testLogbook({ readings: [reading] });
   const opened = draftOf(reading, profile);
   const edited = await editReading(db, profile, reading.id, opened, { ...opened, typedTag: 'new' });
-  expect([edited.tags, edited.updatedAt, edited.tagsUpdatedAt > reading.tagsUpdatedAt]).toEqual([
+  expect([edited.tags, edited.stamps, edited.updatedAt > reading.updatedAt]).toEqual([
     ['new'],
-    reading.updatedAt,
+    { main: reading.updatedAt, note: reading.updatedAt },
     true,
   ]);
 });

@@ -1,5 +1,6 @@
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
+import { revise } from '@/shared/records/parts';
 import { checked } from '@/shared/records/schemas';
 import { sameData } from '@/shared/utils/canonicalJson';
 import { dayOf } from '@/shared/utils/days';
@@ -8,8 +9,8 @@ import { Refusal } from '@/shared/utils/errors';
 import { carryChanges, checkDraft, type ReadingDraft } from '../domain/draft';
 import { KINDS } from '../domain/kinds';
 import type { Reading, ReadingEntry } from '../domain/reading';
+import { READING_PARTS } from '../domain/readingParts';
 import { readingSchema } from '../domain/readingSchema';
-import { reviseReading } from '../domain/revise';
 import { tidyTags } from '../domain/tags';
 import type { Owner } from '../infrastructure/filterSql';
 import { findReading, pageOfReadings } from '../infrastructure/readingQueries';
@@ -45,7 +46,7 @@ export async function totalOnSameDay(
 async function overwrite(trx: Trx, before: Reading, entry: ReadingEntry): Promise<Saved> {
   const spell = await tagSpeller(trx, before.profileId);
   const tags = entry.tags.map((tag) => (before.tags.includes(tag) ? tag : spell(tag)));
-  const after = checked(readingSchema, reviseReading(before, { ...entry, tags }));
+  const after = checked(readingSchema, revise(READING_PARTS, before, { ...entry, tags }));
   await readingTable.put(trx, [after]);
   return { before, after };
 }

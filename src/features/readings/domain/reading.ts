@@ -1,4 +1,4 @@
-import type { LiveRecord, Stamp } from '@/shared/records/record';
+import type { LiveRecord } from '@/shared/records/record';
 import type { ZonedTime } from '@/shared/utils/days';
 
 /** In the order that screens list them. */
@@ -82,8 +82,6 @@ export interface Reading extends ReadingEntry, LiveRecord {
   profileId: string;
   source: (typeof SOURCES)[number];
   sourceId?: string;
-  /** Tags merge apart from the rest of the reading, by this stamp. */
-  tagsUpdatedAt: Stamp;
 }
 
 /** A reading as queries give it. Water also carries the day's total, which decides its category. */

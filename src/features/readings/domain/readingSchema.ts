@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
+import { withTidyStamps } from '@/shared/records/parts';
 import type { Stored } from '@/shared/records/record';
 import {
   idSchema,
+  listSchema,
   markerSchema,
   notDeletedSchema,
   optional,
+  partStampsSchema,
   stampSchema,
   textSchema,
   zonedTimeSchema,
@@ -26,16 +29,19 @@ import {
   type ReadingValues,
   type SugarContext,
 } from './reading';
+import { READING_PARTS } from './readingParts';
 import { tidyTags } from './tags';
 
 // The stored schema is looser than entry, and has no clock check, so the app never refuses its own data.
 const CONVERSION_MARGIN = 0.05;
 
+const LONGEST_TAG = 200;
+
 const EXTRAS = {
   offScale: optional(z.enum(['HI', 'LO'])),
   typedIn: optional(z.literal('mmolMol')),
   kind: textSchema(MAX_KIND_LENGTH).default(''),
-  foodIds: z.array(idSchema).max(200).default([]),
+  foodIds: listSchema(idSchema, 200).default([]),
 };
 
 function numberSchema({ key, label, scale }: NumberField): z.ZodType<number> {
@@ -84,11 +90,11 @@ const common = z.object({
   meal: optional(mealSchema),
   hoursAfter: optional(z.literal([1, 2])),
   note: optional(textSchema(10_000)),
-  tags: optional(z.array(textSchema(200)).max(100)),
-  tagsUpdatedAt: optional(stampSchema),
+  tags: optional(listSchema(textSchema(LONGEST_TAG), 100)),
   source: z.enum(SOURCES).default('manual'),
   sourceId: optional(textSchema(500)),
   updatedAt: stampSchema,
+  stamps: partStampsSchema(READING_PARTS),
   deleted: notDeletedSchema,
 });
 
@@ -99,13 +105,16 @@ const ofType = (type: Reading['type']) =>
 /** Every reading passes this on its way in, whether typed, restored, imported, synced or measured. */
 export const readingSchema = z
   .discriminatedUnion('type', [ofType(firstType), ...otherTypes.map(ofType)])
-  .transform((reading): Reading => ({
-    ...reading,
-    ...timingFor(reading.type, reading),
-    note: reading.note || undefined,
-    tags: tidyTags(reading.tags ?? []),
-    tagsUpdatedAt: reading.tagsUpdatedAt ?? reading.updatedAt,
-  }));
+  .transform((reading): Reading =>
+    withTidyStamps(READING_PARTS, {
+      ...reading,
+      ...timingFor(reading.type, reading),
+      note: reading.note || undefined,
+      tags: tidyTags(reading.tags ?? []),
+    }),
+  )
+  // Normalising can make a tag longer.
+  .refine(({ tags }) => tags.every((tag) => tag.length <= LONGEST_TAG), 'A tag is too long');
 
 export const storedReadingSchema: z.ZodType<Stored<Reading>> = z.discriminatedUnion('deleted', [
   readingSchema,

@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 
-import { recordTable } from '@/shared/db/recordTable';
+import { recordFromRow, recordTable } from '@/shared/db/recordTable';
 import type { Tables } from '@/shared/db/tables';
 import { dayOf } from '@/shared/utils/days';
 import { foldForSearch } from '@/shared/utils/text';
@@ -12,7 +12,7 @@ import { tagKey } from '../domain/tags';
 export type ReadingRow = Selectable<Tables['readings']>;
 
 export const readingFromRow = (row: ReadingRow): Reading => ({
-  id: row.id,
+  ...recordFromRow(row),
   profileId: row.profileId,
   type: row.type as Reading['type'],
   takenAt: row.takenAt,
@@ -22,11 +22,8 @@ export const readingFromRow = (row: ReadingRow): Reading => ({
   hoursAfter: (row.hoursAfter ?? undefined) as Reading['hoursAfter'],
   note: row.note ?? undefined,
   tags: JSON.parse(row.tags) as string[],
-  tagsUpdatedAt: row.tagsUpdatedAt,
   source: row.source as Reading['source'],
   sourceId: row.sourceId ?? undefined,
-  updatedAt: row.updatedAt,
-  deleted: false,
 });
 
 export const readingTable = recordTable<Reading, 'readings'>('readings', {
@@ -35,7 +32,6 @@ export const readingTable = recordTable<Reading, 'readings'>('readings', {
     const { amount, secondAmount, offScale } = factsOf(reading);
     const words = [reading.note ?? '', ...reading.tags].join('\n');
     return {
-      id: reading.id,
       profileId: reading.profileId,
       type: reading.type,
       takenAt: reading.takenAt,
@@ -45,10 +41,8 @@ export const readingTable = recordTable<Reading, 'readings'>('readings', {
       hoursAfter: reading.hoursAfter ?? null,
       note: reading.note ?? null,
       tags: JSON.stringify(reading.tags),
-      tagsUpdatedAt: reading.tagsUpdatedAt,
       source: reading.source,
       sourceId: reading.sourceId ?? null,
-      updatedAt: reading.updatedAt,
       day: dayOf(reading.takenAt),
       instant: Date.parse(reading.takenAt),
       amount: amount ?? null,

@@ -7,6 +7,7 @@ import { renameTag } from '@/features/tags/application/changeTags';
 import { DAY_MS } from '@/shared/utils/days';
 
 import { hasUnsent } from './nextRequest';
+import { signOut } from './signIn';
 
 const reading = aReading({ note: 'private', tags: ['walk'] });
 const at = (clock) => setNow(`2027-01-06T${clock}Z`);
@@ -162,3 +163,55 @@ test('a server that has lost records is sent everything again', async () => {
   await a.sync();
   expect(cloud.held('readings')).toEqual([reading]);
 });
+
+test.each([
+  ['the phone that knew more', () => [a, b, a]],
+  ['the other phone', () => [b, a, b]],
+])('a server put back to an older copy loses nothing when %s syncs first', async (_, order) => {
+  await start();
+  const putBack = cloud.backUp();
+  await a.put('readings', aReading({ values: { mgdl: 111 } }), aReading({ values: { mgdl: 112 } }));
+  await a.sync();
+  putBack();
+  await b.put('readings', aReading(), aReading(), aReading());
+  await syncInTurn(...order());
+  expect((await a.contents()).readings).toHaveLength(6);
+  expect(await b.contents()).toEqual(await a.contents());
+});
+
+test('a phone that was signed out while the server was put back sends what it lacks', async () => {
+  await start();
+  const putBack = cloud.backUp();
+  await a.put('readings', aReading());
+  await a.sync();
+  await signOut(a.use());
+  putBack();
+  await a.signIn();
+  await b.sync();
+  expect((await b.contents()).readings).toHaveLength(2);
+});
+
+test('a corrected value and a later note both stand', async () => {
+  await start();
+  await a.edit('readings', reading, { values: { mgdl: 120 } });
+  at('09:00');
+  await b.edit('readings', reading, { note: 'after a walk' });
+  await syncInTurn(a, b, a);
+  await expectOnBoth({ values: { mgdl: 120 }, note: 'after a walk' });
+});
+
+test.each([
+  ['readings', reading, { note: 'later' }],
+  ['profiles', aProfile(), { unitWeight: 'lb' }],
+  ['profiles', aProfile(), { targets: { ...aProfile().targets, sysMax: 135 } }],
+])(
+  'deleted %s stay deleted after a lesser change elsewhere (%#)',
+  async (kind, record, changes) => {
+    await start();
+    await a.remove(kind, record);
+    at('09:00');
+    await b.edit(kind, record, changes);
+    await syncInTurn(b, a, b);
+    for (const phone of [a, b]) expect((await phone.contents())[kind]).toEqual([]);
+  },
+);

@@ -1,8 +1,8 @@
+import { countRecords } from '@/features/records/domain/kinds';
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
 
 import { NO_TROUBLE, syncedProfileIds, type Account } from '../domain/account';
-import { countRecords } from '../domain/protocol';
 import { accountState, signedInAccount } from '../infrastructure/accountState';
 import { markUnsent } from '../infrastructure/unsentFlags';
 import { nextRequest } from './nextRequest';
@@ -40,12 +40,18 @@ async function exchangePages(db: Db, session: Session): Promise<void> {
 
 async function startAfresh(trx: Trx, account: Account): Promise<void> {
   await markUnsent(trx, syncedProfileIds(account));
-  await accountState.write(trx, { ...account, cursor: 0 });
+  await accountState.write(trx, { ...account, cursor: 0, state: undefined });
 }
+
+/** Without the server's word on what it holds, as after an upgrade from version 1, all is sent. */
+const startAfreshIfUnsure = async (trx: Trx, account: Account): Promise<void> => {
+  if (!account.state) await startAfresh(trx, account);
+};
 
 /** Sends and receives until neither side has anything left. */
 export function exchangeAll(db: Db): Promise<void> {
   return withSession(db, async (session) => {
+    await step(db, session, startAfreshIfUnsure);
     try {
       await exchangePages(db, session);
     } catch (error) {

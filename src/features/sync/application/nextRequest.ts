@@ -1,17 +1,11 @@
 import type { Db, Trx } from '@/shared/db/tables';
-import type { RecordKind } from '@/shared/records/record';
+import { RECORD_KINDS, type RecordKind } from '@/shared/records/record';
 
 import { syncedProfileIds, type Account } from '../domain/account';
-import {
-  BYTES_PER_REQUEST,
-  countRecords,
-  noRecords,
-  RECORDS_PER_REQUEST,
-  type SyncRequest,
-} from '../domain/protocol';
-import { RECORD_KINDS, type RecordLists } from '../domain/recordRules';
+import { BYTES_PER_REQUEST, RECORDS_PER_REQUEST, type SyncRequest } from '../domain/protocol';
+import { countRecords, FORMAT, noRecords, type RecordLists } from '@/features/records/domain/kinds';
 import { accountState, followsCursor, signedInAccount } from '../infrastructure/accountState';
-import { RECORD_TABLES } from '../infrastructure/recordTables';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { liveIds } from '../infrastructure/unsentFlags';
 
 // UTF-8 needs at most three bytes for each.
@@ -43,6 +37,8 @@ async function cursorFor(trx: Trx, account: Account): Promise<number> {
 
 export async function nextRequest(trx: Trx, account: Account): Promise<SyncRequest> {
   return {
+    version: FORMAT,
+    state: account.state,
     cursor: await cursorFor(trx, account),
     ...(await unsentRecords(trx, syncedProfileIds(account), RECORDS_PER_REQUEST)),
   };

@@ -27,11 +27,19 @@ export async function signIn(db: Db, openProfileId?: string): Promise<boolean> {
   await commit(db, async (trx) => {
     const before = await accountState.read(trx);
     const here = await liveIds(trx, 'profiles');
-    const resumed = before?.userId === userId ? syncedProfileIds(before) : [];
+    const same = before?.userId === userId ? before : undefined;
+    const resumed = same ? syncedProfileIds(same) : [];
     const choices = Object.fromEntries(
       resumed.filter((id) => here.has(id)).map((id) => [id, true]),
     );
-    const account: Account = { userId, email, signInId: newId(), cursor: 0, choices };
+    const account: Account = {
+      userId,
+      email,
+      signInId: newId(),
+      cursor: 0,
+      state: same?.state,
+      choices,
+    };
     if (openProfileId) await storeChoice(trx, account, openProfileId, true);
     else await accountState.write(trx, account);
   });

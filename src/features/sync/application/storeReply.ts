@@ -1,12 +1,18 @@
 import type { Trx } from '@/shared/db/tables';
-import { isLive, nextStamp, ownerOf, type RecordKind } from '@/shared/records/record';
+import { revive } from '@/shared/records/parts';
+import { isLive, ownerOf, RECORD_KINDS, type RecordKind } from '@/shared/records/record';
 import { sameData } from '@/shared/utils/canonicalJson';
 
 import type { Account } from '../domain/account';
-import { medicineOf, type SyncReply } from '../domain/protocol';
-import { RECORD_KINDS, type RecordLists, type RecordOf } from '../domain/recordRules';
+import type { SyncReply } from '../domain/protocol';
+import {
+  parentId,
+  STORED_KINDS,
+  type RecordLists,
+  type RecordOf,
+} from '@/features/records/domain/kinds';
 import { accountState, followsCursor, newlyChosen } from '../infrastructure/accountState';
-import { RECORD_TABLES } from '../infrastructure/recordTables';
+import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { liveIds, markSent, markUnsent, unsentAmong } from '../infrastructure/unsentFlags';
 
 const idsOf = (records: RecordOf[]): string[] => records.map(({ id }) => id);
@@ -43,6 +49,24 @@ async function receive<Kind extends RecordKind>(
   await table.put(trx, news, { onServer: true });
 }
 
+/** A parent can have been deleted here while its children were on their way. */
+async function withParentsHere(
+  trx: Trx,
+  kind: RecordKind,
+  records: RecordOf[],
+): Promise<RecordOf[]> {
+  let kept = records;
+  for (const link of STORED_KINDS[kind].parents) {
+    if (kept.length === 0) break;
+    const here = await liveIds(trx, link.kind);
+    kept = kept.filter((record) => {
+      const id = parentId(record, link);
+      return id === undefined || here.has(id);
+    });
+  }
+  return kept;
+}
+
 /** Turning sync on never deletes a logbook: it brings back one that the account had deleted. */
 async function keepNewlyChosen(trx: Trx, sent: RecordLists, reply: SyncReply): Promise<void> {
   for (const { id } of sent.profiles) {
@@ -51,7 +75,7 @@ async function keepNewlyChosen(trx: Trx, sent: RecordLists, reply: SyncReply): P
     const answer = reply.profiles.find((profile) => profile.id === id);
     const own = (await RECORD_TABLES.profiles.find(trx, [id])).get(id);
     if (!answer?.deleted || !isLive(own)) continue;
-    await RECORD_TABLES.profiles.put(trx, [{ ...own, updatedAt: nextStamp(answer.updatedAt) }]);
+    await RECORD_TABLES.profiles.put(trx, [revive(STORED_KINDS.profiles.parts, own, answer)]);
   }
 }
 
@@ -89,20 +113,12 @@ export async function storeReply(
   await keepNewlyChosen(trx, sent, reply);
 
   const choices = await receiveProfiles(trx, account.choices, reply.profiles);
-  const profiles = await liveIds(trx, 'profiles');
-  const wanted = (record: RecordOf): boolean =>
-    choices[ownerOf(record)] === true && profiles.has(ownerOf(record));
-  await receive(trx, 'readings', reply.readings.filter(wanted));
-  await receive(trx, 'medicines', reply.medicines.filter(wanted));
+  for (const kind of RECORD_KINDS.filter((each) => each !== 'profiles')) {
+    const synced = (reply[kind] as RecordOf[]).filter((record) => choices[ownerOf(record)]);
+    await receive(trx, kind, await withParentsHere(trx, kind, synced));
+  }
 
-  const medicines = await liveIds(trx, 'medicines');
-  const hasMedicine = (record: RecordOf): boolean => {
-    const medicineId = medicineOf(record);
-    return medicineId === undefined || medicines.has(medicineId);
-  };
-  await receive(trx, 'doseEvents', reply.doseEvents.filter(wanted).filter(hasMedicine));
-
-  const after = { ...account, choices, cursor: reply.cursor };
+  const after = { ...account, choices, cursor: reply.cursor, state: reply.state };
   await accountState.write(trx, after);
   return after;
 }

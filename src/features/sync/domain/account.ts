@@ -7,6 +7,8 @@ export interface Account {
   /** New at each sign-in and absent after a sign-out, so that a late reply can be told. */
   signInId?: string;
   cursor: number;
+  /** The server's name for the account as this phone last saw it. */
+  state?: string;
   /** Whether each profile syncs, by id. A deleted one stays here, so that its marker is sent. */
   choices: Record<string, boolean>;
   lastSyncAt?: number;

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
-import type { RecordKind } from '@/shared/records/record';
-import { idSchema } from '@/shared/records/schemas';
-
-import { RECORD_KINDS, RECORD_RULES, type RecordLists, type RecordOf } from './recordRules';
+import { forEachKind, FORMAT, schemaFor, type RecordLists } from '@/features/records/domain/kinds';
+import { idSchema, listSchema } from '@/shared/records/schemas';
 
 export const RECORDS_PER_REQUEST = 1000;
 export const BYTES_PER_REQUEST = 4 * 1024 * 1024;
@@ -14,8 +12,12 @@ export const APP_RETURN_URL = 'org.bpsugarlogbook.app:/oauthredirect';
 export const RELAY_PATH = '/auth/google/return';
 
 export interface SyncRequest extends RecordLists {
+  /** The format of the records. */
+  version: number;
   /** The cursor of the last reply that the phone stored, or 0 for everything. */
   cursor: number;
+  /** The name of the account's state in that reply. A server put back to an older copy lacks it. */
+  state?: string;
 }
 
 export interface SyncReply extends SyncRequest {
@@ -38,54 +40,18 @@ export const signInReplySchema = z.object({
 });
 export type SignInReply = z.infer<typeof signInReplySchema>;
 
-export const noRecords = (): RecordLists => ({
-  profiles: [],
-  readings: [],
-  medicines: [],
-  doseEvents: [],
-});
+/** What a request and a reply have in common, with the records written in this format. */
+export const pageSchema = (format: number, mostOfAKind: number): z.ZodType<SyncRequest> =>
+  z.object({
+    version: z.literal(format),
+    cursor: z.int().min(0),
+    state: idSchema.optional(),
+    ...forEachKind((kind) => listSchema(schemaFor(kind, format), mostOfAKind)),
+  }) as z.ZodType<SyncRequest>;
 
-export const countRecords = (lists: Record<RecordKind, unknown[]>): number =>
-  RECORD_KINDS.reduce((count, kind) => count + lists[kind].length, 0);
+// A page, the sent records that were corrected, and the parents of both stay well under this.
+const MOST_IN_REPLY = 10 * RECORDS_PER_REQUEST;
 
-/** The medicine that a record cannot exist without. */
-export const medicineOf = (record: RecordOf): string | undefined =>
-  'medicineId' in record ? record.medicineId : undefined;
-
-const page = {
-  cursor: z.int().min(0),
-  profiles: z.array(RECORD_RULES.profiles.schema),
-  readings: z.array(RECORD_RULES.readings.schema),
-  medicines: z.array(RECORD_RULES.medicines.schema),
-  doseEvents: z.array(RECORD_RULES.doseEvents.schema),
-};
-
-const anyList = z.array(z.unknown()).default([]);
-
-/** The records are counted before they are read, so that too many are refused quickly. */
-export const syncRequestSchema: z.ZodType<SyncRequest> = z
-  .strictObject({
-    cursor: page.cursor,
-    profiles: anyList,
-    readings: anyList,
-    medicines: anyList,
-    doseEvents: anyList,
-  })
-  .refine((lists) => countRecords(lists) <= RECORDS_PER_REQUEST, {
-    error: `A request can hold at most ${RECORDS_PER_REQUEST} records`,
-    abort: true,
-  })
-  .pipe(z.object(page))
-  .refine(
-    (lists) =>
-      RECORD_KINDS.every(
-        (kind) => new Set(lists[kind].map(({ id }) => id)).size === lists[kind].length,
-      ),
-    'A list holds the same id twice',
-  );
-
-export const syncReplySchema: z.ZodType<SyncReply> = z.object({
-  ...page,
-  more: z.boolean(),
-  revived: z.array(idSchema),
-});
+export const syncReplySchema: z.ZodType<SyncReply> = pageSchema(FORMAT, MOST_IN_REPLY).and(
+  z.object({ more: z.boolean(), revived: listSchema(idSchema, MOST_IN_REPLY) }),
+);

@@ -1,5 +1,6 @@
+import { noRecords } from '@/features/records/domain/kinds';
+
 import { OutOfStep, SessionEnded } from '../application/ports';
-import { noRecords } from '../domain/protocol';
 import { httpSyncClient } from './httpSyncClient';
 
 const client = httpSyncClient('https://server.invalid');
@@ -13,6 +14,8 @@ test.each([
   [401, SessionEnded],
   [409, OutOfStep],
   [400, 'refused the request'],
+  [426, 'Update the app to keep syncing'],
+  [507, 'account is full'],
   [429, 'Try again later'],
   [502, 'Try again later'],
 ])('status %i fails the sync', async (status, failure) => {
@@ -27,7 +30,7 @@ test('a Wi-Fi sign-in page is taken neither for a reply nor for a deletion', asy
 });
 
 test('a reply with a record that fails the schema is refused whole', async () => {
-  const reply = { ...noRecords(), cursor: 1, more: false, revived: [] };
+  const reply = { ...noRecords(), version: 2, cursor: 1, more: false, revived: [] };
   answer(200, JSON.stringify(reply));
   expect(await sync()).toEqual(reply);
   answer(200, JSON.stringify({ ...reply, readings: [{ id: 'half' }] }));

@@ -12,14 +12,21 @@ interface Call {
   body?: object;
 }
 
+const REFUSALS: Record<number, string> = {
+  426: 'Update the app to keep syncing.',
+  501: 'The sync server is older than this app. Sync will go on once the server has been updated.',
+  507: 'The account is full. Delete a profile that you no longer need, or stop syncing one.',
+};
+
 function refusalFor(status: number, { token }: Call): Refusal {
   if (status === 401) {
     return token ? new SessionEnded() : new Refusal('The sign-in was not accepted. Try again.');
   }
   if (status === 409) return new OutOfStep();
+  if (status in REFUSALS) return new Refusal(REFUSALS[status]);
   return status === 429 || status >= 500
-    ? new Unavailable(`The server is busy or has a fault. Try again later. (${status})`)
-    : new Refusal(`The server refused the request. Update the app, then try again. (${status})`);
+    ? new Unavailable('The server is busy or has a fault. Try again later.')
+    : new Refusal('The server refused the request. The app or the server may need an update.');
 }
 
 function read<Reply>(schema: z.ZodType<Reply>, text: string): Reply {

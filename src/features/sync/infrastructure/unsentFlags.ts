@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
+import { STORED_KINDS, type ParentKind } from '@/features/records/domain/kinds';
 import { listOf } from '@/shared/db/bulk';
 import type { Db, Trx } from '@/shared/db/tables';
-import type { RecordKind } from '@/shared/records/record';
+import { RECORD_KINDS, type RecordKind } from '@/shared/records/record';
 
 export async function unsentAmong(db: Db, kind: RecordKind, ids: string[]): Promise<Set<string>> {
   const { rows } = await sql<{ id: string; unsent: number }>`
@@ -23,11 +24,10 @@ export async function markSent(trx: Trx, kind: RecordKind, ids: string[]): Promi
 export async function markUnsent(trx: Trx, parentIds: string[]): Promise<void> {
   const links = [
     ['profiles', 'id'],
-    ['readings', 'profileId'],
-    ['medicines', 'profileId'],
-    ['doseEvents', 'profileId'],
-    ['doseEvents', 'medicineId'],
     ['deletions', 'profileId'],
+    ...RECORD_KINDS.flatMap((kind) =>
+      STORED_KINDS[kind].parents.map(({ field }) => [kind, field] as const),
+    ),
   ] as const;
   for (const [table, parent] of links) {
     await sql`update ${sql.table(table)} set unsent = 1
@@ -35,6 +35,6 @@ export async function markUnsent(trx: Trx, parentIds: string[]): Promise<void> {
   }
 }
 
-export async function liveIds(db: Db, kind: 'profiles' | 'medicines'): Promise<Set<string>> {
+export async function liveIds(db: Db, kind: ParentKind): Promise<Set<string>> {
   return new Set((await db.selectFrom(kind).select('id').execute()).map(({ id }) => id));
 }

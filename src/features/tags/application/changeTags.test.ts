@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { testLogbook } from '@test/database';
 import { aProfile, aReading, daysAgo } from '@test/logbooks';
 import { storeNewReadings } from '@/features/readings/application/storeReadings';
-import { mergeReadings } from '@/features/readings/domain/mergeReadings';
-import { reviseReading } from '@/features/readings/domain/revise';
+import { READING_PARTS } from '@/features/readings/domain/readingParts';
 import { tagKey } from '@/features/readings/domain/tags';
 import { countReadings } from '@/features/readings/infrastructure/readingQueries';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { listTags, tagsOnReadings } from '@/features/readings/infrastructure/tagQueries';
 import { commit } from '@/shared/db/commit';
+import { mergeParts, revise, stampsOf } from '@/shared/records/parts';
 import { markDeleted } from '@/shared/records/record';
 
 import { addTag, deleteTag, removeTag, renameTag } from './changeTags';
@@ -129,7 +129,7 @@ test('Undo keeps later edits and revives no deleted reading', async () => {
   const { db, profile, stored, put } = await logbookTagged(['a'], ['a']);
   const rename = await renameTag(db, profile, 'a', 'b');
   const [first, second] = await stored();
-  await put(reviseReading(first, { note: 'later', tags: ['b', 'c'] }), markDeleted(second));
+  await put(revise(READING_PARTS, first, { note: 'later', tags: ['b', 'c'] }), markDeleted(second));
   expect((await rename.undo()).changed).toBe(1);
   expect(await stored()).toMatchObject([{ note: 'later', tags: ['c', 'a'] }, { deleted: true }]);
 });
@@ -137,14 +137,17 @@ test('Undo keeps later edits and revives no deleted reading', async () => {
 test('a rename waits for sync, where it neither undoes a correction nor revives a deletion', async () => {
   const { db, profile, readings, stored } = await logbookTagged(['a'], ['a'], ['z']);
   await commit(db, (trx) => readingTable.put(trx, readings, { onServer: true }));
-  const corrected = reviseReading(readings[0], { values: { mgdl: 140 } });
+  const corrected = revise(READING_PARTS, readings[0], { values: { mgdl: 140 } });
   const deleted = markDeleted(readings[1]);
   await renameTag(db, profile, 'a', 'b');
 
   const [first, second] = await stored();
   expect(await readingTable.unsent(db, profile.id, 9)).toEqual([first, second]);
-  expect(mergeReadings(first, corrected)).toMatchObject({ values: { mgdl: 140 }, tags: ['b'] });
-  expect(mergeReadings(second, deleted)).toEqual(deleted);
+  expect(mergeParts(READING_PARTS, first, corrected)).toMatchObject({
+    values: { mgdl: 140 },
+    tags: ['b'],
+  });
+  expect(mergeParts(READING_PARTS, second, deleted)).toEqual(deleted);
 });
 
 test('a long change reports progress, and a failure part of the way changes nothing', async () => {
@@ -186,7 +189,13 @@ test('any run of rename, merge, delete and undo loses no reading or note and rep
       const { db, profile, readings, foreign, ids, stored, tags } = await logbookTagged(
         ...tagLists,
       );
-      const withoutTags = (all) => all.map(({ tags: _, tagsUpdatedAt: __, ...rest }) => rest);
+      const withoutTags = (all) =>
+        all.map((reading) => ({
+          ...reading,
+          tags: [],
+          updatedAt: '',
+          stamps: { ...stampsOf(READING_PARTS, reading), tags: '' },
+        }));
       const done = [];
       let inOrder = true;
 

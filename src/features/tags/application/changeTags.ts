@@ -1,7 +1,7 @@
 import { tagSpeller } from '@/features/readings/application/storeReadings';
 import { tagRenamed } from '@/features/readings/application/tagRenamed';
 import type { Reading } from '@/features/readings/domain/reading';
-import { reviseReading } from '@/features/readings/domain/revise';
+import { READING_PARTS } from '@/features/readings/domain/readingParts';
 import { cleanTag, tagKey } from '@/features/readings/domain/tags';
 import type { Owner } from '@/features/readings/infrastructure/filterSql';
 import { idsOfReadings } from '@/features/readings/infrastructure/readingQueries';
@@ -9,6 +9,7 @@ import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { listTags } from '@/features/readings/infrastructure/tagQueries';
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
+import { revise } from '@/shared/records/parts';
 import { isLive } from '@/shared/records/record';
 import { checked, textSchema } from '@/shared/records/schemas';
 import { batchesOf, type OnProgress } from '@/shared/utils/batches';
@@ -69,7 +70,7 @@ function retag(
         const tags = edit(reading.tags);
         if (overfills(Math.max(held, reading.tags.length), tags)) full++;
         else if (!sameData(tags, reading.tags)) {
-          revised.push(reviseReading(reading, { tags }));
+          revised.push(revise(READING_PARTS, reading, { tags }));
           waysBack.push({ id, edit: undoing(reading.tags, tags), held: reading.tags.length });
         }
       }

@@ -6,7 +6,7 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
 import type { PreparedRestore } from '../../application/restoreBackup';
-import { describeReplace } from '../../domain/tally';
+import { describeReplace } from '../../domain/changes';
 
 const liveCount = (records: readonly { deleted: boolean }[]): number =>
   records.filter(({ deleted }) => !deleted).length;

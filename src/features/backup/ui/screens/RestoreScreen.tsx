@@ -23,7 +23,7 @@ import {
 } from '../../application/restoreBackup';
 import { InvalidBackup } from '../../domain/backup';
 import { readBackup } from '../../domain/readBackup';
-import { describeTally, type RestoreMode } from '../../domain/tally';
+import { describeCounts, type RestoreMode } from '../../domain/changes';
 import { RestorePreview } from '../components/RestorePreview';
 
 interface Props {
@@ -62,8 +62,8 @@ export function RestoreScreen({ onBack, onRestored }: Props): ReactElement {
     }
   });
   const restore = useAction(async (chosen: PreparedRestore, mode: RestoreMode) => {
-    const tally = await restoreBackup(db, chosen, mode, progress.begin('Restoring'));
-    onRestored(`Backup restored: ${describeTally(tally, mode)}`, chosen.absentIds);
+    const counts = await restoreBackup(db, chosen, mode, progress.begin('Restoring'));
+    onRestored(`Backup restored: ${describeCounts(counts, mode)}`, chosen.absentIds);
   });
 
   if (prepared) {

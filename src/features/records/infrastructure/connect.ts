@@ -1,9 +1,9 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { Kysely } from 'kysely';
 
-import { expoSqliteDialect } from './dialect';
+import { expoSqliteDialect } from '@/shared/db/dialect';
 import { migrate } from './migrate';
-import type { Db, Tables } from './tables';
+import type { Db, Tables } from '@/shared/db/tables';
 
 const SETTINGS = `
   pragma busy_timeout = 5000;

@@ -3,10 +3,12 @@ import { sql } from 'kysely';
 import { Refusal } from '@/shared/utils/errors';
 
 import { version1 } from './migrations/version1';
-import type { Db } from './tables';
+import { version2 } from './migrations/version2';
+import type { Migration } from './migrations/migration';
+import type { Db } from '@/shared/db/tables';
 
 /** Entry n takes the database from version n to n + 1. A released entry never changes. */
-const MIGRATIONS = [version1];
+const MIGRATIONS: Migration[] = [{ statements: version1 }, version2];
 
 /** One transaction holds the steps and the version, so an interrupted upgrade changes nothing. */
 export async function migrate(db: Db): Promise<void> {
@@ -19,7 +21,11 @@ export async function migrate(db: Db): Promise<void> {
     );
   }
   await db.transaction().execute(async (trx) => {
-    for (const step of MIGRATIONS.slice(version).flat()) await sql.raw(step).execute(trx);
+    const due = MIGRATIONS.slice(version);
+    for (const statement of due.flatMap(({ statements }) => statements)) {
+      await sql.raw(statement).execute(trx);
+    }
+    for (const rewrite of due.flatMap(({ rewrites = [] }) => rewrites)) await rewrite(trx);
     await sql`pragma user_version = ${sql.lit(MIGRATIONS.length)}`.execute(trx);
   });
 }

@@ -5,7 +5,7 @@ import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import type { RecordTable } from '@/shared/db/recordTable';
 import type { RecordKind } from '@/shared/records/record';
 
-import type { LiveOfKind } from '../domain/recordRules';
+import type { LiveOfKind } from '../domain/kinds';
 
 export const RECORD_TABLES: { [Kind in RecordKind]: RecordTable<LiveOfKind[Kind]> } = {
   profiles: profileTable,

@@ -6,7 +6,7 @@ import { openInMemory } from '@test/stand-ins/expo-sqlite';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { explainError } from '@/shared/utils/errors';
 
-import { commit, committed } from './commit';
+import { commit, committed } from '@/shared/db/commit';
 import { connect, whenReady } from './connect';
 
 const readingCount = async (db) => (await db.selectFrom('readings').select('id').execute()).length;

@@ -1,4 +1,4 @@
-import type { RecordOf } from '@/features/sync/domain/recordRules';
+import type { RecordOf } from '@/features/records/domain/kinds';
 import type { RecordKind } from '@/shared/records/record';
 import { countOf } from '@/shared/utils/numbers';
 
@@ -9,7 +9,7 @@ export interface Change<Kind extends RecordKind = RecordKind> {
   after: RecordOf<Kind>;
 }
 
-export interface Tally {
+export interface ChangeCounts {
   added: number;
   changed: number;
   removed: number;
@@ -17,27 +17,27 @@ export interface Tally {
   leftDeleted: number;
 }
 
-export const emptyTally = (): Tally => ({ added: 0, changed: 0, removed: 0, leftDeleted: 0 });
+export const noChanges = (): ChangeCounts => ({ added: 0, changed: 0, removed: 0, leftDeleted: 0 });
 
-export function countChange(tally: Tally, { before, after }: Change): void {
+export function countChange(counts: ChangeCounts, { before, after }: Change): void {
   const existed = before?.deleted === false;
-  if (!after.deleted) tally[existed ? 'changed' : 'added'] += 1;
-  else if (existed) tally.removed += 1;
+  if (!after.deleted) counts[existed ? 'changed' : 'added'] += 1;
+  else if (existed) counts.removed += 1;
 }
 
-export function describeTally(
-  { added, changed, removed, leftDeleted }: Tally,
+export function describeCounts(
+  { added, changed, removed, leftDeleted }: ChangeCounts,
   mode: RestoreMode,
 ): string {
-  const counts = Object.entries({ added, changed, removed, 'left deleted': leftDeleted });
-  const parts = counts.flatMap(([what, count]) =>
+  const named = Object.entries({ added, changed, removed, 'left deleted': leftDeleted });
+  const parts = named.flatMap(([what, count]) =>
     count > 0 ? `${countOf(count, 'record')} ${what}` : [],
   );
   const hint = mode === 'merge' && leftDeleted > 0 ? ' Replace brings back what was deleted.' : '';
   return `${parts.join(', ') || 'nothing needed to change'}.${hint}`;
 }
 
-export function describeReplace({ added, changed, removed }: Tally): string {
+export function describeReplace({ added, changed, removed }: ChangeCounts): string {
   const removal = removed > 0 ? `remove ${countOf(removed, 'newer record')}` : 'remove nothing';
   const overwriting = changed > 0 ? ` and overwrite ${countOf(changed, 'changed record')}` : '';
   const adding = added > 0 ? ` It will add ${countOf(added, 'record')}.` : '';

@@ -1,0 +1,17 @@
+import type { Reading } from '@/features/readings/domain/reading';
+import { READING_PARTS } from '@/features/readings/domain/readingParts';
+import { MAIN, stampsOf } from '@/shared/records/parts';
+
+// In format 1 only a reading's tags had a stamp of their own, and `updatedAt` was that of the rest.
+
+export function readingFromVersion1({
+  tagsUpdatedAt,
+  ...reading
+}: Record<string, unknown>): object {
+  return { ...reading, stamps: tagsUpdatedAt ? { tags: tagsUpdatedAt } : undefined };
+}
+
+export function readingAsVersion1(reading: Reading): object {
+  const { [MAIN]: updatedAt, tags: tagsUpdatedAt } = stampsOf(READING_PARTS, reading);
+  return { ...reading, updatedAt, tagsUpdatedAt };
+}
