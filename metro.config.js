@@ -17,11 +17,19 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// These settings are written into the bundle, so a build with other values needs its own cache.
-config.cacheVersion += Object.entries(process.env)
-  .filter(([name]) => /^EXPO_PUBLIC_(SYNC|GOOGLE)_/.test(name))
-  .sort()
-  .join();
+// The sync settings are written into the module that reads them, and Metro's cache cannot tell that
+// they have changed. Only that module and its users stay out of it, so builds share all the rest.
+const [cache] = config.cacheStores;
+const holdsSettings = ({ output }) =>
+  output.some(({ data }) => data.code.includes('SYNC_SETTINGS'));
+config.cacheVersion += 'without settings';
+config.cacheStores = [
+  {
+    get: (key) => cache.get(key),
+    set: async (key, module) => (holdsSettings(module) ? undefined : cache.set(key, module)),
+    clear: () => cache.clear(),
+  },
+];
 
 module.exports = withNativeWind(config, {
   input: './src/app/global.css',
