@@ -232,6 +232,19 @@ test.describe('without its PIN, a locked profile gives nothing to', () => {
     await expect(ashasReading(page)).toBeVisible();
   });
 
+  test('the buttons of its reminder', async ({ page }) => {
+    await openHousehold(page);
+    await handToRavi(page);
+    await clockShows(page, '08:00');
+    await button(page, 'Skipped').click();
+    await asksForPin(page);
+    await button(page.getByRole('dialog'), 'Close').click();
+    await button(page, 'Taken').click();
+    await enterPin(page, PIN);
+    await expect(shown(page, 'Marked as taken')).toBeVisible();
+    await expect(owner(page, 'Ravi')).toBeVisible();
+  });
+
   test('a reminder, until it is opened with the PIN', async ({ page }) => {
     await openHousehold(page);
     await handToRavi(page);

@@ -57,6 +57,11 @@ export async function requestAccess(profile: ProfileIdentity): Promise<boolean> 
   return useUnlockedId.getState().id === profile.id || ask(profile, 'pinOrFingerprint');
 }
 
+/** A profile that is gone has nothing left to guard. */
+export async function requestAccessById(db: Db, profileId: string): Promise<boolean> {
+  return requestAccessToEach((await listProfiles(db)).filter(({ id }) => id === profileId));
+}
+
 export async function requestAccessToEach(profiles: readonly ProfileIdentity[]): Promise<boolean> {
   for (const profile of profiles) if (!(await requestAccess(profile))) return false;
   return true;

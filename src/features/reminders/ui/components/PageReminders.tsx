@@ -1,12 +1,15 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { requestAccessById } from '@/features/profiles/application/access';
+import { useDb } from '@/shared/hooks/useDb';
 import { IconTile } from '@/shared/ui/Icon';
 import { RoundButton } from '@/shared/ui/RoundButton';
+import { showFailure } from '@/shared/ui/snackbar';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
 
-import type { Reminder, ReminderResponse } from '../../domain/reminder';
+import type { DoseAction, Reminder, ReminderResponse } from '../../domain/reminder';
 import { pageResponse, pageScheduler, useRinging } from '../../infrastructure/pageScheduler';
 import { DoseButtons } from './DoseButtons';
 
@@ -18,9 +21,13 @@ interface CardProps {
 }
 
 function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardProps): ReactElement {
-  const respond = (action: ReminderResponse['action']): void => {
-    onTap();
+  const db = useDb();
+  const respond = (action: ReminderResponse['action']): void =>
     pageResponse.emit({ reminderId: id, subject, action });
+  // The card shows over any profile, so a housemate can reach its buttons.
+  const answer = (profileId: string, action: DoseAction): void => {
+    onTap();
+    requestAccessById(db, profileId).then((granted) => granted && respond(action), showFailure);
   };
   return (
     <View
@@ -31,7 +38,10 @@ function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardPro
       <View className="flex-row items-start">
         <Touchable
           aria-label={`Open: ${title}. ${body}`}
-          onPress={() => respond('open')}
+          onPress={() => {
+            onTap();
+            respond('open');
+          }}
           className="min-h-12 flex-1 flex-row flex-wrap items-center gap-x-3"
         >
           <IconTile name="bell" />
@@ -52,7 +62,9 @@ function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardPro
           }}
         />
       </View>
-      {subject.kind === 'doses' && <DoseButtons onPress={respond} />}
+      {subject.kind === 'doses' && (
+        <DoseButtons onPress={(action) => answer(subject.profileId, action)} />
+      )}
     </View>
   );
 }
