@@ -64,7 +64,7 @@ test('the sugar view keeps contexts apart, in the person’s unit', async ({ pag
 
   await choice(page, 'After meal').click();
   await expectFigures(page, ['Average: 9.5 mmol/L', 'Readings: 3']);
-  await expect(shown(page, 'Your target: 3.9 to below 7.8 mmol/L')).toBeVisible();
+  await expect(shown(page, 'Your target: 3.9–7.7 mmol/L')).toBeVisible();
   await expect(page.getByRole('heading', { name: /low reading|By context/ })).toHaveCount(0);
 });
 

@@ -40,7 +40,7 @@ test('acceptance 2: 135/85 is an orange Stage 1 in History', async ({ page }) =>
 test('acceptance 3: 7.0 mmol/L fasting is High and stored as 126 mg/dL', async ({ page }) => {
   await openWith(page, mmol);
   await fillReading(page, { numbers: { 'Blood sugar': '7.0' }, choices: ['Fasting'] });
-  await expect(shown(page, '126 mg/dL · Your target: 3.9–5.5 mmol/L')).toBeVisible();
+  await expect(shown(page, '126 mg/dL · Default target: 3.9–5.5 mmol/L')).toBeVisible();
   await save(page);
   await expect(button(page, 'Blood sugar 7.0 mmol/L. Edit')).toBeVisible();
   await switchUnit(page, 'mg/dL');

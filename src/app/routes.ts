@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { Period } from '@/features/readings/domain/period';
+import type { PeriodName } from '@/features/readings/domain/period';
 import type { ReadingType, SugarTiming } from '@/features/readings/domain/reading';
 import type { Day } from '@/shared/utils/days';
 
@@ -28,7 +28,7 @@ export const PAGE_PATHS = {
   Doses: path<{ day: Day; ids?: string }>('doses'),
   Tags: path('tags'),
   Reports: path('reports'),
-  Export: path<{ period?: Period; to?: Day; type?: ReadingType } | undefined>('export'),
+  Export: path<{ period?: PeriodName; to?: Day; type?: ReadingType } | undefined>('export'),
   Learn: path('learn'),
   Article: path<{ id: string }>('article'),
   Settings: path('settings'),

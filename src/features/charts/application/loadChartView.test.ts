@@ -39,7 +39,7 @@ describe('targets', () => {
     expect((await viewOf(mixed)).targets).toEqual({
       bands: [],
       limits: [70, 99, 140],
-      captions: ['Fasting: 70–99 mg/dL', 'After meal, Random: 70 to below 140 mg/dL'],
+      captions: ['Fasting: 70–99 mg/dL', 'After meal, Random: 70–139 mg/dL'],
     });
   });
 
@@ -54,7 +54,7 @@ describe('targets', () => {
     });
     expect((await viewOf(mixed, { profile, contexts: ['afterMeal'] })).targets).toMatchObject({
       bands: [],
-      captions: ['After meal: 3.9 to below 7.8 mmol/L', '2 h after meal: 3.9 to below 6.4 mmol/L'],
+      captions: ['After meal: 3.9–7.7 mmol/L', '2 h after meal: 3.9–6.3 mmol/L'],
     });
   });
 

@@ -1,6 +1,6 @@
 import type { Profile } from '@/features/profiles/domain/profile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import type { DayRange, Period } from '@/features/readings/domain/period';
+import type { DayRange, PeriodName } from '@/features/readings/domain/period';
 import type { ReadingType } from '@/features/readings/domain/reading';
 import type { Units } from '@/features/readings/domain/scale';
 import type { Summary } from '@/features/readings/domain/summary';
@@ -19,7 +19,7 @@ import { loadTagFinding, type TagFinding } from './loadTagFinding';
 
 interface ChartRequest {
   type: ReadingType;
-  period: Period;
+  period: PeriodName;
   filter: Pick<ReadingFilter, 'contexts' | 'tags'> & DayRange;
 }
 

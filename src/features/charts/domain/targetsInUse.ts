@@ -26,6 +26,7 @@ function describeBands(bands: readonly TargetBand[], scale: Scale): string {
       .map((stored) => formatStored(stored, scale))
       .join('/'),
   );
+  if (bands.length > 1) return withUnit(`below ${high}`, scale.unit);
   if (!high) return `${withUnit(low ?? '', scale.unit)} or more`;
   return withUnit(low ? `${low}–${high}` : `below ${high}`, scale.unit);
 }

@@ -1,5 +1,5 @@
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import { periodEnding, PERIODS, type Period } from '@/features/readings/domain/period';
+import { periodEnding, PERIODS, type PeriodName } from '@/features/readings/domain/period';
 import { READING_TYPES } from '@/features/readings/domain/reading';
 import { addDays, type Day } from '@/shared/utils/days';
 
@@ -14,7 +14,8 @@ const isDay = (text: string): boolean =>
   /^[12]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) && addDays(text, 0) === text;
 
 export function startingFilter({ period, to, type }: ExportRequest, today: Day): ReadingFilter {
-  const length = (Object.keys(PERIODS) as Period[]).find((known) => known === period) ?? 'month';
+  const length =
+    (Object.keys(PERIODS) as PeriodName[]).find((known) => known === period) ?? 'month';
   const types = READING_TYPES.filter((known) => known === type);
   return {
     ...periodEnding(length, to && isDay(to) ? to : today),

@@ -28,6 +28,7 @@ const targetsSchema = z
     glucoseBeforeMealMax: optional(positive),
     glucoseTwoHourMax: optional(positive),
     glucoseBedtimeMax: optional(positive),
+    hba1cMax: optional(positive),
     weightGoal: optional(positive),
     waterGoalMl: positive.default(DEFAULT_TARGETS.waterGoalMl),
   })

@@ -12,6 +12,8 @@ export interface Targets {
   /** "Below". Unset, these two follow the after-meal maximum. */
   glucoseTwoHourMax?: number;
   glucoseBedtimeMax?: number;
+  /** "Below", in %. Unset, HbA1c is held against its Normal range. */
+  hba1cMax?: number;
   weightGoal?: number;
   waterGoalMl: number;
 }

@@ -3,6 +3,7 @@ import type { Targets } from '@/features/profiles/domain/targets';
 import { factsOf, type Assessable } from './assess';
 import { KINDS } from './kinds';
 import { formatWithUnit, type Units } from './scale';
+import { labelTarget, targetOf } from './target';
 import { mainScale } from './wording';
 
 const otherUnits = ({ unitGlucose, unitWeight, unitHba1c }: Units): Units => ({
@@ -18,14 +19,14 @@ export function hintsWhileTyping(
   targets: Targets,
   restOfDay: number,
 ): string[] {
-  const { perDay, remark, describeTarget } = KINDS[reading.type];
+  const { perDay, remark } = KINDS[reading.type];
   const { amount } = factsOf(reading);
   const scale = mainScale(reading.type, units);
   const other = mainScale(reading.type, otherUnits(units));
-  const target = describeTarget?.(targets, units, reading);
+  const target = targetOf(reading.type, targets, units, reading);
   const meaning = [
     amount !== undefined && other.unit !== scale.unit && formatWithUnit(amount, other),
-    target && `Your target: ${target}`,
+    target && labelTarget(target),
   ];
   return [
     meaning.filter(Boolean).join(' · '),

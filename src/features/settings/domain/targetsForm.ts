@@ -8,6 +8,7 @@ import { checkInScale } from '@/features/readings/domain/entryChecks';
 import type { SugarTiming } from '@/features/readings/domain/reading';
 import {
   formatStored,
+  HBA1C_SCALES,
   plainScale,
   SUGAR_SCALES,
   WEIGHT_SCALES,
@@ -52,6 +53,7 @@ export const TARGET_FIELDS: Record<TargetKey, TargetField> = {
   glucoseBedtimeMax: { label: 'Bedtime, below', scale: sugarScale, timing: { context: 'bedtime' } },
   sysMax: { label: 'Systolic, below', scale: () => plainScale('mmHg', 90, 180) },
   diaMax: { label: 'Diastolic, below', scale: () => plainScale('mmHg', 50, 120) },
+  hba1cMax: { label: 'HbA1c, below', scale: (units) => HBA1C_SCALES[units.unitHba1c ?? 'percent'] },
   weightGoal: { label: 'Weight goal', scale: (units) => WEIGHT_SCALES[units.unitWeight] },
   waterGoalMl: { label: 'Water goal for a day', scale: () => plainScale('ml', 100, 10_000) },
 };

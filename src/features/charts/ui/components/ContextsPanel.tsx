@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Period } from '@/features/readings/domain/period';
+import type { PeriodName } from '@/features/readings/domain/period';
 import { CONTEXTS } from '@/features/readings/domain/reading';
 import type { Scale, Units } from '@/features/readings/domain/scale';
 import { summaryFigures } from '@/features/readings/domain/summaryFigures';
@@ -22,7 +22,7 @@ import { StandingBar } from './StandingBar';
 export function changeLine(
   figures: ContextFigures,
   scale: Scale,
-  period: Period,
+  period: PeriodName,
 ): string | undefined {
   const change = describeChange(figures, scale, period);
   return change && `Average ${change}`;
@@ -30,7 +30,7 @@ export function changeLine(
 
 interface Props {
   contexts: readonly ContextFigures[];
-  period: Period;
+  period: PeriodName;
   units: Units;
 }
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { stepRange, type DayRange, type Period } from '@/features/readings/domain/period';
+import { stepRange, type DayRange, type PeriodName } from '@/features/readings/domain/period';
 import { RoundButton } from '@/shared/ui/RoundButton';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { nameDayRange } from '@/shared/utils/dateWords';
 import type { Day } from '@/shared/utils/days';
 
 interface Props {
-  period: Period;
+  period: PeriodName;
   range: DayRange;
   /** The dates of what is on screen, which lag behind `range` while that loads. */
   shown?: DayRange;

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import type { TagFilter } from '@/features/readings/domain/filter';
-import type { Period } from '@/features/readings/domain/period';
+import type { PeriodName } from '@/features/readings/domain/period';
 import type { ReadingType } from '@/features/readings/domain/reading';
 import { handFilterTo } from '@/features/readings/ui/filter/handedFilter';
 import { RoundButton } from '@/shared/ui/RoundButton';
 import type { Day } from '@/shared/utils/days';
 
 interface Props {
-  period: Period;
+  period: PeriodName;
   to: Day;
   type?: ReadingType;
   tags: TagFilter | undefined;

@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import type { TagFilter } from '@/features/readings/domain/filter';
-import { periodEnding, PERIODS, type Period } from '@/features/readings/domain/period';
+import { periodEnding, PERIODS, type PeriodName } from '@/features/readings/domain/period';
 import { READING_TYPES, type ReadingType } from '@/features/readings/domain/reading';
 import { latestReadings } from '@/features/readings/infrastructure/readingQueries';
 import { useCurrentDay } from '@/shared/hooks/useClock';
@@ -20,7 +20,7 @@ import { TypeTitle } from '../components/TypeTitle';
 function Charts({ type }: { type: ReadingType }): ReactElement {
   const navigation = useNavigation();
   const today = useCurrentDay();
-  const [period, setPeriod] = useState<Period>('week');
+  const [period, setPeriod] = useState<PeriodName>('week');
   // Unset, the period ends today and moves on at midnight.
   const [lastDay, setLastDay] = useState<Day>();
   const [tags, setTags] = useState<TagFilter>();

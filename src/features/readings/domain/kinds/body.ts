@@ -1,4 +1,5 @@
 import { ladderBands, ladderRules, type Ladder } from '../ladder';
+import { ALWAYS } from '../rules';
 import { formatWithUnit, HBA1C_SCALES, plainScale, WEIGHT_SCALES } from '../scale';
 import { fixedRanges, numberField, type NumberField, type ReadingKind } from './kind';
 import { PULSE_SCALE } from './pressure';
@@ -20,6 +21,8 @@ export const weight: ReadingKind = {
     weightGoal ? ladderBands(weightLadder(weightGoal), WEIGHT_SCALES[units.unitWeight]) : [],
   describeTarget: ({ weightGoal }, units) =>
     weightGoal ? formatWithUnit(weightGoal, WEIGHT_SCALES[units.unitWeight]) : undefined,
+  targetKeys: () => ['weightGoal'],
+  targetNoun: 'goal',
   targetBands: ({ weightGoal }) =>
     weightGoal ? [{ low: weightGoal - GOAL_MARGIN_KG, high: weightGoal + GOAL_MARGIN_KG }] : [],
 };
@@ -69,7 +72,18 @@ export const hba1c: ReadingKind = {
     { category: 'preDiabetic', from: 5.7 },
     { category: 'high', from: 6.5 },
   ]),
-  targetBands: () => [{ high: 5.7 }],
+  toldAs: 'results',
+  standingRules: ({ hba1cMax }) =>
+    hba1cMax
+      ? [
+          { when: ['amount', '<', hba1cMax], then: 'within' },
+          { when: ALWAYS, then: 'above' },
+        ]
+      : undefined,
+  describeTarget: ({ hba1cMax }, units) =>
+    hba1cMax ? `below ${formatWithUnit(hba1cMax, glycated.scale(units))}` : undefined,
+  targetKeys: () => ['hba1cMax'],
+  targetBands: ({ hba1cMax = 5.7 }) => [{ high: hba1cMax }],
 };
 
 // From 20, so that a result in mmol/L is refused instead of being called Normal.
@@ -89,5 +103,6 @@ export const cholesterol: ReadingKind = {
     { category: 'borderline', from: 200 },
     { category: 'high', from: 240 },
   ]),
+  toldAs: 'results',
   targetBands: () => [{ high: 200 }],
 };

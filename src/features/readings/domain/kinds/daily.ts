@@ -7,6 +7,7 @@ export const water: ReadingKind = {
   icon: 'coffee',
   fields: [numberField('ml', 'Water', plainScale('ml', 1, 5000))],
   perDay: 'summed',
+  toldAs: 'dayTotals',
   categoryRules: ({ waterGoalMl }) => [
     { when: ['dayTotal', '>=', waterGoalMl], then: 'goalReached' },
     { when: ALWAYS, then: 'belowGoal' },
@@ -16,6 +17,8 @@ export const water: ReadingKind = {
     { category: 'goalReached', range: `a day’s total of ${waterGoalMl} ml or more` },
   ],
   describeTarget: ({ waterGoalMl }) => `${waterGoalMl} ml a day`,
+  targetKeys: () => ['waterGoalMl'],
+  targetNoun: 'goal',
   targetBands: ({ waterGoalMl }) => [{ low: waterGoalMl }],
 };
 
@@ -24,6 +27,7 @@ export const insulin: ReadingKind = {
   icon: 'edit-2',
   fields: [numberField('units', 'Insulin', plainScale('units', 0.01, 500, 2))],
   extras: ['kind'],
+  toldAs: 'dayTotals',
 };
 
 export const meal: ReadingKind = {
@@ -31,6 +35,7 @@ export const meal: ReadingKind = {
   icon: 'shopping-bag',
   fields: [numberField('carbsG', 'Carbs', plainScale('g', 0, 1000, 1), true)],
   extras: ['foodIds'],
+  toldAs: 'dayTotals',
 };
 
 export const steps: ReadingKind = {
@@ -38,4 +43,5 @@ export const steps: ReadingKind = {
   icon: 'map',
   fields: [numberField('count', 'Steps', plainScale('steps', 0, 200_000))],
   perDay: 'single',
+  toldAs: 'dayTotals',
 };

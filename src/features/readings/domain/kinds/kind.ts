@@ -42,20 +42,26 @@ export interface ReadingKind {
   extras?: readonly Exclude<keyof ReadingValues, NumberKey>[];
   /** `summed`: a day's entries add up. `single`: a day has one entry, its total. */
   perDay?: 'summed' | 'single';
+  /** How a period is told, where an average of its readings would mislead. */
+  toldAs?: 'dayTotals' | 'results';
   /** A fault between fields that are each within their limits. */
   conflict?(values: ReadingValues): { key: NumberKey; message: string } | undefined;
   /** Where none holds, the reading is Logged. */
   categoryRules?(targets: Targets): Rule<Category>[];
   /** Only where the standing does not follow from the category. */
-  standingRules?(targets: Targets): Rule<Standing>[];
+  standingRules?(targets: Targets): Rule<Standing>[] | undefined;
   /** Personal targets never change these. */
   dangerRules?: readonly Rule<Danger>[];
   /** The categories with their ranges, to explain a chip. */
   bands?(targets: Targets, units: Units, timing: SugarTiming): Band[];
   /** For charts: one band, or for a pair one for each number. */
   targetBands?(targets: Targets, timing: SugarTiming): TargetBand[];
-  /** The person's own target, in words. */
+  /** The target in words, where one can be set. Screens word it through `targetOf`. */
   describeTarget?(targets: Targets, units: Units, timing: SugarTiming): string | undefined;
+  /** The settings that make up that target. */
+  targetKeys?(targets: Targets, timing: SugarTiming): (keyof Targets)[];
+  /** Where Settings does not call it a target. */
+  targetNoun?: 'goal';
   /** Words that the category alone would hide. */
   remark?(values: ReadingValues): string | undefined;
 }

@@ -1,5 +1,5 @@
 import type { Category } from '../category';
-import { ALWAYS, type Condition } from '../rules';
+import { ALWAYS, holds, type Condition } from '../rules';
 import { plainScale } from '../scale';
 import { numberField, type ReadingKind } from './kind';
 
@@ -7,7 +7,7 @@ export const MMHG_PER_KPA = 7.50062;
 
 export const PULSE_SCALE = plainScale('bpm', 30, 220);
 
-const either = (is: '>' | '>=', sys: number, dia: number): Condition => ({
+const either = (is: '<' | '>' | '>=', sys: number, dia: number): Condition => ({
   any: [
     ['amount', is, sys],
     ['secondAmount', is, dia],
@@ -15,6 +15,11 @@ const either = (is: '>' | '>=', sys: number, dia: number): Condition => ({
 });
 
 const CRISIS = either('>', 180, 120);
+
+// The stages have no name for a low pressure, so it stays Normal and gets words of its own.
+const FLOOR = { sys: 90, dia: 60 };
+export const LOW_PRESSURE = either('<', FLOOR.sys, FLOOR.dia);
+export const LOW_PRESSURE_WORDS = `Below ${FLOOR.sys}/${FLOOR.dia}`;
 
 /** The highest stage that applies comes first. Targets never move these. */
 const STAGES: { category: Category; when: Condition; range: string }[] = [
@@ -49,12 +54,17 @@ export const pressure: ReadingKind = {
   categoryRules: () => STAGES.map(({ category, when }) => ({ when, then: category })),
   standingRules: ({ sysMax, diaMax }) => [
     { when: either('>=', sysMax, diaMax), then: 'above' },
+    { when: LOW_PRESSURE, then: 'below' },
     { when: ALWAYS, then: 'within' },
   ],
   dangerRules: [{ when: CRISIS, then: 'high' }],
   bands: () => STAGES.map(({ category, range }) => ({ category, range })).reverse(),
-  targetBands: ({ sysMax, diaMax }) => [{ high: sysMax }, { high: diaMax }],
+  targetBands: ({ sysMax, diaMax }) => [
+    { low: FLOOR.sys, high: sysMax },
+    { low: FLOOR.dia, high: diaMax },
+  ],
   describeTarget: ({ sysMax, diaMax }) => `below ${sysMax}/${diaMax} mmHg`,
-  remark: ({ sys = Infinity, dia = Infinity }) =>
-    sys < 90 || dia < 60 ? 'Below 90/60' : undefined,
+  targetKeys: () => ['sysMax', 'diaMax'],
+  remark: ({ sys, dia }) =>
+    holds(LOW_PRESSURE, { amount: sys, secondAmount: dia }) ? LOW_PRESSURE_WORDS : undefined,
 };

@@ -1,4 +1,4 @@
-import type { Targets } from '@/features/profiles/domain/targets';
+import type { SUGAR_MAXIMA, Targets } from '@/features/profiles/domain/targets';
 
 import type { Category } from '../category';
 import { firstShownFrom, ladderBands, ladderRules, lastShownBelow, type Ladder } from '../ladder';
@@ -9,19 +9,25 @@ import type { ReadingKind } from './kind';
 
 interface SugarTarget {
   when: Condition;
-  max(targets: Targets): number;
+  /** The setting for the maximum, and the one that it follows while unset. */
+  own?: (typeof SUGAR_MAXIMA)[number];
+  usual: 'glucoseFastingMax' | 'glucosePostMax';
   /** "Up to" the maximum, as opposed to "below" it. */
   inclusive: boolean;
   middle: Category;
   highFrom: number;
 }
 
-const FASTING = { inclusive: true, highFrom: 126 };
-const AFTER_MEAL = { inclusive: false, middle: 'elevated', highFrom: 200 } as const;
+const FASTING = { usual: 'glucoseFastingMax', inclusive: true, highFrom: 126 } as const;
+const AFTER_MEAL = {
+  usual: 'glucosePostMax',
+  inclusive: false,
+  middle: 'elevated',
+  highFrom: 200,
+} as const;
 const OTHERWISE: SugarTarget = {
   ...AFTER_MEAL,
   when: ALWAYS,
-  max: (targets) => targets.glucosePostMax,
 };
 
 /** The first that fits a reading's timing applies. */
@@ -30,13 +36,12 @@ const SUGAR_TARGETS: SugarTarget[] = [
     ...FASTING,
     when: ['context', '=', 'fasting'],
     middle: 'preDiabetic',
-    max: (targets) => targets.glucoseFastingMax,
   },
   {
     ...FASTING,
     when: ['context', '=', 'beforeMeal'],
     middle: 'elevated',
-    max: (targets) => targets.glucoseBeforeMealMax ?? targets.glucoseFastingMax,
+    own: 'glucoseBeforeMealMax',
   },
   {
     ...AFTER_MEAL,
@@ -46,12 +51,12 @@ const SUGAR_TARGETS: SugarTarget[] = [
         ['hoursAfter', '=', 2],
       ],
     },
-    max: (targets) => targets.glucoseTwoHourMax ?? targets.glucosePostMax,
+    own: 'glucoseTwoHourMax',
   },
   {
     ...AFTER_MEAL,
     when: ['context', '=', 'bedtime'],
-    max: (targets) => targets.glucoseBedtimeMax ?? targets.glucosePostMax,
+    own: 'glucoseBedtimeMax',
   },
   OTHERWISE,
 ];
@@ -59,11 +64,14 @@ const SUGAR_TARGETS: SugarTarget[] = [
 const targetFor = (timing: SugarTiming): SugarTarget =>
   SUGAR_TARGETS.find(({ when }) => holds(when, timing)) ?? OTHERWISE;
 
+const maxOf = ({ own, usual }: SugarTarget, targets: Targets): number =>
+  (own && targets[own]) ?? targets[usual];
+
 // Readings and targets are compared as whole mg/dL, so a band that starts at 100 starts at 99.5.
 const roundsTo = (whole: number): number => whole - 0.5;
 const normalFrom = (targets: Targets): number => roundsTo(Math.round(targets.glucoseFastingMin));
 const aboveFrom = (target: SugarTarget, targets: Targets): number =>
-  roundsTo(Math.round(target.max(targets)) + (target.inclusive ? 1 : 0));
+  roundsTo(Math.round(maxOf(target, targets)) + (target.inclusive ? 1 : 0));
 
 function ladderOf(target: SugarTarget, targets: Targets): Ladder {
   const above = aboveFrom(target, targets);
@@ -88,16 +96,12 @@ function categoryRules(targets: Targets): Rule<Category>[] {
   ];
 }
 
-/** "70–99 mg/dL" before food, "70 to below 140 mg/dL" after it. */
+/** "70–139 mg/dL": the first and the last number that are within target. */
 export function describeSugarTarget(targets: Targets, units: Units, timing: SugarTiming): string {
   const scale = SUGAR_SCALES[units.unitGlucose];
-  const target = targetFor(timing);
-  const low = formatInUnit(firstShownFrom(normalFrom(targets), scale), scale);
-  const above = aboveFrom(target, targets);
-  const range = target.inclusive
-    ? `${low}–${formatInUnit(lastShownBelow(above, scale), scale)}`
-    : `${low} to below ${formatInUnit(firstShownFrom(above, scale), scale)}`;
-  return withUnit(range, scale.unit);
+  const low = firstShownFrom(normalFrom(targets), scale);
+  const high = lastShownBelow(aboveFrom(targetFor(timing), targets), scale);
+  return withUnit(`${formatInUnit(low, scale)}–${formatInUnit(high, scale)}`, scale.unit);
 }
 
 export const sugar: ReadingKind = {
@@ -109,6 +113,10 @@ export const sugar: ReadingKind = {
   extras: ['offScale'],
   categoryRules,
   describeTarget: describeSugarTarget,
+  targetKeys: (targets, timing) => {
+    const { own, usual } = targetFor(timing);
+    return ['glucoseFastingMin', own && targets[own] ? own : usual];
+  },
   dangerRules: [
     {
       when: {
@@ -132,6 +140,6 @@ export const sugar: ReadingKind = {
   bands: (targets, units, timing) =>
     ladderBands(ladderOf(targetFor(timing), targets), SUGAR_SCALES[units.unitGlucose]),
   targetBands: (targets, timing) => [
-    { low: targets.glucoseFastingMin, high: targetFor(timing).max(targets) },
+    { low: targets.glucoseFastingMin, high: maxOf(targetFor(timing), targets) },
   ],
 };

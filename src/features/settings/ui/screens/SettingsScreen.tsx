@@ -18,7 +18,7 @@ export function SettingsScreen(): ReactElement {
         <LinkRow
           icon="target"
           title="Target ranges"
-          subtitle="Sugar, pressure, weight and water"
+          subtitle="Sugar, pressure, HbA1c, weight and water"
           onPress={() => navigate('Targets')}
         />
         <LinkRow

@@ -6,11 +6,13 @@ import { changeProfile } from '@/features/profiles/application/saveProfile';
 import { DEFAULT_TARGETS } from '@/features/profiles/domain/targets';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { KINDS } from '@/features/readings/domain/kinds';
+import { HBA1C_UNITS, type Units } from '@/features/readings/domain/scale';
 import { BandList } from '@/features/readings/ui/components/CategoryChip';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { ActionButton } from '@/shared/ui/ActionButton';
+import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
 import { Notice, Problem } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
@@ -45,6 +47,11 @@ const SECTIONS: { title: string; about: string; keys: TargetKey[] }[] = [
     keys: ['sysMax', 'diaMax'],
   },
   {
+    title: 'HbA1c',
+    about: 'Left empty, results are compared with the Normal range.',
+    keys: ['hba1cMax'],
+  },
+  {
     title: 'Goals',
     about: 'Weight and water are compared with these.',
     keys: ['weightGoal', 'waterGoalMl'],
@@ -56,10 +63,11 @@ export function TargetsScreen(): ReactElement {
   const navigation = useNavigation();
   const current = useOpenProfile();
   const [opened] = useState(current);
+  const [units, setUnits] = useState<Units>({ ...opened, unitHba1c: 'percent' });
   const [base, setBase] = useState(opened.targets);
-  const [typed, setTyped] = useState(() => typedTargetsOf(base, opened));
+  const [typed, setTyped] = useState(() => typedTargetsOf(base, units));
   const [editing, setEditing] = useState<TargetKey>();
-  const { targets, problems } = readTargets(typed, base, opened);
+  const { targets, problems } = readTargets(typed, base, units);
   const faulty = Object.keys(problems) as TargetKey[];
   const { leave } = useLeaveGuard(faulty.length > 0 || !sameData(targets, opened.targets));
 
@@ -73,7 +81,16 @@ export function TargetsScreen(): ReactElement {
 
   function reset(): void {
     setBase(DEFAULT_TARGETS);
-    setTyped(typedTargetsOf(DEFAULT_TARGETS, opened));
+    setTyped(typedTargetsOf(DEFAULT_TARGETS, units));
+  }
+
+  // A valid target is shown in the other unit. Anything else stays as typed, to be read in it.
+  function showHba1cIn(unitHba1c: Units['unitHba1c']): void {
+    const next = { ...units, unitHba1c };
+    setUnits(next);
+    if (problems.hba1cMax) return;
+    setBase({ ...base, hba1cMax: targets.hba1cMax });
+    setTyped({ ...typed, hba1cMax: typedTargetsOf(targets, next).hba1cMax });
   }
 
   function field(key: TargetKey): ReactElement {
@@ -85,7 +102,7 @@ export function TargetsScreen(): ReactElement {
           label={label}
           inputMode="decimal"
           placeholder={isOptional(key) ? 'Optional' : undefined}
-          suffix={scale(opened).unit}
+          suffix={scale(units).unit}
           value={typed[key]}
           onChangeText={(text) => {
             setEditing(key);
@@ -94,6 +111,14 @@ export function TargetsScreen(): ReactElement {
           onBlur={() => setEditing(undefined)}
           error={editing === key ? undefined : problems[key]}
         />
+        {key === 'hba1cMax' && (
+          <ChoiceGroup
+            label="HbA1c unit"
+            options={optionsOf(HBA1C_UNITS)}
+            value={units.unitHba1c}
+            onChange={showHba1cIn}
+          />
+        )}
         {previewed && <BandList bands={KINDS.glucose.bands?.(targets, opened, timing) ?? []} />}
       </View>
     );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
-import { periodEnding, type Period } from '@/features/readings/domain/period';
+import { periodEnding, type PeriodName } from '@/features/readings/domain/period';
 import type { Amounts } from '@/features/readings/domain/summary';
 import { formatAmounts, mainScale } from '@/features/readings/domain/wording';
 import { useCurrentDay } from '@/shared/hooks/useClock';
@@ -20,7 +20,7 @@ import {
   type Comparison,
 } from '../../domain/comparison';
 
-const SPANS: Option<Period | undefined>[] = [
+const SPANS: Option<PeriodName | undefined>[] = [
   { value: undefined, label: 'All dates' },
   { value: 'year', label: '365 days' },
   { value: 'month', label: '30 days' },
@@ -109,7 +109,7 @@ function ComparisonList({ all, tag }: { all: Comparison[]; tag: string }): React
 
 export function TagComparison({ tag }: { tag: string }): ReactElement {
   const today = useCurrentDay();
-  const [span, setSpan] = useState<Period>();
+  const [span, setSpan] = useState<PeriodName>();
   const range = span && periodEnding(span, today);
   const query = useProfileQuery(['compareTag', tag, range], (db, profile) =>
     compareTag(db, profile, tag, range),
