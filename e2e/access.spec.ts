@@ -1,13 +1,17 @@
-import { checkAccess } from './support/access';
+import { checkAccess, findStoredTimes } from './support/access';
 import { choosePin } from './support/firstLaunch';
 import { openWith } from './support/seed';
-import { button, field, test } from './support/test';
+import { button, expect, field, test } from './support/test';
 import { FULL_LOGBOOK, settle, TOUR, visit } from './support/tour';
+
+// The 12-hour clock takes more room, and gives away a time that is shown as it is stored.
+test.use({ locale: 'en-US' });
 
 for (const [name, stop] of Object.entries(TOUR)) {
   test(`${name} can be read by everyone`, async ({ page }) => {
     await openWith(page, FULL_LOGBOOK, '/metadata.json');
     await visit(page, stop);
+    expect.soft(await page.evaluate(findStoredTimes)).toEqual([]);
     await checkAccess(page, name);
   });
 }

@@ -31,6 +31,13 @@ function findClippedText() {
   return [...new Set(faults)];
 }
 
+/** Times without am or pm, in text or in a control's name. A file's cell may be quoted as it is. */
+export function findStoredTimes() {
+  const labels = [...document.querySelectorAll('[aria-label]')].map((node) => node.ariaLabel);
+  const words = [document.body.innerText, ...labels].join('\n').replace(/“.*?”/g, '');
+  return words.match(/.*\b\d\d:\d\d\b(?!\s[ap]m).*/g) ?? [];
+}
+
 /** Checks what is on screen with axe in light and dark, then at 320 px with 200% text. */
 export async function checkAccess(page, name: string) {
   const picture = (variant) =>

@@ -37,8 +37,9 @@ export function nameDayRange(from: Day, to: Day): string {
   return `${formatDay(from, inYearOf(to, from) ? 'D MMM' : undefined)} – ${formatDay(to)}`;
 }
 
+// The space does not break, so that a dose's "pm" never lands on the next line.
 const onTwelveHourDial = (hour: number, minutes: string): string =>
-  `${hour % 12 || 12}${minutes} ${hour % 24 < 12 ? 'am' : 'pm'}`;
+  `${hour % 12 || 12}${minutes}\u00a0${hour % 24 < 12 ? 'am' : 'pm'}`;
 
 /** "20:00" or "8:00 pm", as the phone shows it. Never store or compare the result. */
 export function nameTime(time: ClockTime): string {

@@ -14,9 +14,9 @@ import { useThemeChoice, type ThemeChoice } from '@/shared/ui/theme/useTheme';
 
 const THEMES: Record<ThemeChoice, string> = { system: 'System', light: 'Light', dark: 'Dark' };
 const CLOCKS: { value: HourChoice; label: string }[] = [
-  { value: 'system', label: 'Same as phone' },
   { value: '12', label: '12-hour' },
   { value: '24', label: '24-hour' },
+  { value: 'system', label: 'Same as phone' },
 ];
 
 export function Preferences(): ReactElement {

@@ -5,6 +5,7 @@ import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import type { LoggedReading } from '@/features/readings/domain/reading';
 import { formatStored } from '@/features/readings/domain/scale';
 import { mainScale } from '@/features/readings/domain/wording';
+import { useClock } from '@/shared/hooks/useClock';
 import { TEXT_SIZES } from '@/shared/ui/theme/tokens';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { formatDay, weekdayAndDate } from '@/shared/utils/dateWords';
@@ -14,6 +15,7 @@ import { GridCell } from './GridCell';
 
 const CELL_WIDTH = 54;
 const BREAKFAST_WIDTH = 64;
+const TWELVE_HOUR_WIDTH = 72;
 
 function Caption({
   text,
@@ -45,8 +47,9 @@ export function GridTable({
 
   const hasOffScale = rows.some(({ cells }) => cells.flat().some(({ values }) => values.offScale));
   const dayWidth = CELL_WIDTH * textScale;
+  const timeWidth = useClock().hourStyle === '12' ? TWELVE_HOUR_WIDTH : CELL_WIDTH;
   const widthOf = ({ timing }: GridColumn): number =>
-    (timing.meal === 'breakfast' ? BREAKFAST_WIDTH : CELL_WIDTH) * textScale;
+    Math.max(timeWidth, timing.meal === 'breakfast' ? BREAKFAST_WIDTH : 0) * textScale;
   const needed = columns.reduce((sum, column) => sum + widthOf(column), dayWidth);
 
   const line = (
