@@ -71,6 +71,7 @@ test('a profile is renamed, and deleted only after a question', async ({ page })
   await button(page, 'Cancel').click();
   await button(page, 'Delete profile').click();
   await button(page, 'Delete').click();
+  await button(page, 'Ravi, No PIN').click();
   await expect(shown(page, EMPTY_HOME)).toBeVisible();
   await owner(page, 'Ravi').click();
   await expect(button(page, 'Ravi, Open now')).toBeVisible();

@@ -1,4 +1,6 @@
-import { aProfile, aReading } from '@test/logbooks';
+import { aProfile, aReading, daysAgo } from '@test/logbooks';
+
+import { markDeleted } from '@/shared/records/record';
 
 import { logReading } from './support/readings';
 import { openWith } from './support/seed';
@@ -114,4 +116,53 @@ test('the server’s page offers Google’s answer to the Android app', async ({
     'href',
     'org.bpsugarlogbook.app:/oauthredirect#state=s&id_token=t',
   );
+});
+
+test('a name typed on a new phone before signing in joins the account’s logbook', async ({
+  page,
+  cloud,
+}) => {
+  await cloud.sync({
+    profiles: [aProfile({ name: 'Test Rao' })],
+    readings: [aReading({ profileId: aProfile({ name: 'Test Rao' }).id, takenAt: daysAgo(1) })],
+  });
+  await openWith(page, { readings: [sugar] }, '/sync');
+  await button(page, 'Sign in with Google').click();
+  await expect(shown(page, 'This logbook does not sync')).toBeVisible();
+  await button(page, 'Yes, open it').click();
+  await button(page, 'Move').click();
+  await expect(shown(page, /^Good \w+, Test Rao/)).toBeVisible();
+  await expect.poll(() => valuesIn(cloud)).toHaveLength(2);
+  expect((await cloud.everything()).profiles).toHaveLength(1);
+});
+
+test('a profile deleted on another phone goes with a notice, and nobody else’s opens', async ({
+  page,
+  cloud,
+}) => {
+  await openWith(page, { profiles: [aProfile(), ravi], readings: [sugar] }, '/sync');
+  await signIn(page);
+  await cloud.sync({ profiles: [markDeleted(aProfile())] });
+  await button(page, 'Sync').click();
+  await expect(shown(page, 'Test’s logbook was deleted on another phone')).toBeVisible();
+  await button(page, 'Continue').click();
+  await button(page, 'Ravi, No PIN').click();
+  await expect(button(page, 'Add reading')).toBeVisible();
+});
+
+test('signing out and deleting all data say what the account lacks', async ({ page }) => {
+  await openWith(page, {}, '/sync');
+  await signIn(page);
+  await page.route('**/sync', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.fallback(),
+  );
+  await button(page, 'Back').click();
+  await logReading(page, pressure);
+  await openSync(page);
+  await button(page, 'Sign out').click();
+  await expect(shown(page, 'still missing 1 change')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await expect(button(page, 'Sign in with Google')).toBeVisible();
+  await page.goto('/delete-data');
+  await expect(shown(page, 'still missing 1 change')).toBeVisible();
 });

@@ -68,6 +68,12 @@ export function memorySyncClient() {
     return tokens.get(token);
   }
 
+  async function beforeReply() {
+    const delay = client.beforeReply;
+    client.beforeReply = undefined;
+    await delay?.();
+  }
+
   const client = {
     accounts,
     calls: 0,
@@ -103,7 +109,8 @@ export function memorySyncClient() {
       }
       const token = `token ${made++}`;
       tokens.set(token, person);
-      return { token, userId: accounts.get(person).userId };
+      const profiles = client.held('profiles', person).filter(({ deleted }) => !deleted);
+      return { token, userId: accounts.get(person).userId, profiles };
     },
     async sync(token, sent) {
       const person = personOf(token);
@@ -117,9 +124,7 @@ export function memorySyncClient() {
         throw error.statusCode === 409 ? new OutOfStep() : error;
       });
       accounts.set(person, draft);
-      const delay = client.beforeReply;
-      client.beforeReply = undefined;
-      await delay?.();
+      await beforeReply();
       return syncReplySchema.parse(JSON.parse(JSON.stringify(reply)));
     },
     async signOut(token) {
@@ -130,6 +135,7 @@ export function memorySyncClient() {
       const person = personOf(token);
       accounts.delete(person);
       for (const [other, holder] of tokens) if (holder === person) tokens.delete(other);
+      await beforeReply();
     },
   };
   return client;

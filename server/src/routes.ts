@@ -15,6 +15,7 @@ import { endSession, findSession, openSession, removeAccount, type Session } fro
 import type { Config } from './config';
 import type { Database } from './db/tables';
 import { answerSync } from './sync/answerSync';
+import { profileNames } from './sync/profileNames';
 import { readSyncRequest } from './sync/readSyncRequest';
 import { withLedger } from './sync/sqlLedger';
 
@@ -32,7 +33,8 @@ export function addOpenRoutes(app: FastifyInstance, db: Database, config: Config
 
   app.post('/auth/google', async ({ body }): Promise<SignInReply> => {
     const { subject, email } = await verify(parseBody(signInRequestSchema, body));
-    return { ...(await openSession(db, subject)), email };
+    const session = await openSession(db, subject);
+    return { ...session, email, profiles: await profileNames(db, session.userId) };
   });
 }
 

@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { lockAgain, switchToProfile } from '@/features/profiles/application/access';
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
 import { setFingerprint } from '@/features/profiles/application/changeLock';
+import { deleteProfile } from '@/features/profiles/application/deleteData';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { queryClient } from '@/shared/hooks/queryClient';
 import { testLogbook } from '@test/database';
@@ -42,6 +43,7 @@ async function startWith(active) {
     </ProfileGate>,
     logbook,
   );
+  return logbook;
 }
 
 beforeEach(async () => {
@@ -76,4 +78,14 @@ it('opens with a fingerprint, and drops what it loaded on a lock or a switch', a
   await act(async () => lockAgain());
   await find('Use fingerprint');
   expect(cached()).not.toContain('Asha’s readings');
+});
+
+it('opens nobody else’s logbook in place of one that is gone', async () => {
+  const { db } = await startWith({ id: asha.id, loaded: true });
+  await find('Enter Asha’s PIN');
+  await act(() => deleteProfile(db, asha.id));
+  await find('Who is using the app?');
+  expect(queried).toEqual([]);
+  fireEvent.press(await find('Ravi'));
+  await find('Ravi’s readings');
 });

@@ -1,12 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { lockAgain, switchToProfile, useUnlockedId } from '@/features/profiles/application/access';
+import { lockAgain, useUnlockedId } from '@/features/profiles/application/access';
 import { onLongAbsence } from '@/features/profiles/application/absence';
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
 import { AwayCover } from '@/features/profiles/ui/components/AwayCover';
 import { LockedProfile } from '@/features/profiles/ui/screens/LockedProfile';
+import { ProfilePicker } from '@/features/profiles/ui/screens/ProfilePicker';
 import { useActiveMember } from '@/features/profiles/ui/useLocks';
 import { OpenProfileContext } from '@/features/profiles/ui/useOpenProfile';
+import { AfterDeletionNotice } from '@/features/sync/ui/screens/AfterDeletionNotice';
 
 import { FailurePage } from './FailurePage';
 import { FirstLaunch } from './FirstLaunch';
@@ -15,18 +17,19 @@ import { useHandover } from './useHandover';
 function Gate({ activeId, children }: { activeId?: string; children: ReactNode }): ReactNode {
   const query = useActiveMember(activeId);
   // While a switch loads, the query still holds the profile before.
-  const outdated = query.isPlaceholderData && query.data?.profile.id !== activeId;
-  const member = outdated ? undefined : query.data;
+  const held = query.data === 'gone' ? null : query.data;
+  const outdated = query.isPlaceholderData && held?.profile.id !== activeId;
+  const member = outdated ? undefined : held;
   const id = member?.profile.id;
   const unlocked = useUnlockedId().id === id;
   const open = member ? (member.hasPin ? unlocked : !member.profile.locked) : false;
   const settled = useHandover(id, open);
 
-  // The oldest profile stands in for one that is gone, and stays when an older one arrives.
-  const standsIn = id !== activeId && !query.isFetching;
+  // The first profile to arrive on an empty phone becomes the active one, and stays when an older one follows.
+  const changed = id !== activeId && query.data !== 'gone' && query.isSuccess && !query.isFetching;
   useEffect(() => {
-    if (id && standsIn) switchToProfile(id);
-  }, [id, standsIn]);
+    if (changed) useActiveProfileId.setState({ id });
+  }, [id, changed]);
   useEffect(() => onLongAbsence(lockAgain), []);
 
   if (member === undefined && query.error) {
@@ -39,7 +42,13 @@ function Gate({ activeId, children }: { activeId?: string; children: ReactNode }
     );
   }
   if (!settled || member === undefined) return null;
-  if (member === null) return <FirstLaunch />;
+  if (member === null) {
+    return (
+      <AfterDeletionNotice>
+        {query.data === 'gone' ? <ProfilePicker /> : <FirstLaunch />}
+      </AfterDeletionNotice>
+    );
+  }
   if (!open) return <LockedProfile key={id} {...member} />;
   return (
     <OpenProfileContext value={member.profile}>

@@ -14,7 +14,6 @@ import { MedicineFormScreen } from '@/features/medicines/ui/screens/MedicineForm
 import { MedicineScreen } from '@/features/medicines/ui/screens/MedicineScreen';
 import { MedicinesScreen } from '@/features/medicines/ui/screens/MedicinesScreen';
 import { MetersScreen } from '@/features/meters/ui/screens/MetersScreen';
-import { DeleteDataScreen } from '@/features/profiles/ui/screens/DeleteDataScreen';
 import { ProfileSettingsScreen } from '@/features/profiles/ui/screens/ProfileSettingsScreen';
 import { ProfilesScreen } from '@/features/profiles/ui/screens/ProfilesScreen';
 import {
@@ -25,6 +24,7 @@ import { ReportsScreen } from '@/features/reports/ui/screens/ReportsScreen';
 import { DisclaimerScreen } from '@/features/settings/ui/screens/DisclaimerScreen';
 import { SettingsScreen } from '@/features/settings/ui/screens/SettingsScreen';
 import { TargetsScreen } from '@/features/settings/ui/screens/TargetsScreen';
+import { DeleteDataWithSyncScreen } from '@/features/sync/ui/screens/DeleteDataWithSyncScreen';
 import { SyncScreen } from '@/features/sync/ui/screens/SyncScreen';
 import { TagsScreen } from '@/features/tags/ui/screens/TagsScreen';
 
@@ -56,7 +56,7 @@ const SCREENS: { [Name in keyof Routes]: () => ComponentType<Props[Name]> } = {
   Disclaimer: () => DisclaimerScreen,
   Profiles: () => ProfilesScreen,
   ProfileSettings: () => ProfileSettingsScreen,
-  DeleteData: () => DeleteDataScreen,
+  DeleteData: () => DeleteDataWithSyncScreen,
   Backup: () => BackupScreen,
   Import: () => ImportScreen,
   Sync: () => SyncScreen,

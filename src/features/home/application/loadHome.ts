@@ -8,7 +8,7 @@ import type { Summary } from '@/features/readings/domain/summary';
 import { latestReadings } from '@/features/readings/infrastructure/readingQueries';
 import { summarise } from '@/features/readings/infrastructure/summaryQueries';
 import { shouldOfferTargets } from '@/features/settings/application/targetsOffer';
-import { troubleFor } from '@/features/sync/application/trouble';
+import { syncNewsFor, type SyncNews } from '@/features/sync/application/notices';
 import type { Db } from '@/shared/db/tables';
 import { addDays, type Day } from '@/shared/utils/days';
 
@@ -26,7 +26,7 @@ export interface HomeContents {
   unfinishedType?: ReadingType;
   medicinesAndDoses: MedicinesAndDoses;
   offersTargets: boolean;
-  syncTrouble: Awaited<ReturnType<typeof troubleFor>>;
+  syncNews: SyncNews | null;
   unbackedSince: Day | null;
 }
 
@@ -51,7 +51,7 @@ export async function loadHome(db: Db, profile: Profile, today: Day): Promise<Ho
     // Last night's dose can still be due.
     medicinesAndDoses: await loadDoses(db, profile.id, { from: addDays(today, -1), to: today }),
     offersTargets: await shouldOfferTargets(db, profile),
-    syncTrouble: await troubleFor(db, profile.id),
+    syncNews: await syncNewsFor(db, profile),
     unbackedSince: await backupDueSince(db, profile.id, today),
   };
 }

@@ -20,9 +20,13 @@ export const isLocked = (member: Member): boolean => member.hasPin || member.pro
 export const listMembers = async (db: Db): Promise<Member[]> =>
   Promise.all((await listProfiles(db)).map(memberOf));
 
-/** The profile with this id, or the oldest one when it is gone. */
-export async function findActiveMember(db: Db, id: string | undefined): Promise<Member | null> {
+/** Null on a phone with no profile. `gone` when there are others, none of which may stand in. */
+export type ActiveMember = Member | 'gone' | null;
+
+/** The profile with this id, or the oldest one while nobody has been chosen. */
+export async function findActiveMember(db: Db, id: string | undefined): Promise<ActiveMember> {
   const profiles = await listProfiles(db);
-  const profile = profiles.find((candidate) => candidate.id === id) ?? profiles[0];
-  return profile ? memberOf(profile) : null;
+  if (profiles.length === 0) return null;
+  const profile = profiles.find((candidate) => candidate.id === (id ?? candidate.id));
+  return profile ? memberOf(profile) : 'gone';
 }

@@ -4,7 +4,12 @@ import { queryClient } from '@/shared/hooks/queryClient';
 import { useDbQuery } from '@/shared/hooks/useDbQuery';
 
 import { lockChanged } from '../application/access';
-import { findActiveMember, listMembers, type Member } from '../application/household';
+import {
+  findActiveMember,
+  listMembers,
+  type ActiveMember,
+  type Member,
+} from '../application/household';
 import { loadLockStatus, type LockStatus } from '../application/unlock';
 
 // Locks live outside the database, so no commit announces their changes.
@@ -16,5 +21,5 @@ export const useLockStatus = (profileId: string): UseQueryResult<LockStatus | nu
 export const useMembers = (): UseQueryResult<Member[]> =>
   useDbQuery(['locks', 'members'], listMembers);
 
-export const useActiveMember = (id: string | undefined): UseQueryResult<Member | null> =>
+export const useActiveMember = (id: string | undefined): UseQueryResult<ActiveMember> =>
   useDbQuery(['locks', 'active', id], (db) => findActiveMember(db, id));

@@ -10,7 +10,8 @@ import { signedInAccount } from '../infrastructure/accountState';
 import { chooseProfile } from './chooseProfile';
 import { deleteAccount } from './deleteAccount';
 import { SessionEnded } from './ports';
-import { signIn, signInOnNewPhone, signOut } from './signIn';
+import { signIn, signInOnNewPhone } from './signIn';
+import { signOut } from './signOut';
 
 jest.mock('expo-secure-store', () => jest.requireActual('@test/stand-ins/expo-secure-store'));
 

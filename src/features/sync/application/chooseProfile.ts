@@ -7,6 +7,7 @@ import type { Account } from '../domain/account';
 import {
   accountState,
   followsCursor,
+  keptAfterDeletion,
   newlyChosen,
   signedInAccount,
 } from '../infrastructure/accountState';
@@ -22,6 +23,7 @@ export async function storeChoice(
   if (on && !account.choices[profileId]) {
     await markUnsent(trx, [profileId]);
     await followsCursor.clear(trx, profileId);
+    await keptAfterDeletion.clear(trx, profileId);
     await newlyChosen.write(trx, true, profileId);
   }
   await accountState.write(trx, { ...account, choices: { ...account.choices, [profileId]: on } });

@@ -7,7 +7,7 @@ import { renameTag } from '@/features/tags/application/changeTags';
 import { DAY_MS } from '@/shared/utils/days';
 
 import { hasUnsent } from './nextRequest';
-import { signOut } from './signIn';
+import { signOut } from './signOut';
 
 const reading = aReading({ note: 'private', tags: ['walk'] });
 const at = (clock) => setNow(`2027-01-06T${clock}Z`);

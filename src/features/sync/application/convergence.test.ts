@@ -10,6 +10,9 @@ import { renameTag } from '@/features/tags/application/changeTags';
 import { stampsOf } from '@/shared/records/parts';
 import { DAY_MS, MINUTE_MS } from '@/shared/utils/days';
 
+import { chooseProfile } from './chooseProfile';
+import { syncNewsFor } from './notices';
+
 const START = Date.parse('2027-01-06T08:00Z');
 const STEP_MS = 10 * MINUTE_MS;
 const RUNS = 12;
@@ -31,6 +34,13 @@ const steps = (...actions) =>
     { minLength: 8, maxLength: 24, size: 'max' },
   );
 
+/** A deleted profile stays, unsynced, on a phone with unsent records. Its owner turns it on again. */
+async function syncWhatWasKept(phone) {
+  if ((await syncNewsFor(phone.db, profile))?.about !== 'kept') return;
+  await chooseProfile(phone.db, profile, true);
+  await phone.sync();
+}
+
 /** Plays the steps on three phones, lets them settle, and gives what they all hold. */
 async function play(script, act, { serverIsPutBack = false } = {}) {
   setNow(START);
@@ -49,11 +59,13 @@ async function play(script, act, { serverIsPutBack = false } = {}) {
       cloud.loseNextReply();
       await expect(phone.sync()).rejects.toThrow('not be reached');
     } else if (step.when !== 'offline') await phone.sync();
+    await syncWhatWasKept(phone);
   }
   cloud.phoneLead = 0;
   for (const [turn, phone] of [...phones, ...phones, ...phones].entries()) {
     setNow(START + (script.length + 1 + turn) * STEP_MS);
     await phone.sync();
+    await syncWhatWasKept(phone);
   }
 
   const newcomer = await newPhone({ profiles: [] });

@@ -32,7 +32,12 @@ async function exchangePages(db: Db, session: Session): Promise<void> {
       const account = await storeReply(trx, before, sent, reply);
       const next = await nextRequest(trx, account);
       if (reply.more || next.cursor < reply.cursor || countRecords(next) > 0) return next;
-      await accountState.write(trx, { ...account, ...NO_TROUBLE, lastSyncAt: Date.now() });
+      await accountState.write(trx, {
+        ...account,
+        ...NO_TROUBLE,
+        deletionUnconfirmed: undefined,
+        lastSyncAt: Date.now(),
+      });
       return null;
     });
   }

@@ -1,12 +1,12 @@
 import type { Db, Trx } from '@/shared/db/tables';
 import { RECORD_KINDS, type RecordKind } from '@/shared/records/record';
 
-import { syncedProfileIds, type Account } from '../domain/account';
+import { syncedProfileIds, type Account, type Unsent } from '../domain/account';
 import { BYTES_PER_REQUEST, RECORDS_PER_REQUEST, type SyncRequest } from '../domain/protocol';
 import { countRecords, FORMAT, noRecords, type RecordLists } from '@/features/records/domain/kinds';
 import { accountState, followsCursor, signedInAccount } from '../infrastructure/accountState';
 import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
-import { liveIds } from '../infrastructure/unsentFlags';
+import { liveIds, unsentCount } from '../infrastructure/unsentFlags';
 
 // UTF-8 needs at most three bytes for each.
 const CHARACTERS_PER_REQUEST = BYTES_PER_REQUEST / 3;
@@ -48,4 +48,21 @@ export async function hasUnsent(db: Db): Promise<boolean> {
   const account = await signedInAccount(db);
   if (!account) return false;
   return countRecords(await unsentRecords(db, syncedProfileIds(account), 1)) > 0;
+}
+
+/** Also after a sign-out, when the account is still the copy that a person may count on. */
+export async function countUnsent(db: Db): Promise<Unsent> {
+  const account = await accountState.read(db);
+  const synced = account ? syncedProfileIds(account) : [];
+  const here = await liveIds(db, 'profiles');
+  return {
+    changes: await unsentCount(
+      db,
+      synced.filter((id) => here.has(id)),
+    ),
+    deletedProfiles: await unsentCount(
+      db,
+      synced.filter((id) => !here.has(id)),
+    ),
+  };
 }

@@ -51,7 +51,6 @@ describe.each([
     await waitFor(() => expect(plan).not.toEqual([]));
 
     await deleteProfile(a.db, profile.id);
-    await b.put('readings', aReading());
     await syncInTurn(...order());
     expect([await a.contents(), await b.contents()]).toEqual([NOTHING, NOTHING]);
     expect(cloud.accounts.get('asha').rows.size).toBe(1);

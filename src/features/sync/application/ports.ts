@@ -5,8 +5,10 @@ import type { GoogleProof, SignInReply, SyncReply, SyncRequest } from '../domain
 
 /** The server no longer accepts the token. */
 export class SessionEnded extends Refusal {
-  constructor() {
-    super('This phone was signed out of sync. Your logbook is still here. Sign in to sync again.');
+  constructor(
+    message = 'This phone was signed out of sync. Your logbook is still here. Sign in to sync again.',
+  ) {
+    super(message);
   }
 }
 

@@ -43,7 +43,11 @@ export async function withSession(
     if (!token) throw new SessionEnded();
     await work({ signInId: account.signInId, token });
   } catch (error) {
-    if (error instanceof SessionEnded) await leaveSession(db, account.signInId, 'signedOut');
-    throw error;
+    if (!(error instanceof SessionEnded)) throw error;
+    await leaveSession(db, account.signInId, 'signedOut');
+    if (!account.deletionUnconfirmed) throw error;
+    throw new SessionEnded(
+      'Your account has been deleted. The logbook on this phone is still here.',
+    );
   }
 }

@@ -1,18 +1,29 @@
+import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { commit } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
 import { newId } from '@/shared/records/newId';
 import { Refusal } from '@/shared/utils/errors';
 
 import { syncedProfileIds, type Account } from '../domain/account';
-import { accountState, signedInAccount } from '../infrastructure/accountState';
+import type { SignInReply } from '../domain/protocol';
+import { mayBeSamePerson } from '../domain/samePerson';
+import { accountState } from '../infrastructure/accountState';
 import { googleSignIn } from '../infrastructure/googleSignIn';
 import { SYNC_SETTINGS } from '../infrastructure/settings';
 import { tokenStore } from '../infrastructure/tokenStore';
 import { liveIds } from '../infrastructure/unsentFlags';
 import { storeChoice } from './chooseProfile';
 import { syncClient } from './ports';
-import { leaveSession } from './session';
+import { signOut } from './signOut';
 import { forgetSyncProblem, syncNow, useSyncActivity } from './syncNow';
+
+/** Such a profile is not sent: the person is asked first whether the account's is theirs. */
+const mayBeSecondLogbook = (
+  open: { id: string; name: string },
+  inAccount: SignInReply['profiles'],
+): boolean =>
+  !inAccount.some(({ id }) => id === open.id) &&
+  inAccount.some((other) => mayBeSamePerson(other, open));
 
 /**
  * Turns sync on for the open profile, and for those that synced with this same account before.
@@ -22,7 +33,7 @@ import { forgetSyncProblem, syncNow, useSyncActivity } from './syncNow';
 export async function signIn(db: Db, openProfileId?: string): Promise<boolean> {
   const proof = await googleSignIn(SYNC_SETTINGS);
   if (!proof) return false;
-  const { token, userId, email } = await syncClient.get().signIn(proof);
+  const { token, userId, email, profiles } = await syncClient.get().signIn(proof);
   await tokenStore.write(token);
   await commit(db, async (trx) => {
     const before = await accountState.read(trx);
@@ -40,17 +51,12 @@ export async function signIn(db: Db, openProfileId?: string): Promise<boolean> {
       state: same?.state,
       choices,
     };
-    if (openProfileId) await storeChoice(trx, account, openProfileId, true);
+    const open = (await listProfiles(trx)).find(({ id }) => id === openProfileId);
+    if (open && !mayBeSecondLogbook(open, profiles)) await storeChoice(trx, account, open.id, true);
     else await accountState.write(trx, account);
   });
   forgetSyncProblem();
   return true;
-}
-
-export async function signOut(db: Db): Promise<void> {
-  const account = await signedInAccount(db);
-  if (account) await leaveSession(db, account.signInId);
-  forgetSyncProblem();
 }
 
 /** Brings an account's logbooks to a phone that has none. If none arrives, it stays signed out. */

@@ -1,6 +1,5 @@
 import type { Trx } from '@/shared/db/tables';
-import { revive } from '@/shared/records/parts';
-import { isLive, ownerOf, RECORD_KINDS, type RecordKind } from '@/shared/records/record';
+import { ownerOf, RECORD_KINDS, type RecordKind } from '@/shared/records/record';
 import { sameData } from '@/shared/utils/canonicalJson';
 
 import type { Account } from '../domain/account';
@@ -11,9 +10,10 @@ import {
   type RecordLists,
   type RecordOf,
 } from '@/features/records/domain/kinds';
-import { accountState, followsCursor, newlyChosen } from '../infrastructure/accountState';
+import { accountState, followsCursor } from '../infrastructure/accountState';
 import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { liveIds, markSent, markUnsent, unsentAmong } from '../infrastructure/unsentFlags';
+import { meetDeletions } from './deletedElsewhere';
 
 const idsOf = (records: RecordOf[]): string[] => records.map(({ id }) => id);
 
@@ -67,18 +67,6 @@ async function withParentsHere(
   return kept;
 }
 
-/** Turning sync on never deletes a logbook: it brings back one that the account had deleted. */
-async function keepNewlyChosen(trx: Trx, sent: RecordLists, reply: SyncReply): Promise<void> {
-  for (const { id } of sent.profiles) {
-    if (!(await newlyChosen.read(trx, id))) continue;
-    await newlyChosen.clear(trx, id);
-    const answer = reply.profiles.find((profile) => profile.id === id);
-    const own = (await RECORD_TABLES.profiles.find(trx, [id])).get(id);
-    if (!answer?.deleted || !isLive(own)) continue;
-    await RECORD_TABLES.profiles.put(trx, [revive(STORED_KINDS.profiles.parts, own, answer)]);
-  }
-}
-
 /** A profile that only the account has comes to this phone. One already here waits to be chosen. */
 async function receiveProfiles(
   trx: Trx,
@@ -108,17 +96,23 @@ export async function storeReply(
   sent: RecordLists,
   reply: SyncReply,
 ): Promise<Account> {
+  const chosen = await meetDeletions(trx, account.choices, sent, reply);
   for (const kind of RECORD_KINDS) await acknowledge(trx, kind, sent[kind]);
   if (reply.revived.length > 0) await markUnsent(trx, reply.revived);
-  await keepNewlyChosen(trx, sent, reply);
 
-  const choices = await receiveProfiles(trx, account.choices, reply.profiles);
+  const choices = await receiveProfiles(trx, chosen, reply.profiles);
   for (const kind of RECORD_KINDS.filter((each) => each !== 'profiles')) {
     const synced = (reply[kind] as RecordOf[]).filter((record) => choices[ownerOf(record)]);
     await receive(trx, kind, await withParentsHere(trx, kind, synced));
   }
 
-  const after = { ...account, choices, cursor: reply.cursor, state: reply.state };
+  const after = {
+    ...account,
+    choices,
+    cursor: reply.cursor,
+    state: reply.state,
+    unfinished: reply.more,
+  };
   await accountState.write(trx, after);
   return after;
 }

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { signedInAccount } from '../infrastructure/accountState';
 import { hasUnsent } from './nextRequest';
-import { signOut } from './signIn';
+import { signOut } from './signOut';
 import { syncAutomatically } from './syncAutomatically';
 import { syncNow, useSyncActivity } from './syncNow';
 
@@ -27,6 +27,7 @@ test('a failure shows as an error and touches nothing; a retry sends the reading
   expect(useSyncActivity.getState()).toEqual({
     status: 'error',
     problem: 'The server could not be reached.',
+    mayPass: true,
   });
   expect(await phone.contents()).toEqual(before[0]);
   expect(await signedInAccount(phone.db)).toMatchObject(before[1]);

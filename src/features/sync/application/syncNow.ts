@@ -5,9 +5,11 @@ import { explainError } from '@/shared/utils/errors';
 import { oneRunAtATime } from '@/shared/utils/oneRunAtATime';
 
 import { exchangeAll } from './exchangeAll';
-import { noteFailure } from './trouble';
+import { noteFailure } from './notices';
+import { Unavailable } from './ports';
 
-type SyncActivity = { status: 'idle' | 'syncing' } | { status: 'error'; problem: string };
+type SyncActivity =
+  { status: 'idle' | 'syncing' } | { status: 'error'; problem: string; mayPass: boolean };
 
 export const useSyncActivity = create<SyncActivity>(() => ({ status: 'idle' }));
 
@@ -21,7 +23,7 @@ async function run(db: Db): Promise<void> {
     await exchangeAll(db);
     show({ status: 'idle' });
   } catch (error) {
-    show({ status: 'error', problem: explainError(error) });
+    show({ status: 'error', problem: explainError(error), mayPass: error instanceof Unavailable });
     // A full disk may be the very failure, and the Sync screen already shows it.
     await noteFailure(db, error).catch(() => undefined);
   }

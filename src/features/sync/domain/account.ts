@@ -12,6 +12,10 @@ export interface Account {
   /** Whether each profile syncs, by id. A deleted one stays here, so that its marker is sent. */
   choices: Record<string, boolean>;
   lastSyncAt?: number;
+  /** The server had more to give when it last answered. */
+  unfinished?: boolean;
+  /** This phone asked for the account's deletion, and no answer came. */
+  deletionUnconfirmed?: boolean;
   /** When the first of an unbroken run of failures happened. */
   failingSince?: number;
   /** What the person should hear of without opening the Sync screen. */
@@ -19,6 +23,12 @@ export interface Account {
 }
 
 export type SignedInAccount = Account & { signInId: string };
+
+/** What the account lacks of the profiles that sync. */
+export interface Unsent {
+  changes: number;
+  deletedProfiles: number;
+}
 
 export const NO_TROUBLE = { failingSince: undefined, trouble: undefined };
 

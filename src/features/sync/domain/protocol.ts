@@ -33,10 +33,15 @@ export const signInRequestSchema = z.object({
 });
 export type GoogleProof = z.infer<typeof signInRequestSchema>;
 
+export const MOST_PROFILES_NAMED = 1000;
+
 export const signInReplySchema = z.object({
   token: z.string(),
   userId: z.string(),
   email: z.string().optional(),
+  profiles: listSchema(z.object({ id: idSchema, name: z.string() }), MOST_PROFILES_NAMED).default(
+    [],
+  ),
 });
 export type SignInReply = z.infer<typeof signInReplySchema>;
 

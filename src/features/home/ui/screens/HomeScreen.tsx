@@ -6,7 +6,7 @@ import { TodaysDoses } from '@/features/medicines/ui/components/TodaysDoses';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { UnfinishedReading } from '@/features/readings/ui/components/UnfinishedReading';
 import { TargetsOffer } from '@/features/settings/ui/components/TargetsOffer';
-import { SyncTrouble } from '@/features/sync/ui/components/SyncTrouble';
+import { SyncNotice } from '@/features/sync/ui/components/SyncNotice';
 import { useCurrentDay } from '@/shared/hooks/useClock';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Loaded } from '@/shared/ui/Loaded';
@@ -21,10 +21,10 @@ import { LatestReadings } from '../components/LatestReadings';
 function Cards({ home }: { home: HomeContents }): ReactElement {
   return (
     <>
+      {home.syncNews && <SyncNotice news={home.syncNews} />}
       {home.unfinishedType && <UnfinishedReading type={home.unfinishedType} />}
       <TodaysDoses {...home.medicinesAndDoses} />
       {home.offersTargets && <TargetsOffer />}
-      {home.syncTrouble && <SyncTrouble trouble={home.syncTrouble} />}
       {home.unbackedSince && <BackupNudge since={home.unbackedSince} />}
       {home.others.length > 0 && <LatestReadings readings={home.others} />}
     </>

@@ -6,7 +6,7 @@ import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { confirm } from '@/shared/ui/confirm';
 import { InsetRow, LinkRow } from '@/shared/ui/InsetRow';
-import { Problem } from '@/shared/ui/Notice';
+import { Notice, Problem } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
 
@@ -14,14 +14,15 @@ import { requestAccessToAll } from '../../application/access';
 import { deleteAllData } from '../../application/deleteData';
 import { useMembers } from '../useLocks';
 
-export function DeleteDataScreen(): ReactElement {
+export function DeleteDataScreen({ warning }: { warning?: string }): ReactElement {
   const db = useDb();
   const navigation = useNavigation();
   const names = useMembers().data?.map(({ profile }) => profile.name);
   const wipe = useAction(async () => {
     const sure = await confirm({
       title: 'Delete all data on this phone?',
-      message: 'This cannot be undone. Each locked profile will ask for its PIN.',
+      message:
+        `${warning ?? ''} This cannot be undone. Each locked profile will ask for its PIN.`.trim(),
       action: 'Delete',
       destructive: true,
     });
@@ -52,6 +53,7 @@ export function DeleteDataScreen(): ReactElement {
           onPress={() => navigation.navigate('Backup')}
         />
       </Panel>
+      {warning && <Notice tone="yellow" icon="cloud-off" text={warning} />}
       <Problem text={wipe.problem} />
       <ActionButton
         look="danger"

@@ -50,8 +50,8 @@ function MemberRow({ member, open, onPress }: RowProps): ReactElement {
 
 interface Props {
   /** The profile that `onBack` returns to, and whether it is past its lock. */
-  current: { id: string; open: boolean };
-  onBack: () => void;
+  current?: { id: string; open: boolean };
+  onBack?: () => void;
   children?: ReactNode;
 }
 
@@ -61,7 +61,7 @@ export function ProfilePicker({ current, onBack, children }: Props): ReactElemen
   const [adding, setAdding] = useState(false);
   if (adding) return <NewProfileSteps title="Add profile" onBack={() => setAdding(false)} />;
 
-  const pick = (id: string): void => (id === current.id ? onBack() : switchToProfile(id));
+  const pick = (id: string): void => (id === current?.id ? onBack?.() : switchToProfile(id));
   return (
     <Page title="Profiles" onBack={onBack}>
       <Panel title="Who is using the app?">
@@ -71,7 +71,7 @@ export function ProfilePicker({ current, onBack, children }: Props): ReactElemen
               <MemberRow
                 key={member.profile.id}
                 member={member}
-                open={current.open && member.profile.id === current.id}
+                open={member.profile.id === current?.id && current.open}
                 onPress={() => pick(member.profile.id)}
               />
             ))

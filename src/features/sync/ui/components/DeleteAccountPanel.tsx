@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { requestAccessToAll } from '@/features/profiles/application/access';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
@@ -12,13 +11,14 @@ import { showMessage } from '@/shared/ui/snackbar';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
 import { deleteAccount } from '../../application/deleteAccount';
+import { useSyncActivity } from '../../application/syncNow';
 
 /** Stays mounted after a sign-out, which a refused deletion can cause, to say what happened. */
 export function DeleteAccountPanel({ signedIn }: { signedIn: boolean }): ReactElement {
   const db = useDb();
   const [alsoOnPhone, setAlsoOnPhone] = useState(false);
+  const explained = useSyncActivity().status === 'error';
   const remove = useAction(async () => {
-    if (alsoOnPhone && !(await requestAccessToAll(db))) return;
     const sure = await confirm({
       title: 'Delete your account?',
       message: alsoOnPhone
@@ -27,13 +27,13 @@ export function DeleteAccountPanel({ signedIn }: { signedIn: boolean }): ReactEl
       action: 'Delete',
       destructive: true,
     });
-    if (!sure) return;
-    await deleteAccount(db, { alsoOnPhone });
+    if (!sure || !(await deleteAccount(db, { alsoOnPhone }))) return;
     setAlsoOnPhone(false);
     showMessage('Your account has been deleted');
   });
 
-  if (!signedIn) return <Problem text={remove.problem} />;
+  // Once a later sync has found the account gone, an earlier doubt is no longer true.
+  if (!signedIn) return <Problem text={explained ? undefined : remove.problem} />;
   return (
     <Panel title="Delete account and data">
       <ThemedText size="detail" colour="soft">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { useCurrentDay } from '@/shared/hooks/useClock';
 import { useDb } from '@/shared/hooks/useDb';
 import { useDbQuery } from '@/shared/hooks/useDbQuery';
@@ -11,22 +12,29 @@ import { nameDay, nameMoment } from '@/shared/utils/dateWords';
 
 import { hasUnsent } from '../../application/nextRequest';
 import { syncNow, useSyncActivity } from '../../application/syncNow';
-import { syncedProfileIds, type Account } from '../../domain/account';
+import type { Account } from '../../domain/account';
 
 const STATES = {
   idle: { title: 'Up to date', icon: 'check', tone: 'green' },
-  off: { title: 'No profile syncs', icon: 'cloud-off', tone: 'grey' },
+  off: { title: 'This logbook does not sync', icon: 'cloud-off', tone: 'grey' },
+  behind: { title: 'Not up to date yet', icon: 'download-cloud', tone: 'yellow' },
   waiting: { title: 'Changes to send', icon: 'upload-cloud', tone: 'yellow' },
   syncing: { title: 'Syncing…', icon: 'refresh-cw', tone: 'blue' },
   error: { title: 'Sync failed', icon: 'cloud-off', tone: 'red' },
 } as const;
+
+function restingState(account: Account, profileId: string, unsent?: boolean): keyof typeof STATES {
+  if (!account.choices[profileId]) return 'off';
+  if (unsent) return 'waiting';
+  return account.lastSyncAt && !account.unfinished && !account.failingSince ? 'idle' : 'behind';
+}
 
 export function StatusPanel({ account }: { account: Account }): ReactElement {
   const db = useDb();
   const today = useCurrentDay();
   const activity = useSyncActivity();
   const unsent = useDbQuery(['sync', 'unsent'], hasUnsent).data;
-  const resting = syncedProfileIds(account).length === 0 ? 'off' : unsent ? 'waiting' : 'idle';
+  const resting = restingState(account, useOpenProfile().id, unsent);
   const last = account.lastSyncAt;
   return (
     <Panel title="Status">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { useDbQuery } from '@/shared/hooks/useDbQuery';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -8,6 +9,7 @@ import { Loaded } from '@/shared/ui/Loaded';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
 
+import { syncNewsFor } from '../../application/notices';
 import { signedInAccount } from '../../infrastructure/accountState';
 import { SYNC_CONFIGURED } from '../../infrastructure/settings';
 import { AccountPanel } from '../components/AccountPanel';
@@ -15,15 +17,18 @@ import { DeleteAccountPanel } from '../components/DeleteAccountPanel';
 import { ProfilesPanel } from '../components/ProfilesPanel';
 import { SignInPanel } from '../components/SignInPanel';
 import { StatusPanel } from '../components/StatusPanel';
+import { SyncNotice } from '../components/SyncNotice';
 
 function AccountSections(): ReactElement {
   const query = useDbQuery(['sync', 'account'], (db) => signedInAccount(db));
+  const news = useProfileQuery(['sync', 'news'], syncNewsFor).data;
   return (
     <Loaded query={query}>
       {(account) => (
         <>
           {account ? (
             <>
+              {news?.about === 'secondLogbook' && <SyncNotice news={news} />}
               <StatusPanel account={account} />
               <ProfilesPanel account={account} />
               <AccountPanel account={account} />

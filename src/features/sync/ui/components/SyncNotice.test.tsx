@@ -6,10 +6,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
-import { signOut } from '../../application/signIn';
+import { signOut } from '../../application/signOut';
 import { syncNow } from '../../application/syncNow';
-import { troubleFor } from '../../application/trouble';
-import { SyncTrouble } from './SyncTrouble';
+import { syncNewsFor } from '../../application/notices';
+import { SyncNotice } from './SyncNotice';
 
 const PATIENCE = { timeout: 20_000 };
 const [asha, ravi] = [aProfile(), aProfile({ name: 'Ravi' })];
@@ -23,10 +23,12 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
+const troubleFor = async (db, profile) => (await syncNewsFor(db, profile))?.about ?? null;
+
 async function troubleAfterSync(hoursLater = 0) {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + hoursLater * HOUR_MS);
   await syncNow(phone.db);
-  return troubleFor(phone.db, asha.id);
+  return troubleFor(phone.db, asha);
 }
 
 test('being offline is trouble only after a day, and until a sync works', async () => {
@@ -43,26 +45,26 @@ test('being offline is trouble only after a day, and until a sync works', async 
 test('a refusal is trouble at once, for profiles that sync, until signing out', async () => {
   jest.spyOn(cloud, 'sync').mockRejectedValue(new Refusal('Update the app.'));
   expect(await troubleAfterSync()).toBe('failing');
-  expect(await troubleFor(phone.db, ravi.id)).toBeNull();
+  expect(await troubleFor(phone.db, ravi)).toBeNull();
   await signOut(phone.db);
-  expect(await troubleFor(phone.db, asha.id)).toBeNull();
+  expect(await troubleFor(phone.db, asha)).toBeNull();
 });
 
 test('an ended session is trouble until the next sign-in', async () => {
   phone.token = 'ended';
   expect(await troubleAfterSync()).toBe('signedOut');
   await phone.signIn();
-  expect(await troubleFor(phone.db, asha.id)).toBeNull();
+  expect(await troubleFor(phone.db, asha)).toBeNull();
 });
 
 test('the notice can be put away', async () => {
   phone.token = 'ended';
   await syncNow(phone.db);
-  renderScreen(<SyncTrouble trouble={await troubleFor(phone.db, asha.id)} />, {
+  renderScreen(<SyncNotice news={await syncNewsFor(phone.db, asha)} />, {
     db: phone.db,
     profile: asha,
   });
   await screen.findByText(/this phone was signed out/, {}, PATIENCE);
   fireEvent.press(screen.getByText('Not now'));
-  await waitFor(async () => expect(await troubleFor(phone.db, asha.id)).toBeNull(), PATIENCE);
+  await waitFor(async () => expect(await troubleFor(phone.db, asha)).toBeNull(), PATIENCE);
 });
