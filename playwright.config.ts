@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { LAUNCH, PHONE } from './e2e/support/browser';
+import { LIGHT_LAUNCH, PHONE } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -10,5 +10,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: LAUNCH, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: LIGHT_LAUNCH,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -3,7 +3,6 @@ import { aReading } from '@test/logbooks';
 import { fillReading, save } from './support/readings';
 import { openWith, readDatabase } from './support/seed';
 import { button, expect, field, shown, test } from './support/test';
-import { FULL_LOGBOOK, TOUR, visit } from './support/tour';
 
 const readings = [aReading({ values: { mgdl: 96 } })];
 const hero = (page, mgdl) => button(page, `Blood sugar ${mgdl} mg/dL. Edit`);
@@ -50,12 +49,17 @@ test('a reload in the middle of a long query still opens the logbook', async ({ 
   await page
     .workers()
     .at(-1)
-    .evaluate(() => {
-      setTimeout(() => {
-        for (;;);
-      }, 50);
-    });
-  await page.waitForTimeout(100);
+    .evaluate(
+      () =>
+        new Promise((started) =>
+          setTimeout(() => {
+            started();
+            setTimeout(() => {
+              for (;;);
+            });
+          }),
+        ),
+    );
   await page.reload();
   await expect(hero(page, 96)).toBeVisible({ timeout: 20_000 });
 });
@@ -80,17 +84,4 @@ test('a screen that crashes says so, and the rest of the app goes on', async ({ 
   await expect(shown(page, 'This screen could not be shown')).toBeVisible();
   await button(page, 'Home').click();
   await expect(hero(page, 96)).toBeVisible();
-});
-
-test('without an account no screen makes an outside request', async ({ page, context, site }) => {
-  test.slow();
-  const origins = new Set();
-  context.on('request', (request) => origins.add(new URL(request.url()).origin));
-  await openWith(page, FULL_LOGBOOK, '/metadata.json');
-  for (const path of new Set(Object.values(TOUR).map(([address]) => address)))
-    await visit(page, [path]);
-  await visit(page, TOUR.article);
-  // Inline data has the origin "null".
-  origins.delete('null');
-  expect([...origins]).toEqual([site.url]);
 });

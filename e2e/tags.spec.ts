@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { aProfile, aReading, daysAgo } from '@test/logbooks';
 
+import { axeViolations } from './support/access';
 import { logReading } from './support/readings';
 import { openWith } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
@@ -114,12 +113,7 @@ test('the sheets and the selection pass the accessibility checks', async ({ page
   await openWith(page, { readings }, '/history');
   async function passes(sign) {
     await expect(sign).toBeVisible();
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
-      .analyze();
-    expect(
-      violations.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`),
-    ).toEqual([]);
+    expect(await axeViolations(page, { runOnly: ['wcag2a', 'wcag2aa', 'wcag22aa'] })).toEqual([]);
   }
 
   await field(page, 'Search notes and tags').fill('no');

@@ -1,6 +1,27 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 
+import { atRest } from './activity';
 import { expect } from './test';
+
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+const GRAVE = ['serious', 'critical'];
+// Rows are named by their title alone, without the words beneath it, which this rule does not allow.
+const RULES = { 'label-content-name-mismatch': { enabled: false } };
+
+/** What axe finds wrong with the page, once that is at rest. `options` are those of `axe.run`. */
+export async function axeViolations(page, options = {}) {
+  await atRest(page);
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
+  return page.evaluate(async (given) => {
+    const { violations } = await window.axe.run({ ...given, resultTypes: ['violations'] });
+    return violations.map(({ id, impact, nodes: [{ html, failureSummary }] }) => ({
+      id,
+      impact,
+      html: html.slice(0, 200),
+      failureSummary,
+    }));
+  }, options);
+}
 
 /** Text that is cut off or runs past the edge of the screen. */
 function findClippedText() {
@@ -46,12 +67,9 @@ export async function checkAccess(page, name: string) {
 
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(300);
+    const violations = await axeViolations(page, { rules: RULES });
+    const grave = violations.filter(({ impact }) => GRAVE.includes(impact));
     await picture(colorScheme);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    const grave = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
     expect.soft(grave, `${name}, ${colorScheme}`).toEqual([]);
   }
 
@@ -60,7 +78,7 @@ export async function checkAccess(page, name: string) {
     page.evaluate((value) => (document.documentElement.style.fontSize = value), percent);
   await page.setViewportSize({ width: 320, height: 844 });
   await setTextSize('200%');
-  await page.waitForTimeout(400);
+  await atRest(page);
   await picture('large');
   expect.soft(await page.evaluate(findClippedText), `${name}, large text`).toEqual([]);
   await setTextSize('');

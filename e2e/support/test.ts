@@ -1,5 +1,6 @@
 import { expect, test as base } from '@playwright/test';
 
+import { watchActivity } from './activity';
 import { serveBuild } from './site';
 
 export const test = base.extend({
@@ -12,6 +13,10 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ site }, provide) => provide(site.url),
+  context: async ({ context }, provide) => {
+    await context.addInitScript(watchActivity);
+    await provide(context);
+  },
   page: async ({ page }, provide) => {
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));

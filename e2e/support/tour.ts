@@ -2,6 +2,7 @@ import { aProfile, aReading, randomReadings } from '@test/logbooks';
 import { randomMedicines, withMedicines } from '@test/medicines';
 import { localDay } from '@/shared/utils/days';
 
+import { atRest } from './activity';
 import { fillReading } from './readings';
 import { button, choice, expect, field, shown } from './test';
 
@@ -94,8 +95,7 @@ export async function settle(page) {
   await page.getByRole('heading').first().waitFor();
   // A long list keeps a spinner at its foot, out of sight.
   await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
-  await page.evaluate(() => document.fonts.ready);
-  await page.waitForTimeout(400);
+  await atRest(page);
 }
 
 export async function visit(page, [path, act]) {
