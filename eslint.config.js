@@ -35,6 +35,11 @@ const ALIAS = {
   regex: '^(\\.\\./)+(features|shared|app)/',
   message: 'Use the @/ alias between folders.',
 };
+const ONE_TOUCHABLE = {
+  regex: '^react-native$',
+  importNamePattern: '^(Pressable|Touchable.*|Button)$',
+  message: 'Use Touchable or TapArea, which guard against double taps.',
+};
 const PURITY = {
   regex:
     '^(react|expo|@expo|@react|kysely|zustand|@tanstack|@/shared/(db|ui|hooks|files|clock/(phone|system)))|/(application|infrastructure|ui)/',
@@ -97,9 +102,10 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: ZONES }],
-      'no-restricted-imports': ['error', { patterns: [ALIAS] }],
+      'no-restricted-imports': ['error', { patterns: [ALIAS, ONE_TOUCHABLE] }],
     },
   },
+  { files: ['src/shared/ui/Touchable.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['src/features/*/domain/**'],
     ignores: TESTS,

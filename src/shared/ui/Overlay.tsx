@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FieldScroll } from './FieldScroll';
@@ -7,6 +7,7 @@ import { KeyboardSafe, PinnedFooter } from './KeyboardSafe';
 import { RoundButton } from './RoundButton';
 import { ThemeScope } from './theme/ThemeScope';
 import { ThemedText } from './ThemedText';
+import { TapArea } from './Touchable';
 
 export interface OverlayProps {
   title: string;
@@ -49,12 +50,7 @@ export function Overlay({ title, onClose, footer, children }: OverlayProps): Rea
                 </FieldScroll>
                 <PinnedFooter>{footer}</PinnedFooter>
               </View>
-              <Pressable
-                accessible={false}
-                tabIndex={-1}
-                onPress={onClose}
-                className="absolute inset-0"
-              />
+              <TapArea onPress={onClose} className="absolute inset-0" />
             </View>
           </KeyboardSafe>
         </View>

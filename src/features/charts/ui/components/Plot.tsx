@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import {
   LineChart,
   type LineChartDotRenderProps,
@@ -14,6 +14,7 @@ import type { Scale } from '@/features/readings/domain/scale';
 import { FONTS, TEXT_SIZES } from '@/shared/ui/theme/tokens';
 import { useTextScale } from '@/shared/ui/theme/useTextScale';
 import { usePalette } from '@/shared/ui/theme/useTheme';
+import { TapArea } from '@/shared/ui/Touchable';
 
 import { levelLabel, shadedRanges, spacedTicks, valueAxis, type Tick } from '../../domain/axes';
 import { dotsOf, namedOffScale, nearestDot, type Dot } from '../../domain/dots';
@@ -187,13 +188,7 @@ function SizedPlot({
         }}
       />
       {/* Keyboards and screen readers reach the same points through the buttons underneath. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        testID="plot-taps"
-        onPress={pickNearest}
-        className="absolute inset-0"
-      />
+      <TapArea testID="plot-taps" onPress={pickNearest} className="absolute inset-0" />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Reading } from '@/features/readings/domain/reading';
 import { ThemedText } from '@/shared/ui/ThemedText';
-import { Touchable } from '@/shared/ui/Touchable';
+import { TapArea, Touchable } from '@/shared/ui/Touchable';
 
 import { markMatches } from '../../domain/marks';
 
@@ -42,7 +42,7 @@ export function Annotations({ reading, words, onPress, onTagPress }: Props): Rea
   const Tag = onTagPress ? Touchable : View;
   return (
     // The row's own button serves screen readers and keyboards; this only widens it for a finger.
-    <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
+    <TapArea onPress={onPress}>
       {reading.note ? (
         // A search shows the whole note, since the match may be at its end.
         <ThemedText size="detail" numberOfLines={words.length > 0 ? undefined : NOTE_LINES}>
@@ -69,6 +69,6 @@ export function Annotations({ reading, words, onPress, onTagPress }: Props): Rea
           ))}
         </View>
       )}
-    </Pressable>
+    </TapArea>
   );
 }
