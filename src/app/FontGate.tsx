@@ -3,7 +3,6 @@ import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { ICON_FONT } from '@/shared/ui/Icon';
 import { FONTS } from '@/shared/ui/theme/tokens';
@@ -17,6 +16,5 @@ const FONT_FILES = {
 
 export function FontGate({ children }: { children: ReactNode }): ReactNode {
   const [loaded, error] = useFonts(FONT_FILES);
-  // A browser swaps a font in when it arrives; a phone does not.
-  return loaded || error || Platform.OS === 'web' ? children : null;
+  return loaded || error ? children : null;
 }

@@ -41,8 +41,7 @@ async function withWeek(
   return { reading, week: await summarise(db, profile, reading.type, filter) };
 }
 
-/** All of Home is read together and drawn at once, so no card moves under a finger. */
-export async function loadHome(db: Db, profile: Profile, today: Day): Promise<HomeContents> {
+async function readHome(db: Db, profile: Profile, today: Day): Promise<HomeContents> {
   const [first, ...others] = await latestReadings(db, profile.id);
   return {
     hero: first && (await withWeek(db, profile, first, today)),
@@ -55,3 +54,10 @@ export async function loadHome(db: Db, profile: Profile, today: Day): Promise<Ho
     unbackedSince: await backupDueSince(db, profile.id, today),
   };
 }
+
+/**
+ * All of Home is drawn at once, so no card moves under a finger. It is read in one turn on the
+ * connection, so neither a write nor the background work of start-up comes in between.
+ */
+export const loadHome = (db: Db, profile: Profile, today: Day): Promise<HomeContents> =>
+  db.connection().execute((held) => readHome(held, profile, today));
