@@ -47,9 +47,9 @@ test('Merge leaves a deleted reading deleted, and says so', async ({ page }) => 
   await backUpThenDelete(page);
   await button(page, 'Merge').click();
   await expect(
-    shown(page, 'Backup restored: 1 record left deleted. Replace brings back'),
+    shown(page, 'Nothing was restored: 1 record left deleted. Replace brings back'),
   ).toBeVisible();
-  await button(page, 'Back').click();
+  await page.goto('/');
   await expect(shown(page, 'No readings yet')).toBeVisible();
 });
 

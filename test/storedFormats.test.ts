@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { prepareRestore, restoreBackup } from '@/features/backup/application/restoreBackup';
-import { readBackup } from '@/features/backup/domain/readBackup';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { latestReadings, pageOfReadings } from '@/features/readings/infrastructure/readingQueries';
 import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { connect } from '@/features/records/infrastructure/connect';
 
+import { readBackupText } from './backups';
 import { testLogbook } from './database';
 import { openInMemory } from './stand-ins/expo-sqlite';
 
@@ -46,6 +46,6 @@ test('a version 1 database opens whole', async () => {
 
 test('a version 1 backup restores whole', async () => {
   const { db } = await testLogbook({ profiles: [] });
-  await restoreBackup(db, await prepareRestore(db, await readBackup(backupText)), 'replace');
+  await restoreBackup(db, await prepareRestore(db, await readBackupText(backupText)), 'replace');
   await expectWhole(db);
 });

@@ -5,7 +5,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { backupDueSince } from '@/features/backup/application/backupDue';
 import { prepareRestore, restoreBackup } from '@/features/backup/application/restoreBackup';
 import { findLastReplace, undoReplace } from '@/features/backup/application/undoReplace';
-import { readBackup } from '@/features/backup/domain/readBackup';
 import { linkedProfile, readLink } from '@/features/health/application/linkState';
 import { lastImport, undoImport } from '@/features/import/application/importReadings';
 import { answerReminder } from '@/features/medicines/application/answerDose';
@@ -33,6 +32,7 @@ import { connect } from '@/features/records/infrastructure/connect';
 import { useThemeChoice } from '@/shared/ui/theme/useTheme';
 import { changedFields } from '@/shared/utils/canonicalJson';
 
+import { readBackupText } from './backups';
 import { setNow, travelTo } from './clock';
 import { testLogbook } from './database';
 import { figuresOf, householdFigures } from './householdFigures';
@@ -81,7 +81,7 @@ test.each(['merge', 'replace'])(
   'the backup gives a new phone the same figures by %s',
   async (mode) => {
     const { db } = await testLogbook({ profiles: [] });
-    const backup = await readBackup(String(fixture('backup.json')));
+    const backup = await readBackupText(String(fixture('backup.json')));
     await restoreBackup(db, await prepareRestore(db, backup), mode);
     await expectReleasedFigures(db);
     expect((await listMembers(db)).map(isLocked)).toEqual([false, true, false]);
@@ -188,7 +188,7 @@ describe('the phone', () => {
       .filter(({ deleted, profileId }) => deleted && profileId === asha.id)
       .map(({ id }) => ({ ...older, id }));
     expect(file.readings).toHaveLength(2);
-    const backup = await readBackup(JSON.stringify({ ...file, medicines: [], doseEvents: [] }));
+    const backup = await readBackupText(JSON.stringify({ ...file, medicines: [], doseEvents: [] }));
     await restoreBackup(db, await prepareRestore(db, backup), 'merge');
     await expectReleasedFigures(db);
   });

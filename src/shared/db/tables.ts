@@ -99,6 +99,15 @@ interface LocalState {
   value: Json;
 }
 
+/** How far a profile's last backup reached, whatever the clock said. A trigger keeps it up. */
+interface BackupMarks {
+  profileId: string;
+  /** The readings up to this `rowKey` are in the backup. */
+  newestRow: number;
+  /** No reading that was added since is from an earlier day. Null while none was added. */
+  unbackedSince: string | null;
+}
+
 export interface Tables {
   profiles: Profiles;
   readings: Readings;
@@ -108,6 +117,7 @@ export interface Tables {
   doseEvents: DoseEvents;
   deletions: Deletions;
   localState: LocalState;
+  backupMarks: BackupMarks;
 }
 
 export type Db = Kysely<Tables>;

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { FILE_TYPES, fileName } from './outgoingFile';
+import { FILE_TYPES, fileName, type TextType, type WriteText } from './outgoingFile';
 
 const A4 = { width: 595, height: 842 };
 const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
@@ -25,17 +25,26 @@ function freshFile(name: string): File {
   return new File(folder, name);
 }
 
-/** Opens the share sheet on a file made of these pieces of text. */
-export async function shareText(
-  title: string,
-  type: 'csv' | 'json',
-  pieces: readonly string[],
-): Promise<void> {
+/** Opens the share sheet on the text that `write` appends. No more than a piece is in memory. */
+export async function shareWritten(title: string, type: TextType, write: WriteText): Promise<void> {
   const file = freshFile(fileName(title, type));
-  file.create();
-  for (const piece of pieces) file.write(piece, { append: true });
+  try {
+    file.create();
+    await write((piece) => file.write(piece, { append: true }));
+  } catch (error) {
+    // Half a file may be what fills the storage.
+    removeSharedFiles();
+    throw error;
+  }
   await shareAsync(file.uri, FILE_TYPES[type]);
 }
+
+export const shareText = (
+  title: string,
+  type: TextType,
+  pieces: readonly string[],
+): Promise<void> =>
+  shareWritten(title, type, async (append) => pieces.forEach((piece) => append(piece)));
 
 export async function sharePdf(title: string, html: string): Promise<void> {
   const { uri } = await printToFileAsync({ html, ...A4, margins: MARGINS });

@@ -1,4 +1,4 @@
-import { FILE_TYPES, fileName } from './outgoingFile';
+import { FILE_TYPES, fileName, type TextType, type WriteText } from './outgoingFile';
 
 let removeLast: (() => void) | undefined;
 
@@ -7,19 +7,24 @@ export function removeSharedFiles(): void {
   removeLast = undefined;
 }
 
-/** Downloads a file made of these pieces of text. */
-export async function shareText(
-  title: string,
-  type: 'csv' | 'json',
-  pieces: readonly string[],
-): Promise<void> {
+/** Downloads the text that `write` appends. A blob is kept outside the page's own memory. */
+export async function shareWritten(title: string, type: TextType, write: WriteText): Promise<void> {
   removeSharedFiles();
+  const pieces: Blob[] = [];
+  await write((piece) => pieces.push(new Blob([piece])));
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([...pieces], { type: FILE_TYPES[type].mimeType }));
+  link.href = URL.createObjectURL(new Blob(pieces, { type: FILE_TYPES[type].mimeType }));
   link.download = fileName(title, type);
   link.click();
   removeLast = () => URL.revokeObjectURL(link.href);
 }
+
+export const shareText = (
+  title: string,
+  type: TextType,
+  pieces: readonly string[],
+): Promise<void> =>
+  shareWritten(title, type, async (append) => pieces.forEach((piece) => append(piece)));
 
 /** Opens the print dialog on this document; expo-print would print the app's own page. */
 export async function sharePdf(title: string, html: string): Promise<void> {

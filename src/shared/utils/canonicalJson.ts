@@ -7,7 +7,18 @@ export function canonicalJson(value: unknown): string | undefined {
   );
 }
 
-export const sameData = (a: unknown, b: unknown): boolean => canonicalJson(a) === canonicalJson(b);
+/** Whether two values of plain data are equal. A field that is `undefined` counts as absent. */
+export function sameData(a: unknown, b: unknown): boolean {
+  if (Object.is(a, b)) return true;
+  if (!a || !b || typeof a !== 'object' || typeof b !== 'object') return a === b;
+  if (Array.isArray(a) !== Array.isArray(b)) return false;
+  const [ofA, ofB] = [a, b] as [Record<string, unknown>, Record<string, unknown>];
+  for (const key in ofA) {
+    if (!sameData(ofA[key], Object.hasOwn(ofB, key) ? ofB[key] : undefined)) return false;
+  }
+  for (const key in ofB) if (ofB[key] !== undefined && !Object.hasOwn(ofA, key)) return false;
+  return true;
+}
 
 /** The fields of `edited` that differ from `opened`, with `undefined` for one that was cleared. */
 export function changedFields<Fields extends object>(

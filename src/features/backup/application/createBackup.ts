@@ -1,64 +1,86 @@
 import { hasPin } from '@/features/profiles/application/access';
 import type { Profile } from '@/features/profiles/domain/profile';
-import { FORMAT, type RecordOf } from '@/features/records/domain/kinds';
+import { forEachKind, FORMAT, type RecordOf } from '@/features/records/domain/kinds';
 import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { commit } from '@/shared/db/commit';
-import type { Db } from '@/shared/db/tables';
-import { refuseIfTooLarge } from '@/shared/files/fileLimit';
-import { shareText } from '@/shared/files/shareFile';
+import type { Db, Trx } from '@/shared/db/tables';
+import { shareWritten } from '@/shared/files/shareFile';
 import { RECORD_KINDS } from '@/shared/records/record';
 import type { OnProgress } from '@/shared/utils/batches';
 import { localDay } from '@/shared/utils/days';
+import { explainError, Refusal } from '@/shared/utils/errors';
 
-import { countRecords, lastBackupDay } from '../infrastructure/backupQueries';
+import { sizeFault, totalOf } from '../domain/limits';
+import {
+  countRecords,
+  lastBackupDay,
+  markBackedUp,
+  newestReadingRow,
+} from '../infrastructure/backupQueries';
 import { permittedOf } from './permitted';
 
-/** The file's text in pieces, one record a line. One transaction makes it a true snapshot. */
-function writeBackup(
-  db: Db,
+/** Writes one record a line. */
+async function writeBackup(
+  trx: Trx,
   profileIds: readonly string[],
+  append: (piece: string) => void,
   onProgress?: OnProgress,
-): Promise<string[]> {
-  return db.transaction().execute(async (trx) => {
-    const total = await countRecords(trx, profileIds);
-    const pieces = [`{"version":${FORMAT},"exportedAt":"${new Date().toISOString()}"`];
-    let done = 0;
-    let bytes = 0;
-    for (const kind of RECORD_KINDS) {
-      pieces.push(`,\n"${kind}":[`);
-      let separator = '\n';
-      for (const id of profileIds) {
-        // Sync can clear the flag while this phone keeps its PIN.
-        const lock = kind === 'profiles' && (await hasPin(id)) ? { locked: true } : {};
-        await RECORD_TABLES[kind].eachBatch(trx, id, (records: RecordOf[]) => {
-          const piece =
-            separator + records.map((record) => JSON.stringify({ ...record, ...lock })).join(',\n');
-          // A backup that could not be restored would be worse than none.
-          refuseIfTooLarge((bytes += new TextEncoder().encode(piece).length));
-          pieces.push(piece);
-          separator = ',\n';
-          onProgress?.((done += records.length), total);
-        });
-      }
-      pieces.push(']');
+): Promise<void> {
+  const total = await countRecords(trx, profileIds);
+  const sizes = forEachKind(() => ({ count: 0, bytes: 0 }));
+  append(`{"version":${FORMAT},"exportedAt":"${new Date().toISOString()}"`);
+  for (const kind of RECORD_KINDS) {
+    append(`,\n"${kind}":[`);
+    const size = sizes[kind];
+    for (const id of profileIds) {
+      // Sync can clear the flag while this phone keeps its PIN.
+      const lock = kind === 'profiles' && (await hasPin(id)) ? { locked: true } : {};
+      await RECORD_TABLES[kind].eachBatch(trx, id, (records: RecordOf[]) => {
+        const lines = records.map((record) => JSON.stringify({ ...record, ...lock }));
+        const piece = `${size.count > 0 ? ',' : ''}\n${lines.join(',\n')}`;
+        size.count += records.length;
+        size.bytes += new TextEncoder().encode(piece).length;
+        // A backup that could not be restored would be worse than none.
+        const fault = sizeFault(sizes);
+        if (fault) throw new Refusal(fault);
+        append(piece);
+        onProgress?.(totalOf(Object.values(sizes)).count, total);
+      });
     }
-    return [...pieces, '}\n'];
-  });
+    append(']');
+  }
+  append('}\n');
 }
 
-/** Gives the profiles that the file holds. A locked one whose PIN is not given is left out. */
+export interface CreatedBackup {
+  /** The profiles that the file holds. A locked one whose PIN is not given is left out. */
+  profiles: Profile[];
+  /** Why the backup could not be noted as the last one. The file is whole all the same. */
+  unnoted?: string;
+}
+
 export async function createBackup(
   db: Db,
   wanted: readonly Profile[],
   onProgress?: OnProgress,
-): Promise<Profile[]> {
+): Promise<CreatedBackup> {
   const profiles = await permittedOf(wanted);
-  if (profiles.length === 0) return [];
+  if (profiles.length === 0) return { profiles };
   const ids = profiles.map(({ id }) => id);
   const today = localDay();
-  await shareText(`logbook-backup-${today}`, 'json', await writeBackup(db, ids, onProgress));
-  await commit(db, async (trx) => {
-    for (const id of ids) await lastBackupDay.write(trx, today, id);
-  });
-  return profiles;
+  let newestRow = 0;
+  await shareWritten(`logbook-backup-${today}`, 'json', (append) =>
+    // One transaction makes the file a true snapshot.
+    db.transaction().execute(async (trx) => {
+      newestRow = await newestReadingRow(trx);
+      await writeBackup(trx, ids, append, onProgress);
+    }),
+  );
+  const unnoted = await commit(db, async (trx) => {
+    for (const id of ids) {
+      await lastBackupDay.write(trx, today, id);
+      await markBackedUp(trx, id, newestRow);
+    }
+  }).then(() => undefined, explainError);
+  return { profiles, unnoted };
 }

@@ -1,3 +1,4 @@
+import type { Profile } from '@/features/profiles/domain/profile';
 import {
   medicineOf,
   mergeRecords,
@@ -14,46 +15,45 @@ import {
   RECORD_KINDS,
   type RecordKind,
 } from '@/shared/records/record';
-import { batchesOf } from '@/shared/utils/batches';
+import type { OnProgress } from '@/shared/utils/batches';
 import { sameData } from '@/shared/utils/canonicalJson';
 
-import { InvalidBackup, liveSizeOf, sizeOf, type Logbook } from '../domain/backup';
-import { countChange, type Change, type RestoreMode, type ChangeCounts } from '../domain/changes';
+import { InvalidBackup, liveSizeOf, type Backup } from '../domain/backup';
+import {
+  countChange,
+  noChanges,
+  type Change,
+  type ChangeCounts,
+  type RestoreMode,
+} from '../domain/changes';
+import { eachBatchOfIds } from '../infrastructure/backupQueries';
 
 interface Planning {
   mode: RestoreMode;
-  counts: ChangeCounts;
   /** Gets the changes a batch at a time, in an order that is safe to write. */
   take?: <Kind extends RecordKind>(kind: Kind, changes: Change<Kind>[]) => Promise<void>;
-  /** Gets the number of the file's records that have just been dealt with. */
-  advance: (count: number) => void;
+  onProgress?: OnProgress;
 }
 
-/** Works out what a restore does to one profile. The preview and the restore itself both use it. */
-export async function planRestore(db: Db, logbook: Logbook, planning: Planning): Promise<void> {
-  const { mode, counts } = planning;
-  const { id } = logbook.profile;
-  const here = (await RECORD_TABLES.profiles.find(db, [id])).get(id);
-  // The lock of a profile that is already here belongs to this phone.
-  const profile = isLive(here) ? { ...logbook.profile, locked: here.locked } : logbook.profile;
-  const records = { ...logbook.records, profiles: [profile] };
+const CHILD_KINDS = RECORD_KINDS.filter((kind) => kind !== 'profiles');
+
+/** Works out what restoring the backup's `logbooks` does. The preview and the restore both use it. */
+export async function planRestore(
+  db: Db,
+  backup: Backup,
+  { mode, ...planning }: Planning,
+): Promise<ChangeCounts> {
+  const counts = noChanges();
+  const profileIds = backup.logbooks.map(({ profile }) => profile.id);
+  const known = await RECORD_TABLES.profiles.find(db, profileIds);
+  const restored = new Set<string>();
   const deletedMedicines = new Set<string | undefined>();
   const returningMedicines = new Set<string | undefined>();
 
-  async function take<Kind extends RecordKind>(kind: Kind, changes: Change<Kind>[]): Promise<void> {
+  async function take<Kind extends RecordKind>(kind: Kind, all: Change<Kind>[]): Promise<void> {
+    const changes = all.filter(({ before, after }) => !sameData(before, after));
     for (const change of changes) countChange(counts, change);
     if (changes.length > 0) await planning.take?.(kind, changes);
-  }
-
-  function removeUnless(kind: RecordKind, stays: (record: RecordOf) => boolean): Promise<void> {
-    return RECORD_TABLES[kind].eachBatch(db, id, (batch: RecordOf[]) =>
-      take(
-        kind,
-        batch.flatMap((before) =>
-          before.deleted || stays(before) ? [] : { before, after: markDeleted(before) },
-        ),
-      ),
-    );
   }
 
   function settle<Kind extends RecordKind>(
@@ -61,11 +61,35 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
     local: RecordOf<Kind> | undefined,
     filed: RecordOf<Kind>,
   ): RecordOf<Kind> {
+    if (local && sameData(local, filed)) return local;
     // Newer answers outlive a Replace, or this morning's dose would be asked for again.
     const answered = kind === 'doseEvents' && local && !returningMedicines.has(medicineOf(filed));
-    if (mode === 'replace' && here && !answered)
+    if (mode === 'replace' && known.has(ownerOf(filed)) && !answered)
       return asFreshEdit(STORED_KINDS[kind].parts, local, filed);
     return local ? mergeRecords(kind, local, filed) : filed;
+  }
+
+  function settleProfile(filed: Profile): Change<'profiles'> {
+    const before = known.get(filed.id);
+    // The lock of a profile that is already here belongs to this phone.
+    const wanted = isLive(before) ? { ...filed, locked: before.locked } : filed;
+    return { before, after: settle('profiles', before, wanted) };
+  }
+
+  /** A dose answer goes only with its medicine. */
+  async function removeUnfiled(kind: RecordKind, profileId: string): Promise<void> {
+    const byMedicine = STORED_KINDS[kind].parents.some((link) => link.kind === 'medicines');
+    const stays = (key: string): boolean =>
+      byMedicine ? backup.holdsLiveMedicine(key) : backup.holds(kind, key);
+    await eachBatchOfIds(db, kind, profileId, byMedicine ? 'medicineId' : 'id', async (rows) => {
+      const ids = rows.flatMap(([id, key]) => (stays(key) ? [] : id));
+      if (ids.length === 0) return;
+      const unfiled: RecordOf[] = [...(await RECORD_TABLES[kind].find(db, ids)).values()];
+      await take(
+        kind,
+        unfiled.filter(isLive).map((before) => ({ before, after: markDeleted(before) })),
+      );
+    });
   }
 
   async function settleBatch<Kind extends RecordKind>(
@@ -79,39 +103,43 @@ export async function planRestore(db: Db, logbook: Logbook, planning: Planning):
     const changes: Change<Kind>[] = [];
     for (const filed of batch) {
       const before = locals.get(filed.id);
-      if (before && ownerOf(before) !== id) {
+      if (before && ownerOf(before) !== ownerOf(filed)) {
         throw new InvalidBackup('It holds a record of another profile on this phone.');
       }
       if (deletedMedicines.has(medicineOf(filed))) {
         counts.leftDeleted += 1;
         continue;
       }
-      const after = before && sameData(before, filed) ? before : settle(kind, before, filed);
+      const after = settle(kind, before, filed);
       if (kind === 'medicines' && after.deleted) deletedMedicines.add(filed.id);
-      if (kind === 'medicines' && before?.deleted !== false) returningMedicines.add(filed.id);
+      if (kind === 'medicines' && !isLive(before)) returningMedicines.add(filed.id);
       if (after.deleted && !filed.deleted) counts.leftDeleted += 1;
-      if (after !== before && !(before && sameData(before, after))) changes.push({ before, after });
+      changes.push({ before, after });
     }
     await take(kind, changes);
-    planning.advance(batch.length);
   }
 
-  if (settle('profiles', here, profile).deleted) {
-    counts.leftDeleted += liveSizeOf(logbook);
-    planning.advance(sizeOf(logbook));
-    return;
-  }
-  if (mode === 'replace' && isLive(here)) {
-    const idsOf = (list: RecordOf[]): Set<string | undefined> =>
-      new Set(list.map((record) => record.id));
-    const keptMedicines = idsOf(records.medicines.filter(isLive));
-    await removeUnless('doseEvents', (dose) => keptMedicines.has(medicineOf(dose)));
-    for (const kind of RECORD_KINDS.filter((each) => STORED_KINDS[each].parents.length === 1)) {
-      const filed = idsOf(records[kind]);
-      await removeUnless(kind, (record) => filed.has(record.id));
+  for (const logbook of backup.logbooks) {
+    const change = settleProfile(logbook.profile);
+    if (change.after.deleted) {
+      counts.leftDeleted += liveSizeOf(logbook);
+      continue;
     }
+    restored.add(change.after.id);
+    await take('profiles', [change]);
+    if (mode !== 'replace' || !isLive(change.before)) continue;
+    // Children first, or they would go with their parent and be missing from the copy for Undo.
+    for (const kind of [...CHILD_KINDS].reverse()) await removeUnfiled(kind, change.after.id);
   }
-  for (const kind of RECORD_KINDS) {
-    for (const batch of batchesOf<RecordOf>(records[kind])) await settleBatch(kind, batch);
+  let done = profileIds.length;
+  for (const kind of restored.size > 0 ? CHILD_KINDS : []) {
+    await backup.eachBatch(kind, async (batch: RecordOf[]) => {
+      await settleBatch(
+        kind,
+        batch.filter((record) => restored.has(ownerOf(record))),
+      );
+      planning.onProgress?.((done += batch.length), backup.size);
+    });
   }
+  return counts;
 }

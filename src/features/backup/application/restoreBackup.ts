@@ -1,16 +1,22 @@
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
+import { mergeRecords, type RecordOf } from '@/features/records/domain/kinds';
 import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { commit } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
-import { markDeleted } from '@/shared/records/record';
+import { isLive, ownerOf } from '@/shared/records/record';
 import type { OnProgress } from '@/shared/utils/batches';
 import { localDay } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
-import { liveSizeOf, sizeOf, type Backup, type Logbook } from '../domain/backup';
-import { noChanges, type RestoreMode, type ChangeCounts } from '../domain/changes';
-import { lastBackupDay } from '../infrastructure/backupQueries';
-import { addToCopy, discardCopy } from '../infrastructure/replaceCopy';
+import { liveSizeOf, type Backup, type Logbook } from '../domain/backup';
+import type { ChangeCounts, RestoreMode } from '../domain/changes';
+import {
+  firstUnbackedDay,
+  lastBackupDay,
+  markBackedUp,
+  newestReadingRow,
+} from '../infrastructure/backupQueries';
+import { copyMadeAt, startCopy } from '../infrastructure/replaceCopy';
 import { permittedOf } from './permitted';
 import { planRestore } from './planRestore';
 
@@ -20,18 +26,15 @@ export interface PreparedRestore extends Backup {
   leftOut: string[];
   /** The file's profiles that are not on this phone. */
   absentIds: string[];
+  /** Those of them that were deleted after the file last changed them, which Merge leaves deleted. */
+  deletedIds: string[];
   /** What Replace would do, if any of the profiles is already here. */
   replacing?: ChangeCounts;
+  /** Whether one of those profiles can still undo an earlier Replace. */
+  hasUndo: boolean;
 }
 
-function progressOver(
-  logbooks: readonly Logbook[],
-  onProgress?: OnProgress,
-): (count: number) => void {
-  const total = logbooks.reduce((sum, logbook) => sum + sizeOf(logbook), 0);
-  let done = 0;
-  return (count) => onProgress?.((done += count), total);
-}
+const idOf = ({ profile }: Logbook): string => profile.id;
 
 /** Asks for the PIN of each locked profile that the file would touch. It changes nothing. */
 export async function prepareRestore(
@@ -39,68 +42,81 @@ export async function prepareRestore(
   backup: Backup,
   onProgress?: OnProgress,
 ): Promise<PreparedRestore> {
-  const filed = new Set(backup.logbooks.map(({ profile }) => profile.id));
-  const here = (await listProfiles(db)).filter(({ id }) => filed.has(id));
+  const filed = backup.logbooks.map(idOf);
+  const here = (await listProfiles(db)).filter(({ id }) => filed.includes(id));
   const permitted = await permittedOf(here);
   const refused = here.filter((profile) => !permitted.includes(profile));
   const isAmong = (profiles: { id: string }[], logbook: Logbook): boolean =>
-    profiles.some(({ id }) => id === logbook.profile.id);
+    profiles.some(({ id }) => id === idOf(logbook));
 
   const logbooks = backup.logbooks.filter((logbook) => !isAmong(refused, logbook));
   if (logbooks.length === 0) throw new Refusal('A locked profile is restored only with its PIN.');
 
   const replaced = logbooks.filter((logbook) => isAmong(permitted, logbook));
-  const counts = noChanges();
-  const advance = progressOver(replaced, onProgress);
-  for (const logbook of replaced)
-    await planRestore(db, logbook, { mode: 'replace', counts, advance });
   const absent = logbooks.filter((logbook) => !replaced.includes(logbook));
+  const counts = await planRestore(
+    db,
+    { ...backup, logbooks: replaced },
+    { mode: 'replace', onProgress },
+  );
   for (const logbook of absent) counts.added += liveSizeOf(logbook);
+  const markers = await RECORD_TABLES.profiles.find(db, absent.map(idOf));
+  const copies = await Promise.all(replaced.map((logbook) => copyMadeAt(db, idOf(logbook))));
   return {
     ...backup,
     logbooks,
     leftOut: refused.map(({ name }) => name),
-    absentIds: absent.map(({ profile }) => profile.id),
+    absentIds: absent.map(idOf),
+    deletedIds: absent.filter((logbook) => staysDeleted(logbook, markers)).map(idOf),
     replacing: replaced.length > 0 ? counts : undefined,
+    hasUndo: copies.some(Boolean),
   };
+}
+
+function staysDeleted({ profile }: Logbook, markers: Map<string, RecordOf<'profiles'>>): boolean {
+  const marker = markers.get(profile.id);
+  return marker !== undefined && mergeRecords('profiles', marker, profile).deleted;
 }
 
 /** All of it happens, the copy for Undo included, or none of it. */
 export function restoreBackup(
   db: Db,
-  { logbooks, exportedAt }: PreparedRestore,
+  backup: Backup,
   mode: RestoreMode,
   onProgress?: OnProgress,
 ): Promise<ChangeCounts> {
   return commit(db, async (trx) => {
     const existing = new Set((await listProfiles(trx)).map(({ id }) => id));
-    if (mode === 'replace') for (const id of existing) await discardCopy(trx, id);
+    // After a Merge, readings that only this phone had are still in no file.
+    const uncovered = new Set<string>();
+    for (const id of mode === 'merge' ? existing : []) {
+      if (await firstUnbackedDay(trx, id)) uncovered.add(id);
+    }
 
-    const counts = noChanges();
-    const advance = progressOver(logbooks, onProgress);
-    for (const logbook of logbooks) {
-      const { id } = logbook.profile;
-      await planRestore(trx, logbook, {
-        mode,
-        counts,
-        advance,
-        async take(kind, changes) {
-          await RECORD_TABLES[kind].put(
-            trx,
-            changes.map(({ after }) => after),
-          );
-          if (!existing.has(id)) {
-            if (kind === 'profiles')
-              await lastBackupDay.write(trx, localDay(Date.parse(exportedAt)), id);
-          } else if (mode === 'replace') {
-            const copies = changes.map(({ before, after }) => ({
-              before: before ?? (after.deleted ? after : markDeleted(after)),
-              replacedAt: after.updatedAt,
-            }));
-            await addToCopy(trx, id, kind, copies);
-          }
-        },
-      });
+    const addToCopy = startCopy(trx);
+    const counts = await planRestore(trx, backup, {
+      mode,
+      onProgress,
+      async take(kind, changes) {
+        await RECORD_TABLES[kind].put(
+          trx,
+          changes.map(({ after }) => after),
+        );
+        if (mode === 'merge') return;
+        await addToCopy(
+          kind,
+          changes.filter(
+            ({ before, after }) => existing.has(ownerOf(after)) && [before, after].some(isLive),
+          ),
+        );
+      },
+    });
+
+    const filed = backup.logbooks.map(idOf);
+    for (const { id } of (await listProfiles(trx)).filter((each) => filed.includes(each.id))) {
+      if (!uncovered.has(id)) await markBackedUp(trx, id, await newestReadingRow(trx));
+      if (existing.has(id)) continue;
+      await lastBackupDay.write(trx, localDay(Date.parse(backup.exportedAt)), id);
     }
     return counts;
   });

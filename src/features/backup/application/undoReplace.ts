@@ -16,14 +16,22 @@ interface LastReplace {
   profiles: Profile[];
 }
 
-/** The Replace that can still be undone. */
-export async function findLastReplace(db: Db): Promise<LastReplace | null> {
-  let last: LastReplace | null = null;
+/** The Replace that can still be undone: the open profile's if it has one, or else the latest. */
+export async function findLastReplace(db: Db, openId?: string): Promise<LastReplace | null> {
+  const copies: { at: Stamp; profile: Profile }[] = [];
   for (const profile of await listProfiles(db)) {
     const at = await copyMadeAt(db, profile.id);
-    if (at) (last ??= { at, profiles: [] }).profiles.push(profile);
+    if (at) copies.push({ at, profile });
   }
-  return last;
+  const own = copies.find(({ profile }) => profile.id === openId);
+  const at =
+    own?.at ??
+    copies
+      .map((copy) => copy.at)
+      .sort()
+      .at(-1);
+  const profiles = copies.filter((copy) => copy.at === at).map(({ profile }) => profile);
+  return at ? { at, profiles } : null;
 }
 
 async function putBack<Kind extends RecordKind>(
@@ -55,8 +63,8 @@ async function putBack<Kind extends RecordKind>(
 }
 
 /** Puts back what the last Replace changed. Whatever was added or edited since then stays. */
-export async function undoReplace(db: Db): Promise<boolean> {
-  const last = await findLastReplace(db);
+export async function undoReplace(db: Db, openId?: string): Promise<boolean> {
+  const last = await findLastReplace(db, openId);
   if (!last || !(await requestAccessToEach(last.profiles))) return false;
   await commit(db, async (trx) => {
     for (const profile of last.profiles) {

@@ -1,17 +1,28 @@
 import type { Profile } from '@/features/profiles/domain/profile';
-import type { RecordLists } from '@/features/records/domain/kinds';
-import type { Stamp } from '@/shared/records/record';
+import type { RecordOf } from '@/features/records/domain/kinds';
+import type { RecordKind, Stamp } from '@/shared/records/record';
 import { Refusal } from '@/shared/utils/errors';
 
-/** One profile's part of a backup. `records.profiles` holds just that profile. */
+/** One profile's part of a backup. */
 export interface Logbook {
   profile: Profile;
-  records: RecordLists;
+  /** How many records of each kind it holds, without the deletion markers. */
+  counts: Record<RecordKind, number>;
 }
 
+/** A file that has been checked. Its records stay in the file, and are read again when needed. */
 export interface Backup {
   exportedAt: Stamp;
   logbooks: Logbook[];
+  /** About how many records and deletion markers `eachBatch` gives, over all kinds. */
+  size: number;
+  /** Whether the file has this record or its deletion marker. */
+  holds(kind: RecordKind, id: string): boolean;
+  holdsLiveMedicine(id: string): boolean;
+  eachBatch<Kind extends RecordKind>(
+    kind: Kind,
+    visit: (records: RecordOf<Kind>[]) => Promise<void>,
+  ): Promise<void>;
 }
 
 export class InvalidBackup extends Refusal {
@@ -20,11 +31,5 @@ export class InvalidBackup extends Refusal {
   }
 }
 
-export const sizeOf = ({ records }: Logbook): number =>
-  Object.values(records).reduce((sum, list) => sum + list.length, 0);
-
-/** Leaves out the deletion markers. */
-export const liveSizeOf = ({ records }: Logbook): number =>
-  Object.values(records)
-    .flat()
-    .filter((record) => !record.deleted).length;
+export const liveSizeOf = ({ counts }: Logbook): number =>
+  Object.values(counts).reduce((sum, count) => sum + count, 0);

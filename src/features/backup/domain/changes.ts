@@ -25,21 +25,30 @@ export function countChange(counts: ChangeCounts, { before, after }: Change): vo
   else if (existed) counts.removed += 1;
 }
 
-export function describeCounts(
-  { added, changed, removed, leftDeleted }: ChangeCounts,
-  mode: RestoreMode,
-): string {
+const changesNothing = ({ added, changed, removed }: ChangeCounts): boolean =>
+  added + changed + removed === 0;
+
+export const restoredNothing = (counts: ChangeCounts): boolean =>
+  changesNothing(counts) && counts.leftDeleted > 0;
+
+export function describeRestore(counts: ChangeCounts, mode: RestoreMode): string {
+  const { added, changed, removed, leftDeleted } = counts;
   const named = Object.entries({ added, changed, removed, 'left deleted': leftDeleted });
   const parts = named.flatMap(([what, count]) =>
     count > 0 ? `${countOf(count, 'record')} ${what}` : [],
   );
+  const outcome = restoredNothing(counts) ? 'Nothing was restored' : 'Backup restored';
   const hint = mode === 'merge' && leftDeleted > 0 ? ' Replace brings back what was deleted.' : '';
-  return `${parts.join(', ') || 'nothing needed to change'}.${hint}`;
+  return `${outcome}: ${parts.join(', ') || 'nothing needed to change'}.${hint}`;
 }
 
-export function describeReplace({ added, changed, removed }: ChangeCounts): string {
+/** `hasUndo` says that an earlier Replace can still be undone. */
+export function describeReplace(counts: ChangeCounts, hasUndo: boolean): string {
+  if (changesNothing(counts)) return 'Replace will change nothing.';
+  const { added, changed, removed } = counts;
   const removal = removed > 0 ? `remove ${countOf(removed, 'newer record')}` : 'remove nothing';
   const overwriting = changed > 0 ? ` and overwrite ${countOf(changed, 'changed record')}` : '';
   const adding = added > 0 ? ` It will add ${countOf(added, 'record')}.` : '';
-  return `Replace will ${removal}${overwriting}.${adding}`;
+  const undo = `You can undo it afterwards${hasUndo ? ', but no longer the Replace before it' : ''}.`;
+  return `Replace will ${removal}${overwriting}.${adding} ${undo}`;
 }

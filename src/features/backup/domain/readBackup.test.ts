@@ -1,11 +1,14 @@
+import { execFileSync } from 'node:child_process';
+
 import fc from 'fast-check';
 
+import { RECORD_KINDS } from '@/shared/records/record';
+import { readBackupText } from '@test/backups';
 import { travelTo } from '@test/clock';
 import { aProfile, aReading } from '@test/logbooks';
 import { aDoseEvent, aMedicine } from '@test/medicines';
 
 import { InvalidBackup } from './backup';
-import { readBackup } from './readBackup';
 
 const STAMP = '2026-06-03T10:00:00.000Z';
 const reading = aReading({ type: 'bp', values: { sys: 135, dia: 85 }, takenAt: STAMP });
@@ -21,9 +24,22 @@ const sound = {
 const fileWith = (changes) => JSON.stringify({ ...sound, ...changes });
 const other = aProfile({ name: 'Other' });
 
+async function recordsIn(text) {
+  const backup = await readBackupText(text);
+  const records = {};
+  for (const kind of RECORD_KINDS) {
+    records[kind] = [];
+    await backup.eachBatch(kind, async (batch) => void records[kind].push(...batch));
+  }
+  return records;
+}
+
 it.each([
   ['', 'not JSON'],
   [fileWith({}).slice(0, -1), 'not JSON'],
+  [fileWith({}).replace('}],"medicines', '},],"medicines'), 'not JSON'],
+  [fileWith({}).replace('}],"medicines', '}},"medicines'), 'not JSON'],
+  [Buffer.from(fileWith({ readings: [{ ...reading, note: 'Café' }] }), 'latin1'), 'not UTF-8'],
   ['[]', 'File: Expected a version and four lists'],
   ['null', 'File: Expected a version and four lists'],
   [fileWith({ version: 3 }), 'versions 1 and 2 only'],
@@ -45,7 +61,7 @@ it.each([
   ],
   [fileWith({ profiles: [], readings: [], medicines: [], doseEvents: [] }), 'no profile'],
 ])('refuses bad file %#, with the cause', (text, cause) =>
-  expect(readBackup(text)).rejects.toMatchObject({
+  expect(readBackupText(text)).rejects.toMatchObject({
     message: 'This file is not a valid backup',
     reason: expect.stringContaining(cause),
   }),
@@ -61,7 +77,7 @@ it('either reads or refuses a file with any one field changed', () =>
         const [record] = sound[kind];
         const keys = Object.keys(record);
         const text = fileWith({ [kind]: [{ ...record, [keys[position % keys.length]]: value }] });
-        const outcome = await readBackup(text).catch((error) => error);
+        const outcome = await readBackupText(text).catch((error) => error);
         expect(outcome instanceof InvalidBackup || outcome.logbooks.length === 1).toBe(true);
       },
     ),
@@ -76,7 +92,7 @@ it('reads a file that has only the required fields', async () => {
     scheduledAt: `2026-06-0${day}T02:30:00Z`,
     status,
   });
-  const { logbooks } = await readBackup(
+  const records = await recordsIn(
     fileWith({
       profiles: [
         {
@@ -111,10 +127,15 @@ it('reads a file that has only the required fields', async () => {
           updatedAt: STAMP,
         },
       ],
-      doseEvents: [event('a', 1, 'taken'), event('b', 2, 'missed'), event('c', 3, 'pending')],
+      doseEvents: [
+        event('a', 1, 'taken'),
+        event('b', 2, 'missed'),
+        event('c', 3, 'pending'),
+        { ...event('d', 1, 'skipped'), actedAt: '2026-06-01T02:00:00Z' },
+      ],
     }),
   );
-  const [{ profile, records }] = logbooks;
+  const [profile] = records.profiles;
   expect(profile).toMatchObject({ locked: false, targets: { sysMax: 120 } });
   expect(profile).not.toHaveProperty('pinHash');
   expect(records.readings).toMatchObject([
@@ -127,12 +148,64 @@ it('reads a file that has only the required fields', async () => {
 });
 
 it('passes over a deleted profile and the doses of a deleted medicine', async () => {
-  const { logbooks } = await readBackup(
+  const records = await recordsIn(
     fileWith({
       profiles: [aProfile(), { ...other, deleted: true }],
       readings: [{ ...reading, profileId: other.id }],
       medicines: [{ ...aMedicine(), deleted: true }],
     }),
   );
-  expect(logbooks).toMatchObject([{ records: { readings: [], doseEvents: [] } }]);
+  expect(records).toMatchObject({ profiles: [aProfile()], readings: [], doseEvents: [] });
+});
+
+it('reads the same records however the JSON is laid out', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.string({ unit: fc.constantFrom(...'"\\[]{},: aच'), minLength: 1 }),
+      fc.shuffledSubarray(Object.keys(sound), { minLength: Object.keys(sound).length }),
+      fc.constantFrom('', '\t', '  '),
+      fc.constantFrom('', '\ufeff'),
+      fc.jsonValue({ maxDepth: 5 }),
+      async (note, order, indent, mark, unknown) => {
+        const file = { ...sound, readings: [{ ...reading, note, unknown }] };
+        const fields = Object.fromEntries(order.map((key) => [key, file[key]]));
+        const text = JSON.stringify({ unknown, ...fields }, null, indent).replace(/\n/g, '\r\n');
+        expect(await recordsIn(mark + text)).toEqual({
+          ...(await recordsIn(fileWith({}))),
+          readings: [{ ...reading, note }],
+        });
+      },
+    ),
+  ));
+
+it('refuses huge and damaged files early and clearly, under a 256 MB heap', () => {
+  const flags = ['--max-old-space-size=256', '--import=tsx', 'test/fuzzBackupReader.ts'];
+  const { huge, fuzzed } = JSON.parse(execFileSync(process.execPath, flags, { encoding: 'utf8' }));
+  const causes = {
+    brackets: 'nested more than 20 deep',
+    'brackets in a list': 'nested more than 20 deep',
+    'nested objects': 'nested more than 20 deep',
+    'empty schedules': 'Medicine 1, schedules: It can hold at most',
+    'endless tags': 'One record can take at most 4 MB',
+    'endless text': 'One record can take at most 4 MB',
+    'endless fields': 'Expected a version and four lists',
+    'endless lists': 'Expected a version and four lists',
+    'empty readings': 'Reading 1',
+    'too many readings': 'at most 2 million records',
+    'too many profiles': 'at most 200 profiles',
+    'too much medicine': 'at most 16 MB',
+    'too large': 'at most 1 GB',
+  };
+  expect(Object.keys(huge)).toEqual(Object.keys(causes));
+  for (const [name, { outcome, megabytesRead }] of Object.entries(huge)) {
+    expect(outcome).toContain(causes[name]);
+    expect(megabytesRead).toBeLessThan(18);
+  }
+  const read = fuzzed.filter(({ outcome }) => outcome === 'read');
+  expect(read.length).toBeGreaterThan(10);
+  expect(read.every(({ isJson }) => isJson)).toBe(true);
+  for (const { outcome, isJson } of fuzzed) {
+    expect(outcome).toMatch(/^(read|[A-Z].{10,300}\.)$/);
+    if (isJson) expect(outcome).not.toContain('not JSON');
+  }
 });

@@ -1,133 +1,154 @@
-import { z } from 'zod';
-
+import type { DoseEvent } from '@/features/medicines/domain/dose';
 import { adoptDoseEvent, plainDoseEventSchema } from '@/features/medicines/domain/doseEventSchema';
-import type { Medicine } from '@/features/medicines/domain/medicine';
 import {
-  countRecords,
-  FORMAT,
-  noRecords,
+  forEachKind,
+  isParentKind,
+  parentId,
   schemaFor,
   STORED_KINDS,
+  type ParentKind,
   type RecordOf,
 } from '@/features/records/domain/kinds';
 import { lastWrite } from '@/shared/records/lastWrite';
-import { isLive, type RecordKind } from '@/shared/records/record';
-import { stampSchema } from '@/shared/records/schemas';
-import { BATCH_SIZE, letScreenDraw, type OnProgress } from '@/shared/utils/batches';
+import { isLive, ownerOf, RECORD_KINDS, type RecordKind } from '@/shared/records/record';
+import { batchesOf, letScreenDraw, type OnProgress } from '@/shared/utils/batches';
+import { sameData } from '@/shared/utils/canonicalJson';
+import type { FileBytes } from '@/shared/utils/fileBytes';
 
 import { InvalidBackup, type Backup, type Logbook } from './backup';
+import { LIMITS, totalOf } from './limits';
+import { itemsOf, outlineOf, type Piece } from './outline';
+import { parseAt, readHeader } from './readHeader';
 
-// The records are checked one by one later, so that the first fault ends the work.
-const list = z.custom<unknown[]>(Array.isArray, 'The list is missing');
-const outlineSchema = z.object(
-  {
-    version: z
-      .number('It must be a number')
-      .refine(
-        (version) => version === 1 || version === FORMAT,
-        `This app reads versions 1 and ${FORMAT} only`,
-      ),
-    exportedAt: stampSchema,
-    profiles: list,
-    readings: list,
-    medicines: list,
-    doseEvents: list,
-  },
-  'Expected a version and four lists',
-);
-
-function parse<Value>(schema: z.ZodType<Value>, input: unknown, place: string): Value {
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-  const issue = result.error.issues[0];
-  const field = issue?.path.length ? `, ${issue.path.join('.')}` : '';
-  throw new InvalidBackup(`${place}${field}: ${issue?.message}.`);
+/** All that is kept in memory of a file's records. */
+interface Index {
+  ids: Record<RecordKind, Set<string>>;
+  parents: { [Kind in ParentKind]: Map<string, RecordOf<Kind>> };
+  logbooks: Map<string, Logbook>;
+  /** The dose events that other programs wrote, under the ids of the doses that they answer. */
+  adopted: Map<string, DoseEvent>;
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new InvalidBackup('It is not JSON, or it was cut short.');
+// Finding the lists takes about this share of the time.
+const OUTLINE_SHARE = 0.1;
+
+const isPlainDose = (kind: RecordKind, input: unknown): boolean =>
+  kind === 'doseEvents' &&
+  input instanceof Object &&
+  !('slotId' in input) &&
+  !('deleted' in input && input.deleted);
+
+/** A restore never deletes a profile, so a deleted one is passed over, as are orphans. */
+function isRestorable({ parents }: Index, kind: RecordKind, record: RecordOf): boolean {
+  if (kind === 'profiles') return !record.deleted;
+  return STORED_KINDS[kind].parents.every((link) => {
+    const id = parentId(record, link);
+    return id === undefined || parents[link.kind].get(id)?.deleted === false;
+  });
+}
+
+function noteId({ ids }: Index, kind: RecordKind, id: string, place: string): void {
+  if (ids[kind].has(id)) throw new InvalidBackup(`${place}: Its id is used twice.`);
+  ids[kind].add(id);
+}
+
+const missingParent = (kind: ParentKind, place: string): InvalidBackup =>
+  new InvalidBackup(`${place}: Its ${STORED_KINDS[kind].noun.toLowerCase()} is not in the file.`);
+
+function noteRecord(index: Index, kind: RecordKind, record: RecordOf, place: string): void {
+  for (const link of STORED_KINDS[kind].parents) {
+    const id = parentId(record, link);
+    if (id === undefined) continue;
+    const parent = index.parents[link.kind].get(id);
+    if (!parent || ownerOf(parent) !== ownerOf(record)) throw missingParent(link.kind, place);
+  }
+  noteId(index, kind, record.id, place);
+  if (isParentKind(kind)) (index.parents[kind] as Map<string, RecordOf>).set(record.id, record);
+  const profile = kind === 'profiles' ? index.parents.profiles.get(record.id) : undefined;
+  if (isLive(profile)) index.logbooks.set(profile.id, { profile, counts: forEachKind(() => 0) });
+  const logbook = index.logbooks.get(ownerOf(record));
+  if (logbook && isLive(record) && isRestorable(index, kind, record)) logbook.counts[kind] += 1;
+}
+
+function notePlainDose(index: Index, input: unknown, place: string): void {
+  const plain = parseAt(place, plainDoseEventSchema, input);
+  const medicine = index.parents.medicines.get(plain.medicineId);
+  if (!medicine) throw missingParent('medicines', place);
+  noteId(index, 'doseEvents', plain.id, place);
+  const dose = isLive(medicine) && adoptDoseEvent(plain, medicine);
+  const logbook = index.logbooks.get(medicine.profileId);
+  if (!dose || !logbook) return;
+  // Two plain events may answer the same dose.
+  const rival = index.adopted.get(dose.id);
+  if (!rival) logbook.counts.doseEvents += 1;
+  if (index.adopted.set(dose.id, lastWrite(rival ?? dose, dose)).size > LIMITS.plainDoses) {
+    throw new InvalidBackup('A backup can hold at most 200,000 dose events without a slotId.');
   }
 }
 
-const isPlainDose = (input: unknown): boolean =>
-  input instanceof Object && !('slotId' in input) && !('deleted' in input && input.deleted);
+/** Checks the whole file. It must stay readable for as long as the result is used. */
+export async function readBackup(file: FileBytes, onProgress?: OnProgress): Promise<Backup> {
+  const outline = await outlineOf(file, (done, all) => onProgress?.(done * OUTLINE_SHARE, all));
+  const { version, exportedAt, pieces } = readHeader(outline);
+  const size = totalOf(Object.values(pieces).flat()).count;
+  const schemas = forEachKind((kind) => schemaFor(kind, version));
+  const index: Index = {
+    ids: forEachKind(() => new Set<string>()),
+    parents: { profiles: new Map(), medicines: new Map() },
+    logbooks: new Map(),
+    adopted: new Map(),
+  };
+  // A schema is slow on a phone, so what passed it unchanged does not pass it again.
+  const unchanged = new Set<Piece>();
 
-/** Checks the whole file, and sorts its records by profile. */
-export async function readBackup(text: string, onProgress?: OnProgress): Promise<Backup> {
-  const file = parse(outlineSchema, parseJson(text), 'File');
-  const total = countRecords(file);
   let done = 0;
-
-  async function readList<Item extends { id: string }>(
-    kind: RecordKind,
-    read: (input: unknown, place: string) => Item,
-  ): Promise<Map<string, Item>> {
-    const items = new Map<string, Item>();
-    for (const [index, input] of file[kind].entries()) {
-      const place = `${STORED_KINDS[kind].noun} ${index + 1}`;
-      const item = read(input, place);
-      if (items.has(item.id)) throw new InvalidBackup(`${place}: Its id is used twice.`);
-      items.set(item.id, item);
-      if (++done % BATCH_SIZE > 0) continue;
-      onProgress?.(done, total);
+  for (const kind of RECORD_KINDS) {
+    let position = 0;
+    for (const piece of pieces[kind]) {
+      unchanged.add(piece);
+      for (const input of await itemsOf(file, piece)) {
+        const place = `${STORED_KINDS[kind].noun} ${++position}`;
+        const record = isPlainDose(kind, input) ? undefined : parseAt(place, schemas[kind], input);
+        if (record) noteRecord(index, kind, record, place);
+        else notePlainDose(index, input, place);
+        if (!sameData(record, input)) unchanged.delete(piece);
+      }
+      done += piece.count;
+      onProgress?.(size * OUTLINE_SHARE + done * (1 - OUTLINE_SHARE), size);
       await letScreenDraw();
     }
-    return items;
+  }
+  if (index.logbooks.size === 0) throw new InvalidBackup('It holds no profile.');
+
+  async function recordsOf(kind: RecordKind, piece: Piece): Promise<RecordOf[]> {
+    const inputs = await itemsOf(file, piece);
+    if (unchanged.has(piece)) return inputs as RecordOf[];
+    return inputs.flatMap((input) => (isPlainDose(kind, input) ? [] : schemas[kind].parse(input)));
   }
 
-  const profileSchema = schemaFor('profiles', file.version);
-  const profiles = await readList('profiles', (input, place) => parse(profileSchema, input, place));
-  function owned<Item extends { profileId: string }>(schema: z.ZodType<Item>) {
-    return (input: unknown, place: string): Item => {
-      const item = parse(schema, input, place);
-      if (profiles.has(item.profileId)) return item;
-      throw new InvalidBackup(`${place}: Its profile is not in the file.`);
-    };
-  }
-  const readings = await readList('readings', owned(schemaFor('readings', file.version)));
-  const medicines = await readList('medicines', owned(schemaFor('medicines', file.version)));
-
-  const doses = new Map<string, RecordOf<'doseEvents'>>();
-  function keepDose(dose: RecordOf<'doseEvents'> | undefined): void {
-    // Two plain events may answer the same dose.
-    if (dose) doses.set(dose.id, lastWrite(doses.get(dose.id) ?? dose, dose));
-  }
-  /** Undefined when the medicine is deleted, as its doses are then. */
-  function medicineFor(
-    dose: { medicineId: string; profileId?: string },
-    place: string,
-  ): Medicine | undefined {
-    const medicine = medicines.get(dose.medicineId);
-    if (!medicine || (dose.profileId ?? medicine.profileId) !== medicine.profileId) {
-      throw new InvalidBackup(`${place}: Its medicine is not in the file.`);
+  async function eachBatch(
+    kind: RecordKind,
+    visit: (records: RecordOf[]) => Promise<void>,
+  ): Promise<void> {
+    const adopted = new Map(kind === 'doseEvents' ? index.adopted : []);
+    function withAdopted(record: RecordOf): RecordOf {
+      const rival = adopted.get(record.id);
+      adopted.delete(record.id);
+      return rival ? lastWrite<RecordOf>(record, rival) : record;
     }
-    return isLive(medicine) ? medicine : undefined;
-  }
-  const readDose = owned(schemaFor('doseEvents', file.version));
-  await readList('doseEvents', (input, place): { id: string } => {
-    if (isPlainDose(input)) {
-      const plain = parse(plainDoseEventSchema, input, place);
-      const medicine = medicineFor(plain, place);
-      keepDose(medicine && adoptDoseEvent(plain, medicine));
-      return plain;
+    for (const piece of pieces[kind]) {
+      const records = await recordsOf(kind, piece);
+      await visit(records.filter((record) => isRestorable(index, kind, record)).map(withAdopted));
     }
-    const dose = readDose(input, place);
-    if (dose.deleted || medicineFor(dose, place)) keepDose(dose);
-    return dose;
-  });
-
-  // A restore never deletes a profile, so a deleted one is passed over with its records.
-  const logbooks = new Map<string, Logbook>();
-  for (const profile of [...profiles.values()].filter(isLive)) {
-    const records = { ...noRecords(), profiles: [profile] };
-    logbooks.set(profile.id, { profile, records });
+    for (const batch of batchesOf([...adopted.values()])) await visit(batch);
   }
-  if (logbooks.size === 0) throw new InvalidBackup('It holds no profile.');
-  for (const item of readings.values()) logbooks.get(item.profileId)?.records.readings.push(item);
-  for (const item of medicines.values()) logbooks.get(item.profileId)?.records.medicines.push(item);
-  for (const item of doses.values()) logbooks.get(item.profileId)?.records.doseEvents.push(item);
-  return { exportedAt: file.exportedAt, logbooks: [...logbooks.values()] };
+
+  return {
+    exportedAt,
+    logbooks: [...index.logbooks.values()],
+    size,
+    holds: (kind, id) => index.ids[kind].has(id),
+    holdsLiveMedicine: (id) => isLive(index.parents.medicines.get(id)),
+    eachBatch: eachBatch as Backup['eachBatch'],
+  };
 }

@@ -1,7 +1,9 @@
 import { FORMAT, schemaFor, type RecordOf } from '@/features/records/domain/kinds';
 import { localState, type LocalState } from '@/shared/db/localState';
 import type { Db, Trx } from '@/shared/db/tables';
-import type { RecordKind, Stamp } from '@/shared/records/record';
+import { markDeleted, ownerOf, type RecordKind, type Stamp } from '@/shared/records/record';
+
+import type { Change } from '../domain/changes';
 
 /** A record as it was before a Replace, and the stamp that the Replace left on it. */
 interface CopiedRecord<Kind extends RecordKind = RecordKind> {
@@ -24,19 +26,28 @@ const piece = <Kind extends RecordKind>(position: number): LocalState<CopiedReco
 export const copyMadeAt = async (db: Db, profileId: string): Promise<Stamp | undefined> =>
   (await copyIndex.read(db, profileId))?.madeAt;
 
-export async function addToCopy(
-  trx: Trx,
-  profileId: string,
-  kind: RecordKind,
-  records: CopiedRecord[],
-): Promise<void> {
-  const index = (await copyIndex.read(trx, profileId)) ?? {
-    madeAt: new Date().toISOString(),
-    format: FORMAT,
-    pieces: [],
+function copyOf({ before, after }: Change): CopiedRecord {
+  const absent = after.deleted ? after : markDeleted(after);
+  return { before: before ?? absent, replacedAt: after.updatedAt };
+}
+
+/**
+ * Gives the function that copies what one Replace changes. A profile keeps its earlier copy
+ * unless this Replace changes something of it.
+ */
+export function startCopy(trx: Trx): (kind: RecordKind, changes: Change[]) => Promise<void> {
+  const madeAt = new Date().toISOString();
+  const piecesOf = new Map<string, RecordKind[]>();
+  return async (kind, changes) => {
+    for (const profileId of new Set(changes.map(({ after }) => ownerOf(after)))) {
+      if (!piecesOf.has(profileId)) await discardCopy(trx, profileId);
+      const pieces = [...(piecesOf.get(profileId) ?? []), kind];
+      piecesOf.set(profileId, pieces);
+      const own = changes.filter(({ after }) => ownerOf(after) === profileId);
+      await piece(pieces.length - 1).write(trx, own.map(copyOf), profileId);
+      await copyIndex.write(trx, { madeAt, format: FORMAT, pieces }, profileId);
+    }
   };
-  await piece(index.pieces.length).write(trx, records, profileId);
-  await copyIndex.write(trx, { ...index, pieces: [...index.pieces, kind] }, profileId);
 }
 
 export async function eachPieceOfCopy<Kind extends RecordKind>(

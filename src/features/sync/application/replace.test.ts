@@ -1,10 +1,10 @@
+import { readBackupText } from '@test/backups';
 import { setNow } from '@test/clock';
 import { aProfile, aReading } from '@test/logbooks';
 import { aDoseEvent, aMedicine } from '@test/medicines';
 import { phonesInStep, syncInTurn } from '@test/syncingPhones';
 
 import { prepareRestore, restoreBackup } from '@/features/backup/application/restoreBackup';
-import { readBackup } from '@/features/backup/domain/readBackup';
 import { deleteProfile } from '@/features/profiles/application/deleteData';
 
 jest.mock('expo-secure-store', () => jest.requireActual('@test/stand-ins/expo-secure-store'));
@@ -17,7 +17,7 @@ beforeEach(async () => {
   const logbook = { readings: [reading, other], medicines: [medicine], doseEvents: [dose] };
   [a, b] = (await phonesInStep(logbook)).phones;
   const file = { version: 1, exportedAt: new Date(), ...(await a.contents()) };
-  backup = await readBackup(JSON.stringify(file));
+  backup = await readBackupText(JSON.stringify(file));
 });
 
 async function replace() {

@@ -10,9 +10,19 @@ import { Notice, Problem } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
 import { useProgress } from '@/shared/ui/useProgress';
 import { formatDay } from '@/shared/utils/dateWords';
+import { addDays, localDay, type Day } from '@/shared/utils/days';
 
 import { createBackup } from '../../application/createBackup';
 import { lastBackupDay } from '../../infrastructure/backupQueries';
+
+/** Undefined while it loads. */
+function nameLastBackup(day: Day | null | undefined): string {
+  if (day === null) return 'No backup yet';
+  if (!day) return 'Last backup:';
+  // Flying west can put the last backup a day ahead.
+  const wrongClock = day > addDays(localDay(), 1);
+  return `Last backup: ${wrongClock ? 'made while the phone’s date was wrong' : formatDay(day)}`;
+}
 
 export function CreateBackupPanel({ members }: { members: readonly Member[] }): ReactElement {
   const db = useDb();
@@ -22,19 +32,23 @@ export function CreateBackupPanel({ members }: { members: readonly Member[] }): 
     async (handle, { id }) => (await lastBackupDay.read(handle, id)) ?? null,
   ).data;
   const [toggled, setToggled] = useState<Record<string, boolean>>({});
-  const [leftOut, setLeftOut] = useState<string[]>();
+  const [created, setCreated] = useState<{ leftOut: string[]; unnoted?: string }>();
   const progress = useProgress();
 
   const others = members.filter(({ profile }) => profile.id !== open.id);
   const included = (member: Member): boolean => toggled[member.profile.id] ?? !isLocked(member);
   const create = useAction(async () => {
-    setLeftOut(undefined);
+    setCreated(undefined);
     const wanted = [open, ...others.filter(included).map(({ profile }) => profile)];
-    const saved = await createBackup(db, wanted, progress.begin('Writing the backup'));
-    const missing = others.filter(({ profile }) => !saved.includes(profile));
-    setLeftOut(
-      missing.map((member) => `${member.profile.name}${isLocked(member) ? ' (locked)' : ''}`),
+    const { profiles, unnoted } = await createBackup(
+      db,
+      wanted,
+      progress.begin('Writing the backup'),
     );
+    const leftOut = others
+      .filter(({ profile }) => !profiles.includes(profile))
+      .map((member) => `${member.profile.name}${isLocked(member) ? ' (locked)' : ''}`);
+    setCreated({ leftOut, unnoted });
   });
 
   return (
@@ -42,7 +56,7 @@ export function CreateBackupPanel({ members }: { members: readonly Member[] }): 
       <InsetRow
         icon="archive"
         tone={last === null ? 'yellow' : undefined}
-        title={last === null ? 'No backup yet' : `Last backup: ${last ? formatDay(last) : ''}`}
+        title={nameLastBackup(last)}
         subtitle={`One file with ${open.name}’s readings, medicines, doses and targets`}
       />
       {others.map((member) => (
@@ -62,11 +76,17 @@ export function CreateBackupPanel({ members }: { members: readonly Member[] }): 
       />
       {create.busy && progress.line}
       <Problem text={create.problem} />
-      {leftOut && (
+      {created && (
         <Notice
           tone="green"
           icon="check-circle"
-          text={`Backup created.${leftOut.length > 0 ? ` Left out: ${leftOut.join(', ')}.` : ''}`}
+          text={`Backup created.${created.leftOut.length > 0 ? ` Left out: ${created.leftOut.join(', ')}.` : ''}`}
+        />
+      )}
+      {created?.unnoted && (
+        <Notice
+          tone="yellow"
+          text={`The file is complete, but the app could not note its date. ${created.unnoted}`}
         />
       )}
       <ActionButton icon="share" label="Create backup" busy={create.busy} onPress={create.run} />

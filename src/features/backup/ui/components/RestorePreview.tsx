@@ -8,9 +8,6 @@ import { countOf } from '@/shared/utils/numbers';
 import type { PreparedRestore } from '../../application/restoreBackup';
 import { describeReplace } from '../../domain/changes';
 
-const liveCount = (records: readonly { deleted: boolean }[]): number =>
-  records.filter(({ deleted }) => !deleted).length;
-
 function Meaning({ name, children }: { name: string; children: string }): ReactElement {
   return (
     <ThemedText size="detail" colour="soft">
@@ -22,15 +19,24 @@ function Meaning({ name, children }: { name: string; children: string }): ReactE
   );
 }
 
-export function RestorePreview({ logbooks, leftOut, replacing }: PreparedRestore): ReactElement {
+export function RestorePreview(prepared: PreparedRestore): ReactElement {
+  const { logbooks, leftOut, deletedIds, replacing, hasUndo } = prepared;
+  const deleted = logbooks.filter(({ profile }) => deletedIds.includes(profile.id));
   return (
     <>
-      {logbooks.map(({ profile, records }) => (
+      {logbooks.map(({ profile, counts }) => (
         <InsetRow
           key={profile.id}
           icon="user"
           title={profile.name}
-          subtitle={`${countOf(liveCount(records.readings), 'reading')}, ${countOf(liveCount(records.medicines), 'medicine')}`}
+          subtitle={`${countOf(counts.readings, 'reading')}, ${countOf(counts.medicines, 'medicine')}`}
+        />
+      ))}
+      {deleted.map(({ profile: { id, name } }) => (
+        <Notice
+          key={id}
+          tone="yellow"
+          text={`${name}’s profile was deleted after this backup was made. Choose Replace to bring it back.`}
         />
       ))}
       {leftOut.length > 0 && (
@@ -47,7 +53,7 @@ export function RestorePreview({ logbooks, leftOut, replacing }: PreparedRestore
       {replacing && (
         <Notice
           tone={replacing.removed + replacing.changed > 0 ? 'yellow' : undefined}
-          text={`${describeReplace(replacing)} You can undo it afterwards.`}
+          text={describeReplace(replacing, hasUndo)}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
 import { useDbQuery } from '@/shared/hooks/useDbQuery';
@@ -13,7 +14,8 @@ import { findLastReplace, undoReplace } from '../../application/undoReplace';
 
 export function UndoReplaceRow({ onUndone }: { onUndone: () => void }): ReactElement | null {
   const db = useDb();
-  const last = useDbQuery(['lastReplace'], findLastReplace).data;
+  const { id } = useOpenProfile();
+  const last = useDbQuery(['lastReplace', id], (handle) => findLastReplace(handle, id)).data;
   const undo = useAction(async () => {
     const sure = await confirm({
       title: 'Undo the last Replace?',
@@ -21,7 +23,7 @@ export function UndoReplaceRow({ onUndone }: { onUndone: () => void }): ReactEle
         'What it changed goes back to how it was just before. Anything you added or edited since then stays.',
       action: 'Undo',
     });
-    if (sure && (await undoReplace(db))) onUndone();
+    if (sure && (await undoReplace(db, id))) onUndone();
   });
 
   if (!last) return null;
@@ -30,7 +32,7 @@ export function UndoReplaceRow({ onUndone }: { onUndone: () => void }): ReactEle
       <InsetRow
         icon="rotate-ccw"
         title="Last Replace"
-        subtitle={nameMoment(last.at, formatDay)}
+        subtitle={`${last.profiles.map(({ name }) => name).join(', ')}: ${nameMoment(last.at, formatDay)}`}
         trailing={
           <ActionButton
             compact

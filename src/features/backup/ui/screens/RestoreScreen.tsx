@@ -3,18 +3,18 @@ import { View } from 'react-native';
 
 import { onLongAbsence } from '@/features/profiles/application/absence';
 import { Step } from '@/features/profiles/ui/components/Step';
-import { chooseTextFile } from '@/shared/files/chooseTextFile';
+import { chooseFile } from '@/shared/files/chooseFile';
+import { removePickedFiles } from '@/shared/files/pickedFile';
 import { useAction } from '@/shared/hooks/useAction';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Notice, Problem } from '@/shared/ui/Notice';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { useProgress } from '@/shared/ui/useProgress';
-import { letScreenDraw } from '@/shared/utils/batches';
 import { formatDay } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
-import { Refusal } from '@/shared/utils/errors';
 
 import {
   prepareRestore,
@@ -23,7 +23,7 @@ import {
 } from '../../application/restoreBackup';
 import { InvalidBackup } from '../../domain/backup';
 import { readBackup } from '../../domain/readBackup';
-import { describeCounts, type RestoreMode } from '../../domain/changes';
+import { describeRestore, restoredNothing, type RestoreMode } from '../../domain/changes';
 import { RestorePreview } from '../components/RestorePreview';
 
 interface Props {
@@ -34,43 +34,48 @@ interface Props {
 
 const TITLE = 'Restore';
 
-function asInvalid(error: unknown): never {
-  throw error instanceof Refusal ? new InvalidBackup(error.message) : error;
-}
-
 /** Needs no open profile, so that first launch can show it too. */
 export function RestoreScreen({ onBack, onRestored }: Props): ReactElement {
   const db = useDb();
   const progress = useProgress();
   const [prepared, setPrepared] = useState<PreparedRestore>();
   const [invalid, setInvalid] = useState<InvalidBackup>();
+  const [fruitless, setFruitless] = useState<string>();
+  useAnnouncement(fruitless);
   // The PINs that were given for it must not wait for whoever picks up the phone next.
   useEffect(() => prepared && onLongAbsence(() => setPrepared(undefined)), [prepared]);
 
   const choose = useAction(async () => {
     setInvalid(undefined);
+    setFruitless(undefined);
     try {
-      const file = await chooseTextFile().catch(asInvalid);
+      const file = await chooseFile();
       if (!file) return;
-      const onProgress = progress.begin('Checking the file');
-      await letScreenDraw();
-      const backup = await readBackup(file.text, onProgress);
+      const backup = await readBackup(file, progress.begin('Checking the file'));
       setPrepared(await prepareRestore(db, backup, progress.begin('Comparing with this phone')));
     } catch (error) {
+      removePickedFiles();
       if (!(error instanceof InvalidBackup)) throw error;
       setInvalid(error);
     }
   });
   const restore = useAction(async (chosen: PreparedRestore, mode: RestoreMode) => {
+    setFruitless(undefined);
     const counts = await restoreBackup(db, chosen, mode, progress.begin('Restoring'));
-    onRestored(`Backup restored: ${describeCounts(counts, mode)}`, chosen.absentIds);
+    const report = describeRestore(counts, mode);
+    // The file stays chosen, so that Replace is one tap away.
+    if (restoredNothing(counts)) return setFruitless(report);
+    removePickedFiles();
+    onRestored(report, chosen.absentIds);
   });
 
   if (prepared) {
-    const modeButton = (label: string, mode: RestoreMode, look: 'main' | 'quiet'): ReactElement => (
+    const allDeleted = prepared.deletedIds.length === prepared.logbooks.length;
+    const likeliest: RestoreMode = allDeleted ? 'replace' : 'merge';
+    const modeButton = (label: string, mode: RestoreMode): ReactElement => (
       <View className="grow">
         <ActionButton
-          look={look}
+          look={mode === likeliest ? 'main' : 'quiet'}
           label={label}
           disabled={restore.busy}
           onPress={() => restore.run(prepared, mode)}
@@ -86,10 +91,11 @@ export function RestoreScreen({ onBack, onRestored }: Props): ReactElement {
         footer={
           <>
             {restore.busy && progress.line}
+            {fruitless && <Notice tone="yellow" text={fruitless} />}
             <Problem text={restore.problem && `${restore.problem} Nothing was changed.`} />
             <View className="flex-row flex-wrap gap-2">
-              {modeButton('Replace', 'replace', 'quiet')}
-              {modeButton('Merge', 'merge', 'main')}
+              {modeButton('Replace', 'replace')}
+              {modeButton('Merge', 'merge')}
             </View>
           </>
         }

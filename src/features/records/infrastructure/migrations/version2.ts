@@ -1,5 +1,20 @@
 import type { Migration } from './migration';
 
+const BACKUP_MARKS = [
+  `create table backupMarks (
+    profileId text primary key references profiles (id) on delete cascade,
+    newestRow integer not null, unbackedSince text) strict`,
+  // SQLite gives the rowKey of the newest reading out again once that reading is deleted.
+  `create trigger readingUnbacked after insert on readings begin
+    update backupMarks
+    set newestRow = min(newestRow, new.rowKey - 1),
+      unbackedSince = min(coalesce(unbackedSince, new.day), new.day)
+    where profileId = new.profileId
+      and (newestRow >= new.rowKey or unbackedSince is null or unbackedSince > new.day); end`,
+  `insert into backupMarks select profileId, 0, date(value ->> '$', '+1 day')
+    from localState where key = 'lastBackup/' || profileId`,
+];
+
 export const version2: Migration = {
   statements: [
     ...['profiles', 'readings', 'medicines', 'doseEvents'].map(
@@ -11,6 +26,7 @@ export const version2: Migration = {
       set stamps = json_object('main', updatedAt, 'note', updatedAt), updatedAt = tagsUpdatedAt
       where tagsUpdatedAt > updatedAt`,
     `alter table readings drop column tagsUpdatedAt`,
+    ...BACKUP_MARKS,
   ],
   rewrites: [],
 };
