@@ -43,6 +43,19 @@ test('a second tab is told about the first, and opens once that is closed', asyn
   await expect(hero(second, 96)).toBeVisible();
 });
 
+test('once Home is shown, the other screens open without a connection', async ({ page }) => {
+  const scripts = [];
+  page.on('request', (request) => /index-.*\.js$/.test(request.url()) && scripts.push(request));
+  await openWith(page, { readings });
+  await expect(hero(page, 96)).toBeVisible();
+  await page.context().setOffline(true);
+  await fillReading(page, { numbers: { 'Blood sugar': 143 } });
+  await save(page);
+  await button(page, 'History').click();
+  await expect(field(page, 'Search notes and tags')).toBeVisible();
+  expect(scripts).toHaveLength(1);
+});
+
 test('a reload in the middle of a long query still opens the logbook', async ({ page }) => {
   await openWith(page, { readings });
   await expect(hero(page, 96)).toBeVisible();

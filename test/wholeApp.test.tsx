@@ -1,14 +1,13 @@
 import { execFileSync } from 'node:child_process';
 
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
 import { cssToReactNativeRuntimeOptions } from 'nativewind/dist/metro/common';
 import { Platform, StyleSheet } from 'react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
 import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 
-import '@/app/adapters';
-import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigateFor';
 import { PAGE_PATHS, TAB_PATHS } from '@/app/routes';
 import articles from '@/features/learn/infrastructure/articles.json';
@@ -23,8 +22,11 @@ import { localDay } from '@/shared/utils/days';
 
 import { aReading, daysAgo } from './logbooks';
 import { aMedicine } from './medicines';
+import { system } from './stand-ins/expo-notifications';
 
 jest.mock('@/app/global.css', () => ({}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 jest.mock('expo-notifications', () => jest.requireActual('./stand-ins/expo-notifications'));
 jest.mock('react-native-ble-plx', () => jest.requireActual('./stand-ins/react-native-ble-plx'));
@@ -119,6 +121,10 @@ test(`the whole app starts, saves a reading and opens every screen on ${Platform
   queryClient.setDefaultOptions({
     queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
   });
+  jest.requireActual('../index');
+  // A reminder that falls due before anything is drawn is shown too.
+  expect(await system.handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+  const [App] = registerRootComponent.mock.lastCall;
   render(<App />);
 
   await press('Accept');
