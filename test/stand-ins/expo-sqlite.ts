@@ -1,6 +1,12 @@
+import { TextDecoder } from 'node:util';
+
 import initSqlJs from 'sql.js';
 
+// The engine takes its decoder as it starts. Expo's, which the app keeps, is many times slower.
+const appDecoder = globalThis.TextDecoder;
+globalThis.TextDecoder = TextDecoder;
 const engine = initSqlJs();
+globalThis.TextDecoder = appDecoder;
 
 /** expo-sqlite's async API on real SQLite in memory, optionally starting from a database file. */
 export async function openInMemory(file?: Uint8Array) {
