@@ -83,7 +83,8 @@ test('closing the page during an import adds all of the file or none of it', asy
           `${addDays('2015-01-01', round * 50 + Math.floor(row / 42))} 08:${10 + (row % 42)},${90 + (row % 50)},walk`,
       );
       await chooseCsv(phone, ['Date,Glucose (mg/dL),Tags', ...rows].join('\n'));
-      await expect(phone.getByLabel(/^New: 2,?100$/)).toBeVisible();
+      await button(phone, 'Continue').click();
+      await expect(button(phone, 'Import')).toBeEnabled();
       return () => button(phone, 'Import').click();
     },
     confirmation: (phone) => shown(phone, 'readings imported').first(),

@@ -6,7 +6,8 @@ import { backupDueSince } from '@/features/backup/application/backupDue';
 import { prepareRestore, restoreBackup } from '@/features/backup/application/restoreBackup';
 import { findLastReplace, undoReplace } from '@/features/backup/application/undoReplace';
 import { linkedProfile, readLink } from '@/features/health/application/linkState';
-import { lastImport, undoImport } from '@/features/import/application/importReadings';
+import { lastImport } from '@/features/import/application/importMemory';
+import { undoImport } from '@/features/import/application/importReadings';
 import { answerReminder } from '@/features/medicines/application/answerDose';
 import { keptDraft } from '@/features/medicines/application/keptDraft';
 import { editMedicine } from '@/features/medicines/application/saveMedicine';
@@ -176,7 +177,7 @@ describe('the phone', () => {
   test('can undo its import', async () => {
     const finished = await lastImport.read(db, mira.id);
     expect(finished).toMatchObject({ fileName: 'diary.csv', count: 3 });
-    expect(await undoImport(db, mira, finished)).toBe(3);
+    expect(await undoImport(db, mira.id, finished)).toBe(3);
     expect(await figuresOf(db, mira)).toEqual(released.miraAfterUndoOfImport);
   });
 

@@ -3,6 +3,7 @@ import { randomMedicines, withMedicines } from '@test/medicines';
 import { localDay } from '@/shared/utils/days';
 
 import { atRest } from './activity';
+import { chooseCsv } from './files';
 import { fillReading } from './readings';
 import { button, choice, expect, field, shown } from './test';
 
@@ -23,6 +24,18 @@ export const FULL_LOGBOOK = {
 };
 
 const tap = (name) => (page) => page.getByRole('button', { name }).first().click();
+
+const DIARY =
+  'Date,Time,Glucose (mg/dL),When,Weight,Evening\n2026-03-14,8:00 am,96,wakeup,71,\n2026-03-15,8:00 am,five,,,140\n';
+/** Chooses a file to import, and then taps these. */
+const importing =
+  (...taps) =>
+  async (page) => {
+    await chooseCsv(page, DIARY);
+    await shown(page, 'Check the columns').waitFor();
+    for (const name of taps)
+      await page.getByRole('button', { name }).or(choice(page, name)).click();
+  };
 
 /** Every screen, and the sheets and states that differ most: a path, then what to do there. */
 export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown>]> = {
@@ -74,18 +87,9 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
   backup: ['/backup'],
   restore: ['/backup', tap('Restore a backup')],
   import: ['/import'],
-  'import preview': [
-    '/import',
-    async (page) => {
-      const chooser = page.waitForEvent('filechooser');
-      await button(page, 'Choose file').click();
-      const buffer = Buffer.from(
-        'Date,Glucose (mg/dL),When,Place\n2026-03-14 08:00,96,wakeup,home\n2026-03-15 08:00,five,,\n',
-      );
-      await (await chooser).setFiles({ name: 'diary.csv', mimeType: 'text/csv', buffer });
-      await shown(page, /five/).first().waitFor();
-    },
-  ],
+  'import columns': ['/import', importing()],
+  'import question': ['/import', importing('Evening', 'Leave out', 'Continue')],
+  'import preview': ['/import', importing('Evening', 'Leave out', 'Continue', 'kg')],
   sync: ['/sync'],
   meters: ['/meters'],
   health: ['/health'],

@@ -18,12 +18,15 @@ export function decodeUtf8(bytes: Uint8Array): string {
   }
 }
 
-/** Opens the system's file picker. Gives undefined when the person cancels. */
-export async function chooseTextFile(): Promise<TextFile | undefined> {
+/** Opens the system's file picker. Gives undefined when the person cancels. `checkName` may refuse. */
+export async function chooseTextFile(
+  checkName?: (name: string) => void,
+): Promise<TextFile | undefined> {
   // Apps label CSV and JSON files with all sorts of types, so none is filtered out.
   const [asset] = (await getDocumentAsync({ type: '*/*', base64: false })).assets ?? [];
   if (!asset) return undefined;
   try {
+    checkName?.(asset.name);
     refuseIfTooLarge(asset.size ?? 0);
     return { name: asset.name, text: decodeUtf8(await readBytes(asset)) };
   } finally {

@@ -1,74 +1,73 @@
-import type { Profile } from '@/features/profiles/domain/profile';
 import { storeNewReadings } from '@/features/readings/application/storeReadings';
-import type { DayRange } from '@/features/readings/domain/period';
-import type { ReadingEntry } from '@/features/readings/domain/reading';
-import { eachReadingBatch } from '@/features/readings/infrastructure/readingQueries';
+import type { Reading } from '@/features/readings/domain/reading';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { commit } from '@/shared/db/commit';
-import { localState } from '@/shared/db/localState';
 import type { Db } from '@/shared/db/tables';
 import { newId } from '@/shared/records/newId';
 import { markDeleted } from '@/shared/records/record';
-import { batchesOf, type OnProgress } from '@/shared/utils/batches';
+import { BATCH_SIZE, batchesOf, type OnProgress } from '@/shared/utils/batches';
 
-import { daysSpanned, newEntries } from './newEntries';
+import { answersToRemember } from '../domain/questions';
+import { layoutOfImport } from '../domain/sameReading';
+import { answersFor, lastImport, undoneImports } from './importMemory';
+import type { ChosenFile, FinishedImport } from './importMemory';
+import { daysSpanned } from './planImport';
+import type { Preview } from './previewImport';
 
-export interface FinishedImport {
-  /** Each of its readings carries this as `sourceId`. */
-  id: string;
-  fileName: string;
-  count: number;
-  days: DayRange;
-}
-
-/** Kept so that a wrong import can still be undone after a look at History. */
-export const lastImport = localState<FinishedImport>('lastImport');
-
-/** Saves all of the entries or none. Gives undefined when the logbook has gained them all since the preview. */
-export function importReadings(
+/** Saves all that a preview shows, or none of it. */
+export async function importReadings(
   db: Db,
-  profile: Profile,
-  fileName: string,
-  entries: ReadingEntry[],
+  profileId: string,
+  { name: fileName, layout, remembered }: ChosenFile,
+  { columns, questions, findings }: Preview,
   onProgress?: OnProgress,
-): Promise<FinishedImport | undefined> {
-  return commit(db, async (trx) => {
-    const fresh = await newEntries(trx, profile, entries);
-    const days = daysSpanned(fresh);
-    if (!days) return undefined;
-    const finished = { id: newId(), fileName, count: fresh.length, days };
-    let done = 0;
-    for (const batch of batchesOf(fresh)) {
-      const source = { source: 'import', sourceId: finished.id } as const;
-      await storeNewReadings(
-        trx,
-        profile.id,
-        batch.map((entry) => ({ ...entry, ...source })),
-      );
-      done += batch.length;
-      onProgress?.(done, fresh.length);
+): Promise<void> {
+  const { toAdd = [], toReplace: replaced = [] } = findings ?? {};
+  const days = daysSpanned(toAdd);
+  if (!days) return;
+  const source = { source: 'import', sourceId: `${layout}/${newId()}` } as const;
+  await commit(db, async (trx) => {
+    let count = 0;
+    for (const batch of batchesOf(toAdd)) {
+      const readings = batch.map(({ id, entry }) => ({ ...entry, ...source, id }));
+      await storeNewReadings(trx, profileId, readings);
+      count += batch.length;
+      onProgress?.(count, toAdd.length);
     }
-    await lastImport.write(trx, finished, profile.id);
-    return finished;
+    await readingTable.put(trx, replaced.map(markDeleted));
+    const finished = { id: source.sourceId, fileName, count, days, replaced };
+    await lastImport.write(trx, finished, profileId);
+    const answers = { ...remembered, ...answersToRemember([...columns, ...questions]) };
+    await answersFor(layout).write(trx, answers, profileId);
   });
 }
 
-/** Removes what is left of an import's readings, and gives their number. */
+const asNew = (reading: Reading): Reading => ({ ...reading, stamps: undefined });
+
+/** Removes what is left of an import's readings, and gives their number. Its answers are forgotten. */
 export function undoImport(
   db: Db,
-  profile: Profile,
-  { id, days, count }: FinishedImport,
+  profileId: string,
+  { id, count, replaced = [] }: FinishedImport,
   onProgress?: OnProgress,
 ): Promise<number> {
   return commit(db, async (trx) => {
-    let removed = 0;
-    await eachReadingBatch(trx, profile, days, async (readings) => {
-      const imported = readings.filter(({ sourceId }) => sourceId === id);
-      await readingTable.put(trx, imported.map(markDeleted));
-      removed += imported.length;
-      onProgress?.(removed, count);
-    });
-    await lastImport.clear(trx, profile.id);
-    return removed;
+    const imported = trx
+      .selectFrom('readings')
+      .where('profileId', '=', profileId)
+      .where('sourceId', '=', id);
+    const rows = await imported.select(['id', 'profileId', 'updatedAt']).execute();
+    const markers = rows.map((row) => markDeleted({ ...row, deleted: false }));
+    for (const [at, batch] of batchesOf(markers).entries()) {
+      await readingTable.put(trx, batch);
+      onProgress?.((at + 1) * BATCH_SIZE, count);
+    }
+    const stamps = markers.map(({ updatedAt }) => updatedAt).sort();
+    const undone = (await undoneImports.read(trx, profileId)) ?? [];
+    await undoneImports.write(trx, [...undone, [stamps[0] ?? '', stamps.at(-1) ?? '']], profileId);
+    await storeNewReadings(trx, profileId, replaced.map(asNew));
+    await answersFor(layoutOfImport(id)).clear(trx, profileId);
+    await lastImport.clear(trx, profileId);
+    return markers.length;
   });
 }

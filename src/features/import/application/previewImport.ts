@@ -1,22 +1,24 @@
 import type { Profile } from '@/features/profiles/domain/profile';
-import type { DayRange } from '@/features/readings/domain/period';
-import type { ReadingEntry } from '@/features/readings/domain/reading';
 import type { Db } from '@/shared/db/tables';
-import { batchesOf, letScreenDraw, type OnProgress } from '@/shared/utils/batches';
+import { BATCH_SIZE, batchesOf, letScreenDraw, type OnProgress } from '@/shared/utils/batches';
 
-import { interpret, type Choices, type Interpretation } from '../domain/interpret';
+import { tableOf } from '../domain/layout';
+import { ownColumns, ownRowReader } from '../domain/ownRows';
+import { interview, Unanswered, withAnswer, type Answering, type Asked } from '../domain/questions';
+import { columnQuestions } from '../domain/roles';
+import { identifier } from '../domain/sameReading';
 import type { Sheet } from '../domain/sheet';
+import { tableRowReader } from '../domain/tableRows';
 import { startTally, type Tally } from '../domain/tally';
-import { daysSpanned, newEntries } from './newEntries';
+import { planImport, type Plan } from './planImport';
 
-export interface Findings extends Omit<Tally, 'entries' | 'repeats'> {
-  fresh: ReadingEntry[];
-  days?: DayRange;
-  /** In the logbook, or earlier in the file. */
-  alreadyThere: number;
-}
+export type Findings = Plan & Tally;
 
-export interface Preview extends Omit<Interpretation, 'readRow'> {
+export interface Preview {
+  /** The columns, as confirmed. There are none to confirm in the app's own export. */
+  columns: Asked[];
+  /** All the other questions so far, with their answers. */
+  questions: Asked[];
   /** Unset while a question is open. */
   findings?: Findings;
 }
@@ -26,29 +28,32 @@ export async function previewImport(
   db: Db,
   profile: Profile,
   sheet: Sheet,
-  choices: Choices,
+  answering: Answering,
   onProgress?: OnProgress,
 ): Promise<Preview> {
-  const { readRow, ...interpretation } = interpret(sheet, choices, Date.now());
-  if (!readRow) return interpretation;
+  const { ask, asked } = interview(answering);
+  const own = ownColumns(sheet);
+  const confirmed = own
+    ? []
+    : columnQuestions(sheet).map((one) => one && withAnswer(one, answering));
+  const columns = confirmed.flatMap((one) => one ?? []);
+  if (columns.some(({ answer }) => !answer)) return { columns, questions: [] };
+  const roles = confirmed.map((one) => one?.answer ?? 'leftOut');
 
-  const [tally, add] = startTally(readRow, {
-    width: sheet.columns.length,
-    dropsRepeats: interpretation.roles !== undefined,
-  });
-  let done = 0;
-  for (const rows of batchesOf(sheet.rows)) {
-    if (done > 0) await letScreenDraw();
-    for (const row of rows) add(row);
-    done += rows.length;
-    onProgress?.(done, sheet.rows.length);
+  try {
+    const readRow = own
+      ? ownRowReader(sheet, own, ask)
+      : tableRowReader(tableOf(sheet, roles, ask));
+    const [tally, add] = startTally(readRow, identifier(profile.id), !own);
+    for (const [at, rows] of batchesOf(sheet.rows).entries()) {
+      if (at > 0) await letScreenDraw();
+      onProgress?.(at * BATCH_SIZE, sheet.rows.length);
+      rows.forEach(add);
+    }
+    const plan = await planImport(db, profile, tally.found, ask);
+    return { columns, questions: [...asked.values()], findings: { ...tally, ...plan } };
+  } catch (error) {
+    if (error instanceof Unanswered) return { columns, questions: [...asked.values()] };
+    throw error;
   }
-
-  const { entries, repeats, ...rest } = tally;
-  const fresh = await newEntries(db, profile, entries);
-  const alreadyThere = repeats + entries.length - fresh.length;
-  return {
-    ...interpretation,
-    findings: { ...rest, fresh, days: daysSpanned(fresh), alreadyThere },
-  };
 }

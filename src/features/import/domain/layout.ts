@@ -1,104 +1,116 @@
-import { readHeading } from './cells/contextCell';
-import { unitIn, type FileUnit } from './cells/sugarCell';
-import { isTimeSuffix } from './cells/timeCell';
-import { holdsDurations } from './durations';
-import { clockParts, dateParts, joinClock } from './parts';
-import { headingSaysSugar, type Role } from './roles';
-import { cellOf, type Row } from './rows';
+import { KINDS } from '@/features/readings/domain/kinds';
+import type { ReadingType } from '@/features/readings/domain/reading';
+
+import { someDayIn } from './cells/dateCell';
+import { isTimePart } from './cells/timeCell';
+import { saysWhen, type When } from './cells/whenCell';
+import { measureWith, readHeading, type Heading, type Measure } from './measures';
+import { cite } from './outcome';
+import type { Ask } from './questions';
+import { nameOfColumn, type Role } from './roles';
 import type { Sheet } from './sheet';
 
-/** A column of sugar values, with the columns that go with it. */
-export interface SugarColumn {
+/** A sheet whose columns the person has confirmed. */
+export interface Table extends Sheet {
+  columnsWith(role: Role): number[];
+  /** The columns that hold readings. */
+  valueColumns: number[];
+  ask: Ask;
+}
+
+export function tableOf(sheet: Sheet, roles: readonly Role[], ask: Ask): Table {
+  const columnsWith = (wanted: Role): number[] =>
+    roles.flatMap((role, at) => (role === wanted ? at : []));
+  const valueColumns = roles.flatMap((role, at) =>
+    role === 'value' || measureWith(role) ? at : [],
+  );
+  return { ...sheet, columnsWith, valueColumns, ask };
+}
+
+export interface Part {
+  at: number;
+  measure: Measure;
+  /** Its cells on the rows that hold this measure. */
+  samples: string[];
+}
+
+/** The columns that make one reading on each row: a sugar value, or a pressure with its pulse. */
+export interface Series extends Heading {
+  type: ReadingType;
+  parts: Part[];
+  /** Its first column, whose heading speaks for it. */
   at: number;
   heading: string;
-  /** False for "Value" or "Result", whose rows may hold other measurements. */
-  onlySugar: boolean;
-  headingUnit?: FileUnit;
-  unitAt?: number;
-  dateOf(row: Row): string;
-  timeOf(row: Row): string;
 }
 
-export interface Layout {
-  sugar: SugarColumn[];
-  columnsWith(role: Role): number[];
-}
+export const sameWhen = (a: When = {}, b: When = {}): boolean =>
+  JSON.stringify(a) === JSON.stringify(b);
 
-/** A sheet may have a time beside each sugar column, or several tables side by side. */
-function partnerOf(at: number, candidates: number[], firstSugar: number): number | undefined {
-  const [first] = candidates;
-  const leads = first !== undefined && first < firstSugar;
-  const nearest = leads
-    ? candidates.filter((candidate) => candidate < at).at(-1)
-    : candidates.find((candidate) => candidate > at);
-  return nearest ?? candidates.at(-1);
-}
-
-export function layoutOf({ columns }: Sheet, roles: readonly Role[]): Layout {
-  const columnsWith = (wanted: Role): number[] =>
-    roles.flatMap((role, at) => (role === wanted ? [at] : []));
-  const [firstSugar = 0] = columnsWith('sugar');
-  const parts = dateParts(columns);
-  const splitDate = parts?.every((at) => roles[at] === 'date') ? parts : undefined;
-  const suffixes = columnsWith('time').filter((at) => columns[at]?.samples.every(isTimeSuffix));
-  const splitClocks = clockParts(columns).filter(({ hour }) => roles[hour] === 'time');
-  const clocks = columnsWith('time').filter(
-    (at) => !suffixes.includes(at) && !splitClocks.some(({ minute }) => minute === at),
-  );
-  const sugarAt = columnsWith('sugar');
-
-  function clockReader(at: number | undefined): (row: Row) => string {
-    const split = splitClocks.find(({ hour }) => hour === at);
-    if (!split) return (row) => cellOf(row, at);
-    const minuteAt = roles[split.minute ?? -1] === 'time' ? split.minute : undefined;
-    return (row) =>
-      joinClock(cellOf(row, at), minuteAt === undefined ? undefined : cellOf(row, minuteAt));
-  }
-
-  /** In "Fasting, Time, PP" the time is the fasting one's. Before or after them all, it is the row's. */
-  function otherOwner(at: number, clockAt: number | undefined): number | undefined {
-    if (clockAt === undefined) return undefined;
-    const amongSugar = clockAt > firstSugar && sugarAt.some((one) => one > clockAt);
-    const timedByDuration = [columns[at - 1], columns[at + 1]].some(
-      (one) => one && holdsDurations(one),
+/** "Morning pulse" joins "Morning pressure"; a plain "Pulse" joins the pressure before it. */
+export function seriesOf({ columns }: Sheet, parts: readonly Part[]): Series[] {
+  const all: Series[] = [];
+  const joins = ({ measure: { type, field } }: Part): ReadingType | undefined =>
+    type === 'heartRate' ? 'bp' : KINDS[type].fields[0] === field ? undefined : type;
+  for (const part of [...parts.filter((one) => !joins(one)), ...parts.filter(joins)]) {
+    const { at, measure } = part;
+    const heading = columns[at]?.heading ?? '';
+    const { when } = readHeading(heading);
+    const open = all.filter(
+      (one) => one.type === joins(part) && !one.parts.some((had) => had.measure === measure),
     );
-    if (clocks.length === 1 && !amongSugar && !timedByDuration) return undefined;
-    const sharing = sugarAt.filter((one) => partnerOf(one, clocks, firstSugar) === clockAt);
-    const owner = sharing.filter((one) => one < clockAt).at(-1) ?? sharing[0];
-    const timingOf = (one = at): string =>
-      JSON.stringify(readHeading(columns[one]?.heading ?? '').meaning);
-    return timingOf(owner) === timingOf(at) ? undefined : owner;
+    const nearest = open.filter((one) => one.at < at).at(-1) ?? open[0];
+    const home =
+      open.find((one) => sameWhen(one.when, when)) ?? (saysWhen(when) ? undefined : nearest);
+    if (home) home.parts.push(part);
+    else all.push({ ...readHeading(heading), type: measure.type, parts: [part], at, heading });
   }
+  return all.sort((a, b) => a.at - b.at);
+}
 
-  const sugar = columns.flatMap((column, at): SugarColumn[] => {
-    if (roles[at] !== 'sugar') return [];
-    const partner = (candidates: number[]): number | undefined =>
-      partnerOf(at, candidates, firstSugar);
-    const dateAt = splitDate ?? [partner(columnsWith('date'))];
-    const clockOf = clockReader(partner(clocks));
-    const ownerAt = otherOwner(at, partner(clocks));
-    const suffixAt = clocks.length > 1 ? [partner(suffixes)] : suffixes;
-    const joined = (row: Row, cells: (number | undefined)[]): string =>
-      cells.length === 1
-        ? cellOf(row, cells[0])
-        : cells
-            .map((one) => cellOf(row, one))
-            .join(' ')
-            .trim();
-    return [
-      {
-        at,
-        heading: column.heading,
-        onlySugar: headingSaysSugar(column),
-        headingUnit: unitIn(column.heading),
-        unitAt: partner(columnsWith('unit')),
-        dateOf: (row) => joined(row, dateAt),
-        timeOf: (row) =>
-          ownerAt === undefined || cellOf(row, ownerAt) === ''
-            ? `${clockOf(row)} ${joined(row, suffixAt)}`.trim()
-            : '',
-      },
-    ];
+/** The column of a date or a time, or the several that hold its parts, as "7", "30" and "PM". */
+export type Run = [first: number, ...rest: number[]];
+
+function runsOf({ columns, columnsWith }: Table, role: 'date' | 'time'): Run[] {
+  const isPart = (at: number): boolean | undefined =>
+    columns[at]?.samples.every((cell) => (role === 'date' ? !someDayIn(cell) : isTimePart(cell)));
+  const runs: Run[] = [];
+  for (const at of columnsWith(role)) {
+    const last = runs.at(-1);
+    const startsAgain =
+      last && columns[at]?.heading && columns[at].heading === columns[last[0]]?.heading;
+    if (last && isPart(at) && !startsAgain) last.push(at);
+    else runs.push([at]);
+  }
+  return runs;
+}
+
+/** The dates, or the times, of the readings in a column. `rival` is a date that has its own time. */
+export function runFor(
+  table: Table,
+  role: 'date' | 'time',
+  at: number,
+  rival?: Run,
+): Run | undefined {
+  const { columns, valueColumns, ask } = table;
+  const runs = runsOf(table, role);
+  if (rival && runs.length === 1) runs.unshift(rival);
+  if (runs.length < 2) return runs[0];
+  const starts = runs.map(([first]) => first);
+  const readingsBefore = starts.map((start) => valueColumns.filter((one) => one < start).length);
+  const oneEach = valueColumns.length > 1 && new Set(readingsBefore).size === runs.length;
+  const alike = role === 'time' || new Set(starts.map((one) => columns[one]?.heading)).size === 1;
+  const named = starts.map((one) => [
+    one,
+    `${nameOfColumn(columns, one)}: ${cite(columns[one]?.samples[0] ?? '')}`,
+  ]);
+  const answer = ask({
+    key: `which/${role}`,
+    title: `Which column has the ${role} of each reading?`,
+    options: { ...Object.fromEntries(named), each: oneEach ? 'The one beside it' : undefined },
+    proposed: oneEach && alike ? 'each' : undefined,
   });
-  return { sugar, columnsWith };
+  if (answer !== 'each') return runs[starts.indexOf(Number(answer))];
+  const leads = readingsBefore[0] === 0;
+  const after = runs.find(([first]) => first > at);
+  return (!leads && after) || runs.filter(([first]) => first < at).at(-1);
 }

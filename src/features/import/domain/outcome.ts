@@ -1,26 +1,28 @@
 import type { ReadingEntry } from '@/features/readings/domain/reading';
+import type { ClockTime } from '@/shared/utils/days';
 
-import type { NotSugar } from './cells/contextCell';
 import type { Row } from './rows';
 
 export interface Found {
+  line: number;
   entry: ReadingEntry;
-  /** What the file left unsaid, and the preview must own up to. */
-  timeAssumed?: boolean;
-  /** For a time without AM or PM: moved by its timing, or left with nothing to say which. */
-  halfOfDay?: 'moved' | 'unsure';
-  dateFromAbove?: boolean;
-  /** Context words that nobody has matched. They are kept as tags. */
-  strangeWords?: string[];
+  /** Set when the file gives no time, and this one stands in. */
+  usualClock?: ClockTime;
 }
 
 export interface Fault {
   problem: string;
 }
 
-/** What became of one value in a row. Every row has at least one. */
-export type Outcome = Found | Fault | { notSugar: NotSugar };
+/** Its words follow a count, as in "3 entries repeated in the file". */
+export interface Skipped {
+  skipped: string;
+}
 
+/** What became of one value in a row. Undefined where the row has none. */
+export type Outcome = Found | Fault | Skipped | undefined;
+
+/** Rows must come in the file's order. */
 export type RowReader = (row: Row) => Outcome[];
 
 const QUOTED_LENGTH = 40;

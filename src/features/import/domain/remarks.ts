@@ -1,176 +1,133 @@
 import { timingFor, type SugarTiming } from '@/features/readings/domain/reading';
 import { MAX_TAG_LENGTH, tagKey, tidyTags } from '@/features/readings/domain/tags';
+import { describeTiming } from '@/features/readings/domain/wording';
 import { characterCount } from '@/shared/utils/text';
 
-import {
-  IN_BRACKETS,
-  readContext,
-  readHeading,
-  saysWhen,
-  testOfSomethingElse,
-  type Meaning,
-  type NotSugar,
-} from './cells/contextCell';
-import { holdsNothing, withoutUnits } from './cells/sugarCell';
-import { readTime } from './cells/timeCell';
-import { readHours } from './durations';
-import type { Layout, SugarColumn } from './layout';
-import { isTickColumn } from './roles';
+import { isBlank } from './cells/numberCell';
+import { isTick, isTicked, namesOtherRecord, readWhen, readWhenInTag } from './cells/whenCell';
+import type { When } from './cells/whenCell';
+import type { Series, Table } from './layout';
+import { cite, type Skipped } from './outcome';
 import { cellOf, type Row } from './rows';
-import type { Sheet } from './sheet';
-import { ALERT_WORDS, TICK_WORDS } from './words/contextWords';
-import { OTHER_MEASURE_WORDS, RECORD_KIND_WORDS, SUGAR_WORDS } from './words/headingWords';
 import { plainWords, remembering } from './words/phrases';
+import { CONTROL } from './words/whenWords';
 
-/** What the person says that a strange word means. */
-export type WordMatch = SugarTiming | 'notSugar';
-/** By the word's `tagKey`. */
-export type WordMatches = ReadonlyMap<string, WordMatch>;
+const TIMINGS: SugarTiming[] = [
+  { context: 'fasting' },
+  ...([undefined, 'breakfast', 'lunch', 'dinner'] as const).flatMap((meal): SugarTiming[] => [
+    { context: 'beforeMeal', meal },
+    { context: 'afterMeal', meal },
+  ]),
+  ...([1, 2] as const).map((hoursAfter): SugarTiming => ({ context: 'afterMeal', hoursAfter })),
+  { context: 'bedtime' },
+  { context: 'random' },
+];
+const skip = 'Not a reading: leave it out';
+// With more strange words than this, a column is free text and nobody is asked about each.
+const MOST_WORDS_ASKED = 8;
 
-/** Everything that a row says about a value, apart from its date and time. */
-export interface Remarks {
-  meaning: Meaning;
+/** Everything that a row says about a reading, apart from its values, date and time. */
+interface Remarks {
+  when: When;
   note: string;
   tags: string[];
-  strangeWords: string[];
 }
 
-interface Word {
-  text: string;
-  /** A `mark` is meant as a context. A `tag` or `kind` is one only when it reads as one. */
-  from: 'mark' | 'tag' | 'kind';
-  /** How its column tells the rows of sugar from those of other measurements, if it does. */
-  sorts?: 'namingSugar' | 'namingOthers';
-}
+type Word = { text?: string; when?: When } & Partial<Skipped>;
 
-const splitTags = (cell: string): string[] =>
-  cell.split(/[,;|\n、，]|\s(?=#)/).map((tag) => tag.trim().replace(/^#/, ''));
-
-/** The heading as a context, unless it only says where the number came from, as "Scan glucose" does. */
-function markInHeading({ heading }: SugarColumn, alone: boolean): string | undefined {
-  const { meaning, understood } = readHeading(heading);
-  const namesSource = alone || understood || SUGAR_WORDS.occurIn(plainWords(heading));
-  if (readTime(heading) || (namesSource && !saysWhen(meaning))) return undefined;
-  const text = readContext(heading).understood ? heading : heading.replace(IN_BRACKETS, '');
-  return (
-    withoutUnits(text)
-      .replace(/\(\s*\)|\[\s*\]/g, '')
-      .trim() || undefined
+/** What the context cannot hold stays with the reading, so that no word is lost. */
+function remarksOf(words: readonly Word[]): Remarks | Skipped {
+  const { skipped } = words.find((word) => word.skipped) ?? {};
+  if (skipped) return { skipped };
+  const said = words.flatMap(({ when = {} }) => Object.entries(when).filter(([, part]) => part));
+  const when: When = Object.fromEntries(said.reverse());
+  const { context, meal } = timingFor('glucose', when);
+  const isHeld = (one: When): boolean =>
+    one.context
+      ? one.context === context || 'hoursAfter' in when
+      : !one.roughTime && (!one.meal || one.meal === meal);
+  const kept = words.flatMap((word) =>
+    word.text && !(word.when && isHeld(word.when)) ? word.text : [],
   );
+  const sentences = kept.filter((text) => characterCount(text) > MAX_TAG_LENGTH);
+  return {
+    when,
+    note: sentences.join('\n'),
+    tags: tidyTags(kept.filter((text) => !sentences.includes(text))),
+  };
 }
 
-export type RemarksReader = (row: Row, column: SugarColumn) => Remarks | { notSugar: NotSugar };
+type RemarksReader = (row: Row, inPlaceOfTime: string) => Remarks | Skipped;
 
-export function remarksReader(
-  { columns }: Sheet,
-  { sugar, columnsWith }: Layout,
-  matches: WordMatches,
-): RemarksReader {
-  const [contexts, kinds, tagged, noted] = [
-    columnsWith('context'),
-    columnsWith('kind'),
-    columnsWith('tags'),
-    columnsWith('note'),
-  ];
-  const [hoursAt] = columnsWith('hoursAfter');
-  const tickHeadings = columns.map((one) => (isTickColumn(one) ? one.heading : undefined));
-  const headingMarks = new Map(sugar.map((one) => [one, markInHeading(one, sugar.length === 1)]));
-  const namesSugar = (cell: string): boolean => SUGAR_WORDS.occurIn(plainWords(cell));
-  const sorts = columns.map(({ heading, samples }, at): Word['sorts'] => {
-    if (kinds.includes(at)) return samples.some(namesSugar) ? 'namingSugar' : 'namingOthers';
-    return RECORD_KIND_WORDS.occurIn(plainWords(heading)) ? 'namingOthers' : undefined;
-  });
-  const noteSaysNotSugar = remembering((note) => testOfSomethingElse(note, 'note'));
-  const study = remembering((text) => {
-    const words = plainWords(text);
-    return {
-      ...readContext(text),
-      key: tagKey(text),
-      ticked: TICK_WORDS.match(words) || (words === '' && !holdsNothing(text)),
-      alert: ALERT_WORDS.match(words),
-      sugar: SUGAR_WORDS.occurIn(words),
-      other: OTHER_MEASURE_WORDS.occurIn(words),
-      asMark: testOfSomethingElse(text, 'mark'),
-      asTag: testOfSomethingElse(text, 'tag'),
-    };
-  });
+export function remarksReader(table: Table, series: Series, all: Series[]): RemarksReader {
+  const { columns, columnsWith, ask } = table;
+  const [whens, tagged, noted] = [columnsWith('when'), columnsWith('tags'), columnsWith('note')];
+  const isSugar = series.type === 'glucose';
+  const strange = whens.flatMap((at) => columns[at]?.samples ?? []).filter((one) => !readWhen(one));
 
-  function wordsOf(row: Row, column: SugarColumn): Word[] {
-    const words: Word[] = [];
-    const add = (from: Word['from'], text: string | undefined, at: number = -1): void => {
-      if (text) words.push({ from, text, sorts: sorts[at] });
-    };
-    add('mark', headingMarks.get(column));
-    for (const at of contexts) {
-      const cell = cellOf(row, at);
-      const heading = tickHeadings[at];
-      if (heading !== undefined) add('mark', study(cell).ticked ? heading : undefined);
-      else if (study(cell).understood) add('mark', cell);
-      else for (const part of cell.split(/[;|]|,(?!\d)/)) add('mark', part.trim(), at);
-    }
-    for (const at of kinds) add('kind', cellOf(row, at), at);
-    for (const at of tagged) for (const tag of splitTags(cellOf(row, at))) add('tag', tag);
-    return words;
-  }
-
-  function whyNotSugar(
-    { text, from, sorts: how }: Word,
-    { onlySugar }: SugarColumn,
-  ): NotSugar | undefined {
-    const { key, asMark, asTag, alert, meaning, understood, other } = study(text);
-    if (from === 'tag') return asTag;
-    if (matches.has(key)) return matches.get(key) === 'notSugar' ? 'other' : undefined;
-    if (asMark) return asMark;
-    if (from === 'kind' && alert) return 'other';
-    if (onlySugar || understood || !how) return undefined;
-    // "Before insulin" is a time for a test, and "Insulin" is a dose.
-    if (other && !meaning.context) return 'other';
-    return how === 'namingSugar' && !study(text).sugar ? 'other' : undefined;
-  }
-
-  return (row, column) => {
-    const words = wordsOf(row, column);
-    const notes = noted.map((at) => cellOf(row, at).replace(/\r\n?/g, '\n')).filter(Boolean);
-    const notSugar = [
-      ...words.map((word) => whyNotSugar(word, column)),
-      ...notes.map((note) => (note.length < 40 ? noteSaysNotSugar(note) : undefined)),
-    ].find(Boolean);
-    if (notSugar) return { notSugar };
-
-    const meanings = words.map(({ text, from }): Meaning | undefined => {
-      const { key, meaning, understood } = study(text);
-      const match = from === 'mark' ? matches.get(key) : undefined;
-      if (typeof match === 'object') return match;
-      return understood && (from === 'mark' || saysWhen(meaning)) ? meaning : undefined;
+  /** A word from a column that is meant to say when. */
+  function markOf(text: string, ticked?: true): Word {
+    const [when, isOther] = [readWhen(text), namesOtherRecord(text)];
+    if (when || !isSugar || (!isOther && strange.length > MOST_WORDS_ASKED)) return { text, when };
+    const timings = TIMINGS.map((one) => [Object.values(one).join(), describeTiming(one)]);
+    const answer = ask({
+      key: `word/${tagKey(text)}`,
+      title: `What does ${cite(text)} mean?`,
+      hint: 'When blood sugar was taken decides which target it is compared with.',
+      options: { ...Object.fromEntries(timings), tag: 'Keep it as a tag', skip },
+      proposed: isOther && ticked ? 'skip' : undefined,
     });
-    const firstOf = <Part extends keyof Meaning>(part: Part): Meaning[Part] =>
-      meanings.find((meaning) => meaning?.[part])?.[part];
-    const hours = hoursAt === undefined ? undefined : readHours(cellOf(row, hoursAt));
-    const waited = hours === 1 || hours === 2 ? hours : undefined;
-    const meaning: Meaning = {
-      context: firstOf('context') ?? (waited && 'afterMeal'),
-      meal: firstOf('meal'),
-      hoursAfter: firstOf('hoursAfter') ?? waited,
-      roughTime: firstOf('roughTime'),
-    };
+    if (answer === 'skip') return { skipped: `marked ${cite(text)}` };
+    return { text, when: TIMINGS.find((one) => Object.values(one).join() === answer) };
+  }
 
-    // What the context cannot hold stays with the reading, so that no word is lost.
-    const timing = timingFor('glucose', meaning);
-    const held = (one: Meaning | undefined): boolean =>
-      one !== undefined &&
-      (one.context
-        ? one.context === timing.context
-        : !one.roughTime && (!one.meal || one.meal === timing.meal));
-    const kept = words.filter(({ from }, at) => from !== 'kind' && !held(meanings[at]));
-    const isSentence = ({ text, from }: Word): boolean =>
-      from === 'mark' && characterCount(text) > MAX_TAG_LENGTH;
-    return {
-      meaning,
-      note: [...notes, ...kept.filter(isSentence).map(({ text }) => text)].join('\n'),
-      tags: tidyTags(kept.filter((word) => !isSentence(word)).map(({ text }) => text)),
-      strangeWords: words
-        .filter((word, at) => word.from === 'mark' && !meanings[at]?.context && kept.includes(word))
-        .map(({ text }) => text),
-    };
+  /** Free text never drops a reading by itself, but a test of the meter must not pass for one. */
+  function controlIn(text: string): Skipped | undefined {
+    const words = isSugar && /[ck]ontr|контр/i.test(text) ? plainWords(text) : '';
+    if (!CONTROL.match(words) || !/ |lo?e?sung|vloeistof/.test(words)) return undefined;
+    const answer = ask({
+      key: `control/${words}`,
+      title: `Is a row that says ${cite(text)} a real reading?`,
+      hint: 'Control solution tests the meter, not your blood.',
+      options: { keep: 'Yes, import it', skip },
+    });
+    return answer === 'skip' ? { skipped: `marked ${cite(text)}` } : undefined;
+  }
+
+  function wordsIn(at: number, cell: string): Word[] {
+    const { heading = '', samples = [] } = columns[at] ?? {};
+    if (isBlank(cell)) return [];
+    if (tagged.includes(at)) {
+      const tags = cell.split(/[,;|\n、，]|\s(?=#)/).map((tag) => tag.trim().replace(/^#/, ''));
+      return tags.map((text) => controlIn(text) ?? { text, when: readWhenInTag(text) });
+    }
+    // Under "Before meal" or "Control test", a tick stands for the heading.
+    if (samples.every(isTick)) return isTicked(cell) ? [markOf(heading, true)] : [];
+    const marks = readWhen(cell) || namesOtherRecord(cell) ? [cell] : cell.split(/[;|]|,(?!\d)/);
+    return marks.map((mark) => markOf(mark.trim()));
+  }
+
+  // Where several columns hold sugar, a heading in a strange language is what tells them apart.
+  const hasTwin = all.some((other) => other !== series && other.type === series.type);
+  const isStrange = !series.when && !series.namesAnyMeasure && /^\D/.test(series.heading);
+  const isMark = series.isUnclear || (hasTwin && isStrange);
+  const wordColumns = [...whens, ...tagged];
+  const remarksIn = remembering((cells) => {
+    const [inPlaceOfTime = '', ...rest] = cells.split('\0');
+    return remarksOf([
+      isMark && isSugar ? markOf(series.heading) : { when: series.when },
+      ...wordColumns.flatMap((at, index) => wordsIn(at, rest[index] ?? '')),
+      { when: readWhen(inPlaceOfTime) },
+    ]);
+  });
+
+  return (row, inPlaceOfTime) => {
+    const remarks = remarksIn(
+      [inPlaceOfTime, ...wordColumns.map((at) => cellOf(row, at))].join('\0'),
+    );
+    const notes = noted.map((at) => cellOf(row, at)).filter((note) => !isBlank(note));
+    if (notes.length === 0 || 'skipped' in remarks) return remarks;
+    const note = [...notes, remarks.note].join('\n').replace(/\r\n?/g, '\n').trim();
+    return notes.map(controlIn).find(Boolean) ?? { ...remarks, note };
   };
 }

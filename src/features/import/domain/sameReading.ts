@@ -1,29 +1,122 @@
+import { STORED_UNITS } from '@/features/export/domain/csvWords';
 import { KINDS } from '@/features/readings/domain/kinds';
-import type { ReadingEntry } from '@/features/readings/domain/reading';
-import { canonicalJson } from '@/shared/utils/canonicalJson';
-import { dayOf, MINUTE_MS } from '@/shared/utils/days';
+import type { Reading, ReadingEntry } from '@/features/readings/domain/reading';
+import { formatStored } from '@/features/readings/domain/scale';
+import { derivedId } from '@/shared/records/derivedId';
+import { clockOf, dayOf, MINUTE_MS, minuteOfDay } from '@/shared/utils/days';
 
-/**
- * Two readings are the same when they share a key: the type, the value, and the minute either on
- * the clock or in UTC. So a file saved again without seconds, in the other unit, or imported
- * again after a flight, still adds nothing.
- */
-export function sameReadingKeys({ type, takenAt, values }: ReadingEntry): string[] {
-  if (KINDS[type].perDay === 'single') return [`${type} ${dayOf(takenAt)}`];
-  const value = values.mgdl === undefined ? canonicalJson(values) : Math.round(values.mgdl);
-  const minute = Math.floor(Date.parse(takenAt) / MINUTE_MS);
-  return [`${type} ${takenAt.slice(0, 16)} ${value}`, `${type} ${minute} ${value}`];
+import type { Found } from './outcome';
+import { remembering } from './words/phrases';
+
+export type Identified = Found & { id: string };
+
+/** The main number as it is shown, so that the other unit, or a missing pulse, changes nothing. */
+function valueOf({ type, values }: ReadingEntry): string {
+  const {
+    fields: [main],
+    pairedWith,
+  } = KINDS[type];
+  const amount = values[main.key];
+  const shown =
+    amount === undefined ? values.offScale : formatStored(amount, main.scale(STORED_UNITS));
+  return `${type} ${shown} ${pairedWith ? values[pairedWith] : ''}`;
 }
 
-/** Returns a test for a row that says nothing which an earlier row of the file has not said. */
-export function repeatSpotter(): (entry: ReadingEntry) => boolean {
-  const seen = new Set<string>();
-  return ({ takenAt, values, context, meal, hoursAfter, note, tags }) => {
-    const bare = `${takenAt} ${values.mgdl ?? values.offScale}`;
-    const hasMore = context !== undefined || note !== undefined || tags.length > 0;
-    const full = hasMore ? JSON.stringify([bare, context, meal, hoursAfter, note, tags]) : bare;
-    const repeated = seen.has(full);
-    seen.add(bare).add(full);
-    return repeated;
+// The largest prime that keeps each step of the checksum exact in a double.
+const CHECKSUM_PRIME = 17_592_186_044_399;
+
+/**
+ * Gives each reading an id that follows from what the file says, so that it is known again after it
+ * was edited or deleted. The ids are stored: their recipe must not change.
+ */
+export function identifier(profileId: string): (found: Found) => Identified {
+  // A derived id for every row would take seconds on a phone, so the rows of a day share its start.
+  const startOf = remembering((day) => derivedId(profileId, 'import', day).slice(0, -12));
+  const counts = new Map<string, number>();
+  return (found) => {
+    const { takenAt } = found.entry;
+    const key = `${dayOf(takenAt)} ${found.usualClock ?? clockOf(takenAt)} ${valueOf(found.entry)}`;
+    const nth = (counts.get(key) ?? 0) + 1;
+    counts.set(key, nth);
+    const text = `${nth} ${key}`;
+    let checksum = 0;
+    for (let at = 0; at < text.length; at++)
+      checksum = (checksum * 257 + text.charCodeAt(at)) % CHECKSUM_PRIME;
+    return { ...found, id: startOf(dayOf(takenAt)) + checksum.toString(16).padStart(12, '0') };
   };
+}
+
+/** Imports of files with the same headings share the start of their `sourceId`. */
+export const layoutOfImport = (sourceId: string = ''): string => sourceId.split('/')[0] ?? '';
+
+/** Readings with the same key go together, if the rule's test allows. An empty key pairs nothing. */
+type Rule = [
+  keyOf: (one: ReadingEntry) => string,
+  test?: (found: Found, logged: Reading) => unknown,
+];
+
+const onDay = (one: ReadingEntry): string => `${dayOf(one.takenAt)} ${valueOf(one)}`;
+const isVague = ({ context }: ReadingEntry): boolean => !context || context === 'random';
+
+/** Ways to be the same reading, the surest first. */
+const SAME: Rule[] = [
+  // The minute on the clock, or in UTC: a flight since the last import changes nothing.
+  [(one) => `${one.takenAt.slice(0, 16)} ${valueOf(one)}`],
+  [(one) => `${Math.floor(Date.parse(one.takenAt) / MINUTE_MS)} ${valueOf(one)}`],
+  // A row without a time, which was typed into the app as well.
+  [onDay, ({ usualClock, entry }, logged) => usualClock && entry.context === logged.context],
+  [onDay, ({ usualClock, entry }, logged) => usualClock && (isVague(entry) || isVague(logged))],
+  [({ type, takenAt }) => (KINDS[type].perDay === 'single' ? `${type} ${dayOf(takenAt)}` : '')],
+];
+const TWELVE_HOURS_OFF: Rule = [
+  (one) => `${onDay(one)} ${minuteOfDay(clockOf(one.takenAt)) % 720}`,
+];
+/** A correction changes the time, the value or the date, and leaves the other two. */
+const CORRECTED: Rule[] = [
+  TWELVE_HOURS_OFF,
+  [({ type, takenAt }) => `${type} ${takenAt.slice(0, 16)}`],
+  [onDay],
+  [(one) => `${clockOf(one.takenAt)} ${valueOf(one)}`],
+];
+
+export type Pair = [found: Identified, logged: Reading];
+
+/** Pairs readings off one to one, and takes each pair out of the two sets. */
+function pairOff(found: Set<Identified>, logged: Set<Reading>, [keyOf, test]: Rule): Pair[] {
+  if (found.size === 0 || logged.size === 0) return [];
+  const waiting = new Map<string, Reading[]>();
+  for (const one of logged) {
+    const key = keyOf(one);
+    if (key && !waiting.get(key)?.push(one)) waiting.set(key, [one]);
+  }
+  return [...found].flatMap((one): Pair[] => {
+    const twin = waiting
+      .get(keyOf(one.entry))
+      ?.find((old) => logged.has(old) && (!test || test(one, old)));
+    return twin && found.delete(one) && logged.delete(twin) ? [[one, twin]] : [];
+  });
+}
+
+/** Sorts out the file's readings that the logbook lacks, and those that correct an earlier import. */
+export function compare(
+  all: Identified[],
+  byId: Map<string, Reading>,
+): { fresh: Identified[]; corrected: Pair[] } {
+  const known = all.flatMap(({ id }) => byId.get(id) ?? []);
+  const found = new Set(all.filter(({ id }) => !byId.has(id)));
+  const logged = new Set(byId.values());
+  for (const one of known) logged.delete(one);
+  const same = SAME.flatMap((rule) => pairOff(found, logged, rule));
+
+  // Earlier imports were of this very sheet when over a third of them is still in the file.
+  const gone = [...logged].filter(({ source }) => source === 'import');
+  const shifted = pairOff(new Set(found), new Set(gone), TWELVE_HOURS_OFF);
+  const balance: Record<string, number> = {};
+  const weigh = ({ sourceId }: Reading, weight: number): number =>
+    (balance[layoutOfImport(sourceId)] = (balance[layoutOfImport(sourceId)] ?? 0) + weight);
+  for (const one of [...known, ...[...same, ...shifted].map(([, old]) => old)]) weigh(one, 2);
+  for (const one of gone) weigh(one, -1);
+  const ofThisSheet = new Set(gone.filter((one) => weigh(one, 0) > 0));
+  const corrected = CORRECTED.flatMap((rule) => pairOff(found, ofThisSheet, rule));
+  return { fresh: [...found], corrected };
 }

@@ -1,18 +1,20 @@
+import { letScreenDraw, type OnProgress } from '@/shared/utils/batches';
 import { Refusal } from '@/shared/utils/errors';
 import { countOf } from '@/shared/utils/numbers';
 
-import { readContext, saysWhen } from './cells/contextCell';
 import { looksLikeDate } from './cells/dateCell';
-import { readDecimal, unitsIn } from './cells/sugarCell';
-import { isOutline, tableOfOutline } from './outline';
-import { cellOf, countLineEnds, lineEndOf, readRows, type Row } from './rows';
-import { DATE_WORDS, SUGAR_WORDS, TIME_WORDS } from './words/headingWords';
-import { plainWords } from './words/phrases';
+import { holdsNothing, readDecimal } from './cells/numberCell';
+import { saysWhen } from './cells/whenCell';
+import { readHeading } from './measures';
+import { asTable } from './outline';
+import { cellOf, countLineEnds, lineEndOf, PIECE_LENGTH, readRows, type Row } from './rows';
+import { HEADINGS } from './words/headingWords';
+import { LONGEST_PHRASE, plainWords } from './words/phrases';
 
 export interface Column {
   /** Empty when the file gives none. */
   heading: string;
-  /** Its first different cells. */
+  /** Its first different cells, without those that stand for nothing. */
   samples: string[];
 }
 
@@ -25,34 +27,32 @@ export interface Sheet {
 }
 
 const MAX_LINES = 500_000;
-export const MAX_SAMPLES = 60;
 const MAX_COLUMNS = 300;
+const MAX_SAMPLES = 60;
 const DELIMITERS = [',', ';', '\t', '|', ', '];
 const OPENING = { characters: 30_000, rows: 100, datedRows: 10 };
-const LONGEST_HEADING = 200;
 const NO_TABLE =
-  'No table was found in this file. It needs to be CSV, with a column of dates and a column of sugar values.';
+  'No table was found in this file. It needs to be CSV, with a column of dates and a column of readings.';
 
 const filledCells = (row: Row): string[] =>
   row.cells
     .slice(0, MAX_COLUMNS)
-    .map((_, column) => cellOf(row, column).slice(0, LONGEST_HEADING))
+    .map((_, column) => cellOf(row, column).slice(0, LONGEST_PHRASE))
     .filter(Boolean);
 const isDated = (row: Row): boolean => row.cells.length > 1 && filledCells(row).some(looksLikeDate);
 const isValue = (cell: string): boolean => readDecimal(cell) !== undefined || looksLikeDate(cell);
 const isWordy = (row: Row | undefined): row is Row =>
   row !== undefined && !filledCells(row).some(isValue);
 
-const namesDate = (cell: string): boolean => DATE_WORDS.occurIn(plainWords(cell));
-const namesSugar = (cell: string): boolean =>
-  unitsIn(cell).length > 0 || SUGAR_WORDS.occurIn(plainWords(cell));
+const namesDate = (cell: string): boolean => HEADINGS.date.occurIn(plainWords(cell));
+const namesMeasure = (cell: string): boolean => readHeading(cell).namesAnyMeasure;
 
 /** Known words count most; in an unknown language, the widest row of words wins. */
 function headingScore(row: Row): number {
   const cells = filledCells(row);
   if (cells.length < 2 || !isWordy(row)) return 0;
-  const dated = cells.some((cell) => namesDate(cell) || TIME_WORDS.match(plainWords(cell)));
-  return cells.length + (dated ? 3 : 0) + (cells.some(namesSugar) ? 1.5 : 0);
+  const dated = cells.some((cell) => namesDate(cell) || HEADINGS.time.match(plainWords(cell)));
+  return cells.length + (dated ? 3 : 0) + (cells.some(namesMeasure) ? 1.5 : 0);
 }
 
 function findHeadings(rows: readonly Row[]): { at: number; score: number; dated: boolean } {
@@ -71,7 +71,7 @@ function findHeadings(rows: readonly Row[]): { at: number; score: number; dated:
 function findDelimiter(text: string): string {
   const opening = text.slice(0, OPENING.characters);
   const scores = DELIMITERS.map((delimiter) => {
-    const rows = readRows(opening, delimiter);
+    const [[rows] = [[]]] = readRows(opening, delimiter);
     const { at, score, dated } = findHeadings(rows);
     const first = rows.slice(at + 1, at + 21);
     const aligned = first.filter(({ cells }) => cells.length === rows[at]?.cells.length).length;
@@ -82,57 +82,71 @@ function findDelimiter(text: string): string {
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-/** "Before" and "After" under "Lunch", or units under the names. */
-function completesHeadings(upper: Row | undefined, lower: Row | undefined): boolean {
-  if (!isWordy(upper) || !isWordy(lower) || filledCells(upper).length < 2) return false;
-  const adds = (cell: string): boolean => {
-    const { meaning, understood } = readContext(cell);
-    return understood && (saysWhen(meaning) || unitsIn(cell).length > 0);
-  };
-  const names = (cell: string): boolean => namesDate(cell) || adds(cell);
-  const dateAbove = filledCells(upper).some(namesDate) && !filledCells(lower).some(namesDate);
-  return filledCells(lower).some(adds) && (dateAbove || filledCells(upper).every(names));
+/** "Before" under "Lunch", "(mg/dL)" under "Sugar", or "Pulse" under "Morning". */
+function completes(above: string, below: string): boolean {
+  const { when, units, namesAnyMeasure } = readHeading(below.slice(0, LONGEST_PHRASE));
+  if (namesAnyMeasure) return saysWhen(readHeading(above.slice(0, LONGEST_PHRASE)).when);
+  return saysWhen(when) || (when !== undefined && units.length > 0);
 }
 
-function headingsOf(upper: Row | undefined, lower: Row | undefined, width: number): string[] {
-  let spanning = '';
-  return Array.from({ length: width }, (_, column) => {
-    const below = lower ? cellOf(lower, column) : '';
-    const above = upper ? cellOf(upper, column) : '';
+/** Two rows of headings as one. Undefined when the upper one is only a title. */
+function joinHeadings(upper: Row | undefined, lower: Row | undefined): string[] | undefined {
+  if (!isWordy(upper) || !isWordy(lower)) return undefined;
+  const [groups, names] = [filledCells(upper), filledCells(lower)];
+  const repeats = new Set(names).size < names.length;
+  const known = (cell: string): boolean => namesMeasure(cell) || saysWhen(readHeading(cell).when);
+  if (!repeats && !groups.some(known)) return undefined;
+
+  let [group, joined] = ['', false];
+  const width = Math.min(MAX_COLUMNS + 1, Math.max(upper.cells.length, lower.cells.length));
+  const headings = Array.from({ length: width }, (_, at) => {
+    const [above, below] = [cellOf(upper, at), cellOf(lower, at)];
     // A merged cell is saved as its text followed by empty cells.
-    const spans = below !== '' && !namesDate(spanning);
-    spanning = above || (spans ? spanning : '');
-    return `${spanning} ${below}`.replace(/\s+/g, ' ').trim().slice(0, LONGEST_HEADING);
+    group = above || group;
+    if (at > 0 && group && below && completes(group, below)) joined = true;
+    else group = '';
+    return group ? `${group} ${below}` : below || above;
   });
+  return joined ? headings : undefined;
 }
 
 /** Drops repeats of the headings, and fences off the rows of a table that has other headings. */
-function rowsOfThisTable(rows: readonly Row[], headingRows: readonly Row[]): Row[] {
-  const signature = (row: Row): string => plainWords(filledCells(row).join(' '));
+function rowsOfThisTable(rows: readonly Row[], headingRows: readonly Row[], dateAt: number): Row[] {
+  const signature = (row: Row): string => filledCells(row).join().toLowerCase();
   const own = headingRows.map(signature);
-  const dateColumn = headingRows[0]?.cells.findIndex(namesDate) ?? -1;
   let damage: string | undefined;
   return rows.filter((row) => {
-    const mayBeHeadings = !/\d/.test(row.cells[Math.max(0, dateColumn)] ?? '');
+    const mayBeHeadings = !/\d/.test(row.cells[Math.max(0, dateAt)] ?? '');
     if (mayBeHeadings && own.includes(signature(row))) {
       damage = undefined;
       return false;
     }
-    if (mayBeHeadings && namesDate(cellOf(row, dateColumn)) && headingScore(row) > 0) {
-      damage = `It is part of another table, which starts on line ${row.line}`;
+    if (mayBeHeadings && namesDate(cellOf(row, dateAt)) && headingScore(row) > 0) {
+      damage = `It is part of another table, which starts on line ${row.line}. Import that as a file of its own`;
     }
     row.damage ??= damage;
     return true;
   });
 }
 
-function samplesOf(rows: readonly Row[], column: number): string[] {
+export function samplesOf(rows: readonly Row[], column: number): string[] {
   const samples = new Set<string>();
   for (const row of rows) {
     const cell = row.damage ? '' : cellOf(row, column);
-    if (cell && samples.add(cell.slice(0, LONGEST_HEADING)).size === MAX_SAMPLES) break;
+    if (cell && samples.add(cell.slice(0, LONGEST_PHRASE)).size === MAX_SAMPLES) break;
   }
-  return [...samples];
+  return [...samples].filter((cell) => !holdsNothing(cell));
+}
+
+const OTHER_FORMATS: [name: RegExp, advice: string][] = [
+  [/\.(xls[xmb]?|ods|numbers)$/i, 'Open it in your spreadsheet app, and save it as CSV.'],
+  [/\.zip$/i, 'Unpack it, and choose the CSV file inside.'],
+  [/\.pdf$/i, 'Export the readings again, as CSV.'],
+];
+
+export function refuseOtherFormats(fileName: string): void {
+  const [, advice] = OTHER_FORMATS.find(([name]) => name.test(fileName)) ?? [];
+  if (advice) throw new Refusal(`The app cannot read this kind of file. ${advice}`);
 }
 
 /** Turns away what is plainly no CSV file, or too long a one, before any slow work. */
@@ -140,46 +154,50 @@ function refuseUnfit(text: string): void {
   if (text.includes('\0')) {
     throw new Refusal('This file is not UTF-8 text. Save it again as CSV with the UTF-8 encoding.');
   }
-  if (text.trimStart().startsWith('{')) {
+  if (/^\s*\{\s*"/.test(text)) {
     throw new Refusal('This file is JSON, not CSV. To restore a backup, open Backup in Settings.');
   }
-  const lineEnd = lineEndOf(text.slice(0, OPENING.characters));
-  if (text.length > OPENING.characters && text.lastIndexOf(lineEnd, OPENING.characters) < 0) {
-    throw new Refusal(NO_TABLE);
-  }
-  if (countLineEnds(text, lineEnd) > MAX_LINES) {
+  if (countLineEnds(text, lineEndOf(text.slice(0, PIECE_LENGTH))) > MAX_LINES) {
     throw new Refusal(
       `This file has more than ${countOf(MAX_LINES, 'line')}, the most that the app can import. Split it into smaller files.`,
     );
   }
 }
 
+// Each turn given to the screen costs a frame, so a file of ordinary size takes none.
+const PIECES_IN_A_TURN = 3;
+
 /** Finds the table in a file's text. */
-export function readSheet(text: string): Sheet {
+export async function readSheet(text: string, onProgress?: OnProgress): Promise<Sheet> {
   refuseUnfit(text);
   const delimiter = findDelimiter(text);
-  const written = readRows(text, delimiter);
-  const all = isOutline(written) ? tableOfOutline(written) : written;
-  const { at } = findHeadings(all);
-  const first = completesHeadings(all[at - 1], all[at]) ? at - 1 : at;
-  const end = first + (completesHeadings(all[first], all[first + 1]) ? 2 : 1);
-  const headingRows = at < 0 ? [] : all.slice(first, end);
-  const rows = rowsOfThisTable(all.slice(end), headingRows);
-
-  const widthOf = (some: Row[]): number => Math.max(0, ...some.map(({ cells }) => cells.length));
-  const width = widthOf(at < 0 ? rows.slice(0, OPENING.rows) : headingRows);
+  const pieces: Row[][] = [];
+  for (const [piece, share] of readRows(text, delimiter)) {
+    if (pieces.push(piece) % PIECES_IN_A_TURN > 0) continue;
+    onProgress?.(share, 1);
+    await letScreenDraw();
+  }
+  const all = asTable(pieces.flat());
   if (all.length === 0) throw new Refusal('This file is empty.');
-  if (width < 2 || width > MAX_COLUMNS) throw new Refusal(NO_TABLE);
+
+  const { at } = findHeadings(all);
+  const withAbove = joinHeadings(all[at - 1], all[at]);
+  const withBelow = withAbove ? undefined : joinHeadings(all[at], all[at + 1]);
+  const [first, end] = [Math.max(0, withAbove ? at - 1 : at), withBelow ? at + 2 : at + 1];
+  const widest = Math.max(...all.slice(0, OPENING.rows).map(({ cells }) => cells.length));
+  const headings = withAbove ?? withBelow ?? all[at]?.cells ?? Array<string>(widest).fill('');
+  if (headings.length < 2 || headings.length > MAX_COLUMNS) throw new Refusal(NO_TABLE);
+  const dateAt = headings.findIndex(namesDate);
+  const rows = rowsOfThisTable(all.slice(end), all.slice(first, end), dateAt);
   if (rows.length === 0) throw new Refusal('This file has headings, but no rows under them.');
 
-  const [upper, lower] = headingRows;
-  return {
-    columns: headingsOf(upper, lower, width).map((heading, column) => ({
-      heading,
+  const columns: Column[] = [];
+  for (const [column, heading] of headings.entries()) {
+    if (pieces.length >= PIECES_IN_A_TURN) await letScreenDraw();
+    columns.push({
+      heading: heading.slice(0, LONGEST_PHRASE).replace(/\s+/g, ' ').trim(),
       samples: samplesOf(rows, column),
-    })),
-    rows,
-    delimiter,
-    title: all.slice(0, Math.max(0, first)).flatMap(filledCells).join(' '),
-  };
+    });
+  }
+  return { columns, rows, delimiter, title: all.slice(0, first).flatMap(filledCells).join(' ') };
 }

@@ -1,75 +1,65 @@
-import type { ReadingEntry } from '@/features/readings/domain/reading';
-import { tagKey } from '@/features/readings/domain/tags';
+import { KINDS } from '@/features/readings/domain/kinds';
+import { dayOf } from '@/shared/utils/days';
 
-import type { NotSugar } from './cells/contextCell';
-import type { Outcome, RowReader } from './outcome';
+import type { Found, Outcome, RowReader } from './outcome';
 import type { Row } from './rows';
-import { repeatSpotter } from './sameReading';
+import type { Identified } from './sameReading';
 
 /** What became of a file's rows, before it is compared with the logbook. */
 export interface Tally {
-  entries: ReadingEntry[];
-  repeats: number;
-  notSugar: Partial<Record<NotSugar, number>>;
+  found: Identified[];
+  /** How many values were passed over, by cause. */
+  skipped: Map<string, number>;
   unreadable: { line: number; cause: string }[];
-  /** As first spelled, by `tagKey`. */
-  strangeWords: Map<string, string>;
-  timesAssumed: number;
-  halvesOfDay: { moved: number; unsure: number };
-  datesFromAbove: number;
 }
 
-interface Options {
-  /** How many columns have headings. */
-  width: number;
-  /** The app's own export has no repeats: two equal rows there were two readings. */
-  dropsRepeats: boolean;
+/** Returns a test for a reading that says nothing which an earlier row has not said. */
+function repeatSpotter(): (found: Found) => boolean {
+  const lines = new Map<string, number>();
+  return ({ line, usualClock, entry }) => {
+    const { type, takenAt, values, context, meal, hoursAfter, note, tags } = entry;
+    if (usualClock) return false;
+    const bare = `${takenAt} ${type} ${Object.values(values).join()}`;
+    const hasMore = context !== undefined || Boolean(note) || tags.length > 0;
+    const full = hasMore ? `${bare} ${context} ${meal} ${hoursAfter} ${note} ${tags.join()}` : bare;
+    const earlier = lines.get(full) ?? line;
+    if (earlier === line) lines.set(bare, line).set(full, line);
+    return earlier !== line;
+  };
 }
 
-/** Gives an empty tally, and the function that adds a row to it. */
+/** The app's own export has no repeats: two equal rows there were two readings. */
 export function startTally(
   readRow: RowReader,
-  { width, dropsRepeats }: Options,
+  identify: (found: Found) => Identified,
+  dropsRepeats: boolean,
 ): [Tally, (row: Row) => void] {
-  const tally: Tally = {
-    entries: [],
-    repeats: 0,
-    notSugar: {},
-    unreadable: [],
-    strangeWords: new Map(),
-    timesAssumed: 0,
-    halvesOfDay: { moved: 0, unsure: 0 },
-    datesFromAbove: 0,
-  };
+  const tally: Tally = { found: [], skipped: new Map(), unreadable: [] };
   const isRepeat = repeatSpotter();
+  const daysWithTotal = new Set<string>();
 
-  function outcomesOf(row: Row): Outcome[] {
-    if (row.damage) return [{ problem: row.damage }];
-    const outcomes = readRow(row);
-    const spills = row.cells.slice(width).some((cell) => cell.trim() !== '');
-    return spills && outcomes.some((outcome) => 'entry' in outcome)
-      ? [{ problem: 'It has more cells than there are headings. Put text with commas in quotes' }]
-      : outcomes;
+  function vetted(found: Found): NonNullable<Outcome> {
+    if (dropsRepeats && isRepeat(found)) return { skipped: 'repeated in the file' };
+    const { type, takenAt } = found.entry;
+    if (KINDS[type].perDay !== 'single') return found;
+    const day = `${type} ${dayOf(takenAt)}`;
+    if (daysWithTotal.has(day)) return { problem: 'An earlier row already gives this day’s total' };
+    daysWithTotal.add(day);
+    return found;
   }
 
   function add(row: Row): void {
-    const causes = new Set<string>();
-    for (const outcome of outcomesOf(row)) {
-      if ('problem' in outcome) causes.add(outcome.problem);
-      else if ('notSugar' in outcome) {
-        tally.notSugar[outcome.notSugar] = (tally.notSugar[outcome.notSugar] ?? 0) + 1;
-      } else if (dropsRepeats && !outcome.timeAssumed && isRepeat(outcome.entry)) tally.repeats++;
-      else {
-        tally.entries.push(outcome.entry);
-        if (outcome.timeAssumed) tally.timesAssumed++;
-        if (outcome.halfOfDay) tally.halvesOfDay[outcome.halfOfDay]++;
-        if (outcome.dateFromAbove) tally.datesFromAbove++;
-        for (const word of outcome.strangeWords ?? []) {
-          if (!tally.strangeWords.has(tagKey(word))) tally.strangeWords.set(tagKey(word), word);
-        }
-      }
+    const outcomes = row.damage ? [{ problem: row.damage }] : readRow(row).filter((one) => !!one);
+    if (outcomes.length === 0) outcomes.push({ skipped: 'with no reading' });
+    const causes: string[] = [];
+    for (const read of outcomes) {
+      const outcome = 'entry' in read ? vetted(read) : read;
+      if ('entry' in outcome) tally.found.push(identify(outcome));
+      else if ('problem' in outcome) causes.push(outcome.problem);
+      else tally.skipped.set(outcome.skipped, (tally.skipped.get(outcome.skipped) ?? 0) + 1);
     }
-    if (causes.size > 0) tally.unreadable.push({ line: row.line, cause: [...causes].join('. ') });
+    if (causes.length > 0)
+      tally.unreadable.push({ line: row.line, cause: [...new Set(causes)].join('. ') });
   }
 
   return [tally, add];

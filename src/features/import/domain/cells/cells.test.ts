@@ -2,13 +2,14 @@ import { travelTo } from '@test/clock';
 
 import { describeTiming } from '@/features/readings/domain/wording';
 
-import { momentReader } from '../moments';
-import { readContext } from './contextCell';
-import { zonedTimeOf } from './timeCell';
+import { readDate, splitMoment } from './dateCell';
+import { readTimeCell, zonedTimeOf } from './timeCell';
+import { readWhen } from './whenCell';
 
-function read(date, time = '') {
-  const moment = momentReader('dayFirst')(date, time);
-  return moment.problem ? undefined : zonedTimeOf(moment.day, moment.time);
+function read(cell, timeCell?) {
+  const { date, time: inDate } = splitMoment(cell);
+  const time = readTimeCell(timeCell ?? inDate);
+  return time && zonedTimeOf(readDate(date).dayFirst, time);
 }
 
 test.each([
@@ -69,11 +70,16 @@ test.each([
   ['No mark', undefined],
   ['Afternoon', undefined],
 ])('%p means %s', (text, timing) => {
-  const { meaning, understood } = readContext(text);
-  expect([understood, describeTiming(meaning)]).toEqual([true, timing]);
+  expect(describeTiming(readWhen(text))).toBe(timing);
 });
 
-test.each(['After walk', 'non-fasting', 'Before gym', 'After fasting', 'nicht nüchtern', '3'])(
-  '%p is not taken for a context',
-  (text) => expect(readContext(text).understood).toBe(false),
-);
+test.each([
+  'After walk',
+  'non-fasting',
+  'Before gym',
+  'After fasting',
+  'nicht nüchtern',
+  'fast food',
+  'fasting food',
+  '3',
+])('%p is not taken for a context', (text) => expect(readWhen(text)).toBeUndefined());

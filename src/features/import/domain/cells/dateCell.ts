@@ -5,12 +5,7 @@ import { plainWords, toNarrow } from '../words/phrases';
 import { endsInShortYear } from './shortYear';
 import { splitOffTime } from './timeCell';
 
-export const DAY_ORDERS = {
-  dayFirst: 'Day first',
-  monthFirst: 'Month first',
-  yearFirst: 'Year first',
-};
-export type DayOrder = keyof typeof DAY_ORDERS;
+export type DayOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
 /** The day that a date means under each order in which it is a real day. */
 export type WrittenDate = Partial<Record<DayOrder, Day>>;
@@ -19,30 +14,33 @@ const EARLIEST_YEAR = 1950;
 const LONGEST_DATE = 80;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
-function dayFrom(year: string, month: string | number, date: string): Day | undefined {
+/** Stands in for the year of a date that has none. It is a leap year, so that any day fits it. */
+export const NO_YEAR = '1904';
+
+export function dayFrom(year: string, month: string | number, date: string): Day | undefined {
   if (!/^(\d{2}|\d{4})$/.test(year)) return undefined;
   const full = year.length === 4 ? Number(year) : Number(year) + (Number(year) < 70 ? 2000 : 1900);
   const moment = new Date(Date.UTC(full, Number(month) - 1, Number(date)));
   const real = moment.getUTCMonth() === Number(month) - 1 && moment.getUTCDate() === Number(date);
-  return real && full >= EARLIEST_YEAR ? moment.toISOString().slice(0, 10) : undefined;
+  return real && (full >= EARLIEST_YEAR || year === NO_YEAR)
+    ? moment.toISOString().slice(0, 10)
+    : undefined;
 }
 
 const inAnyOrder = (day: Day | undefined): WrittenDate =>
   day ? { dayFirst: day, monthFirst: day, yearFirst: day } : {};
 
-/** Reads a date that has no time in it. It is empty when the text is not a date with a year. */
+/** Reads a date that has no time in it. It is empty when the text is not one date. */
 export function readDate(text: string): WrittenDate {
   const written = text.replace(/\(.*\)/, '');
   const words = plainWords(written).split(' ');
   const numbers = words.filter((word) => /^\d/.test(word));
-  const [first = '', second = '', third] = numbers;
+  const [first = '', second = '', third = ''] = numbers;
   // A weekday in any language may come first. Any other strange word may change the meaning.
   const strange = words
     .slice(words.indexOf(first))
     .some((word) => !/^\d/.test(word) && !monthNamed(word) && !DATE_FILLER_WORDS.match(word));
-  if (strange || numbers.length < 2 || numbers.length > 3) return {};
-
-  if (numbers.every(({ length }) => length < 4) && !endsInShortYear(written)) return {};
+  if (strange || numbers.length < 1 || numbers.length > 3 || numbers.includes(NO_YEAR)) return {};
 
   const named = words.filter(monthNamed);
   // Before a whole date, "mar." is a French or Spanish Tuesday.
@@ -52,8 +50,15 @@ export function readDate(text: string): WrittenDate {
   // Beside a month's name, a third number is a time or another day, as in "20 May 07.15".
   if (otherMonth || (month && third)) return {};
 
-  if (third === undefined) {
-    if (!month) return {};
+  if (numbers.length === 1) return month ? inAnyOrder(dayFrom(NO_YEAR, month, first)) : {};
+  if (!month && !third) {
+    const monthFirst = dayFrom(NO_YEAR, first, second);
+    if (/[月월]/.test(written)) return inAnyOrder(monthFirst);
+    const joined = /\d[./-] ?\d/.test(written);
+    return joined ? { dayFirst: dayFrom(NO_YEAR, second, first), monthFirst } : {};
+  }
+  if (numbers.every(({ length }) => length < 4) && !endsInShortYear(written)) return {};
+  if (month) {
     const [year, date] = first.length === 4 ? [first, second] : [second, first];
     return inAnyOrder(dayFrom(year, month, date));
   }
@@ -89,11 +94,14 @@ export function splitMoment(cell: string): { date: string; time: string } {
   return splitOffTime(/^\d{5}/.test(text) ? spellOut(text) : text);
 }
 
-export const isReal = ({ dayFirst, monthFirst, yearFirst }: WrittenDate): boolean =>
-  Boolean(dayFirst ?? monthFirst ?? yearFirst);
+/** The day under any order that fits. */
+export function someDayIn(cell: string): Day | undefined {
+  const { dayFirst, monthFirst, yearFirst } = readDate(splitMoment(cell).date);
+  return dayFirst ?? monthFirst ?? yearFirst;
+}
 
-/** Leaves out dates that are one number, which only a heading tells from other numbers. */
+/** Leaves out "45000" and "5.8", which only a heading tells from other numbers. */
 export const looksLikeDate = (cell: string): boolean =>
   cell.length < LONGEST_DATE &&
-  !/[;\t|]/.test(cell) &&
-  isReal(readDate(splitOffTime(toNarrow(cell)).date));
+  !/[;\t|]|^\W?\d+(\W+\d+)?\W*$/.test(toNarrow(cell)) &&
+  someDayIn(cell) !== undefined;

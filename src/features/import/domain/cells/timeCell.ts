@@ -14,8 +14,11 @@ export interface TimeOfDay {
   sinceMidnightMs: number;
   /** Minutes east of UTC, where the file says. */
   offset?: number;
+  /** From 1:00 to 12:59, as a person writes it, with nothing to say which half of the day. */
+  eitherHalf?: boolean;
 }
 
+const LONGEST_TIME = 60;
 const MORNING = 'a\\.?\\s?m\\.?|vorm\\.?|上午|午前|오전|पूर्वाह्न|π\\.?μ\\.?';
 const AFTERNOON = 'p\\.?\\s?m\\.?|nachm\\.?|下午|午後|오후|अपराह्न|μ\\.?μ\\.?';
 const HALF = `${MORNING}|${AFTERNOON}`;
@@ -39,6 +42,10 @@ const TIME_SUFFIX = new RegExp(`^(?:${HALF}|(?=utc|gmt|.*:)(?:${ZONE}))$`, 'i');
 
 /** "PM" or "GMT+01:00", which some files keep in a column of its own. */
 export const isTimeSuffix = (cell: string): boolean => TIME_SUFFIX.test(cell);
+
+/** An hour, a minute or a suffix. */
+export const isTimePart = (cell: string): boolean =>
+  /^\d\d?([.,]0)?( ?[ap]m)?$/i.test(toNarrow(cell)) || isTimeSuffix(cell);
 
 export function readOffset(zone: string): number | undefined {
   const [whole, sign, hours = 0, minutes = 0] =
@@ -72,6 +79,7 @@ export function readTime(cell: string): TimeOfDay | undefined {
   return {
     sinceMidnightMs: hours * HOUR_MS + Number(minute ?? 0) * MINUTE_MS + milliseconds,
     offset,
+    eitherHalf: !half && !zone && !word && milliseconds === 0 && hours >= 1 && hours <= 12,
   };
 }
 
@@ -94,6 +102,7 @@ export function splitOffTime(cell: string): { date: string; time: string } {
 export function readTimeCell(cell: string): TimeOfDay | undefined {
   // Among times of day, "2 hrs" is still how long after a meal.
   if (/^[0-4]\s*hrs?$/i.test(cell)) return undefined;
+  if (cell.length > LONGEST_TIME) return undefined;
   const { date, time } = splitOffTime(cell);
   return readTime(/^\d+\D\d+\D\d+[T,]?$/.test(date) ? time : cell);
 }

@@ -30,6 +30,3 @@ export const DATE_FILLER_WORDS = phrases(`
   t, st, nd, rd, th, er, of, at, on, de, del, a, as, las, la, le, um, alle, om, kl, klo, r, г, года,
   р, в, о, को, 年, 月, 日, 년, 월, 일, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
   mon, tue, wed, thu, fri, sat, sun`);
-
-export const GERMAN_WEEKDAYS = phrases(`
-  mo, di, mi, do, fr, sa, so, montag, dienstag, mittwoch, donnerstag, freitag, samstag, sonntag`);

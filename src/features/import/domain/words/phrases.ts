@@ -1,6 +1,8 @@
 import { toAsciiDigits } from '@/shared/utils/numbers';
 import { foldForSearch } from '@/shared/utils/text';
 
+// Only the start of a longer text is looked at, so that no cell is slow to read.
+export const LONGEST_PHRASE = 200;
 const CAMEL_HUMP = /([A-Za-z])([A-Z][a-z])/g;
 // Chinese, Japanese and Korean run words together, so there each character stands alone.
 const STANDS_ALONE = /\d+|[\u3040-\u9fff\uac00-\ud7a3]/g;
@@ -14,7 +16,7 @@ export const toNarrow = (text: string): string =>
 
 /** "BGValue (Nüchtern)" gives "bg value nuchtern". */
 export function plainWords(text: string): string {
-  return foldForSearch(toNarrow(text).replace(CAMEL_HUMP, '$1 $2'))
+  return foldForSearch(toNarrow(text.slice(0, LONGEST_PHRASE)).replace(CAMEL_HUMP, '$1 $2'))
     .replace(STANDS_ALONE, ' $& ')
     .replace(PUNCTUATION, ' ')
     .trim();
@@ -46,14 +48,11 @@ export function phrases(list: string): Phrases {
   };
 }
 
-const LONGEST_REMEMBERED = 200;
-
-/** A file says the same few things on every row, so each is worked out once, from its start. */
+/** A file says the same few things on every row, so each is worked out once. */
 export function remembering<Result>(read: (text: string) => Result): (text: string) => Result {
   const known = new Map<string, Result>();
   return (text) => {
-    const key = text.slice(0, LONGEST_REMEMBERED);
-    if (!known.has(key)) known.set(key, read(key));
-    return known.get(key) as Result;
+    if (!known.has(text)) known.set(text, read(text));
+    return known.get(text) as Result;
   };
 }

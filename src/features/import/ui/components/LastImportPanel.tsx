@@ -15,7 +15,8 @@ import { useProgress } from '@/shared/ui/useProgress';
 import { nameDayRange } from '@/shared/utils/dateWords';
 import { countOf } from '@/shared/utils/numbers';
 
-import { undoImport, type FinishedImport } from '../../application/importReadings';
+import type { FinishedImport } from '../../application/importMemory';
+import { undoImport } from '../../application/importReadings';
 
 interface Props {
   finished: FinishedImport;
@@ -42,7 +43,7 @@ export function LastImportPanel({ finished, justNow }: Props): ReactElement {
         destructive: true,
       }));
     if (!sure) return;
-    const removed = await undoImport(db, profile, finished, progress.begin('Removing readings'));
+    const removed = await undoImport(db, profile.id, finished, progress.begin('Removing readings'));
     showMessage(`Import undone: ${countOf(removed, 'reading')} removed`);
   });
 

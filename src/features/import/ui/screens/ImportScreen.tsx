@@ -1,41 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { chooseTextFile } from '@/shared/files/chooseTextFile';
 import { FILE_LIMIT_MB } from '@/shared/files/fileLimit';
 import { useAction } from '@/shared/hooks/useAction';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
+import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Problem } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
-import { showMessage } from '@/shared/ui/snackbar';
 import { ThemedText } from '@/shared/ui/ThemedText';
+import { useProgress } from '@/shared/ui/useProgress';
 
-import { lastImport } from '../../application/importReadings';
-import { readSheet } from '../../domain/sheet';
+import { lastImport, openFile, type ChosenFile } from '../../application/importMemory';
+import { ownColumns } from '../../domain/ownRows';
+import type { Answering, Answers } from '../../domain/questions';
+import { refuseOtherFormats } from '../../domain/sheet';
 import { LastImportPanel } from '../components/LastImportPanel';
-import { ReviewPage, type ChosenFile } from './ReviewPage';
+import { ColumnsPage } from './ColumnsPage';
+import { ReviewPage } from './ReviewPage';
+
+const SOURCES = [
+  ['smartphone', 'From the app of a meter or cuff', 'Look for Export or Share, and choose CSV.'],
+  ['grid', 'From a spreadsheet', 'Save it as CSV UTF-8. It needs dates and readings.'],
+  ['repeat', 'From this app', 'Choose a CSV file that it exported.'],
+] as const;
 
 function Introduction(): ReactElement {
   return (
-    <Panel title="Bring your sugar history in">
-      <InsetRow
-        icon="smartphone"
-        title="From a meter’s app"
-        subtitle="Look for Export or Share in that app, and choose CSV."
-      />
-      <InsetRow
-        icon="grid"
-        title="From a spreadsheet"
-        subtitle="Save it as CSV UTF-8. It needs dates and sugar values."
-      />
-      <InsetRow
-        icon="repeat"
-        title="From this app"
-        subtitle="Its own CSV export comes back with every type of reading."
-      />
+    <Panel title="Bring your earlier readings in">
+      {SOURCES.map(([icon, title, subtitle]) => (
+        <InsetRow key={icon} icon={icon} title={title} subtitle={subtitle} />
+      ))}
       <ThemedText size="detail" colour="soft">
         {`You see the readings before anything is saved, and can undo afterwards. Files up to ${FILE_LIMIT_MB} MB are read on this phone and sent nowhere.`}
       </ThemedText>
@@ -43,35 +42,52 @@ function Introduction(): ReactElement {
   );
 }
 
+/** First the columns, then the readings. The app's own export starts at the readings. */
+function Steps({
+  file,
+  onLeave,
+}: {
+  file: ChosenFile;
+  onLeave: (imported?: true) => void;
+}): ReactElement {
+  const [isOwn] = useState(() => ownColumns(file.sheet) !== undefined);
+  const [confirmed, setConfirmed] = useState(isOwn);
+  const [answering, setAnswering] = useState<Answering>({ given: {}, remembered: file.remembered });
+  const onAnswer = (answers: Answers): void =>
+    setAnswering((old) => ({ ...old, given: { ...old.given, ...answers } }));
+  const onBack = (): void => (confirmed && !isOwn ? setConfirmed(false) : onLeave());
+  useAndroidBack(onBack);
+  const step = { file, answering, onAnswer, onBack };
+  if (confirmed) return <ReviewPage {...step} onDone={() => onLeave(true)} />;
+  return <ColumnsPage {...step} onDone={() => setConfirmed(true)} />;
+}
+
 export function ImportScreen(): ReactElement {
   const navigation = useNavigation();
+  const db = useDb();
+  const profile = useOpenProfile();
+  const progress = useProgress();
   const [file, setFile] = useState<ChosenFile>();
-  const [justImportedId, setJustImportedId] = useState<string>();
+  const [justImported, setJustImported] = useState(false);
   const last = useProfileQuery(
     ['lastImport'],
-    async (db, { id }) => (await lastImport.read(db, id)) ?? null,
+    async () => (await lastImport.read(db, profile.id)) ?? null,
   );
   const choosing = useAction(async () => {
-    const chosen = await chooseTextFile();
-    if (chosen) setFile({ name: chosen.name, sheet: readSheet(chosen.text) });
+    const chosen = await chooseTextFile(refuseOtherFormats);
+    if (chosen) setFile(await openFile(db, profile.id, chosen, progress.begin('Reading the file')));
   });
 
-  if (file) {
-    return (
-      <ReviewPage
-        file={file}
-        onBack={() => setFile(undefined)}
-        onImported={(finished) => {
-          if (!finished) showMessage('These readings are all in the logbook already');
-          setJustImportedId(finished?.id);
-          setFile(undefined);
-        }}
-      />
-    );
+  function leave(imported?: true): void {
+    if (imported) setJustImported(true);
+    setFile(undefined);
   }
+  if (file) return <Steps file={file} onLeave={leave} />;
+
   const footer = (
     <>
       <Problem text={choosing.problem} />
+      {choosing.busy && progress.line}
       <ActionButton
         label="Choose file"
         icon="file-plus"
@@ -80,11 +96,10 @@ export function ImportScreen(): ReactElement {
       />
     </>
   );
-  const justNow = last.data?.id === justImportedId;
   return (
     <Page title="Import" onBack={navigation.goBack} footer={footer}>
-      {last.data && (justNow || !justImportedId) && (
-        <LastImportPanel finished={last.data} justNow={justNow} />
+      {last.data && !last.isFetching && (
+        <LastImportPanel finished={last.data} justNow={justImported} />
       )}
       <Introduction />
     </Page>

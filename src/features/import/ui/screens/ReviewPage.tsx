@@ -4,111 +4,55 @@ import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
-import { Notice, Problem } from '@/shared/ui/Notice';
+import { Problem } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
-import { Panel } from '@/shared/ui/Panel';
 import { ProgressLine } from '@/shared/ui/ProgressLine';
-import { ThemedText } from '@/shared/ui/ThemedText';
 import { useProgress } from '@/shared/ui/useProgress';
 
-import { importReadings, type FinishedImport } from '../../application/importReadings';
-import type { Question } from '../../domain/interpret';
-import type { Sheet } from '../../domain/sheet';
-import { ColumnsPanel } from '../components/ColumnsPanel';
-import { CountsPanel, FirstReadings, UnreadableRows } from '../components/FindingsPanels';
-import { ShapeChoices } from '../components/ShapeChoices';
-import { WordsPanel } from '../components/WordsPanel';
-import { useReview, type Review } from '../useReview';
+import { importReadings } from '../../application/importReadings';
+import { withAnswer } from '../../domain/questions';
+import { FindingsPanels } from '../components/FindingsPanels';
+import { AnswerRow, QuestionPanel } from '../components/Questions';
+import { ListPanel } from '../components/ListPanel';
+import { usePreview } from '../usePreview';
+import type { StepProps } from './ColumnsPage';
 
-const MISSING_COLUMN: Partial<Record<Question, string>> = {
-  dateColumn: 'No column of dates was found. If the file has one, tap it below and choose Date.',
-  sugarColumn:
-    'No column of blood sugar was found. If the file has one, tap it below and choose Blood sugar.',
-};
-
-export interface ChosenFile {
-  name: string;
-  sheet: Sheet;
-}
-
-function Sections({
-  sheet,
-  preview,
-  choices,
-  change,
-}: Review & { sheet: Sheet }): ReactElement | null {
-  if (!preview) return null;
-  const { findings, questions } = preview;
-  const roles = choices.roles ?? preview.roles;
-  const missing = questions.map((question) => MISSING_COLUMN[question]).find(Boolean);
-  return (
-    <>
-      {missing && <Notice tone="yellow" text={missing} />}
-      <ShapeChoices asked preview={preview} choices={choices} change={change} />
-      {findings && (
-        <>
-          <CountsPanel findings={findings} />
-          <FirstReadings fresh={findings.fresh} />
-          <UnreadableRows unreadable={findings.unreadable} />
-        </>
-      )}
-      <WordsPanel
-        strange={findings?.strangeWords}
-        matches={choices.matches}
-        onChange={(matches) => change({ matches })}
-      />
-      <ShapeChoices asked={false} preview={preview} choices={choices} change={change} />
-      {roles && (
-        <ColumnsPanel
-          columns={sheet.columns}
-          roles={roles}
-          incomplete={missing !== undefined}
-          onChange={(next) => change({ roles: next })}
-        />
-      )}
-    </>
-  );
-}
-
-interface Props {
-  file: ChosenFile;
-  onBack: () => void;
-  onImported: (finished: FinishedImport | undefined) => void;
-}
-
-export function ReviewPage({ file, onBack, onImported }: Props): ReactElement {
+export function ReviewPage({ file, answering, onAnswer, onBack, onDone }: StepProps): ReactElement {
   const db = useDb();
   const profile = useOpenProfile();
-  const review = useReview(file.sheet);
+  const { preview, progress: reading, problem } = usePreview(file.sheet, answering);
   const progress = useProgress();
-  const fresh = review.preview?.findings?.fresh ?? [];
-  const saving = useAction(async () =>
-    onImported(
-      await importReadings(db, profile, file.name, fresh, progress.begin('Saving readings')),
-    ),
-  );
+  const saving = useAction(async () => {
+    if (!preview) return;
+    await importReadings(db, profile.id, file, preview, progress.begin('Saving readings'));
+    onDone();
+  });
 
+  const findings = preview?.findings;
+  // An answer shows at once, while the file is being read again.
+  const questions = preview?.questions.map((one) => withAnswer(one, answering)) ?? [];
+  const open = preview && !findings ? questions.at(-1) : undefined;
+  const answered = questions.filter((one) => one !== open);
   const footer = (
     <>
-      <Problem text={saving.problem ?? review.problem} />
-      {review.progress && <ProgressLine label="Reading the file" {...review.progress} />}
+      <Problem text={saving.problem ?? problem} />
+      {reading && <ProgressLine label="Reading the file" {...reading} />}
       {saving.busy && progress.line}
       <ActionButton
         label="Import"
         busy={saving.busy}
-        disabled={fresh.length === 0 || review.progress !== undefined}
+        disabled={!findings?.toAdd.length || reading !== undefined}
         onPress={saving.run}
       />
     </>
   );
   return (
-    <Page title="Import" onBack={onBack} footer={footer}>
-      <Panel title={file.name}>
-        <ThemedText size="detail" colour="soft">
-          {`Nothing is saved to ${profile.name}’s logbook until you tap Import.`}
-        </ThemedText>
-      </Panel>
-      <Sections {...review} sheet={file.sheet} />
+    <Page title="Check the readings" onBack={onBack} footer={footer}>
+      {open && <QuestionPanel key={open.id} question={open} onAnswer={onAnswer} />}
+      {findings && <FindingsPanels findings={findings} columns={preview.columns} />}
+      <ListPanel title="How the file is read" items={answered} noun="answer">
+        {(one) => <AnswerRow key={one.id} question={one} onAnswer={onAnswer} />}
+      </ListPanel>
     </Page>
   );
 }

@@ -6,25 +6,22 @@ import { letScreenDraw } from '@/shared/utils/batches';
 import { explainError } from '@/shared/utils/errors';
 
 import { previewImport, type Preview } from '../application/previewImport';
-import type { Choices } from '../domain/interpret';
+import type { Answering } from '../domain/questions';
 import type { Sheet } from '../domain/sheet';
 
-export interface Review {
-  choices: Choices;
-  change: (part: Choices) => void;
+interface Previewing {
   /** The latest finished preview. It is out of date while `progress` is set. */
   preview?: Preview;
   progress?: { done: number; total: number };
   problem?: string;
 }
 
-/** Reads the sheet, and again after each change of the person's choices. */
-export function useReview(sheet: Sheet): Review {
+/** Reads the sheet, and again after each answer. */
+export function usePreview(sheet: Sheet, answering: Answering): Previewing {
   const db = useDb();
   const profile = useRef(useOpenProfile());
-  const [choices, setChoices] = useState<Choices>({});
   const [done, setDone] = useState(0);
-  const [result, setResult] = useState<{ of: Choices; preview?: Preview; problem?: string }>();
+  const [result, setResult] = useState<Previewing & { of: Answering }>();
 
   useEffect(() => {
     let wanted = true;
@@ -33,25 +30,23 @@ export function useReview(sheet: Sheet): Review {
       setDone(rows);
     };
     letScreenDraw()
-      .then(() => previewImport(db, profile.current, sheet, choices, onProgress))
+      .then(() => previewImport(db, profile.current, sheet, answering, onProgress))
       .then(
         (preview) => ({ preview }),
         (error: unknown) => ({ problem: explainError(error) }),
       )
-      .then((outcome) => wanted && setResult({ of: choices, ...outcome }));
+      .then((outcome) => {
+        if (!wanted) return;
+        setResult({ of: answering, ...outcome });
+        setDone(0);
+      });
     return () => {
       wanted = false;
     };
-  }, [db, sheet, choices]);
+  }, [db, sheet, answering]);
 
   return {
-    choices,
-    change(part) {
-      setDone(0);
-      setChoices({ ...choices, ...part });
-    },
-    preview: result?.preview,
-    problem: result?.problem,
-    progress: result?.of === choices ? undefined : { done, total: sheet.rows.length },
+    ...result,
+    progress: result?.of === answering ? undefined : { done, total: sheet.rows.length },
   };
 }
