@@ -69,7 +69,7 @@ test('another profile’s reminder opens its dose card, where an answer can be c
   await reminder(page).getByText('Asha: due at 08:00').click();
   const card = page.getByRole('group', { name: 'Metformin, 08:00' });
   await button(card, 'Taken').click();
-  await expect(card).toContainText('Marked as taken at 08:00');
+  await expect(card).toContainText('Taken at 08:00');
   await expect(button(page, 'Asha’s logbook. Switch profile')).toBeVisible();
   await button(card, 'Change answer').click();
   await button(card, 'Skipped').click();
@@ -134,6 +134,7 @@ test('the form names each fault, and asks before losing what was typed', async (
   await openMedicines(page);
   await button(page, 'Add medicine').click();
   await choice(page, 'Some days').click();
+  await page.getByRole('button', { name: /^Dates and supply/ }).click();
   await page.getByRole('switch', { name: 'Ends on a set day' }).click();
   await field(page, 'End date').fill('2026-06-09');
   await button(page, 'Save').click();
@@ -149,7 +150,7 @@ test('the form names each fault, and asks before losing what was typed', async (
   await field(page, 'End date').fill('2026-07-01');
   await button(page, 'Add a time').click();
   await button(page, 'Save').dblclick();
-  await expect(button(page, 'Vitamin D')).toContainText('Sun · 08:00, 20:00');
+  await expect(button(page, 'Vitamin D')).toContainText('Sun at 08:00, 20:00');
   await expect(shown(page, 'No doses today.')).toBeVisible();
 });
 
@@ -162,8 +163,8 @@ test('a medicine is moved, paused, resumed, stopped and deleted', async ({ page 
   await button(page, 'Edit').click();
   await field(page, 'Time').fill('09:00');
   await button(page, 'Save').click();
-  await expect(shown(page, '09:00', { exact: true })).toBeVisible();
-  await expect(button(page, 'Mark taken')).toBeHidden();
+  await expect(shown(page, 'Every day at 09:00', { exact: true })).toBeVisible();
+  await expect(button(page, 'Wednesday 10 June: 1 taken')).toBeVisible();
 
   await button(page, 'Pause').click();
   await confirm('Pause');

@@ -70,7 +70,8 @@ export async function figuresOf(db, profile) {
       }),
     ),
     medicines: medicines.map((medicine) => {
-      const { id, name, strength, times, days, startDate, endDate = 'no end' } = medicine;
+      const { id, name, strength, days, startDate, endDate = 'no end' } = medicine;
+      const times = medicine.times.map(({ time }) => time);
       const adherence = adherenceLine(doses.filter(({ medicineId }) => medicineId === id));
       const state = stateOf(medicine, '2026-11-01');
       return [name, strength, times, days, startDate, endDate, state, adherence].join(' | ');

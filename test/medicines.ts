@@ -1,4 +1,11 @@
-import { doseId, dosesBetween, type DoseEvent } from '@/features/medicines/domain/dose';
+import { doseId, type DoseEvent } from '@/features/medicines/domain/dose';
+import { dosesBetween } from '@/features/medicines/domain/dosesBetween';
+import { prescribe } from '@/features/medicines/domain/editHistory';
+import {
+  historyFields,
+  prescriptionOf,
+  presentSchedule,
+} from '@/features/medicines/domain/history';
 import { EVERY_DAY, type Medicine } from '@/features/medicines/domain/medicine';
 import { medicineSchema } from '@/features/medicines/domain/medicineSchema';
 import { doseEventTable } from '@/features/medicines/infrastructure/doseEventTable';
@@ -25,9 +32,19 @@ export function aMedicine(fields: Partial<Medicine> = {}): Medicine {
   });
 }
 
+/** The medicine after an edit of its prescription at a moment, by default on its start date. */
+export function prescribed(
+  medicine: Medicine,
+  changes,
+  at = localInstant(medicine.startDate, '00:00'),
+): Medicine {
+  const wanted = { ...prescriptionOf(presentSchedule(medicine.history)), ...changes };
+  return { ...medicine, ...historyFields(prescribe(medicine.history, wanted, toZonedTime(at))) };
+}
+
 /** By default today's first dose of the medicine, taken on time. */
 export function aDoseEvent(medicine = aMedicine(), fields: Partial<DoseEvent> = {}): DoseEvent {
-  const { slots } = medicine.schedules.at(-1);
+  const slots = presentSchedule(medicine.history).times;
   const { day = localDay(), slotId = slots[0].id } = fields;
   const key = { medicineId: medicine.id, day, slotId };
   const instant = localInstant(day, slots.find(({ id }) => id === slotId).time);
@@ -61,8 +78,11 @@ export function randomMedicines({
   ].map((fields) => aMedicine({ ...fields, profileId, startDate }));
   const doseEvents = dosesBetween(medicines, [], { from: startDate, to: lastDay })
     .filter(() => random() < 0.93)
-    .map(({ medicine, day, slotId }) =>
-      aDoseEvent(medicine, { day, slotId, status: random() < 0.94 ? 'taken' : 'skipped' }),
+    .map(({ medicineId, day, slotId }) =>
+      aDoseEvent(
+        medicines.find(({ id }) => id === medicineId),
+        { day, slotId, status: random() < 0.94 ? 'taken' : 'skipped' },
+      ),
     );
   return { medicines, doseEvents };
 }

@@ -15,7 +15,7 @@ import { navigateFor } from '@/app/navigateFor';
 import '@/app/reminderTask.android';
 import { respondToReminders } from '@/app/respondToReminders';
 import { adherenceBetween } from '@/features/medicines/application/adherenceBetween';
-import { answerDose } from '@/features/medicines/application/answerDose';
+import { answerDoses } from '@/features/medicines/application/answerDose';
 import { loadDoses } from '@/features/medicines/application/loadDoses';
 import {
   addMedicine,
@@ -192,7 +192,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await startWith();
     const [reminder] = ringAt('08:00');
     await tap(reminder, 'snoozed');
-    await answerDose(db, (await todays())[0], 'skipped');
+    await answerDoses(db, [(await todays())[0]], 'skipped');
     await tap(reminder, 'taken');
     expect(timesOn(DAY)).toEqual([]);
     expect(await statuses()).toEqual(['skipped']);

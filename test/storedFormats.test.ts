@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { prepareRestore, restoreBackup } from '@/features/backup/application/restoreBackup';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { latestReadings, pageOfReadings } from '@/features/readings/infrastructure/readingQueries';
+import { writtenIn } from '@/features/records/domain/kinds';
 import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { connect } from '@/features/records/infrastructure/connect';
 
@@ -22,7 +23,7 @@ async function expectWhole(db) {
       db,
       records.map(({ id }) => id),
     );
-    expect(records.map(({ id }) => stored.get(id))).toMatchObject(
+    expect(records.map(({ id }) => writtenIn(1, kind, stored.get(id)))).toMatchObject(
       records.map(({ tagsUpdatedAt: _, ...record }) => record),
     );
   }

@@ -6,7 +6,7 @@ import { after, before, describe, test } from 'node:test';
 import { adherenceLine, DAYS, doseLines, readingLines, ZONE } from '@test/householdLines';
 import { aReading } from '@test/logbooks';
 
-import { dosesBetween } from '@/features/medicines/domain/dose';
+import { dosesBetween } from '@/features/medicines/domain/dosesBetween';
 import { syncReplySchema } from '@/features/sync/domain/protocol';
 
 import { readFixture, startFromDump } from './support/dumps';

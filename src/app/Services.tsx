@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { healthBridge } from '@/features/health/application/healthBridge';
 import { keepHealthLinked } from '@/features/health/application/importAndSend';
+import { keepHealingMedicines } from '@/features/medicines/application/healDates';
 import { clearLeftovers } from '@/features/profiles/application/clearLeftovers';
 import { PinRequestHost } from '@/features/profiles/ui/components/PinRequestHost';
 import { keepPlanning } from '@/features/reminders/application/keepPlanning';
@@ -20,6 +21,7 @@ function startServices(db: Db): () => void {
   const health = healthBridge.get();
   return stopAll(
     respondToReminders(db),
+    keepHealingMedicines(db, showFailure),
     keepPlanning(db),
     setChosenTestReminders(db),
     clearLeftovers(db, showFailure),

@@ -22,10 +22,10 @@ export const TAB_PATHS = {
 export const PAGE_PATHS = {
   AddReading: path<(SugarTiming & { type?: ReadingType; day?: Day }) | undefined>('add'),
   EditReading: path<{ id: string }>('edit'),
-  MedicineForm: path<{ id?: string } | undefined>('medicine-form'),
+  MedicineForm: path<{ id?: string; restart?: boolean } | undefined>('medicine-form'),
   Medicine: path<{ id: string }>('medicine'),
   /** The dose card; `ids` are dose ids, joined by commas. */
-  Doses: path<{ day: Day; ids?: string }>('doses'),
+  Doses: path<{ day: Day; ids?: string; medicineId?: string }>('doses'),
   Tags: path('tags'),
   Reports: path('reports'),
   Export: path<{ period?: PeriodName; to?: Day; type?: ReadingType } | undefined>('export'),

@@ -73,7 +73,7 @@ interface Medicines extends RecordColumns {
   startDate: string;
   endDate: string | null;
   active: 0 | 1;
-  schedules: Json;
+  history: Json;
 }
 
 interface DoseEvents extends RecordColumns {
@@ -85,6 +85,11 @@ interface DoseEvents extends RecordColumns {
   status: string;
   actedAt: string | null;
   snoozeUntil: string | null;
+  takenAt: string | null;
+  dosingId: string | null;
+  amount: string | null;
+  note: string | null;
+  notedAt: string | null;
 }
 
 interface Deletions extends Omit<RecordColumns, 'stamps'> {

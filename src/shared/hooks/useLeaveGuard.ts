@@ -10,6 +10,14 @@ interface LeaveGuard {
   hasLeft: () => boolean;
 }
 
+export const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  message: 'What you typed has not been saved.',
+  action: 'Discard',
+  cancel: 'Keep editing',
+  destructive: true,
+};
+
 /** Asks before Back, a swipe or Close throws typed text away. */
 export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): LeaveGuard {
   const navigation = useNavigation();
@@ -17,13 +25,7 @@ export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): LeaveGu
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (!finished.current) {
-      const discard = await confirm({
-        title: 'Discard your changes?',
-        message: 'What you typed has not been saved.',
-        action: 'Discard',
-        cancel: 'Keep editing',
-        destructive: true,
-      });
+      const discard = await confirm(DISCARD_QUESTION);
       if (!discard) return;
       onDiscard?.();
     }

@@ -18,8 +18,11 @@ interface Part<Live> {
   revives?: boolean;
   /** For a part that keeps what both versions hold, instead of the later one. */
   join?(earlier: Live, later: Live): Partial<Live>;
-  /** How a joined part goes back to an earlier state, since a join would undo a plain return. */
-  revert?(current: Live, wanted: Live): Partial<Live>;
+  /**
+   * How a joined part goes back to an earlier state, since a join would undo a plain return.
+   * A record that was deleted here has no `current`, but other phones may still hold one.
+   */
+  revert?(current: Live | undefined, wanted: Live): Partial<Live>;
 }
 
 /** Every field that no part names belongs to `main`, which always revives. */
@@ -95,11 +98,12 @@ export function asFreshEdit<Live extends LiveRecord>(
   wanted: Stored<Live>,
 ): Stored<Live> {
   if (!isLive(wanted)) return isLive(local) ? markDeleted(local) : (local ?? wanted);
-  if (!isLive(local)) {
-    return { ...wanted, updatedAt: nextStamp(local?.updatedAt), stamps: undefined };
-  }
-  const reverted = Object.values(parts).map(({ revert }) => revert?.(local, wanted));
-  return revise(parts, local, Object.assign(changedFields(local, wanted), ...reverted));
+  const current = isLive(local) ? local : undefined;
+  const reverted = local ? Object.values(parts).map(({ revert }) => revert?.(current, wanted)) : [];
+  if (current)
+    return revise(parts, current, Object.assign(changedFields(current, wanted), ...reverted));
+  const returning: Live = Object.assign({ ...wanted }, ...reverted);
+  return { ...returning, updatedAt: nextStamp(local?.updatedAt), stamps: undefined };
 }
 
 function outlives<Live extends LiveRecord>(

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { datedChanges } from '@/features/medicines/domain/datedChanges';
 import { hasPin } from '@/features/profiles/application/access';
 import { deleteProfile } from '@/features/profiles/application/deleteData';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
@@ -49,11 +50,15 @@ async function everything(db) {
   return all.sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
+// A medicine that comes back has its prescription said again, which changes nothing that it tells.
+const asTold = (record) =>
+  record.history ? { ...record, history: datedChanges(record, '9999-01-01') } : record;
+
 /** What a person sees: no stamps and no markers. */
 const contents = async (db) =>
   (await everything(db))
     .filter(({ deleted }) => !deleted)
-    .map(({ updatedAt, stamps, ...rest }) => rest);
+    .map(({ updatedAt, stamps, ...rest }) => asTold(rest));
 
 async function randomPhone(seed, count) {
   const readings = [me, ravi].flatMap(({ id }) => randomReadings({ count, seed, profileId: id }));

@@ -141,7 +141,7 @@ it('reads a file that has only the required fields', async () => {
   expect(records.readings).toMatchObject([
     { takenAt: '2026-03-05T00:15:00.000+05:30', tags: [], deleted: false },
   ]);
-  const slotId = records.medicines[0].schedules[0].slots[0].id;
+  const slotId = records.medicines[0].history[0].times[0].id;
   expect(records.doseEvents).toMatchObject([
     { profileId: 'p', day: '2026-06-01', slotId, status: 'taken' },
   ]);

@@ -1,5 +1,7 @@
 import { backupDueSince } from '@/features/backup/application/backupDue';
 import { loadDoses, type MedicinesAndDoses } from '@/features/medicines/application/loadDoses';
+import { loadLowSupplies } from '@/features/medicines/application/loadSupplies';
+import type { Supply } from '@/features/medicines/domain/supply';
 import type { Profile } from '@/features/profiles/domain/profile';
 import { keptDraft } from '@/features/readings/application/formMemory';
 import { periodEnding } from '@/features/readings/domain/period';
@@ -25,6 +27,7 @@ export interface HomeContents {
   others: LoggedReading[];
   unfinishedType?: ReadingType;
   medicinesAndDoses: MedicinesAndDoses;
+  lowSupplies: Supply[];
   offersTargets: boolean;
   syncNews: SyncNews | null;
   unbackedSince: Day | null;
@@ -49,6 +52,7 @@ async function readHome(db: Db, profile: Profile, today: Day): Promise<HomeConte
     unfinishedType: (await keptDraft().read(db, profile.id))?.draft.type,
     // Last night's dose can still be due.
     medicinesAndDoses: await loadDoses(db, profile.id, { from: addDays(today, -1), to: today }),
+    lowSupplies: await loadLowSupplies(db, profile.id, Date.now()),
     offersTargets: await shouldOfferTargets(db, profile),
     syncNews: await syncNewsFor(db, profile),
     unbackedSince: await backupDueSince(db, profile.id, today),

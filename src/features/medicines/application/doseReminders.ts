@@ -2,23 +2,23 @@ import type { Addressee, ReminderSource } from '@/features/reminders/application
 import { isCurrent, PLANNED_DAYS } from '@/features/reminders/domain/plan';
 import type { Reminder } from '@/features/reminders/domain/reminder';
 import { nameTimeFrom } from '@/shared/utils/dateWords';
-import { addDays, localDay } from '@/shared/utils/days';
+import { addDays, localDay, localInstant } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
 
-import { doseId, dosesBetween, isSettled, type Dose } from '../domain/dose';
-import { fullName } from '../domain/wording';
-import { loadDoses } from './loadDoses';
+import { doseId, willRing, type Dose } from '../domain/dose';
+import { dosesAfter } from '../domain/dosesBetween';
+import { describeDose, joinDetails, nameDose } from '../domain/wording';
+import { listMedicines } from '../infrastructure/medicineTable';
+import { loadDosesOf } from './loadDoses';
 
 // Yesterday's dose can be snoozed past midnight.
 const DAYS_BACK = 2;
-// Every schedule repeats within a week, so this finds the first dose that the plan leaves out.
-const WEEK = 7;
 
 type DueTogether = [Dose, ...Dose[]];
 
 function reminderFor(doses: DueTogether, { id, name, locked }: Addressee): Reminder {
   const [first] = doses;
-  const { medicine, day, time, dueAt: at } = first;
+  const { day, time, dueAt: at } = first;
   const due = `due at ${nameTimeFrom(localDay(at), `${day}T${time}`)}`;
   const subject = { kind: 'doses' as const, profileId: id, day, ids: doses.map(doseId) };
   if (locked) {
@@ -26,8 +26,8 @@ function reminderFor(doses: DueTogether, { id, name, locked }: Addressee): Remin
     const body = 'Open this to see more.';
     return { id: `doses/${id}/${day}/${time}/${at}`, at, title, body, subject };
   }
-  const title = fullName(medicine);
-  return { id: `dose/${doseId(first)}/${at}`, at, title, body: `${name}: ${due}`, subject };
+  const body = joinDetails(`${name}: ${due}`, describeDose(first));
+  return { id: `dose/${doseId(first)}/${at}`, at, title: nameDose(first), body, subject };
 }
 
 function groupByTime(doses: readonly Dose[]): DueTogether[] {
@@ -42,19 +42,13 @@ function groupByTime(doses: readonly Dose[]): DueTogether[] {
 /** One for each unanswered dose. A locked profile's name no medicine, so those due together share one. */
 export const doseReminders: ReminderSource = async (db, addressee, now) => {
   const today = localDay(now);
-  const to = addDays(today, PLANNED_DAYS + WEEK);
-  const near = await loadDoses(db, addressee.id, { from: addDays(today, -DAYS_BACK), to });
-  const far = near.medicines
-    .filter(({ startDate }) => startDate > addDays(today, PLANNED_DAYS))
-    .flatMap((medicine) =>
-      dosesBetween([medicine], [], {
-        from: medicine.startDate,
-        to: addDays(medicine.startDate, WEEK),
-      }),
-    )
-    .filter(({ day }) => day > to);
-  const open = [...near.doses, ...far].filter(
-    (dose) => dose.medicine.active && !isSettled(dose) && isCurrent({ at: dose.dueAt }, now),
+  const to = addDays(today, PLANNED_DAYS);
+  const medicines = await listMedicines(db, addressee.id);
+  const near = await loadDosesOf(db, medicines, { from: addDays(today, -DAYS_BACK), to });
+  const beyond = localInstant(addDays(to, 1), '00:00');
+  const far = medicines.flatMap((medicine) => dosesAfter(medicine, [], beyond, 1));
+  const open = [...near, ...far].filter(
+    (dose) => willRing(dose) && isCurrent({ at: dose.dueAt }, now),
   );
   const groups = addressee.locked ? groupByTime(open) : open.map((dose): DueTogether => [dose]);
   return groups.map((doses) => reminderFor(doses, addressee));

@@ -1,20 +1,20 @@
-import { setNow, travelTo, ZONES } from '@test/clock';
+import { travelTo, ZONES } from '@test/clock';
 import { testLogbook } from '@test/database';
 import { aProfile } from '@test/logbooks';
+import { at, clockShows, DAY, day, personUsing } from '@test/medicineDays';
 import { aDoseEvent, aMedicine, withMedicines } from '@test/medicines';
 
-import { addDays, localInstant, toZonedTime } from '@/shared/utils/days';
+import { localInstant, toZonedTime } from '@/shared/utils/days';
 
-import { doseId, statusOf, todaysDoses } from '../domain/dose';
+import { doseId, todaysDoses } from '../domain/dose';
+import { currentOf } from '../domain/history';
 import { stateOf } from '../domain/medicine';
-import { newDraft } from '../domain/medicineDraft';
 import { doseEventTable } from '../infrastructure/doseEventTable';
 import { listMedicines } from '../infrastructure/medicineTable';
 import { adherenceBetween } from './adherenceBetween';
-import { answerDose, undoAnswer, withdrawAnswer } from './answerDose';
+import { answerDoses, undoAnswers, withdrawAnswer } from './answerDose';
 import { loadDoses } from './loadDoses';
 import {
-  addMedicine,
   deleteMedicine,
   editMedicine,
   pauseMedicine,
@@ -22,26 +22,21 @@ import {
   stopMedicine,
 } from './saveMedicine';
 
-// A Wednesday.
-const DAY = '2026-06-10';
-const day = (offset) => addDays(DAY, offset);
-const clockShows = (time, offset = 0) => setNow(localInstant(day(offset), time));
-let db, profile;
+let db, profile, person;
 
-async function add(fields = {}, times = ['08:00']) {
-  const draft = { ...newDraft(DAY), name: 'Metformin', times: times.map((time) => ({ time })) };
-  return addMedicine(db, profile.id, { ...draft, ...fields });
-}
-const doses = async (from = 0, to = from) =>
-  (await loadDoses(db, profile.id, { from: day(from), to: day(to) })).doses;
-const listed = async (from, to) =>
-  (await doses(from, to)).map((dose) => `${dose.time} ${statusOf(dose, Date.now())}`);
-const days = async (from, to) => (await doses(from, to)).map((dose) => dose.day);
+const add = (fields = {}, times = ['08:00']) => person.add({ times: at(...times), ...fields });
+const doses = (from, to) => personUsing(db).doses(from, to);
+const listed = (from, to) => person.listed(from, to);
+const days = (from, to) => person.days(from, to);
 const adherence = async () =>
   (await adherenceBetween(db, profile.id, { from: day(-30), to: day(30) }, Date.now())).overall;
 
+const answer = (dose, status) => answerDoses(db, [dose], status);
+
 beforeEach(async () => {
   ({ db, profile } = await testLogbook());
+  person = personUsing(db);
+  clockShows('07:00');
 });
 
 describe.each(ZONES)('in %s', (zone) => {
@@ -71,7 +66,7 @@ describe.each(ZONES)('in %s', (zone) => {
     await add();
     for (let offset = 0; offset < 10; offset++) {
       clockShows('08:00', offset);
-      await answerDose(db, (await doses(offset))[0], offset === 0 ? 'taken' : 'snoozed');
+      await answer((await doses(offset))[0], offset === 0 ? 'taken' : 'snoozed');
     }
     clockShows('10:09', 9);
     expect(await listed(9)).toEqual(['08:00 snoozed']);
@@ -85,9 +80,9 @@ describe.each(ZONES)('in %s', (zone) => {
     expect(await adherence()).toMatchObject({ missed: 10, percent: 0 });
     expect(await doseEventTable.unsent(db, profile.id, 100)).toEqual([]);
     const [first, second] = await doses(0, 1);
-    await answerDose(db, first, 'skipped');
-    await answerDose(db, first, 'taken');
-    await answerDose(db, second, 'taken');
+    await answer(first, 'skipped');
+    await answer((await doses())[0], 'taken');
+    await answer(second, 'taken');
     await withdrawAnswer(db, second);
     expect(await adherence()).toMatchObject({ taken: 1, skipped: 0, missed: 9, percent: 10 });
   });
@@ -108,7 +103,7 @@ describe.each(ZONES)('in %s', (zone) => {
   test('a dose moved to a time that has passed is not lost for the day', async () => {
     const medicine = await add({}, ['20:00']);
     clockShows('15:00');
-    await editMedicine(db, medicine, { times: [{ id: '20:00', time: '08:00' }] });
+    await editMedicine(db, medicine, { times: [{ time: '08:00' }] });
     expect(await listed(0, 1)).toEqual(['20:00 pending', '08:00 pending']);
   });
 
@@ -122,7 +117,7 @@ describe.each(ZONES)('in %s', (zone) => {
   ])('typing over %j to get %j asks for 20:00 only once', async (before, after, today) => {
     const medicine = await add({}, before);
     clockShows('15:00');
-    const times = after.map((time, row) => ({ id: before[row], time }));
+    const times = after.map((time) => ({ time }));
     await editMedicine(db, medicine, { times });
     expect(await listed()).toEqual(today);
     expect(await doses(1)).toHaveLength(after.length);
@@ -131,7 +126,7 @@ describe.each(ZONES)('in %s', (zone) => {
   test('a time that is moved away and then added again is asked for once', async () => {
     const medicine = await add({}, ['20:00']);
     clockShows('15:00');
-    const moved = { id: '20:00', time: '08:00' };
+    const moved = { time: '08:00' };
     await editMedicine(db, medicine, { times: [moved] });
     await editMedicine(db, medicine, { times: [moved, { time: '20:00' }] });
     expect(await listed(0, 1)).toEqual(['20:00 pending', '08:00 pending', '20:00 pending']);
@@ -140,9 +135,9 @@ describe.each(ZONES)('in %s', (zone) => {
   test('a taken dose keeps its time when its row is reused, and the new time is asked for', async () => {
     const medicine = await add();
     clockShows('08:05');
-    await answerDose(db, (await doses())[0], 'taken');
+    await answer((await doses())[0], 'taken');
     await editMedicine(db, medicine, {
-      times: [{ id: '08:00', time: '20:00' }, { time: '08:00' }],
+      times: [{ time: '20:00' }, { time: '08:00' }],
     });
     expect(await listed()).toEqual(['08:00 taken', '20:00 pending']);
   });
@@ -150,19 +145,19 @@ describe.each(ZONES)('in %s', (zone) => {
   test('a snoozed dose that is moved past its snooze simply waits for its new time', async () => {
     const medicine = await add();
     clockShows('08:00');
-    await answerDose(db, (await doses())[0], 'snoozed');
-    await editMedicine(db, medicine, { times: [{ id: '08:00', time: '09:00' }] });
+    await answer((await doses())[0], 'snoozed');
+    await editMedicine(db, medicine, { times: [{ time: '09:00' }] });
     expect(await listed()).toEqual(['09:00 pending']);
   });
 
   test('a pause, a resumption and a stop change the future only', async () => {
     const medicine = await add({}, ['08:00', '20:00']);
     clockShows('12:00');
-    expect(stateOf(await pauseMedicine(db, medicine), DAY)).toBe('paused');
+    expect(stateOf(currentOf(await pauseMedicine(db, medicine)), DAY)).toBe('paused');
     clockShows('12:00', 3);
     await resumeMedicine(db, medicine);
     clockShows('12:00', 4);
-    expect(stateOf(await stopMedicine(db, medicine), day(4))).toBe('stopped');
+    expect(stateOf(currentOf(await stopMedicine(db, medicine)), day(4))).toBe('stopped');
     expect(await days(0, 9)).toEqual([day(0), day(3), day(4)]);
     expect(await listed(0, 9)).toEqual(['08:00 missed', '20:00 missed', '08:00 missed']);
     expect(await resumeMedicine(db, medicine)).toMatchObject({ active: true, endDate: undefined });
@@ -199,7 +194,7 @@ test('two phones in different zones give an answer the same id', async () => {
   for (const zone of ['Asia/Kolkata', 'America/Los_Angeles']) {
     travelTo(zone);
     ({ db } = await testLogbook({ also: withMedicines({ medicines: [aMedicine()] }) }));
-    await answerDose(db, (await doses())[0], 'taken');
+    await answer((await doses())[0], 'taken');
     ids.push((await doses())[0].event.id);
   }
   const id = doseId({ medicineId: aMedicine().id, day: DAY, slotId: '08:00' });
@@ -209,17 +204,16 @@ test('two phones in different zones give an answer the same id', async () => {
 test('Undo brings back the snooze that Mark taken replaced', async () => {
   clockShows('08:00');
   await add();
-  await answerDose(db, (await doses())[0], 'snoozed');
+  await answer((await doses())[0], 'snoozed');
   const [snoozed] = await doses();
-  await answerDose(db, snoozed, 'taken');
-  await undoAnswer(db, snoozed);
+  await undoAnswers(db, await answer(snoozed, 'taken'));
   expect((await doses())[0].dueAt).toBe(localInstant(DAY, '08:10'));
 });
 
 test('a dose taken early counts once its time has come, even after a stop', async () => {
   clockShows('07:00');
   const medicine = await add();
-  await answerDose(db, (await doses())[0], 'taken');
+  await answer((await doses())[0], 'taken');
   await stopMedicine(db, medicine);
   expect((await adherence()).total).toBe(0);
   clockShows('08:00');
@@ -232,7 +226,7 @@ test('an edit writes only its own fields', async () => {
   const paused = await pauseMedicine(db, medicine);
   const renamed = await editMedicine(db, medicine, { name: ' Glucophage ' });
   expect(renamed).toMatchObject({ name: 'Glucophage', active: false });
-  expect(renamed.schedules).toEqual(paused.schedules);
+  expect(renamed.history).toEqual(paused.history);
   expect(renamed.updatedAt > paused.updatedAt).toBe(true);
 });
 
@@ -256,6 +250,6 @@ test('deleting a medicine takes its doses, and only its own profile can do it', 
   const [dose] = await doses();
   await deleteMedicine(db, medicine);
   expect(await doseEventTable.unsent(db, profile.id, 100)).toEqual([]);
-  await expect(answerDose(db, dose, 'taken')).rejects.toThrow('no longer in the schedule');
+  await expect(answer(dose, 'taken')).rejects.toThrow('no longer in the schedule');
   await expect(pauseMedicine(db, medicine)).rejects.toThrow('has been deleted');
 });

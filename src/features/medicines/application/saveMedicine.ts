@@ -4,18 +4,31 @@ import { newId } from '@/shared/records/newId';
 import { revise } from '@/shared/records/parts';
 import { markDeleted, nextStamp } from '@/shared/records/record';
 import { checked } from '@/shared/records/schemas';
-import { localDay } from '@/shared/utils/days';
+import { localDay, toZonedTime } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
-import { stateOf, type Medicine } from '../domain/medicine';
-import { draftOf, faultsOf, type MedicineDraft } from '../domain/medicineDraft';
+import { append } from '../domain/editHistory';
+import { currentOf, historyFields } from '../domain/history';
+import type { Change, Medicine, MedicineKey } from '../domain/medicine';
+import {
+  applyEdit,
+  draftOf,
+  faultsOf,
+  historyWith,
+  readSupply,
+  type MedicineDraft,
+} from '../domain/medicineDraft';
 import { MEDICINE_PARTS } from '../domain/medicineParts';
 import { medicineSchema } from '../domain/medicineSchema';
-import { reschedule, wallTime } from '../domain/schedule';
 import { findMedicine, medicineTable } from '../infrastructure/medicineTable';
+import { healedHistory } from './healDates';
 import { keptDraft } from './keptDraft';
 
-type MedicineKey = Pick<Medicine, 'id' | 'profileId'>;
+export async function requireMedicine(db: Db, { id, profileId }: MedicineKey): Promise<Medicine> {
+  const stored = await findMedicine(db, profileId, id);
+  if (!stored) throw new Refusal('This medicine has been deleted.');
+  return stored;
+}
 
 function valid(draft: MedicineDraft): MedicineDraft {
   const [fault] = Object.values(faultsOf(draft));
@@ -23,44 +36,35 @@ function valid(draft: MedicineDraft): MedicineDraft {
   return draft;
 }
 
-async function store(
-  trx: Trx,
-  before: MedicineKey | Medicine,
-  draft: MedicineDraft,
-): Promise<Medicine> {
-  const stored = 'schedules' in before ? before : undefined;
-  const fields = {
-    name: draft.name.trim(),
-    strength: draft.strength.trim(),
-    ...reschedule(stored?.schedules ?? [], draft, draft.times, wallTime(Date.now())),
-  };
-  const medicine = checked(
-    medicineSchema,
-    stored
-      ? revise(MEDICINE_PARTS, stored, fields)
-      : { ...before, ...fields, updatedAt: nextStamp() },
-  );
+async function store(trx: Trx, unchecked: object): Promise<Medicine> {
+  const medicine = checked(medicineSchema, unchecked);
   await medicineTable.put(trx, [medicine]);
   return medicine;
 }
 
-function change(
-  db: Db,
-  { id, profileId }: MedicineKey,
-  edit: (current: MedicineDraft) => MedicineDraft,
-): Promise<Medicine> {
-  return commit(db, async (trx) => {
-    const stored = await findMedicine(trx, profileId, id);
-    if (!stored) throw new Refusal('This medicine has been deleted.');
-    await keptDraft(id).clear(trx, profileId);
-    return store(trx, stored, edit(draftOf(stored)));
-  });
+type Edit = (current: MedicineDraft, history: Change[]) => { name?: string; history: Change[] };
+
+async function change(trx: Trx, key: MedicineKey, edit: Edit): Promise<Medicine> {
+  const stored = await requireMedicine(trx, key);
+  const healed = await healedHistory(trx, stored);
+  const { name = stored.name, history } = edit(
+    draftOf(currentOf({ ...stored, history: healed })),
+    healed,
+  );
+  return store(trx, revise(MEDICINE_PARTS, stored, { name, ...historyFields(history) }));
 }
 
 export const addMedicine = (db: Db, profileId: string, draft: MedicineDraft): Promise<Medicine> =>
   commit(db, async (trx) => {
     await keptDraft().clear(trx, profileId);
-    return store(trx, { id: newId(), profileId }, valid(draft));
+    const fields = historyFields(historyWith([], valid(draft), Date.now()));
+    return store(trx, {
+      id: newId(),
+      profileId,
+      name: draft.name.trim(),
+      ...fields,
+      updatedAt: nextStamp(),
+    });
   });
 
 /** Writes only the given fields, so a change that arrived meanwhile is kept. */
@@ -68,25 +72,45 @@ export const editMedicine = (
   db: Db,
   key: MedicineKey,
   changes: Partial<MedicineDraft>,
-): Promise<Medicine> => change(db, key, (current) => valid({ ...current, ...changes }));
-
-export const pauseMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  change(db, key, (current) => ({ ...current, active: false }));
-
-export const stopMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  change(db, key, (current) => {
-    const today = localDay();
-    const startDate = current.startDate < today ? current.startDate : today;
-    return { ...current, active: false, startDate, endDate: today };
+): Promise<Medicine> =>
+  commit(db, async (trx) => {
+    await keptDraft(key.id).clear(trx, key.profileId);
+    return change(trx, key, (current, history) => {
+      const draft = valid(applyEdit(current, changes, localDay()));
+      return { name: draft.name.trim(), history: historyWith(history, draft, Date.now()) };
+    });
   });
 
-/** A paused medicine keeps its end date. A stopped one starts again without one. */
+const note = (history: Change[], parts: Pick<Change, 'state' | 'supply'>): ReturnType<Edit> => ({
+  history: append(history, parts, toZonedTime(Date.now())),
+});
+
+// Pausing, stopping and resuming leave the dates of the course as they are.
+
+export const pauseMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
+  commit(db, (trx) => change(trx, key, (_, history) => note(history, { state: 'paused' })));
+
+export const stopMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
+  commit(db, (trx) => change(trx, key, (_, history) => note(history, { state: 'stopped' })));
+
 export const resumeMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  change(db, key, (current) => ({
-    ...current,
-    active: true,
-    endDate: stateOf(current, localDay()) === 'stopped' ? undefined : current.endDate,
-  }));
+  commit(db, (trx) =>
+    change(trx, key, ({ endDate }, history) => {
+      if (endDate && endDate < localDay()) {
+        throw new Refusal('This course has ended. Give it new dates to start it again.');
+      }
+      return note(history, { state: 'current' });
+    }),
+  );
+
+export const forgetSupply = (db: Db, key: MedicineKey): Promise<Medicine> =>
+  commit(db, (trx) => change(trx, key, (_, history) => note(history, { supply: {} })));
+
+/** Leaves a half-written edit of the medicine as it is. */
+export const countSupply = (db: Db, key: MedicineKey, typed: string): Promise<Medicine> =>
+  commit(db, (trx) =>
+    change(trx, key, (_, history) => note(history, { supply: { count: readSupply(typed) } })),
+  );
 
 /** Its doses go with it. */
 export function deleteMedicine(db: Db, { id, profileId }: MedicineKey): Promise<void> {

@@ -1,6 +1,8 @@
-import { addDays, localDay } from '@/shared/utils/days';
+import type { DayRange } from '@/features/readings/domain/period';
+import { addDays, localDay, type Day } from '@/shared/utils/days';
 
-import { statusOf, type Dose } from './dose';
+import { isExtra, statusOf, type Dose } from './dose';
+import type { CurrentMedicine } from './medicine';
 
 export interface Adherence {
   taken: number;
@@ -14,7 +16,9 @@ export interface Adherence {
 
 export function adherenceOf(doses: readonly Dose[], now: number): Adherence {
   const counts = { taken: 0, skipped: 0, missed: 0, pending: 0, snoozed: 0 };
-  for (const dose of doses) if (dose.scheduledAt <= now) counts[statusOf(dose, now)]++;
+  for (const dose of doses) {
+    if (dose.scheduledAt <= now && !isExtra(dose)) counts[statusOf(dose, now)]++;
+  }
   const { taken, skipped, missed } = counts;
   const total = taken + skipped + missed;
   const rounded = Math.round((100 * taken) / total);
@@ -24,7 +28,12 @@ export function adherenceOf(doses: readonly Dose[], now: number): Adherence {
 
 /** The spans of days, each ending today, that the screens show. */
 export const ADHERENCE_SPANS = [7, 30] as const;
-export const LONGEST_SPAN = Math.max(...ADHERENCE_SPANS);
+
+/** The days that the longest span covers. */
+export const adherenceDays = (today: Day): DayRange => ({
+  from: addDays(today, 1 - Math.max(...ADHERENCE_SPANS)),
+  to: today,
+});
 
 export function recentAdherence(doses: readonly Dose[], days: number, now: number): Adherence {
   const from = addDays(localDay(now), 1 - days);
@@ -32,4 +41,17 @@ export function recentAdherence(doses: readonly Dose[], days: number, now: numbe
     doses.filter(({ day }) => day >= from),
     now,
   );
+}
+
+/** A medicine's doses for as long as one strength and amount held. */
+export interface DosingPeriod extends DayRange {
+  medicine: CurrentMedicine;
+  strength: string;
+  /** In words; empty if none was given. */
+  amounts: string;
+  adherence: Adherence;
+  /** Taken when needed, or on top of the schedule. */
+  extraDoses: number;
+  /** Whether the medicine has other periods in the same report, so that its dates matter. */
+  isOneOfSeveral: boolean;
 }

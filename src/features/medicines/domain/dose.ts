@@ -1,24 +1,22 @@
-import type { DayRange } from '@/features/readings/domain/period';
 import { derivedId } from '@/shared/records/derivedId';
 import type { LiveRecord, Stamp } from '@/shared/records/record';
 import {
   addDays,
-  clockOf,
-  daysBetween,
   HOUR_MS,
   localDay,
-  localInstant,
   MINUTE_MS,
   type ClockTime,
   type Day,
   type ZonedTime,
 } from '@/shared/utils/days';
 
-import type { Medicine } from './medicine';
-import { slotsOn } from './schedule';
+import type { FoodRule, Medicine } from './medicine';
+import { MISSED_AFTER_MINUTES } from './schedule';
 
 export const SNOOZE_MS = 10 * MINUTE_MS;
-const MISSED_AFTER_MS = 2 * HOUR_MS;
+const EARLY_MS = 2 * HOUR_MS;
+/** Begins the slot id of a dose that no schedule asked for. */
+export const EXTRA_SLOT = 'extra:';
 
 export const ANSWERS = ['taken', 'skipped', 'snoozed'] as const;
 export type Answer = (typeof ANSWERS)[number];
@@ -38,14 +36,27 @@ export interface DoseEvent extends DoseKey, LiveRecord {
   status: Answer;
   actedAt?: Stamp;
   snoozeUntil?: Stamp;
+  /** Unknown for a dose that was marked on a later day, until the person gives it. */
+  takenAt?: ZonedTime;
+  /** The change in the medicine's history whose strength and amount the person saw. */
+  dosingId?: string;
+  /** An extra dose's own amount. */
+  amount?: string;
+  note?: string;
+  notedAt?: Stamp;
 }
 
 export interface Dose extends DoseKey {
-  medicine: Medicine;
+  medicine: Pick<Medicine, 'id' | 'profileId' | 'name' | 'active'>;
   time: ClockTime;
   scheduledAt: number;
   /** When it rings: its time, or the end of its snooze. */
   dueAt: number;
+  /** These three are as they were prescribed for this dose, whatever they are now. */
+  strength: string;
+  amount: string;
+  food?: FoodRule;
+  dosingId: string;
   event?: DoseEvent;
 }
 
@@ -56,10 +67,14 @@ export const doseId = ({ medicineId, day, slotId }: DoseKey): string =>
 export const doseName = ({ medicineId, day, slotId }: DoseKey): string =>
   `${medicineId}/${day}/${slotId}`;
 
+/** Taken when needed, or on top of the schedule. It never rings, and is outside adherence. */
+export const isExtra = ({ slotId }: DoseKey): boolean => slotId.startsWith(EXTRA_SLOT);
+
 export const isSettled = ({ event }: Dose): boolean =>
   event !== undefined && event.status !== 'snoozed';
 
-const isOver = ({ dueAt }: Dose, now: number): boolean => now >= dueAt + MISSED_AFTER_MS;
+const isOver = ({ dueAt }: Dose, now: number): boolean =>
+  now >= dueAt + MISSED_AFTER_MINUTES * MINUTE_MS;
 
 export function statusOf(dose: Dose, now: number): DoseStatus {
   if (dose.event && isSettled(dose)) return dose.event.status;
@@ -72,50 +87,22 @@ export function statusOf(dose: Dose, now: number): DoseStatus {
 export const isDue = (dose: Dose, now: number): boolean =>
   !isSettled(dose) && dose.scheduledAt <= now && !isOver(dose, now);
 
+/** So far ahead that marking it is more likely a slip. */
+export const isEarly = (dose: Dose, now: number): boolean =>
+  !isSettled(dose) && dose.scheduledAt - now > EARLY_MS;
+
+/** Nothing rings for a medicine that is paused or stopped. */
+export const willRing = (dose: Dose): boolean => !isSettled(dose) && dose.medicine.active;
+
+/** Its snooze is still running, and will end with a ring. */
+export const isSnoozing = (dose: Dose, now: number): boolean =>
+  statusOf(dose, now) === 'snoozed' && now < dose.dueAt && willRing(dose);
+
+export const canSnooze = (dose: Dose, now: number): boolean =>
+  willRing(dose) && dose.day >= addDays(localDay(now), -1);
+
 /** Today's doses, and last night's until they would count as missed. */
 export function todaysDoses(doses: readonly Dose[], now: number): Dose[] {
   const today = localDay(now);
   return doses.filter((dose) => dose.day === today || (dose.day < today && !isOver(dose, now)));
-}
-
-/** Nothing rings for a medicine that is no longer taken, or for a dose of days ago. */
-export const canSnooze = (dose: Dose, now: number): boolean =>
-  !isSettled(dose) && dose.medicine.active && dose.day >= addDays(localDay(now), -1);
-
-function withEvent(medicine: Medicine, event: DoseEvent, planned?: Dose): Dose {
-  // A snoozed dose follows a change of time; one that is settled stays where it was answered.
-  const { time, scheduledAt } = (event.status === 'snoozed' && planned) || {
-    time: clockOf(event.scheduledAt),
-    scheduledAt: Date.parse(event.scheduledAt),
-  };
-  const dueAt = Math.max(scheduledAt, event.snoozeUntil ? Date.parse(event.snoozeUntil) : 0);
-  const { medicineId, day, slotId } = event;
-  return { medicineId, day, slotId, medicine, time, scheduledAt, dueAt, event };
-}
-
-/** The scheduled doses and every answered one, in the order of the wall clock. */
-export function dosesBetween(
-  medicines: readonly Medicine[],
-  events: readonly DoseEvent[],
-  { from, to }: DayRange,
-): Dose[] {
-  const doses = new Map<string, Dose>();
-  for (let offset = 0, last = daysBetween(from, to); offset <= last; offset++) {
-    const day = addDays(from, offset);
-    for (const medicine of medicines) {
-      for (const { id, time } of slotsOn(medicine.schedules, day)) {
-        const key = { medicineId: medicine.id, day, slotId: id };
-        const scheduledAt = localInstant(day, time);
-        doses.set(doseName(key), { ...key, medicine, time, scheduledAt, dueAt: scheduledAt });
-      }
-    }
-  }
-  const byId = new Map(medicines.map((medicine) => [medicine.id, medicine]));
-  for (const event of events) {
-    const medicine = byId.get(event.medicineId);
-    if (!medicine || event.day < from || event.day > to) continue;
-    doses.set(doseName(event), withEvent(medicine, event, doses.get(doseName(event))));
-  }
-  const order = ({ day, time, medicine }: Dose): string => `${day}${time}${medicine.name}`;
-  return [...doses.values()].sort((a, b) => (order(a) < order(b) ? -1 : 1));
 }

@@ -1,19 +1,23 @@
 import { z } from 'zod';
 
+import { withTidyStamps } from '@/shared/records/parts';
 import type { Stored } from '@/shared/records/record';
 import {
   idSchema,
   markerSchema,
   notDeletedSchema,
   optional,
+  partStampsSchema,
   stampSchema,
+  textSchema,
   zonedTimeSchema,
 } from '@/shared/records/schemas';
 import { clockOf, dayOf, offsetOf, toZonedTime } from '@/shared/utils/days';
 
 import { ANSWERS, doseId, type DoseEvent } from './dose';
 import type { Medicine } from './medicine';
-import { slotsOn } from './schedule';
+import { DOSE_PARTS } from './medicineParts';
+import { planOn, timelineOf } from './schedule';
 
 /** A dose event as another program may write it, with no profile, day, slot or stamp. */
 export const plainDoseEventSchema = z.object({
@@ -29,13 +33,21 @@ export const plainDoseEventSchema = z.object({
 
 type PlainDoseEvent = z.infer<typeof plainDoseEventSchema>;
 
-const doseEventSchema = plainDoseEventSchema.extend({
-  profileId: idSchema,
-  day: z.iso.date(),
-  slotId: idSchema,
-  status: z.enum(ANSWERS),
-  updatedAt: stampSchema,
-}) satisfies z.ZodType<DoseEvent>;
+export const doseEventSchema = plainDoseEventSchema
+  .extend({
+    profileId: idSchema,
+    day: z.iso.date(),
+    slotId: idSchema,
+    status: z.enum(ANSWERS),
+    takenAt: optional(zonedTimeSchema),
+    dosingId: optional(idSchema),
+    amount: optional(textSchema(200)),
+    note: optional(textSchema(2000)),
+    notedAt: optional(stampSchema),
+    updatedAt: stampSchema,
+    stamps: partStampsSchema(DOSE_PARTS),
+  })
+  .transform((event): DoseEvent => withTidyStamps(DOSE_PARTS, event));
 
 export const storedDoseEventSchema: z.ZodType<Stored<DoseEvent>> = z.discriminatedUnion('deleted', [
   doseEventSchema,
@@ -54,7 +66,8 @@ export function adoptDoseEvent(plain: PlainDoseEvent, medicine: Medicine): DoseE
   const [likeliest, other] =
     offsetOf(written) === 0 ? [toZonedTime(instant), written] : [written, toZonedTime(instant)];
   const slotAt = (at: string): string | undefined =>
-    slotsOn(medicine.schedules, dayOf(at)).find(({ time }) => time === clockOf(at))?.id;
+    planOn(timelineOf(medicine.history), dayOf(at)).doses.find(({ time }) => time === clockOf(at))
+      ?.slotId;
   const scheduledAt = [likeliest, other].find(slotAt) ?? likeliest;
   const key = {
     medicineId: medicine.id,

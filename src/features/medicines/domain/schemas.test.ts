@@ -3,21 +3,23 @@ import { aDoseEvent, aMedicine } from '@test/medicines';
 
 import { adoptDoseEvent, plainDoseEventSchema, storedDoseEventSchema } from './doseEventSchema';
 import { storedMedicineSchema } from './medicineSchema';
-import { slotsOn } from './schedule';
+import { planOn, timelineOf } from './schedule';
 
-const { schedules: _history, deleted: _deleted, ...plainMedicine } = aMedicine();
+const { history: _history, deleted: _deleted, ...plainMedicine } = aMedicine();
+const slotsOn = (history, day) =>
+  planOn(timelineOf(history), day).doses.map(({ slotId, time }) => ({ id: slotId, time }));
 
 test('a medicine without a history has its plain fields as the one schedule', () => {
-  const { schedules } = storedMedicineSchema.parse({ ...plainMedicine, endDate: null });
-  expect(slotsOn(schedules, '2020-01-01')).toEqual([{ id: '08:00', time: '08:00' }]);
-  expect(slotsOn(schedules, '2019-12-31')).toEqual([]);
+  const { history } = storedMedicineSchema.parse({ ...plainMedicine, endDate: null });
+  expect(slotsOn(history, '2020-01-01')).toEqual([{ id: '08:00', time: '08:00' }]);
+  expect(slotsOn(history, '2019-12-31')).toEqual([]);
 });
 
 test('plain fields that differ from the history apply from the record’s stamp', () => {
   const edited = { ...aMedicine(), times: ['09:00'], updatedAt: '2026-06-10T12:00:00Z' };
-  const { schedules } = storedMedicineSchema.parse(edited);
-  expect(slotsOn(schedules, '2026-06-09')).toEqual([{ id: '08:00', time: '08:00' }]);
-  expect(slotsOn(schedules, '2026-06-11')).toEqual([{ id: '08:00', time: '09:00' }]);
+  const { history } = storedMedicineSchema.parse(edited);
+  expect(slotsOn(history, '2026-06-09')).toEqual([{ id: '08:00', time: '08:00' }]);
+  expect(slotsOn(history, '2026-06-11')).toEqual([{ id: '08:00', time: '09:00' }]);
 });
 
 test.each([
@@ -26,6 +28,19 @@ test.each([
   { days: [7] },
   { startDate: '2026-02-30' },
   { name: ' ' },
+  { history: [{ id: 'a', from: '2026-01-01T00:00:00Z', serial: 0 }] },
+  { history: [{ id: 'a', from: 'today', serial: 0, state: 'paused' }] },
+  {
+    history: [
+      {
+        id: 'a',
+        from: '2026-01-01T00:00:00Z',
+        serial: 0,
+        dosing: { days: [], slotIds: [], everyDays: 0 },
+      },
+    ],
+  },
+  { schedules: [{ from: '2026-01-01T00:00' }] },
 ])('a medicine with %j is refused', (fields) => {
   expect(storedMedicineSchema.safeParse({ ...plainMedicine, ...fields }).success).toBe(false);
 });

@@ -3,7 +3,18 @@ import type { Selectable } from 'kysely';
 import { recordFromRow, recordTable } from '@/shared/db/recordTable';
 import type { Db, Tables } from '@/shared/db/tables';
 
-import type { Medicine, Schedule } from '../domain/medicine';
+import type { Change, Medicine } from '../domain/medicine';
+
+const lastRead = new Map<string, { json: string; history: Change[] }>();
+
+/** Gives the same array while the text is the same, so what was worked out from it is used again. */
+function readHistory(id: string, json: string): Change[] {
+  const known = lastRead.get(id);
+  if (known?.json === json) return known.history;
+  const history = JSON.parse(json) as Change[];
+  lastRead.set(id, { json, history });
+  return history;
+}
 
 const fromRow = (row: Selectable<Tables['medicines']>): Medicine => ({
   ...recordFromRow(row),
@@ -15,7 +26,7 @@ const fromRow = (row: Selectable<Tables['medicines']>): Medicine => ({
   startDate: row.startDate,
   endDate: row.endDate ?? undefined,
   active: row.active === 1,
-  schedules: JSON.parse(row.schedules) as Schedule[],
+  history: readHistory(row.id, row.history),
 });
 
 export const medicineTable = recordTable<Medicine, 'medicines'>('medicines', {
@@ -29,16 +40,21 @@ export const medicineTable = recordTable<Medicine, 'medicines'>('medicines', {
     startDate: medicine.startDate,
     endDate: medicine.endDate ?? null,
     active: medicine.active ? 1 : 0,
-    schedules: JSON.stringify(medicine.schedules),
+    history: JSON.stringify(medicine.history),
   }),
 });
 
-/** By name, paused and stopped ones included. */
-export async function listMedicines(db: Db, profileId: string): Promise<Medicine[]> {
+/** By name, paused and stopped ones included. With `ids`, only those. */
+export async function listMedicines(
+  db: Db,
+  profileId: string,
+  ids?: readonly string[],
+): Promise<Medicine[]> {
   const rows = await db
     .selectFrom('medicines')
     .selectAll()
     .where('profileId', '=', profileId)
+    .$if(ids !== undefined, (query) => query.where('id', 'in', ids ?? []))
     .orderBy('name', (order) => order.collate('nocase'))
     .orderBy('id')
     .execute();
@@ -50,5 +66,5 @@ export async function findMedicine(
   profileId: string,
   id: string,
 ): Promise<Medicine | undefined> {
-  return (await listMedicines(db, profileId)).find((medicine) => medicine.id === id);
+  return (await listMedicines(db, profileId, [id]))[0];
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { DoseEvent } from '@/features/medicines/domain/dose';
 import { storedDoseEventSchema } from '@/features/medicines/domain/doseEventSchema';
 import type { Medicine } from '@/features/medicines/domain/medicine';
-import { MEDICINE_PARTS } from '@/features/medicines/domain/medicineParts';
+import { DOSE_PARTS, MEDICINE_PARTS } from '@/features/medicines/domain/medicineParts';
 import { storedMedicineSchema } from '@/features/medicines/domain/medicineSchema';
 import type { Profile } from '@/features/profiles/domain/profile';
 import { PROFILE_PARTS } from '@/features/profiles/domain/profileParts';
@@ -14,7 +14,7 @@ import { storedReadingSchema } from '@/features/readings/domain/readingSchema';
 import { mergeParts, type Parts } from '@/shared/records/parts';
 import { isLive, RECORD_KINDS, type RecordKind, type Stored } from '@/shared/records/record';
 
-import { readingAsVersion1, readingFromVersion1 } from './version1';
+import { medicineAsVersion1, readingAsVersion1, readingFromVersion1 } from './version1';
 
 /** The format in which this code writes records: in the database, in backups and in sync. */
 export const FORMAT = 2;
@@ -64,12 +64,13 @@ export const STORED_KINDS: { [Kind in RecordKind]: StoredKind<Kind> } = {
     schema: storedMedicineSchema,
     parents: [PROFILE],
     parts: MEDICINE_PARTS,
+    asVersion1: medicineAsVersion1,
   },
   doseEvents: {
     noun: 'Dose',
     schema: storedDoseEventSchema,
     parents: [PROFILE, { kind: 'medicines', field: 'medicineId' }],
-    parts: {},
+    parts: DOSE_PARTS,
   },
 };
 

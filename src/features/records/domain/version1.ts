@@ -1,3 +1,5 @@
+import type { Medicine } from '@/features/medicines/domain/medicine';
+import { schedulesAsVersion1 } from '@/features/medicines/domain/version1Schedules';
 import type { Reading } from '@/features/readings/domain/reading';
 import { READING_PARTS } from '@/features/readings/domain/readingParts';
 import { MAIN, stampsOf } from '@/shared/records/parts';
@@ -15,3 +17,9 @@ export function readingAsVersion1(reading: Reading): object {
   const { [MAIN]: updatedAt, tags: tagsUpdatedAt } = stampsOf(READING_PARTS, reading);
   return { ...reading, updatedAt, tagsUpdatedAt };
 }
+
+/** The way back is the medicine's schema, which reads `schedules` where there is no history. */
+export const medicineAsVersion1 = ({ history, stamps, ...medicine }: Medicine): object => ({
+  ...medicine,
+  schedules: schedulesAsVersion1(history),
+});

@@ -1,6 +1,7 @@
 import { loadSeries } from '@/features/charts/application/loadSeries';
 import { FOODS } from '@/features/foods/infrastructure/foods';
 import { adherenceBetween } from '@/features/medicines/application/adherenceBetween';
+import { currentOf } from '@/features/medicines/domain/history';
 import { stateOf } from '@/features/medicines/domain/medicine';
 import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
 import type { Profile } from '@/features/profiles/domain/profile';
@@ -52,10 +53,10 @@ async function loadMedicines(
   const today = localDay();
   const passed = { from, to: to < today ? to : today };
   const { byMedicine } = await adherenceBetween(db, profileId, passed, Date.now());
-  return (await listMedicines(db, profileId)).flatMap((medicine) => {
-    const adherence = byMedicine.find((own) => own.medicine.id === medicine.id)?.adherence;
+  return (await listMedicines(db, profileId)).map(currentOf).flatMap((medicine) => {
+    const periods = byMedicine.filter((own) => own.medicine.id === medicine.id);
     const current = to >= today && stateOf(medicine, today) === 'current';
-    return adherence || current ? [{ medicine, adherence }] : [];
+    return periods.length > 0 || current ? [{ medicine, periods }] : [];
   });
 }
 

@@ -2,7 +2,7 @@ import { setNow } from '@test/clock';
 import { aMedicine } from '@test/medicines';
 import { phonesInStep, syncInTurn } from '@test/syncingPhones';
 
-import { answerDose, withdrawAnswer } from '@/features/medicines/application/answerDose';
+import { answerDoses, withdrawAnswer } from '@/features/medicines/application/answerDose';
 import { loadDoses } from '@/features/medicines/application/loadDoses';
 import { localInstant } from '@/shared/utils/days';
 
@@ -16,7 +16,7 @@ const onBoth = () => Promise.all([a, b].map(doseOn));
 
 async function answer(phone, time, status) {
   setNow(localInstant(DAY, time));
-  await answerDose(phone.db, await doseOn(phone), status);
+  await answerDoses(phone.db, [await doseOn(phone)], status);
 }
 
 beforeEach(async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { BackupNudge } from '@/features/backup/ui/components/BackupNudge';
+import { LowSupplies } from '@/features/medicines/ui/components/LowSupplies';
 import { TodaysDoses } from '@/features/medicines/ui/components/TodaysDoses';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { UnfinishedReading } from '@/features/readings/ui/components/UnfinishedReading';
@@ -24,6 +25,7 @@ function Cards({ home }: { home: HomeContents }): ReactElement {
       {home.syncNews && <SyncNotice news={home.syncNews} />}
       {home.unfinishedType && <UnfinishedReading type={home.unfinishedType} />}
       <TodaysDoses {...home.medicinesAndDoses} />
+      {home.lowSupplies.length > 0 && <LowSupplies supplies={home.lowSupplies} />}
       {home.offersTargets && <TargetsOffer />}
       {home.unbackedSince && <BackupNudge since={home.unbackedSince} />}
       {home.others.length > 0 && <LatestReadings readings={home.others} />}

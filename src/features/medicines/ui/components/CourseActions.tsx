@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Db } from '@/shared/db/tables';
@@ -9,6 +10,7 @@ import { LinkRow } from '@/shared/ui/InsetRow';
 import { Problem } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
 import { showMessage } from '@/shared/ui/snackbar';
+import type { Day } from '@/shared/utils/days';
 
 import {
   deleteMedicine,
@@ -16,19 +18,19 @@ import {
   resumeMedicine,
   stopMedicine,
 } from '../../application/saveMedicine';
-import type { Medicine, MedicineState } from '../../domain/medicine';
+import { stateOf, type CurrentMedicine, type MedicineState } from '../../domain/medicine';
 
-interface Change {
+interface CourseAction {
   title: string;
   subtitle: string;
   icon: IconName;
   /** Whatever silences a reminder asks first. */
   warning?: string;
-  apply: (db: Db, medicine: Medicine) => Promise<unknown>;
+  apply: (db: Db, medicine: CurrentMedicine) => Promise<unknown>;
   done: string;
 }
 
-const PAUSE: Change = {
+const PAUSE: CourseAction = {
   title: 'Pause',
   subtitle: 'Quiet until you resume',
   icon: 'pause-circle',
@@ -36,14 +38,15 @@ const PAUSE: Change = {
   apply: pauseMedicine,
   done: 'paused',
 };
-const RESUME: Change = {
+const RESUME: CourseAction = {
   title: 'Resume',
   subtitle: 'From the next dose',
   icon: 'play-circle',
   apply: resumeMedicine,
   done: 'resumed',
 };
-const STOP: Change = {
+const START_AGAIN: CourseAction = { ...RESUME, title: 'Start again', done: 'started again' };
+const STOP: CourseAction = {
   title: 'Stop',
   subtitle: 'End it, keep its history',
   icon: 'stop-circle',
@@ -51,7 +54,7 @@ const STOP: Change = {
   apply: stopMedicine,
   done: 'stopped',
 };
-const DELETE: Change = {
+const DELETE: CourseAction = {
   title: 'Delete',
   subtitle: 'Remove it with its history',
   icon: 'trash-2',
@@ -60,21 +63,26 @@ const DELETE: Change = {
   done: 'deleted',
 };
 
-const CHANGES: Record<MedicineState, Change[]> = {
+const CHANGES: Record<MedicineState, CourseAction[]> = {
   current: [PAUSE, STOP, DELETE],
   paused: [RESUME, STOP, DELETE],
-  stopped: [{ ...RESUME, title: 'Start again' }, DELETE],
+  stopped: [START_AGAIN, DELETE],
 };
 
 interface Props {
-  medicine: Medicine;
-  state: MedicineState;
+  medicine: CurrentMedicine;
+  today: Day;
   onDeleted: () => void;
 }
 
-export function CourseActions({ medicine, state, onDeleted }: Props): ReactElement {
+export function CourseActions({ medicine, today, onDeleted }: Props): ReactElement {
+  const navigation = useNavigation();
   const db = useDb();
-  const make = useAction(async (change: Change) => {
+  const make = useAction(async (change: CourseAction) => {
+    // A course that has reached its end needs new dates, which only the person can give.
+    if (change === START_AGAIN && medicine.endDate && medicine.endDate <= today) {
+      return navigation.navigate('MedicineForm', { id: medicine.id, restart: true });
+    }
     const { title: action, warning: message, apply, done } = change;
     const destructive = change === DELETE;
     const title = `${action} ${medicine.name}?`;
@@ -85,7 +93,7 @@ export function CourseActions({ medicine, state, onDeleted }: Props): ReactEleme
   });
   return (
     <Panel>
-      {CHANGES[state].map((change) => (
+      {CHANGES[stateOf(medicine, today)].map((change) => (
         <LinkRow
           key={change.title}
           icon={change.icon}

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 
 import { LinkRow } from '@/shared/ui/InsetRow';
 import { Panel } from '@/shared/ui/Panel';
-import { formatDay, nameTimes } from '@/shared/utils/dateWords';
+import { formatDay } from '@/shared/utils/dateWords';
 import { localDay } from '@/shared/utils/days';
 
 import type { MedicinesAndDoses } from '../../application/loadDoses';
 import { ADHERENCE_SPANS, recentAdherence } from '../../domain/adherence';
 import type { Dose } from '../../domain/dose';
-import { stateOf, type Medicine } from '../../domain/medicine';
-import { describeDays, fullName, joinDetails } from '../../domain/wording';
+import { stateOf, type CurrentMedicine } from '../../domain/medicine';
+import { describeDoses, describeSchedule, fullName } from '../../domain/wording';
 import { STATE_LOOKS } from '../statusLooks';
 
-function describe(medicine: Medicine, doses: readonly Dose[], now: number): string {
+function describe(medicine: CurrentMedicine, doses: readonly Dose[], now: number): string {
   const today = localDay(now);
   const state = stateOf(medicine, today);
   if (state !== 'current') return STATE_LOOKS[state].label;
@@ -21,7 +21,8 @@ function describe(medicine: Medicine, doses: readonly Dose[], now: number): stri
   const [days] = ADHERENCE_SPANS;
   const { percent } = recentAdherence(own, days, now);
   return [
-    joinDetails(describeDays(medicine.days), nameTimes(medicine.times)),
+    describeSchedule(medicine),
+    describeDoses(medicine),
     medicine.startDate > today && `Starts ${formatDay(medicine.startDate)}`,
     percent !== undefined && `${percent}% taken in ${days} days`,
   ]

@@ -15,6 +15,7 @@ import { addDays, localDay, type Day } from '@/shared/utils/days';
 
 import { doseId, doseName } from '../../domain/dose';
 import { DoseCard } from '../components/DoseCard';
+import { ExtraDoseButton } from '../components/ExtraDoseButton';
 import { useDoses } from '../useDoses';
 
 interface StepperProps {
@@ -44,11 +45,19 @@ function DayStepper({ day, today, onChange }: StepperProps): ReactElement {
   );
 }
 
-function Doses({ day, ids }: { day: Day; ids?: string[] }): ReactElement {
+function Doses({
+  day,
+  ids,
+  medicineId,
+}: {
+  day: Day;
+  ids?: string[];
+  medicineId?: string;
+}): ReactElement {
   const navigation = useNavigation();
   const now = useMinute();
   const setDay = (next: Day): void => navigation.dispatch(CommonActions.setParams({ day: next }));
-  const query = useDoses(1, day);
+  const query = useDoses({ from: day, to: day }, medicineId);
   return (
     <Page
       title={ids?.length === 1 ? 'Dose' : 'Doses'}
@@ -56,16 +65,21 @@ function Doses({ day, ids }: { day: Day; ids?: string[] }): ReactElement {
       headerContent={!ids && <DayStepper day={day} today={localDay(now)} onChange={setDay} />}
     >
       <Loaded query={query}>
-        {({ doses }) => {
+        {({ doses, medicines: [medicine] }) => {
           const shown = ids ? doses.filter((dose) => ids.includes(doseId(dose))) : doses;
-          if (shown.length > 0) {
-            return shown.map((dose) => <DoseCard key={doseName(dose)} dose={dose} now={now} />);
-          }
           const text = ids ? 'This dose is no longer in the schedule.' : 'No doses on this day.';
           return (
-            <Panel>
-              <EmptyState icon="calendar" text={text} />
-            </Panel>
+            <>
+              {shown.map((dose) => (
+                <DoseCard key={doseName(dose)} dose={dose} now={now} />
+              ))}
+              {shown.length === 0 && (
+                <Panel>
+                  <EmptyState icon="calendar" text={text} />
+                </Panel>
+              )}
+              {medicineId && medicine && <ExtraDoseButton medicine={medicine} day={day} />}
+            </>
           );
         }}
       </Loaded>
@@ -73,9 +87,24 @@ function Doses({ day, ids }: { day: Day; ids?: string[] }): ReactElement {
   );
 }
 
-/** The cards of some doses, or without `ids` of a whole day, with arrows to the other days. */
-export function DosesScreen({ day, ids }: { day: Day; ids?: string }): ReactElement {
+/** The cards of some doses, or without `ids` of a whole day, for every medicine or for one. */
+export function DosesScreen({
+  day,
+  ids,
+  medicineId,
+}: {
+  day: Day;
+  ids?: string;
+  medicineId?: string;
+}): ReactElement {
   const today = useCurrentDay();
   const known = z.iso.date().safeParse(day).success && day <= addDays(today, 1);
-  return <Doses key={ids} day={known ? day : today} ids={ids?.toString().split(',')} />;
+  return (
+    <Doses
+      key={ids}
+      day={known ? day : today}
+      ids={ids?.toString().split(',')}
+      medicineId={medicineId?.toString()}
+    />
+  );
 }

@@ -5,19 +5,22 @@ import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { FormPage } from '@/shared/ui/FormPage';
 import { Loaded } from '@/shared/ui/Loaded';
 
-import { keptDraft } from '../../application/keptDraft';
-import { findMedicine } from '../../infrastructure/medicineTable';
-import { MedicineForm } from '../components/MedicineForm';
+import { openMedicineForm } from '../../application/openMedicineForm';
 import { MissingMedicine } from '../components/MissingMedicine';
+import { MedicineForm } from '../form/MedicineForm';
 
-function OpeningForm({ id }: { id?: string }): ReactElement {
+interface Props {
+  id?: string;
+  restart?: boolean;
+}
+
+function OpeningForm({ id, restart }: Props): ReactElement {
   const navigation = useNavigation();
   // The form starts from what it is first given, so each visit loads afresh.
-  const query = useProfileQuery(['medicineForm', id, useId()], async (db, profile) => {
-    const medicine = id ? await findMedicine(db, profile.id, id) : undefined;
-    return id && !medicine ? null : { medicine, kept: await keptDraft(id).read(db, profile.id) };
-  });
-  if (query.data) return <MedicineForm {...query.data} />;
+  const query = useProfileQuery(['medicineForm', id, useId()], (db, profile) =>
+    openMedicineForm(db, profile.id, id),
+  );
+  if (query.data) return <MedicineForm start={query.data} restart={restart} />;
   return (
     <FormPage
       title={id ? 'Edit medicine' : 'Add medicine'}
@@ -29,6 +32,6 @@ function OpeningForm({ id }: { id?: string }): ReactElement {
   );
 }
 
-export function MedicineFormScreen({ id }: { id?: string }): ReactElement {
-  return <OpeningForm key={id} id={id || undefined} />;
+export function MedicineFormScreen({ id, restart }: Props): ReactElement {
+  return <OpeningForm key={id} id={id || undefined} restart={restart} />;
 }

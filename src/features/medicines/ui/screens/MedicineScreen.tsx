@@ -1,32 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { useMinute } from '@/shared/hooks/useClock';
-import { ActionButton } from '@/shared/ui/ActionButton';
 import { Badge } from '@/shared/ui/Badge';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
-import { nameTimes } from '@/shared/utils/dateWords';
-import { localDay } from '@/shared/utils/days';
+import { localDay, type Day } from '@/shared/utils/days';
 
-import { LONGEST_SPAN } from '../../domain/adherence';
-import { doseName, type Dose } from '../../domain/dose';
-import { stateOf, type Medicine, type MedicineState } from '../../domain/medicine';
-import { describeDates, describeDays, fullName } from '../../domain/wording';
+import { loadMedicine } from '../../application/loadMedicine';
+import { adherenceDays } from '../../domain/adherence';
+import { stateOf, type CurrentMedicine } from '../../domain/medicine';
+import { describeDates, describeDoses, describeSchedule, fullName } from '../../domain/wording';
 import { AdherencePanel } from '../components/AdherencePanel';
+import { ChangesPanel } from '../components/ChangesPanel';
 import { CourseActions } from '../components/CourseActions';
-import { DoseRow } from '../components/DoseRow';
+import { DoseCalendar } from '../components/DoseCalendar';
+import { ExtraDoseButton } from '../components/ExtraDoseButton';
 import { MissingMedicine } from '../components/MissingMedicine';
+import { SupplyPanel } from '../components/SupplyPanel';
+import { WhenNeededRow } from '../components/WhenNeededRow';
 import { STATE_LOOKS } from '../statusLooks';
 import { useDoses } from '../useDoses';
 
-const FIRST_DOSES = 4;
-const MORE_DOSES = 20;
-
-function Schedule({ medicine, state }: { medicine: Medicine; state: MedicineState }): ReactElement {
+function Prescribed({ medicine, today }: { medicine: CurrentMedicine; today: Day }): ReactElement {
   const navigation = useNavigation();
+  const state = stateOf(medicine, today);
   const edit = {
     label: 'Edit',
     onPress: () => navigation.navigate('MedicineForm', { id: medicine.id }),
@@ -35,33 +36,14 @@ function Schedule({ medicine, state }: { medicine: Medicine; state: MedicineStat
     <Panel title={fullName(medicine)} action={edit}>
       <InsetRow
         icon="clock"
-        title={nameTimes(medicine.times)}
-        subtitle={`${describeDays(medicine.days)}\n${describeDates(medicine)}`}
+        title={describeSchedule(medicine)}
+        subtitle={[describeDoses(medicine), describeDates(medicine)].filter(Boolean).join('\n')}
         trailing={state !== 'current' && <Badge label={STATE_LOOKS[state].label} tone="grey" />}
       />
-    </Panel>
-  );
-}
-
-function RecentDoses({ doses, now }: { doses: Dose[]; now: number }): ReactElement | null {
-  const [count, setCount] = useState(FIRST_DOSES);
-  if (doses.length === 0) return null;
-  return (
-    <Panel title="Recent doses">
-      {doses
-        .slice(-count)
-        .reverse()
-        .map((dose) => (
-          <DoseRow key={doseName(dose)} dose={dose} now={now} byDay />
-        ))}
-      {doses.length > count && (
-        <ActionButton
-          compact
-          look="link"
-          label="Show more"
-          onPress={() => setCount(count + MORE_DOSES)}
-        />
+      {medicine.whenNeeded && state === 'current' && (
+        <WhenNeededRow medicine={medicine} title={medicine.amount || 'One dose'} />
       )}
+      <ExtraDoseButton medicine={medicine} day={today} />
     </Panel>
   );
 }
@@ -70,21 +52,24 @@ export function MedicineScreen({ id }: { id: string }): ReactElement {
   const navigation = useNavigation();
   const now = useMinute();
   const today = localDay(now);
-  const query = useDoses(LONGEST_SPAN, today);
+  const query = useProfileQuery(['medicine', id, today], (db, profile) =>
+    loadMedicine(db, { id, profileId: profile.id }, Date.now()),
+  );
+  const recent = useDoses(adherenceDays(today), id).data?.doses;
   return (
     <Page title="Medicine" onBack={navigation.goBack}>
       <Loaded query={query}>
-        {({ medicines, doses }) => {
-          const medicine = medicines.find((candidate) => candidate.id === id);
-          if (!medicine) return <MissingMedicine />;
-          const own = doses.filter(({ medicineId }) => medicineId === id);
-          const state = stateOf(medicine, today);
+        {(details) => {
+          if (!details) return <MissingMedicine />;
+          const { medicine, supply, changes, firstDay } = details;
           return (
             <>
-              <Schedule medicine={medicine} state={state} />
-              <AdherencePanel doses={own} now={now} />
-              <RecentDoses doses={own} now={now} />
-              <CourseActions medicine={medicine} state={state} onDeleted={navigation.goBack} />
+              <Prescribed medicine={medicine} today={today} />
+              {supply && <SupplyPanel supply={supply} />}
+              <DoseCalendar medicineId={id} firstDay={firstDay} now={now} />
+              {recent && !medicine.whenNeeded && <AdherencePanel doses={recent} now={now} />}
+              {changes.length > 0 && <ChangesPanel changes={changes} />}
+              <CourseActions medicine={medicine} today={today} onDeleted={navigation.goBack} />
             </>
           );
         }}

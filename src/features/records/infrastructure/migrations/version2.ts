@@ -1,3 +1,5 @@
+import { upgradeMedicines } from '@/features/medicines/infrastructure/upgradeMedicines';
+
 import type { Migration } from './migration';
 
 const BACKUP_MARKS = [
@@ -27,6 +29,10 @@ export const version2: Migration = {
       where tagsUpdatedAt > updatedAt`,
     `alter table readings drop column tagsUpdatedAt`,
     ...BACKUP_MARKS,
+    `alter table medicines rename column schedules to history`,
+    ...['takenAt', 'dosingId', 'amount', 'note', 'notedAt'].map(
+      (column) => `alter table doseEvents add column ${column} text`,
+    ),
   ],
-  rewrites: [],
+  rewrites: [upgradeMedicines],
 };

@@ -1,7 +1,7 @@
 import type { Series } from '@/features/charts/domain/series';
 import type { Food } from '@/features/foods/domain/food';
-import type { Adherence } from '@/features/medicines/domain/adherence';
-import type { Medicine } from '@/features/medicines/domain/medicine';
+import type { DosingPeriod } from '@/features/medicines/domain/adherence';
+import type { CurrentMedicine } from '@/features/medicines/domain/medicine';
 import type { Profile } from '@/features/profiles/domain/profile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import type { DayRange } from '@/features/readings/domain/period';
@@ -12,9 +12,9 @@ import type { Day } from '@/shared/utils/days';
 import type { Subject, TypeFigures } from '../figures';
 
 export interface ListedMedicine {
-  medicine: Medicine;
-  /** Unset when it had no dose in the period. */
-  adherence?: Adherence;
+  medicine: CurrentMedicine;
+  /** One for each strength and amount that it had. None when it had no dose in the period. */
+  periods: DosingPeriod[];
 }
 
 /** Everything that the doctor's document shows. */

@@ -1,5 +1,13 @@
 import { stateOf } from '@/features/medicines/domain/medicine';
-import { describeDates, describeDays } from '@/features/medicines/domain/wording';
+import {
+  describeAmounts,
+  describeDates,
+  describeDose,
+  describeExtraDoses,
+  describePeriod,
+  describeSchedule,
+  joinDetails,
+} from '@/features/medicines/domain/wording';
 import { CATEGORIES } from '@/features/readings/domain/category';
 import { KINDS } from '@/features/readings/domain/kinds';
 import { describeSugarTarget } from '@/features/readings/domain/kinds/sugar';
@@ -7,7 +15,6 @@ import { CONTEXTS, type ReadingType, type SugarContext } from '@/features/readin
 import type { Summary } from '@/features/readings/domain/summary';
 import { summaryFigures } from '@/features/readings/domain/summaryFigures';
 import { describeValue, mainScale } from '@/features/readings/domain/wording';
-import { nameTimes } from '@/shared/utils/dateWords';
 import { dayOf } from '@/shared/utils/days';
 
 import { amountsInWords, countFor, type Subject, type TypeFigures } from '../figures';
@@ -83,21 +90,43 @@ export function pressureSection(page: DoctorPage): Content {
   ]);
 }
 
-function medicineCells({ medicine, adherence }: ListedMedicine, { today }: DoctorPage): Content[] {
-  const state = stateOf(medicine, today);
-  const { taken = 0, skipped = 0, missed = 0, percent } = adherence ?? {};
-  return [
-    [typed(medicine.name), ' ', typed(medicine.strength)],
-    {
-      current: `${describeDays(medicine.days)} at ${nameTimes(medicine.times)}`,
-      paused: 'Paused',
-      stopped: `Stopped. ${describeDates(medicine)}`,
-    }[state],
-    taken,
-    skipped,
-    missed,
-    markup`<b>${percent === undefined ? 'No doses yet' : `${percent}%`}</b>`,
-  ];
+/** A line for each strength and amount. The last says how the medicine is taken now. */
+function medicineLines({ medicine, periods }: ListedMedicine, { today }: DoctorPage): Content[][] {
+  const last = periods.at(-1);
+  const amounts = describeAmounts(medicine);
+  const hasChanged = last && (last.strength !== medicine.strength || last.amounts !== amounts);
+  const now = {
+    current: joinDetails(
+      hasChanged && joinDetails(medicine.strength, amounts),
+      describeSchedule(medicine),
+      describeDose({ amount: '', food: medicine.food }),
+    ),
+    paused: 'Paused',
+    stopped:
+      medicine.endDate && medicine.endDate <= today
+        ? `Stopped. ${describeDates(medicine)}`
+        : 'Stopped',
+  }[stateOf(medicine, today)];
+  return (last ? periods : [undefined]).map((period) => {
+    const { taken = 0, skipped = 0, missed = 0, percent } = period?.adherence ?? {};
+    const details = period
+      ? joinDetails(describePeriod(period), describeExtraDoses(period))
+      : amounts;
+    const noShare = medicine.whenNeeded ? 'Not counted' : 'No doses yet';
+    return [
+      [
+        typed(medicine.name),
+        ' ',
+        typed((period ?? medicine).strength),
+        details && markup`<br>${typed(details)}`,
+      ],
+      period === last ? typed(now) : 'Changed since',
+      taken,
+      skipped,
+      missed,
+      markup`<b>${percent === undefined ? noShare : `${percent}%`}</b>`,
+    ];
+  });
 }
 
 export function medicinesSection(page: DoctorPage): Content {
@@ -106,7 +135,9 @@ export function medicinesSection(page: DoctorPage): Content {
     table({
       className: 'figures',
       columns: ['Medicine', 'Schedule now', 'Taken', 'Skipped', 'Missed', 'Adherence'],
-      rows: page.medicines.map((listed) => row(medicineCells(listed, page))),
+      rows: page.medicines
+        .flatMap((listed) => medicineLines(listed, page))
+        .map((cells) => row(cells)),
     }),
     aside('For the whole period. Missed means that the dose was not marked in the app.'),
   ]);

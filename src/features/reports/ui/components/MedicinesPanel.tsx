@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { adherenceBetween } from '@/features/medicines/application/adherenceBetween';
+import { describeExtraDoses, describePeriod, nameDose } from '@/features/medicines/domain/wording';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { stepRange, type DayRange } from '@/features/readings/domain/period';
 import { useMinute } from '@/shared/hooks/useClock';
@@ -30,11 +31,19 @@ export function MedicinesPanel({ period, range }: Props): ReactElement {
         byMedicine.length > 0 && (
           <Panel title="Medicines">
             <Sentences sentences={medicinesSentences(overall, before, loaded)} />
-            {byMedicine.map(({ medicine, adherence }) => (
+            {byMedicine.map((dosing, index) => (
               <InsetRow
-                key={medicine.id}
-                title={`${medicine.name} ${medicine.strength}`.trim()}
-                subtitle={byMedicine.length > 1 ? dosesSentence(adherence) : undefined}
+                key={index}
+                title={nameDose(dosing)}
+                subtitle={[
+                  describePeriod(dosing),
+                  byMedicine.length > 1 &&
+                    (dosing.adherence.total > 0 || dosing.extraDoses === 0) &&
+                    dosesSentence(dosing.adherence),
+                  describeExtraDoses(dosing),
+                ]
+                  .filter(Boolean)
+                  .join('\n')}
               />
             ))}
           </Panel>

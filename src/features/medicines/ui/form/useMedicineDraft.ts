@@ -6,15 +6,9 @@ import { useDb } from '@/shared/hooks/useDb';
 import { changedFields, sameData } from '@/shared/utils/canonicalJson';
 import { localDay } from '@/shared/utils/days';
 
-import { keptDraft, type KeptDraft } from '../application/keptDraft';
-import type { Medicine } from '../domain/medicine';
-import { draftOf, newDraft, type MedicineDraft } from '../domain/medicineDraft';
-
-export interface FormStart {
-  /** Set when a medicine is being edited. */
-  medicine?: Medicine;
-  kept?: KeptDraft;
-}
+import { keptDraft, type KeptDraft } from '../../application/keptDraft';
+import type { FormStart } from '../../application/openMedicineForm';
+import { restartOf, type MedicineDraft } from '../../domain/medicineDraft';
 
 interface DraftState extends KeptDraft {
   unsaved: boolean;
@@ -24,13 +18,18 @@ interface DraftState extends KeptDraft {
   forget: () => void;
 }
 
-export function useMedicineDraft({ medicine, kept }: FormStart): DraftState {
+/** With `restart`, the form opens with the dates of a new course. */
+export function useMedicineDraft(
+  { medicine, fresh, kept }: FormStart,
+  restart?: boolean,
+): DraftState {
   const db = useDb();
   const profileId = useOpenProfile().id;
-  const [opened] = useState(() => (medicine ? draftOf(medicine) : newDraft(localDay())));
+  const [opened] = useState(fresh);
   const [draft, setDraft] = useState({
     ...opened,
     ...(kept && changedFields(kept.opened, kept.draft)),
+    ...(restart && restartOf(opened, localDay())),
   });
   const [resumed, setResumed] = useState(kept !== undefined);
   const unsaved = !sameData(opened, draft);
