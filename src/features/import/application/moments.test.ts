@@ -88,9 +88,10 @@ describe('a date', () => {
   });
 
   test('that is missing comes from the row above only when the person says so', async () => {
-    const text = 'Date,Time,Sugar\n18/05/2026,07:10,104\n,13:45,171';
+    const text = 'Date,Time,Sugar\n18/05/2026,07:10,104\n,13:45,171\n,Average,138';
     expect((await previewOf(text)).open).toEqual(['dateAbove']);
-    expect(await causesIn(text, { dateAbove: 'no' })).toEqual(['It has no date']);
+    expect(await causesIn(text, { dateAbove: 'no' })).toEqual(['It has no date', 'It has no date']);
+    expect(await causesIn(text, { dateAbove: 'yes' })).toEqual(['It has no date']);
   });
 });
 
@@ -187,6 +188,11 @@ describe('a reading without a time', () => {
     const text = 'Date,Fasting,Bedtime\n18/05/2026,104,132\n19/05/2026,99,';
     expect(await onTheDay(text)).toEqual(['07:00 104 | Fasting', '21:40 132 | Bedtime']);
     expect(await causesIn(text)).toEqual([expect.stringMatching(/in the future/)]);
+  });
+
+  test('does not take the next column of times when its own is empty', async () => {
+    const text = 'Date,Time,Fasting,Time,PP\n18/05/2026,,100,13:45,150';
+    expect(await onTheDay(text)).toEqual(['07:00 100 | Fasting', '13:45 150 | After meal']);
   });
 
   test('does not take the time of the reading beside it', async () => {

@@ -17,6 +17,7 @@ describe('a column', () => {
     ['Date,Sugar,Status\n2026-03-04,104,Fasting\n2026-03-05,99,Tired', ['Status']],
     ['Date,Sugar,Time since meal\n2026-03-04,104,1:30', ['Time since meal']],
     ['Date,Fasting time,Fasting\n2026-03-04,7.10,104', ['Fasting time']],
+    ['Date,Dose\n2026-03-04,about 6.5\n2026-03-05,6.9%', ['Dose']],
     ['2026-03-04,07:30,80', ['Column 3']],
   ])('of %p that nothing explains is a question', async (text, open) => {
     expect(await previewOf(text)).toMatchObject({ open, questions: [] });

@@ -147,6 +147,11 @@ test.each([
   ],
   ['Date,Sugar\n2026-03-04 07:30,102 mg', '2026-03-04 07:30 102'],
   ['Date,Fasting sugar (70-100)\n2026-03-04 07:30,102', '2026-03-04 07:30 102 | Fasting'],
+  [
+    'Date,Sugar,Tags\n2026-03-04 07:30,99,"Pre-meal,Fasting"',
+    '2026-03-04 07:30 99 | Fasting | #Pre-meal',
+  ],
+  ['Date,Sugar,Weight\n,-,kg\n2026-03-04 07:30,102,', '2026-03-04 07:30 102'],
   ['Date,2 hr PP\n2026-03-04 13:30,102', '2026-03-04 13:30 102 | 2 h after meal'],
   ['Date,Sugar,Ketones,Signs\n2026-03-04 07:30,320,Yes,ketones present', '2026-03-04 07:30 320'],
   [

@@ -13,6 +13,7 @@ const SPELLED_IN_HEADING = [
   ['dayFirst', /(dd|tt|jj|дд|day)\W?(mm|мм|month)/i],
   ['monthFirst', /(mm|month)\W?(dd|day)/i],
 ] as const;
+const SUMMING_UP = /^\W*(total|sum|average|avg|mean)\W*$/i;
 const ROWS_CONSULTED = 2000;
 const YEARS_OFFERED = 10;
 // Dates without a year that lie further apart than this may be in different years.
@@ -84,7 +85,7 @@ export function dayReader(
     let last = '';
     above ??= new Map(rows.map((one) => [one, (last = cellIn(one) || last)]));
     const { date } = splitMoment(above.get(row) ?? '');
-    if (!date) return '';
+    if (!date || row.cells.some((cell) => SUMMING_UP.test(cell))) return '';
     const answer = ask({
       key: 'dateAbove',
       title: 'Does a row without a date belong to the date above it?',

@@ -74,10 +74,13 @@ function runsOf({ columns, columnsWith }: Table, role: 'date' | 'time'): Run[] {
   const isPart = (at: number): boolean | undefined =>
     columns[at]?.samples.every((cell) => (role === 'date' ? !someDayIn(cell) : isTimePart(cell)));
   const runs: Run[] = [];
-  for (const at of columnsWith(role)) {
+  // A column of times that is still empty keeps its reading from taking the next one's.
+  const names = columnsWith(role).map((at) => columns[at]?.heading);
+  for (const [at, { heading, samples }] of columns.entries()) {
+    const isIdle = samples.length === 0 && heading !== '' && names.includes(heading);
+    if (!isIdle && !columnsWith(role).includes(at)) continue;
     const last = runs.at(-1);
-    const startsAgain =
-      last && columns[at]?.heading && columns[at].heading === columns[last[0]]?.heading;
+    const startsAgain = last && heading && heading === columns[last[0]]?.heading;
     if (last && isPart(at) && !startsAgain) last.push(at);
     else runs.push([at]);
   }

@@ -41,6 +41,8 @@ function remarksOf(words: readonly Word[]): Remarks | Skipped {
   if (skipped) return { skipped };
   const said = words.flatMap(({ when = {} }) => Object.entries(when).filter(([, part]) => part));
   const when: When = Object.fromEntries(said.reverse());
+  const isFasting = words.some((word) => word.when?.context === 'fasting');
+  if (isFasting && when.context === 'beforeMeal') when.context = 'fasting';
   const { context, meal } = timingFor('glucose', when);
   const isHeld = (one: When): boolean =>
     one.context

@@ -22,8 +22,12 @@ function valueOf({ type, values }: ReadingEntry): string {
   return `${type} ${shown} ${pairedWith ? values[pairedWith] : ''}`;
 }
 
-// The largest prime that keeps each step of the checksum exact in a double.
-const CHECKSUM_PRIME = 17_592_186_044_399;
+/** Six hex digits of FNV-1a, which differ with the multiplier. */
+function checksum(text: string, multiplier: number): string {
+  let sum = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) sum = Math.imul(sum ^ text.charCodeAt(at), multiplier);
+  return (sum >>> 8).toString(16).padStart(6, '0');
+}
 
 /**
  * Gives each reading an id that follows from what the file says, so that it is known again after it
@@ -33,16 +37,14 @@ export function identifier(profileId: string): (found: Found) => Identified {
   // A derived id for every row would take seconds on a phone, so the rows of a day share its start.
   const startOf = remembering((day) => derivedId(profileId, 'import', day).slice(0, -12));
   const counts = new Map<string, number>();
-  return (found) => {
-    const { takenAt } = found.entry;
-    const key = `${dayOf(takenAt)} ${found.usualClock ?? clockOf(takenAt)} ${valueOf(found.entry)}`;
-    const nth = (counts.get(key) ?? 0) + 1;
-    counts.set(key, nth);
-    const text = `${nth} ${key}`;
-    let checksum = 0;
-    for (let at = 0; at < text.length; at++)
-      checksum = (checksum * 257 + text.charCodeAt(at)) % CHECKSUM_PRIME;
-    return { ...found, id: startOf(dayOf(takenAt)) + checksum.toString(16).padStart(12, '0') };
+  return ({ line, entry, usualClock }) => {
+    const key = `${usualClock ?? clockOf(entry.takenAt)} ${valueOf(entry)}`;
+    const idOf = (text: string): string =>
+      startOf(dayOf(entry.takenAt)) + checksum(text, 0x01000193) + checksum(text, 0x5bd1e995);
+    const id = idOf(key);
+    const earlier = counts.get(id) ?? 0;
+    counts.set(id, earlier + 1);
+    return { line, entry, usualClock, id: earlier > 0 ? idOf(`${earlier} ${key}`) : id };
   };
 }
 

@@ -100,7 +100,7 @@ function joinHeadings(upper: Row | undefined, lower: Row | undefined): string[] 
   let [group, joined] = ['', false];
   const width = Math.min(MAX_COLUMNS + 1, Math.max(upper.cells.length, lower.cells.length));
   const headings = Array.from({ length: width }, (_, at) => {
-    const [above, below] = [cellOf(upper, at), cellOf(lower, at)];
+    const [above, below] = [cellOf(upper, at), cellOf(lower, at).replace(/^-$/, '')];
     // A merged cell is saved as its text followed by empty cells.
     group = above || group;
     if (at > 0 && group && below && completes(group, below)) joined = true;

@@ -100,8 +100,8 @@ export function someDayIn(cell: string): Day | undefined {
   return dayFirst ?? monthFirst ?? yearFirst;
 }
 
-/** Leaves out "45000" and "5.8", which only a heading tells from other numbers. */
-export const looksLikeDate = (cell: string): boolean =>
-  cell.length < LONGEST_DATE &&
-  !/[;\t|]|^\W?\d+(\W+\d+)?\W*$/.test(toNarrow(cell)) &&
-  someDayIn(cell) !== undefined;
+/** Leaves out "45000" and "about 5.8", which only a heading tells from other numbers. */
+export function looksLikeDate(cell: string): boolean {
+  const day = cell.length < LONGEST_DATE && !/[;\t|]|^\d+([.,]\d+)?$/.test(cell) && someDayIn(cell);
+  return Boolean(day && (!day.startsWith(NO_YEAR) || plainWords(cell).split(' ').some(monthNamed)));
+}
