@@ -107,11 +107,11 @@ describe('a server with 256 MB of heap and 1 MB for each account', () => {
     const keys = JSON.stringify(
       Object.fromEntries(Array.from({ length: 300_000 }, (_, key) => [`k${key}`, 0])),
     );
-    const emptySchedules = { ...medicine, schedules: Array(1200).fill({}) };
+    const emptyChanges = { ...medicine, history: Array(1200).fill({}) };
     const bodies = [
       ...lists.map((path) => withText(path, items)),
       withText(['readings'], '['.repeat(2_000_000) + ']'.repeat(2_000_000)),
-      withText(['medicines'], JSON.stringify(Array(990).fill(emptySchedules))),
+      withText(['medicines'], JSON.stringify(Array(990).fill(emptyChanges))),
       `{"cursor":0,${keys.slice(1)}`,
     ];
     for (const text of bodies) assert.equal(await expectClearAnswer(account, text), 400);
