@@ -4,6 +4,7 @@ import { LIGHT_LAUNCH, PHONE } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
+  tsconfig: 'e2e/tsconfig.json',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

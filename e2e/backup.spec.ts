@@ -1,7 +1,8 @@
+import { aLockedProfile, PIN } from '@test/lockedProfiles';
 import { aProfile, aReading, daysAgo } from '@test/logbooks';
 
 import { chooseBackup, downloadBackup } from './support/backups';
-import { choosePin, firstLaunch } from './support/firstLaunch';
+import { choosePin, enterPin, firstLaunch } from './support/firstLaunch';
 import { openWith } from './support/seed';
 import { button, expect, shown, test } from './support/test';
 
@@ -88,7 +89,7 @@ test('a bad file is refused with its cause, and changes nothing', async ({ page 
   await expect(hero(page, 93)).toBeVisible();
 });
 
-test('a new phone restores at first launch, and asks for a new PIN', async ({ page }) => {
+test('a file of version 1 restores at first launch, and asks for a new PIN', async ({ page }) => {
   await page.goto('/');
   await button(page, 'Accept').click();
   await chooseBackup(page, fileOf({ profiles: [aProfile({ locked: true })] }));
@@ -96,6 +97,30 @@ test('a new phone restores at first launch, and asks for a new PIN', async ({ pa
   await expect(shown(page, 'Choose a new PIN')).toBeVisible();
   await expect(hero(page)).toHaveCount(0);
   await choosePin(page, '2468');
+  await expect(hero(page)).toBeVisible();
+});
+
+test('a new phone opens a restored profile with its own PIN', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Accept').click();
+  await chooseBackup(page, fileOf({ version: 2, profiles: [aLockedProfile()] }));
+  await button(page, 'Merge').click();
+  await enterPin(page, '1357');
+  await expect(shown(page, 'Wrong PIN')).toBeVisible();
+  await enterPin(page, PIN);
+  await expect(hero(page)).toBeVisible();
+});
+
+test('a deleted profile is not restored by Merge, which leads to Replace', async ({ page }) => {
+  await openWith(page, { readings: [reading] }, '/profile');
+  await button(page, 'Delete profile').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await button(page, 'Accept').click();
+  await chooseBackup(page, fileOf({}));
+  await expect(shown(page, 'Choose Replace to bring it back')).toBeVisible();
+  await button(page, 'Merge').click();
+  await expect(shown(page, 'Nothing was restored')).toBeVisible();
+  await button(page, 'Replace').click();
   await expect(hero(page)).toBeVisible();
 });
 

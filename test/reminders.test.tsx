@@ -1,12 +1,12 @@
 import { setNow, travelTo, ZONES } from '@test/clock';
 import { testLogbook } from '@test/database';
+import { givePin } from '@test/locks';
 import { aProfile } from '@test/logbooks';
 import { aMedicine, withMedicines } from '@test/medicines';
 import { renderScreen } from '@test/renderScreen';
 import { AndroidImportance, PERMISSIONS, system } from '@test/stand-ins/expo-notifications';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import * as SecureStore from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 
@@ -25,7 +25,6 @@ import {
 } from '@/features/medicines/application/saveMedicine';
 import { doseId, statusOf } from '@/features/medicines/domain/dose';
 import { newDraft } from '@/features/medicines/domain/medicineDraft';
-import { lockChanged } from '@/features/profiles/application/access';
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
 import { deleteProfile } from '@/features/profiles/application/deleteData';
 import { keepPlanning } from '@/features/reminders/application/keepPlanning';
@@ -38,7 +37,6 @@ import { stopAll } from '@/shared/utils/stopAll';
 const mockExactAlarms = { areAllowed: jest.fn(), openSettings: jest.fn() };
 
 jest.mock('expo-notifications', () => jest.requireActual('@test/stand-ins/expo-notifications'));
-jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(), deleteItemAsync: jest.fn() }));
 jest.mock('@/features/health/infrastructure/phoneHealth', () => ({ phoneHealth: null }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
@@ -124,7 +122,6 @@ const WAYS = [
 beforeEach(() => {
   system.reset();
   mockExactAlarms.areAllowed.mockReturnValue(true);
-  SecureStore.getItemAsync.mockResolvedValue(null);
   navigateFor.mockClear();
   usePlanning.setState({}, true);
 });
@@ -336,14 +333,10 @@ test.each([
   expect(waiting()).toEqual([]);
 });
 
-test.each([
-  ['a PIN is set', () => SecureStore.getItemAsync.mockResolvedValue('{}')],
-  ['the lock cannot be read', () => SecureStore.getItemAsync.mockRejectedValue(new Error('No'))],
-])('names leave the waiting and shown reminders once %s', async (_, lock) => {
+test('names leave the waiting and shown reminders once a PIN is set', async () => {
   await startWith();
   ringAt('08:00');
-  lock();
-  lockChanged.emit(profile.id);
+  await givePin(db, profile);
   await settle();
   expect(waiting()).not.toEqual([]);
   expect(JSON.stringify([waiting(), [...system.shown]])).not.toMatch(/Metformin/);

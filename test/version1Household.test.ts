@@ -15,7 +15,7 @@ import { listMedicines } from '@/features/medicines/infrastructure/medicineTable
 import { listMeters } from '@/features/meters/application/knownMeters';
 import { timeQuestions, userQuestions } from '@/features/meters/domain/meter';
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
-import { isLocked, listMembers } from '@/features/profiles/application/household';
+import { eraseUnusedPins } from '@/features/profiles/application/deleteData';
 import { loadLockStatus, trySecret } from '@/features/profiles/application/unlock';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { criticalReading } from '@/features/readings/application/criticalReading';
@@ -33,12 +33,12 @@ import { connect } from '@/features/records/infrastructure/connect';
 import { useThemeChoice } from '@/shared/ui/theme/useTheme';
 import { changedFields } from '@/shared/utils/canonicalJson';
 
-import { readBackupText } from './backups';
+import { backUp, readBackupText } from './backups';
 import { setNow, travelTo } from './clock';
 import { testLogbook } from './database';
 import { figuresOf, householdFigures } from './householdFigures';
 import { NOW, ZONE } from './householdLines';
-import { PIN, RECOVERY_CODE, resetLocks } from './locks';
+import { answerPinRequests, PIN, RECOVERY_CODE, resetLocks } from './locks';
 import { system } from './stand-ins/expo-notifications';
 import { keychain } from './stand-ins/expo-secure-store';
 import { openInMemory } from './stand-ins/expo-sqlite';
@@ -85,7 +85,7 @@ test.each(['merge', 'replace'])(
     const backup = await readBackupText(String(fixture('backup.json')));
     await restoreBackup(db, await prepareRestore(db, backup), mode);
     await expectReleasedFigures(db);
-    expect((await listMembers(db)).map(isLocked)).toEqual([false, true, false]);
+    expect((await listProfiles(db)).map(({ locked }) => locked)).toEqual([false, true, false]);
   },
 );
 
@@ -114,11 +114,21 @@ describe('the phone', () => {
   });
 
   test('keeps the lock, which opens with its PIN or recovery code alone', async () => {
-    expect((await listMembers(db)).map(isLocked)).toEqual([false, true, false]);
-    expect(await loadLockStatus(ravi.id)).toMatchObject({ wrongTries: 1 });
-    expect(await trySecret(ravi.id, 'pin', '1357')).toBe(false);
-    expect(await trySecret(ravi.id, 'pin', PIN)).toBe(true);
-    expect(await trySecret(ravi.id, 'recovery', RECOVERY_CODE)).toBe(true);
+    expect((await listProfiles(db)).map(({ locked }) => locked)).toEqual([false, true, false]);
+    await eraseUnusedPins(db);
+    expect(keychain.get(`lock.${ravi.id}`)).not.toMatch(/[0-9a-f]{64}/);
+    expect(await loadLockStatus(ravi)).toMatchObject({ wrongTries: 1 });
+    expect(await trySecret(ravi, 'pin', '1357')).toBe(false);
+    expect(await trySecret(ravi, 'pin', PIN)).toBe(true);
+    expect(await trySecret(ravi, 'recovery', RECOVERY_CODE)).toBe(true);
+  });
+
+  test('gives the profile its lock to take along, with the stamp that it had', async () => {
+    const { salt, pinHash, recoveryHash } = JSON.parse(phone.secureStorage[`lock.${ravi.id}`]);
+    answerPinRequests(PIN);
+    expect(JSON.parse(await backUp(db, [ravi])).profiles).toMatchObject([
+      { pinHash: `${salt}:${pinHash}:${recoveryHash}`, updatedAt: '2026-10-19T04:05:00.000Z' },
+    ]);
   });
 
   test('brings back a half-written reading, which can be finished', async () => {

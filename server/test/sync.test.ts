@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { after, before, describe, test } from 'node:test';
 
+import { aLockedProfile } from '@test/lockedProfiles';
 import { aProfile, aReading, randomReadings } from '@test/logbooks';
 import { aDoseEvent, aMedicine } from '@test/medicines';
 
@@ -142,6 +143,22 @@ describe('POST /sync', () => {
       [426, { error: 'Update the app to keep syncing' }],
     );
     assert.deepEqual(await everything(), before);
+  });
+
+  test('an app of version 1 can neither plant a lock, nor get one to strip', async () => {
+    const { token, sync, everything } = await backend.signIn();
+    const oldApp = (profiles) =>
+      backend.call('POST', '/sync', { token, body: { cursor: 0, profiles } });
+    await oldApp([aLockedProfile()]);
+    assert.equal((await everything()).profiles[0].pinHash, undefined);
+
+    // An upgraded phone sends its lock under the stamp that the server already has.
+    const locked = aLockedProfile({ lockFamily: 'version1' });
+    await sync({ profiles: [locked] });
+    assert.equal((await oldApp([])).status, 426);
+    assert.equal((await oldApp([edited(profile)])).status, 426);
+    await sync({ profiles: [edited(aLockedProfile({ lockFamily: 'another' }))] });
+    assert.equal((await everything()).profiles[0].pinHash, locked.pinHash);
   });
 
   test('every state that the account has been in is known again', async () => {

@@ -5,10 +5,12 @@ import { lockAgain, switchToProfile } from '@/features/profiles/application/acce
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
 import { setFingerprint } from '@/features/profiles/application/changeLock';
 import { deleteProfile } from '@/features/profiles/application/deleteData';
+import { profileTable } from '@/features/profiles/infrastructure/profileTable';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import { commit } from '@/shared/db/commit';
 import { queryClient } from '@/shared/hooks/queryClient';
 import { testLogbook } from '@test/database';
-import { answerPinRequests, givePin, PIN, resetLocks } from '@test/locks';
+import { aLockedProfile, answerPinRequests, PIN, resetLocks } from '@test/locks';
 import { aProfile } from '@test/logbooks';
 import { renderScreen } from '@test/renderScreen';
 
@@ -21,7 +23,7 @@ jest.mock('expo-local-authentication', () => ({
 }));
 
 const ravi = aProfile({ name: 'Ravi' });
-const asha = aProfile({ name: 'Asha', locked: true, createdAt: '2021-01-01T00:00:00.000Z' });
+const asha = aLockedProfile({ name: 'Asha', createdAt: '2021-01-01T00:00:00.000Z' });
 const PATIENCE = { timeout: 20_000 };
 const find = (text) => screen.findByText(text, {}, PATIENCE);
 let queried;
@@ -46,10 +48,9 @@ async function startWith(active) {
   return logbook;
 }
 
-beforeEach(async () => {
+beforeEach(() => {
   queried = [];
   resetLocks();
-  await givePin(asha);
 });
 
 it('queries nobody until it knows whose turn it is and has their PIN', async () => {
@@ -78,6 +79,13 @@ it('opens with a fingerprint, and drops what it loaded on a lock or a switch', a
   await act(async () => lockAgain());
   await find('Use fingerprint');
   expect(cached()).not.toContain('Asha’s readings');
+});
+
+it('shuts an open profile when a PIN arrives from another phone', async () => {
+  const { db } = await startWith({ id: ravi.id, loaded: true });
+  await find('Ravi’s readings');
+  await act(() => commit(db, (trx) => profileTable.put(trx, [aLockedProfile({ name: 'Ravi' })])));
+  await find('Enter Ravi’s PIN');
 });
 
 it('opens nobody else’s logbook in place of one that is gone', async () => {

@@ -1,12 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { lockAgain, useUnlockedId } from '@/features/profiles/application/access';
+import { isOpen, lockAgain, useUnlockedId } from '@/features/profiles/application/access';
 import { onLongAbsence } from '@/features/profiles/application/absence';
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
 import { AwayCover } from '@/features/profiles/ui/components/AwayCover';
 import { LockedProfile } from '@/features/profiles/ui/screens/LockedProfile';
 import { ProfilePicker } from '@/features/profiles/ui/screens/ProfilePicker';
-import { useActiveMember } from '@/features/profiles/ui/useLocks';
+import { useActiveProfile } from '@/features/profiles/ui/useLocks';
 import { OpenProfileContext } from '@/features/profiles/ui/useOpenProfile';
 import { AfterDeletionNotice } from '@/features/sync/ui/screens/AfterDeletionNotice';
 
@@ -15,14 +15,14 @@ import { FirstLaunch } from './FirstLaunch';
 import { useHandover } from './useHandover';
 
 function Gate({ activeId, children }: { activeId?: string; children: ReactNode }): ReactNode {
-  const query = useActiveMember(activeId);
+  const query = useActiveProfile(activeId);
   // While a switch loads, the query still holds the profile before.
   const held = query.data === 'gone' ? null : query.data;
-  const outdated = query.isPlaceholderData && held?.profile.id !== activeId;
-  const member = outdated ? undefined : held;
-  const id = member?.profile.id;
-  const unlocked = useUnlockedId().id === id;
-  const open = member ? (member.hasPin ? unlocked : !member.profile.locked) : false;
+  const outdated = query.isPlaceholderData && held?.id !== activeId;
+  const profile = outdated ? undefined : held;
+  const id = profile?.id;
+  const unlocked = useUnlockedId();
+  const open = profile ? isOpen(profile, unlocked) : false;
   const settled = useHandover(id, open);
 
   // The first profile to arrive on an empty phone becomes the active one, and stays when an older one follows.
@@ -32,7 +32,7 @@ function Gate({ activeId, children }: { activeId?: string; children: ReactNode }
   }, [id, changed]);
   useEffect(() => onLongAbsence(lockAgain), []);
 
-  if (member === undefined && query.error) {
+  if (profile === undefined && query.error) {
     return (
       <FailurePage
         title="The profiles could not be read"
@@ -41,19 +41,20 @@ function Gate({ activeId, children }: { activeId?: string; children: ReactNode }
       />
     );
   }
-  if (!settled || member === undefined) return null;
-  if (member === null) {
+  if (!settled || profile === undefined) return null;
+  if (profile === null) {
     return (
       <AfterDeletionNotice>
         {query.data === 'gone' ? <ProfilePicker /> : <FirstLaunch />}
       </AfterDeletionNotice>
     );
   }
-  if (!open) return <LockedProfile key={id} {...member} />;
+  // A recovery code that was accepted counts only for the lock that it belongs to.
+  if (!open) return <LockedProfile key={`${id} ${profile.pinIds}`} profile={profile} />;
   return (
-    <OpenProfileContext value={member.profile}>
+    <OpenProfileContext value={profile}>
       {children}
-      {member.hasPin && <AwayCover />}
+      {profile.locked && <AwayCover />}
     </OpenProfileContext>
   );
 }

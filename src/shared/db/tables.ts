@@ -18,6 +18,9 @@ interface Profiles extends RecordColumns {
   unitGlucose: string;
   unitWeight: string;
   locked: 0 | 1;
+  lockFamily: string | null;
+  /** Names, with spaces between, the PINs whose hashes are in secure storage. */
+  pinIds: string | null;
   targets: Json;
   createdAt: string;
 }

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { datedChanges } from '@/features/medicines/domain/datedChanges';
-import { hasPin } from '@/features/profiles/application/access';
 import { deleteProfile } from '@/features/profiles/application/deleteData';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { READING_PARTS } from '@/features/readings/domain/readingParts';
@@ -384,20 +383,19 @@ describe('a locked profile', () => {
     ({ db } = await testLogbook({ profiles: [me, ravi] }));
     oldText = await backUp(db);
     await put(db, 'readings', secret);
-    await put(db, 'profiles', edited(ravi, { locked: true }));
-    await givePin(ravi);
+    await givePin(db, ravi);
   });
 
-  it('enters a backup only with its PIN, and then without it', async () => {
+  it('enters a backup only with its PIN, and then with its hashes', async () => {
     answerPinRequests('0000');
     expect(await backUp(db)).not.toMatch(/Ravi|a secret/);
     answerPinRequests(PIN);
     const text = await backUp(db);
     expect(JSON.parse(text)).toMatchObject({
-      profiles: [{ locked: false }, { locked: true }],
+      profiles: [{ locked: false }, { locked: true, pinHash: expect.any(String) }],
       readings: [{ note: 'a secret' }],
     });
-    expect(text).not.toMatch(/hash|salt/i);
+    expect(text).not.toMatch(/wrongTries|fingerprint|pinIds/);
   });
 
   it('is neither counted nor replaced without its PIN', async () => {
@@ -411,10 +409,7 @@ describe('a locked profile', () => {
   it('stays locked through a Replace from before its PIN, whose undoing needs the PIN', async () => {
     answerPinRequests(PIN);
     await restore(db, oldText, 'replace');
-    expect([(await stored(db, 'profiles', ravi)).locked, await hasPin(ravi.id)]).toEqual([
-      true,
-      true,
-    ]);
+    expect(await stored(db, 'profiles', ravi)).toMatchObject({ locked: true });
     answerPinRequests('0000');
     expect(await undoReplace(db)).toBe(false);
   });

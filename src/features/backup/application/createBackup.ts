@@ -1,4 +1,3 @@
-import { hasPin } from '@/features/profiles/application/access';
 import type { Profile } from '@/features/profiles/domain/profile';
 import { forEachKind, FORMAT, type RecordOf } from '@/features/records/domain/kinds';
 import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
@@ -33,10 +32,8 @@ async function writeBackup(
     append(`,\n"${kind}":[`);
     const size = sizes[kind];
     for (const id of profileIds) {
-      // Sync can clear the flag while this phone keeps its PIN.
-      const lock = kind === 'profiles' && (await hasPin(id)) ? { locked: true } : {};
       await RECORD_TABLES[kind].eachBatch(trx, id, (records: RecordOf[]) => {
-        const lines = records.map((record) => JSON.stringify({ ...record, ...lock }));
+        const lines = records.map((record) => JSON.stringify(record));
         const piece = `${size.count > 0 ? ',' : ''}\n${lines.join(',\n')}`;
         size.count += records.length;
         size.bytes += new TextEncoder().encode(piece).length;

@@ -1,4 +1,5 @@
 import type { Profile } from '@/features/profiles/domain/profile';
+import { lockOf, vouchesFor, withLock } from '@/features/profiles/domain/travellingLock';
 import {
   medicineOf,
   mergeRecords,
@@ -71,9 +72,14 @@ export async function planRestore(
 
   function settleProfile(filed: Profile): Change<'profiles'> {
     const before = known.get(filed.id);
-    // The lock of a profile that is already here belongs to this phone.
-    const wanted = isLive(before) ? { ...filed, locked: before.locked } : filed;
-    return { before, after: settle('profiles', before, wanted) };
+    const after = settle('profiles', before, filed);
+    // A lock never counts as a fresh edit, or an old PIN would displace the account's.
+    const keepsOwn =
+      isLive(before) && (before.pinHash || vouchesFor(lockOf(before), lockOf(filed)));
+    return {
+      before,
+      after: isLive(after) ? withLock(after, lockOf(keepsOwn ? before : filed)) : after,
+    };
   }
 
   /** A dose answer goes only with its medicine. */

@@ -17,7 +17,7 @@ import {
   newestReadingRow,
 } from '../infrastructure/backupQueries';
 import { copyMadeAt, startCopy } from '../infrastructure/replaceCopy';
-import { permittedOf } from './permitted';
+import { mayRestoreOver } from './permitted';
 import { planRestore } from './planRestore';
 
 /** The part of a backup that may be restored here. */
@@ -42,32 +42,34 @@ export async function prepareRestore(
   backup: Backup,
   onProgress?: OnProgress,
 ): Promise<PreparedRestore> {
-  const filed = backup.logbooks.map(idOf);
-  const here = (await listProfiles(db)).filter(({ id }) => filed.includes(id));
-  const permitted = await permittedOf(here);
-  const refused = here.filter((profile) => !permitted.includes(profile));
-  const isAmong = (profiles: { id: string }[], logbook: Logbook): boolean =>
-    profiles.some(({ id }) => id === idOf(logbook));
-
-  const logbooks = backup.logbooks.filter((logbook) => !isAmong(refused, logbook));
+  const known = await RECORD_TABLES.profiles.find(db, backup.logbooks.map(idOf));
+  const replaced: Logbook[] = [];
+  const absent: Logbook[] = [];
+  const leftOut: string[] = [];
+  for (const logbook of backup.logbooks) {
+    const here = known.get(idOf(logbook));
+    if (!isLive(here)) absent.push(logbook);
+    else if (await mayRestoreOver(here, logbook.profile)) replaced.push(logbook);
+    else leftOut.push(here.name);
+  }
+  const logbooks = backup.logbooks.filter(
+    (each) => replaced.includes(each) || absent.includes(each),
+  );
   if (logbooks.length === 0) throw new Refusal('A locked profile is restored only with its PIN.');
 
-  const replaced = logbooks.filter((logbook) => isAmong(permitted, logbook));
-  const absent = logbooks.filter((logbook) => !replaced.includes(logbook));
   const counts = await planRestore(
     db,
     { ...backup, logbooks: replaced },
     { mode: 'replace', onProgress },
   );
   for (const logbook of absent) counts.added += liveSizeOf(logbook);
-  const markers = await RECORD_TABLES.profiles.find(db, absent.map(idOf));
   const copies = await Promise.all(replaced.map((logbook) => copyMadeAt(db, idOf(logbook))));
   return {
     ...backup,
     logbooks,
-    leftOut: refused.map(({ name }) => name),
+    leftOut,
     absentIds: absent.map(idOf),
-    deletedIds: absent.filter((logbook) => staysDeleted(logbook, markers)).map(idOf),
+    deletedIds: absent.filter((logbook) => staysDeleted(logbook, known)).map(idOf),
     replacing: replaced.length > 0 ? counts : undefined,
     hasUndo: copies.some(Boolean),
   };

@@ -1,5 +1,6 @@
 import { requestAccessToEach } from '@/features/profiles/application/access';
 import type { Profile } from '@/features/profiles/domain/profile';
+import { lockOf, withLock } from '@/features/profiles/domain/travellingLock';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
 import { STORED_KINDS, type RecordOf } from '@/features/records/domain/kinds';
@@ -34,6 +35,16 @@ export async function findLastReplace(db: Db, openId?: string): Promise<LastRepl
   return at ? { at, profiles } : null;
 }
 
+const isProfile = (record: RecordOf | undefined): record is Profile =>
+  record !== undefined && 'locked' in record;
+
+/** Undo leaves a profile's lock as it is now. */
+const withLockOf = <Version extends RecordOf>(
+  local: Version | undefined,
+  wanted: Version,
+): Version =>
+  isProfile(local) && isProfile(wanted) ? (withLock(wanted, lockOf(local)) as Version) : wanted;
+
 async function putBack<Kind extends RecordKind>(
   trx: Trx,
   profile: Profile,
@@ -51,11 +62,7 @@ async function putBack<Kind extends RecordKind>(
       const editedSince = local && local.updatedAt > replacedAt;
       const orphan = 'medicineId' in before && !medicines.has(before.medicineId);
       if (editedSince || orphan) return [];
-      const edit = asFreshEdit(
-        STORED_KINDS[kind].parts,
-        local,
-        'locked' in before ? ({ ...before, locked: profile.locked } as RecordOf<Kind>) : before,
-      );
+      const edit = asFreshEdit(STORED_KINDS[kind].parts, local, withLockOf(local, before));
       return edit === local ? [] : [edit];
     });
     await table.put(trx, edits);

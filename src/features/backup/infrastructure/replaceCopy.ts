@@ -28,7 +28,10 @@ export const copyMadeAt = async (db: Db, profileId: string): Promise<Stamp | und
 
 function copyOf({ before, after }: Change): CopiedRecord {
   const absent = after.deleted ? after : markDeleted(after);
-  return { before: before ?? absent, replacedAt: after.updatedAt };
+  // Hashes stay out of the database.
+  const unhashed = before &&
+    'locked' in before && { ...before, pinHash: undefined, lockFamily: undefined };
+  return { before: unhashed || (before ?? absent), replacedAt: after.updatedAt };
 }
 
 /**

@@ -3,23 +3,34 @@ import { create } from 'zustand';
 import type { Db } from '@/shared/db/tables';
 import { createSignal } from '@/shared/utils/signal';
 
+import { pinIdsOf, shareAPin, type HasPins } from '../domain/pinHash';
 import type { Profile } from '../domain/profile';
-import { readLock } from '../infrastructure/lockStore';
+import { readPins } from '../infrastructure/lockStore';
 import { listProfiles } from '../infrastructure/profileTable';
 import { useActiveProfileId } from './activeProfile';
 
-export type ProfileIdentity = Pick<Profile, 'id' | 'name' | 'locked'>;
+export type ProfileIdentity = Pick<Profile, 'id' | 'name' | 'locked'> & HasPins;
 
-/** Fires with a profile's id after its PIN or fingerprint setting is set, changed or removed. */
-export const lockChanged = createSignal<string>();
+/** Fires after a change to what this phone keeps about a lock, which no commit announces. */
+export const lockStateChanged = createSignal();
+
+interface Unlocked {
+  id?: string;
+  pinIds?: string[];
+}
 
 /** The one profile whose PIN has been given. It is never stored, so a cold start locks. */
-export const useUnlockedId = create<{ id?: string }>(() => ({}));
+export const useUnlockedId = create<Unlocked>(() => ({}));
+
+/** A PIN that arrives from another phone shuts a profile that was opened without it. */
+export const isOpen = (profile: ProfileIdentity, unlocked = useUnlockedId.getState()): boolean =>
+  !profile.locked || (unlocked.id === profile.id && shareAPin(profile, unlocked));
 
 export interface PinRequest {
   profile: ProfileIdentity;
-  /** Nothing opens a profile that was locked on another phone, until it has a PIN on this one. */
+  /** Nothing opens a locked profile that came from version 1, until it is given a PIN. */
   opensWith: 'pin' | 'pinOrFingerprint' | 'nothing';
+  hint?: string;
   answer: (granted: boolean) => void;
 }
 
@@ -27,12 +38,18 @@ export const usePinRequest = create<{ request?: PinRequest }>(() => ({}));
 
 export const withdrawPinRequest = (): void => usePinRequest.getState().request?.answer(false);
 
-function ask(profile: ProfileIdentity, opensWith: PinRequest['opensWith']): Promise<boolean> {
+async function ask(
+  profile: ProfileIdentity,
+  wanted: PinRequest['opensWith'],
+  hint?: string,
+): Promise<boolean> {
+  const opensWith = (await readPins(profile)).length > 0 ? wanted : 'nothing';
   withdrawPinRequest();
   return new Promise((resolve) => {
     const request: PinRequest = {
       profile,
       opensWith,
+      hint,
       answer(granted) {
         if (usePinRequest.getState().request === request) {
           usePinRequest.setState({ request: undefined });
@@ -44,18 +61,12 @@ function ask(profile: ProfileIdentity, opensWith: PinRequest['opensWith']): Prom
   });
 }
 
-/** Needs no screen and no wiring, so a background task can ask too. */
-export const hasPin = async (profileId: string): Promise<boolean> =>
-  (await readLock(profileId)) !== undefined;
-
 /**
  * True at once for the open profile and for an unlocked one. Otherwise it asks for the PIN in a
  * sheet, which iOS cannot show over another sheet: call it from a page.
  */
-export async function requestAccess(profile: ProfileIdentity): Promise<boolean> {
-  if (!(await hasPin(profile.id))) return !profile.locked || ask(profile, 'nothing');
-  return useUnlockedId.getState().id === profile.id || ask(profile, 'pinOrFingerprint');
-}
+export const requestAccess = async (profile: ProfileIdentity): Promise<boolean> =>
+  isOpen(profile) || ask(profile, 'pinOrFingerprint');
 
 /** A profile that is gone has nothing left to guard. */
 export async function requestAccessById(db: Db, profileId: string): Promise<boolean> {
@@ -72,10 +83,10 @@ export const requestAccessToAll = async (db: Db): Promise<boolean> =>
   requestAccessToEach(await listProfiles(db));
 
 /** Asks for the PIN itself, even of the open profile, before its lock is changed. */
-export const confirmPin = async (profile: ProfileIdentity): Promise<boolean> =>
-  !(await hasPin(profile.id)) || ask(profile, 'pin');
+export const confirmPin = async (profile: ProfileIdentity, hint?: string): Promise<boolean> =>
+  !profile.locked || ask(profile, 'pin', hint);
 
-export const lockAgain = (): void => useUnlockedId.setState({ id: undefined });
+export const lockAgain = (): void => useUnlockedId.setState({}, true);
 
 /** Leads to the profile's Lock screen if it has a PIN. The profile that was open locks again. */
 export function switchToProfile(profileId: string): void {
@@ -84,7 +95,7 @@ export function switchToProfile(profileId: string): void {
 }
 
 /** Opens a profile whose PIN has just been given or chosen. */
-export function admit(profileId: string): void {
-  useUnlockedId.setState({ id: profileId });
-  useActiveProfileId.setState({ id: profileId });
+export function admit(profile: HasPins & { id: string }): void {
+  useUnlockedId.setState({ id: profile.id, pinIds: pinIdsOf(profile) });
+  useActiveProfileId.setState({ id: profile.id });
 }

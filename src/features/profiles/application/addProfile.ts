@@ -6,7 +6,7 @@ import type { LockSecrets } from '../domain/lock';
 import { nameFault, tidyName } from '../domain/profile';
 import { listProfiles } from '../infrastructure/profileTable';
 import { admit } from './access';
-import { storeLock } from './changeLock';
+import { hashPin } from './changeLock';
 import { changeProfile, createProfile, type ProfileDetails } from './saveProfile';
 
 /** The name as it will be stored. `id` is the profile that takes it, if that exists already. */
@@ -18,17 +18,15 @@ export async function checkedName(db: Db, typed: string, id?: string): Promise<s
   return name;
 }
 
-/** Creates a profile and opens it. Its lock is stored first, so it never exists without it. */
+/** Creates a profile and opens it. */
 export async function addProfile(
   db: Db,
   details: ProfileDetails,
   secrets?: LockSecrets,
 ): Promise<void> {
   const name = await checkedName(db, details.name);
-  const id = newId();
-  if (secrets) await storeLock(id, secrets);
-  await createProfile(db, { ...details, id, name, locked: secrets !== undefined });
-  admit(id);
+  const lock = secrets && { locked: true, pinHash: await hashPin(secrets), lockFamily: newId() };
+  admit(await createProfile(db, { ...details, name, ...lock }));
 }
 
 export async function renameProfile(db: Db, id: string, typed: string): Promise<void> {

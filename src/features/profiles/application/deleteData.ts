@@ -3,19 +3,21 @@ import type { Db } from '@/shared/db/tables';
 import { isLive, markDeleted } from '@/shared/records/record';
 import { createSignal } from '@/shared/utils/signal';
 
-import { eraseLock, listLockedIds } from '../infrastructure/lockStore';
+import { erasePinsExcept, listLockedIds } from '../infrastructure/lockStore';
 import { listProfiles, profileTable } from '../infrastructure/profileTable';
 import { emptyEveryTable, emptyWriteAheadLog } from '../infrastructure/wipe';
 
 /** Fires after `deleteAllData`, for whatever keeps something outside the database. */
 export const dataWiped = createSignal();
 
-/** Also runs at each start: an iPhone's keychain outlives the app, and sync deletes profiles. */
-export async function eraseLocksWithoutProfile(db: Db): Promise<void> {
-  const lockedIds = await listLockedIds();
-  const living = new Set((await listProfiles(db)).map(({ id }) => id));
-  for (const id of lockedIds) if (!living.has(id)) await eraseLock(id);
-}
+/** Holds the connection, so that no transaction is between storing a PIN and naming it. */
+export const eraseUnusedPins = (db: Db): Promise<void> =>
+  db.connection().execute(async (held) => {
+    const profiles = await listProfiles(held);
+    for (const id of await listLockedIds()) {
+      await erasePinsExcept(id, profiles.find((profile) => profile.id === id)?.pinIds ?? []);
+    }
+  });
 
 /** Its readings, medicines and doses go with it, and reminders follow the commit. */
 export async function deleteProfile(db: Db, id: string): Promise<void> {
@@ -23,7 +25,7 @@ export async function deleteProfile(db: Db, id: string): Promise<void> {
     const profile = (await profileTable.find(trx, [id])).get(id);
     if (isLive(profile)) await profileTable.put(trx, [markDeleted(profile)]);
   });
-  await eraseLock(id);
+  await eraseUnusedPins(db);
   await emptyWriteAheadLog(db);
 }
 
@@ -34,6 +36,6 @@ export async function deleteProfile(db: Db, id: string): Promise<void> {
 export async function deleteAllData(db: Db): Promise<void> {
   await commit(db, emptyEveryTable);
   dataWiped.emit();
-  await eraseLocksWithoutProfile(db);
+  await eraseUnusedPins(db);
   await emptyWriteAheadLog(db);
 }

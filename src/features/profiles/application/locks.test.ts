@@ -2,20 +2,29 @@ import { authenticateAsync } from 'expo-local-authentication';
 import fc from 'fast-check';
 import { AppState } from 'react-native';
 
+import { secureStorage } from '@/shared/secrets/secureStorage';
 import { setNow } from '@test/clock';
 import { testLogbook } from '@test/database';
-import { answerPinRequests, givePin, PIN, RECOVERY_CODE, resetLocks } from '@test/locks';
+import {
+  aLockedProfile,
+  answerPinRequests,
+  givePin,
+  listed,
+  PIN,
+  RECOVERY_CODE,
+  resetLocks,
+} from '@test/locks';
 import { aProfile, aReading } from '@test/logbooks';
 import { aDoseEvent, aMedicine, withMedicines } from '@test/medicines';
-import { keychain } from '@test/stand-ins/expo-secure-store';
+import { keychain, setItemAsync } from '@test/stand-ins/expo-secure-store';
 
 import { listProfiles } from '../infrastructure/profileTable';
 import { newRecoveryCode } from '../infrastructure/secrets';
 import { onLongAbsence } from './absence';
-import { admit, hasPin, requestAccess, requestAccessToAll, switchToProfile } from './access';
+import { admit, requestAccess, requestAccessToAll, switchToProfile } from './access';
 import { addProfile, renameProfile } from './addProfile';
-import { removePin, setFingerprint, setPin, storeLock } from './changeLock';
-import { dataWiped, deleteAllData, deleteProfile, eraseLocksWithoutProfile } from './deleteData';
+import { hashPin, removePin, setFingerprint, setPin } from './changeLock';
+import { dataWiped, deleteAllData, deleteProfile, eraseUnusedPins } from './deleteData';
 import { loadLockStatus, tryFingerprint, trySecret } from './unlock';
 
 jest.mock('expo-local-authentication', () => ({
@@ -24,18 +33,15 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(async () => ({ success: true })),
 }));
 
-const asha = aProfile({ name: 'Asha', locked: true });
+const asha = aLockedProfile({ name: 'Asha' });
 const ravi = aProfile({ name: 'Ravi' });
 const START = Date.parse('2026-06-03T10:00:00Z');
-const tryPin = (pin) => trySecret(asha.id, 'pin', pin);
+const tryPin = (pin) => trySecret(asha, 'pin', pin);
 const tryWrongly = async (times) => {
   for (let tries = 0; tries < times; tries++) expect(await tryPin('0000')).toBe(false);
 };
 
-beforeEach(async () => {
-  resetLocks();
-  await givePin(asha);
-});
+beforeEach(resetLocks);
 
 describe('a PIN', () => {
   it('opens with its own digits only', () =>
@@ -44,44 +50,84 @@ describe('a PIN', () => {
         fc.stringMatching(/^\d{4,6}$/),
         fc.stringMatching(/^\d{0,7}$/),
         async (pin, typed) => {
-          await storeLock(asha.id, { pin, recoveryCode: RECOVERY_CODE });
-          expect(await tryPin(typed)).toBe(typed === pin);
-          expect(await tryPin(`${pin}0`)).toBe(false);
-          expect(await tryPin(pin)).toBe(true);
+          const pinHash = await hashPin({ pin, recoveryCode: RECOVERY_CODE });
+          const opens = (digits) => trySecret({ ...asha, pinHash }, 'pin', digits);
+          expect(await opens(typed)).toBe(typed === pin);
+          expect(await opens(`${pin}0`)).toBe(false);
+          expect(await opens(pin)).toBe(true);
         },
       ),
     ));
 
   it.each(['123', '1234567', '12a4', ''])('cannot be "%s"', (pin) =>
-    expect(storeLock(ravi.id, { pin, recoveryCode: RECOVERY_CODE })).rejects.toThrow(
-      '4 to 6 digits',
-    ),
+    expect(hashPin({ pin, recoveryCode: RECOVERY_CODE })).rejects.toThrow('4 to 6 digits'),
   );
 
   it('is stored as a salted hash, outside the database', async () => {
-    const { db, file } = await testLogbook({ profiles: [ravi] });
-    await setPin(db, ravi, { pin: PIN, recoveryCode: RECOVERY_CODE });
-    const [first, second] = [asha, ravi].map(({ id }) => JSON.parse(keychain.get(`lock.${id}`)));
-    expect(second.pinHash).toMatch(/^[0-9a-f]{64}$/);
-    expect(second.pinHash).not.toBe(first.pinHash);
-    expect(Object.values(second)).not.toContain(PIN);
-    expect(await listProfiles(db)).toMatchObject([{ locked: true }]);
-    expect(Buffer.from(file.sqlite.export()).includes(second.pinHash)).toBe(false);
+    const { db, file } = await testLogbook({ profiles: [asha, ravi] });
+    await givePin(db, ravi);
+    const [first, second] = [asha, ravi].map(({ id }) => keychain.get(`pins.${id}`).split(':'));
+    expect(second[1]).toMatch(/^[0-9a-f]{64}$/);
+    expect(second[1]).not.toBe(first[1]);
+    expect(await listed(db, ravi)).toMatchObject({ locked: true });
+    const stored = Buffer.from(file.sqlite.export());
+    expect(second.filter((part) => stored.includes(part))).toEqual([]);
   });
 
   it('works for any id that a backup may hold', async () => {
-    await givePin({ id: 'a:b' });
-    expect(await Promise.all(['a:b', 'a_cb', 'a_b'].map(hasPin))).toEqual([true, false, false]);
+    const profiles = ['a:b', 'a_cb', 'a_b'].map((id) => aLockedProfile({ id }));
+    const { db } = await testLogbook({ profiles });
+    await deleteProfile(db, 'a:b');
+    for (const profile of await listProfiles(db)) {
+      expect(await trySecret(profile, 'pin', PIN)).toBe(true);
+    }
   });
 
   it('is removed only with itself, even from the open profile', async () => {
     const { db } = await testLogbook({ profiles: [asha] });
-    admit(asha.id);
+    admit(asha);
+    const isLocked = async () => (await listed(db, asha)).locked;
     answerPinRequests('0000');
-    expect([await removePin(db, asha), await hasPin(asha.id)]).toEqual([false, true]);
+    expect([await removePin(db, asha), await isLocked()]).toEqual([false, true]);
     answerPinRequests(PIN);
-    expect([await removePin(db, asha), await hasPin(asha.id)]).toEqual([true, false]);
-    expect(await listProfiles(db)).toMatchObject([{ locked: false }]);
+    expect([await removePin(db, asha), await isLocked()]).toEqual([true, false]);
+  });
+
+  describe.each([
+    ['changed', (db) => givePin(db, asha, '9999')],
+    ['removed', (db) => removePin(db, asha)],
+  ])('that cannot be %s', (_, change) => {
+    it('stays as it was when the database rolls back', async () => {
+      const { db, file } = await testLogbook({ profiles: [asha] });
+      await file.execAsync(`create trigger noRoom before update on profiles
+        begin select raise(abort, 'disk is full'); end`);
+      answerPinRequests(PIN);
+      await expect(change(db)).rejects.toThrow('disk is full');
+      const profile = await listed(db, asha);
+      expect(await trySecret(profile, 'pin', '9999')).toBe(false);
+      await eraseUnusedPins(db);
+      expect(keychain.get(`pins.${asha.id}`)).toBe(asha.pinHash);
+      expect([profile.locked, await trySecret(profile, 'pin', PIN)]).toEqual([true, true]);
+    });
+  });
+
+  it('stays as it was when the keychain refuses the new one', async () => {
+    const { db } = await testLogbook({ profiles: [asha] });
+    jest.spyOn(secureStorage, 'setItem').mockRejectedValueOnce(new Error('No keychain'));
+    await expect(givePin(db, asha, '9999')).rejects.toThrow('No keychain');
+    expect(await trySecret(await listed(db, asha), 'pin', PIN)).toBe(true);
+  });
+
+  it('is not erased by a tidying that meets its transaction', async () => {
+    const { db } = await testLogbook({ profiles: [asha] });
+    let tidying;
+    jest.spyOn(secureStorage, 'setItem').mockImplementationOnce(async (key, value) => {
+      await setItemAsync(key, value);
+      tidying = eraseUnusedPins(db);
+    });
+    const profile = await givePin(db, asha, '9999');
+    await tidying;
+    expect(await trySecret(profile, 'pin', '9999')).toBe(true);
   });
 });
 
@@ -94,7 +140,7 @@ describe('wrong tries', () => {
     await tryWrongly(5);
     setNow(START + 29_999);
     expect(await tryPin(PIN)).toBe(false);
-    expect(await trySecret(asha.id, 'recovery', RECOVERY_CODE)).toBe(false);
+    expect(await trySecret(asha, 'recovery', RECOVERY_CODE)).toBe(false);
     expect(await tryFingerprint(asha)).toBe(false);
     setNow(START + 30_000);
     expect(await tryPin(PIN)).toBe(true);
@@ -109,7 +155,7 @@ describe('wrong tries', () => {
 
   it('count recovery codes too', async () => {
     await tryWrongly(4);
-    await trySecret(asha.id, 'recovery', '0000 0000 0000');
+    await trySecret(asha, 'recovery', '0000 0000 0000');
     expect(await tryPin(PIN)).toBe(false);
   });
 
@@ -122,18 +168,19 @@ describe('wrong tries', () => {
 
 it('takes a recovery code however it is spaced, until a new PIN replaces it', async () => {
   const { db } = await testLogbook({ profiles: [asha] });
-  expect(await trySecret(asha.id, 'recovery', '१111-2222-3333 ')).toBe(true);
+  expect(await trySecret(asha, 'recovery', '१111-2222-3333 ')).toBe(true);
   const recoveryCode = newRecoveryCode();
   expect(recoveryCode).toMatch(/^\d{4} \d{4} \d{4}$/);
   await setPin(db, asha, { pin: '9999', recoveryCode });
-  expect(await trySecret(asha.id, 'recovery', RECOVERY_CODE)).toBe(false);
-  expect(await trySecret(asha.id, 'recovery', recoveryCode)).toBe(true);
+  const changed = await listed(db, asha);
+  expect(await trySecret(changed, 'recovery', RECOVERY_CODE)).toBe(false);
+  expect(await trySecret(changed, 'recovery', recoveryCode)).toBe(true);
 });
 
 it('takes a fingerprint only once the PIN has turned that on, and never the passcode', async () => {
   answerPinRequests('0000');
   await setFingerprint(asha, true);
-  expect(await loadLockStatus(asha.id)).toMatchObject({ fingerprint: 'off' });
+  expect(await loadLockStatus(asha)).toMatchObject({ fingerprint: 'off' });
   expect(await tryFingerprint(asha)).toBe(false);
 
   answerPinRequests(PIN);
@@ -149,21 +196,20 @@ it('takes a fingerprint only once the PIN has turned that on, and never the pass
 it('asks for a PIN unless the profile is open or has none, and again after a switch', async () => {
   const { db } = await testLogbook({ profiles: [asha, ravi] });
   const asked = answerPinRequests('0000');
-  admit(asha.id);
+  admit(asha);
   expect([await requestAccess(asha), await requestAccess(ravi), asked]).toEqual([true, true, []]);
   switchToProfile(ravi.id);
   switchToProfile(asha.id);
   expect([await requestAccessToAll(db), asked]).toEqual([false, ['Asha']]);
 });
 
-it('keeps a profile that was locked elsewhere shut until it has a PIN here', async () => {
+it('keeps a profile that came without its PIN shut until it has one', async () => {
   const meera = aProfile({ name: 'Meera', locked: true });
   const { db } = await testLogbook({ profiles: [meera, ravi] });
   const asked = answerPinRequests(PIN);
   expect([await requestAccess(meera), await requestAccessToAll(db)]).toEqual([false, false]);
   expect(asked).toEqual(['Meera', 'Meera']);
-  await givePin(meera);
-  expect(await requestAccess(meera)).toBe(true);
+  expect(await requestAccess(await givePin(db, meera))).toBe(true);
 });
 
 it.each([
@@ -237,8 +283,9 @@ describe('deleting', () => {
   });
 
   it('the app leaves locks in an iPhone’s keychain, which the next start erases', async () => {
-    await givePin(ravi);
-    await eraseLocksWithoutProfile((await testLogbook({ profiles: [ravi] })).db);
-    expect([await hasPin(asha.id), await hasPin(ravi.id)]).toEqual([false, true]);
+    await testLogbook({ profiles: [asha] });
+    const { db } = await testLogbook({ profiles: [aLockedProfile({ name: 'Ravi' })] });
+    await eraseUnusedPins(db);
+    expect([...keychain.keys()]).toEqual(['locks', `pins.${ravi.id}`]);
   });
 });

@@ -13,11 +13,11 @@ import type { Targets } from '../domain/targets';
 import { profileTable } from '../infrastructure/profileTable';
 
 export type ProfileDetails = Pick<Profile, 'name' | 'unitGlucose' | 'unitWeight'>;
-type ProfileChanges = Partial<ProfileDetails & { locked: boolean; targets: Partial<Targets> }>;
+type ProfileChanges = Partial<ProfileDetails & { targets: Partial<Targets> }>;
 
 export async function createProfile(
   db: Db,
-  details: ProfileDetails & Partial<Pick<Profile, 'id' | 'locked'>>,
+  details: ProfileDetails & Partial<Pick<Profile, 'locked' | 'pinHash' | 'lockFamily'>>,
 ): Promise<Profile> {
   const now = nextStamp();
   const profile = checked(profileSchema, {
@@ -30,14 +30,24 @@ export async function createProfile(
   return profile;
 }
 
-/** Writes only the given fields, and only the given targets. */
-export function changeProfile(db: Db, id: string, changes: ProfileChanges): Promise<Profile> {
+/** Works out the changes from the stored record, in the transaction that writes them. */
+export function reviseProfile(
+  db: Db,
+  id: string,
+  changesTo: (current: Profile) => Partial<Profile>,
+): Promise<Profile> {
   return commit(db, async (trx) => {
     const current = (await profileTable.find(trx, [id])).get(id);
     if (!isLive(current)) throw new Refusal('This profile has been deleted.');
-    const targets = { ...current.targets, ...changes.targets };
-    const profile = checked(profileSchema, revise(PROFILE_PARTS, current, { ...changes, targets }));
+    const profile = checked(profileSchema, revise(PROFILE_PARTS, current, changesTo(current)));
     await profileTable.put(trx, [profile]);
     return profile;
   });
 }
+
+/** Writes only the given fields, and only the given targets. */
+export const changeProfile = (db: Db, id: string, changes: ProfileChanges): Promise<Profile> =>
+  reviseProfile(db, id, ({ targets }) => ({
+    ...changes,
+    targets: { ...targets, ...changes.targets },
+  }));

@@ -1,6 +1,7 @@
 import { afterWrongTry, digitsOf, secondsToWait, type WrongTries } from '../domain/lock';
+import { pinIdsOf, readPin } from '../domain/pinHash';
 import { checkFingerprint, fingerprintEnrolled } from '../infrastructure/fingerprint';
-import { readLock, writeLock } from '../infrastructure/lockStore';
+import { changeLockState, readLockState, readPins } from '../infrastructure/lockStore';
 import { hashSecret } from '../infrastructure/secrets';
 import type { ProfileIdentity } from './access';
 
@@ -9,32 +10,46 @@ export type SecretKind = 'pin' | 'recovery';
 /** What a screen may know of a lock. */
 export interface LockStatus extends WrongTries {
   fingerprint: 'on' | 'off' | 'unavailable';
+  /** The PIN that was chosen on this phone has given way to one from another. */
+  replaced: boolean;
 }
 
-export async function loadLockStatus(profileId: string): Promise<LockStatus | null> {
-  const lock = await readLock(profileId);
-  if (!lock) return null;
-  const chosen = lock.fingerprint ? 'on' : 'off';
-  const fingerprint = (await fingerprintEnrolled()) ? chosen : 'unavailable';
-  return { wrongTries: lock.wrongTries, blockedAt: lock.blockedAt, fingerprint };
+/** Null for a profile that has no PIN. */
+export async function loadLockStatus(profile: ProfileIdentity): Promise<LockStatus | null> {
+  if ((await readPins(profile)).length === 0) return null;
+  const { wrongTries, blockedAt, fingerprintPin = '', chosenPin } = await readLockState(profile.id);
+  const pinIds = pinIdsOf(profile);
+  const chosen = pinIds.includes(fingerprintPin) ? 'on' : 'off';
+  return {
+    wrongTries,
+    blockedAt,
+    fingerprint: (await fingerprintEnrolled()) ? chosen : 'unavailable',
+    replaced: chosenPin !== undefined && !pinIds.includes(chosenPin),
+  };
 }
 
 /** PINs and recovery codes share one count of wrong tries. During the wait nothing is right. */
 export async function trySecret(
-  profileId: string,
+  profile: ProfileIdentity,
   kind: SecretKind,
   typed: string,
 ): Promise<boolean> {
-  const lock = await readLock(profileId);
-  if (!lock || secondsToWait(lock, Date.now()) > 0) return false;
-  const right = (await hashSecret(lock.salt, digitsOf(typed))) === lock[`${kind}Hash`];
-  const tries = right ? { wrongTries: 0, blockedAt: undefined } : afterWrongTry(lock, Date.now());
-  await writeLock(profileId, { ...lock, ...tries });
+  const state = await readLockState(profile.id);
+  if (secondsToWait(state, Date.now()) > 0) return false;
+  let right = false;
+  for (const hashes of (await readPins(profile)).map(readPin)) {
+    right ||= (await hashSecret(hashes.salt, digitsOf(typed))) === hashes[kind];
+  }
+  const chosenPin = pinIdsOf(profile).find((id) => id === state.chosenPin);
+  await changeLockState(
+    profile.id,
+    right ? { wrongTries: 0, blockedAt: undefined, chosenPin } : afterWrongTry(state, Date.now()),
+  );
   return right;
 }
 
-export async function tryFingerprint({ id, name }: ProfileIdentity): Promise<boolean> {
-  const lock = await readLock(id);
-  if (!lock?.fingerprint || secondsToWait(lock, Date.now()) > 0) return false;
-  return checkFingerprint(`Open ${name}’s logbook`);
+export async function tryFingerprint(profile: ProfileIdentity): Promise<boolean> {
+  const status = await loadLockStatus(profile);
+  if (status?.fingerprint !== 'on' || secondsToWait(status, Date.now()) > 0) return false;
+  return checkFingerprint(`Open ${profile.name}’s logbook`);
 }

@@ -11,12 +11,12 @@ export interface WrongTries {
   blockedAt?: number;
 }
 
-/** A profile's lock on this phone. It lives in secure storage and nowhere else. */
-export interface Lock extends WrongTries {
-  salt: string;
-  pinHash: string;
-  recoveryHash: string;
-  fingerprint: boolean;
+/** What each phone keeps to itself about a profile's lock. PINs are named by their ids. */
+export interface LockState extends WrongTries {
+  /** The fingerprint works while this PIN does. A PIN from another phone turns it off. */
+  fingerprintPin?: string;
+  /** The last PIN that was chosen on this phone, until another has been given in its place. */
+  chosenPin?: string;
 }
 
 export function pinFault(pin: string): string | undefined {

@@ -14,8 +14,14 @@ export interface Profile extends LiveRecord {
   name: string;
   unitGlucose: SugarUnit;
   unitWeight: WeightUnit;
-  /** "Was locked", which travels in backups and sync. The PIN itself never leaves secure storage. */
+  /** True without a PIN only for a profile that came from version 1, where no PIN travelled. */
   locked: boolean;
+  /** In a whole record: the salted hashes, which travel in backups and sync. See `pinHash.ts`. */
+  pinHash?: string;
+  /** In a listed profile, instead of `pinHash`: which of secure storage's PINs are its own. */
+  pinIds?: string[];
+  /** Shared by a first PIN and all that was made of it by changing and removing. */
+  lockFamily?: string;
   targets: Targets;
   createdAt: Stamp;
 }

@@ -8,5 +8,5 @@ export const PROFILE_PARTS: Parts<Profile> = {
   unitWeight: { fields: ['unitWeight'] },
   // The targets are valid only as a set, so they are one part.
   targets: { fields: ['targets'] },
-  lock: { fields: ['locked'] },
+  lock: { fields: ['locked', 'pinHash', 'lockFamily'] },
 };

@@ -12,6 +12,7 @@ import {
   textSchema,
 } from '@/shared/records/schemas';
 
+import { PIN_HASH_PATTERN } from './pinHash';
 import type { Profile } from './profile';
 import { PROFILE_PARTS } from './profileParts';
 import { DEFAULT_TARGETS, sugarTargetFaults } from './targets';
@@ -44,12 +45,19 @@ export const profileSchema = z
     unitGlucose: z.enum(['mgdl', 'mmol']),
     unitWeight: z.enum(['kg', 'lb']),
     locked: z.boolean().default(false),
+    pinHash: optional(z.string().regex(PIN_HASH_PATTERN, 'It is not a hash that this app wrote')),
+    lockFamily: optional(idSchema),
     targets: targetsSchema.prefault({}),
     createdAt: stampSchema,
     updatedAt: stampSchema,
     stamps: partStampsSchema(PROFILE_PARTS),
     deleted: notDeletedSchema,
   })
+  .refine(
+    ({ locked, pinHash, lockFamily }) =>
+      pinHash ? locked && lockFamily !== undefined : !(locked && lockFamily),
+    'Its locked, pinHash and lockFamily do not belong together',
+  )
   .transform((profile): Profile => withTidyStamps(PROFILE_PARTS, profile));
 
 export const storedProfileSchema: z.ZodType<Stored<Profile>> = z.discriminatedUnion('deleted', [

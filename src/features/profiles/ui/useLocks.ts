@@ -3,23 +3,19 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '@/shared/hooks/queryClient';
 import { useDbQuery } from '@/shared/hooks/useDbQuery';
 
-import { lockChanged } from '../application/access';
-import {
-  findActiveMember,
-  listMembers,
-  type ActiveMember,
-  type Member,
-} from '../application/household';
+import { lockStateChanged, type ProfileIdentity } from '../application/access';
+import { findActiveProfile, type ActiveProfile } from '../application/household';
 import { loadLockStatus, type LockStatus } from '../application/unlock';
+import { pinIdsOf } from '../domain/pinHash';
+import type { Profile } from '../domain/profile';
+import { listProfiles } from '../infrastructure/profileTable';
 
-// Locks live outside the database, so no commit announces their changes.
-lockChanged.listen(() => void queryClient.invalidateQueries({ queryKey: ['locks'] }));
+lockStateChanged.listen(() => void queryClient.invalidateQueries({ queryKey: ['lockStatus'] }));
 
-export const useLockStatus = (profileId: string): UseQueryResult<LockStatus | null> =>
-  useDbQuery(['locks', 'status', profileId], () => loadLockStatus(profileId));
+export const useLockStatus = (profile: ProfileIdentity): UseQueryResult<LockStatus | null> =>
+  useDbQuery(['lockStatus', profile.id, pinIdsOf(profile)], () => loadLockStatus(profile));
 
-export const useMembers = (): UseQueryResult<Member[]> =>
-  useDbQuery(['locks', 'members'], listMembers);
+export const useProfiles = (): UseQueryResult<Profile[]> => useDbQuery(['profiles'], listProfiles);
 
-export const useActiveMember = (id: string | undefined): UseQueryResult<ActiveMember> =>
-  useDbQuery(['locks', 'active', id], (db) => findActiveMember(db, id));
+export const useActiveProfile = (id: string | undefined): UseQueryResult<ActiveProfile> =>
+  useDbQuery(['activeProfile', id], (db) => findActiveProfile(db, id));

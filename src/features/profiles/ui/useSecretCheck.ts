@@ -33,7 +33,7 @@ export function useSecretCheck(
   onRight: () => void,
 ): SecretCheck {
   const [typed, setTyped] = useState('');
-  const status = useLockStatus(profile.id);
+  const status = useLockStatus(profile);
   const secondsLeft = useSyncExternalStore(onTick, () =>
     status.data ? secondsToWait(status.data, Date.now()) : 0,
   );
@@ -42,7 +42,7 @@ export function useSecretCheck(
     const fault = kind === 'pin' && pinFault(typed);
     if (fault) throw new Refusal(fault);
     if (kind === 'pin') setTyped('');
-    const right = await trySecret(profile.id, kind, typed);
+    const right = await trySecret(profile, kind, typed);
     const wrongTries = (await status.refetch()).data?.wrongTries;
     if (right) {
       setTyped('');

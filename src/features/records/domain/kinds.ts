@@ -8,13 +8,19 @@ import { storedMedicineSchema } from '@/features/medicines/domain/medicineSchema
 import type { Profile } from '@/features/profiles/domain/profile';
 import { PROFILE_PARTS } from '@/features/profiles/domain/profileParts';
 import { storedProfileSchema } from '@/features/profiles/domain/profileSchema';
+import { settleLock } from '@/features/profiles/domain/travellingLock';
 import type { Reading } from '@/features/readings/domain/reading';
 import { READING_PARTS } from '@/features/readings/domain/readingParts';
 import { storedReadingSchema } from '@/features/readings/domain/readingSchema';
 import { mergeParts, type Parts } from '@/shared/records/parts';
 import { isLive, RECORD_KINDS, type RecordKind, type Stored } from '@/shared/records/record';
 
-import { medicineAsVersion1, readingAsVersion1, readingFromVersion1 } from './version1';
+import {
+  medicineAsVersion1,
+  profileFromVersion1,
+  readingAsVersion1,
+  readingFromVersion1,
+} from './version1';
 
 /** The format in which this code writes records: in the database, in backups and in sync. */
 export const FORMAT = 2;
@@ -40,6 +46,12 @@ interface StoredKind<Kind extends RecordKind> {
   /** The records that it cannot exist without, outermost first, and the fields that name them. */
   parents: readonly { kind: ParentKind; field: string }[];
   parts: Parts<LiveOfKind[Kind]>;
+  /** Corrects a merge, for a part that a later write may not always displace. */
+  guard?(
+    merged: LiveOfKind[Kind],
+    held: LiveOfKind[Kind],
+    sent: LiveOfKind[Kind],
+  ): LiveOfKind[Kind];
   /** Reshapes an unchecked record of format 1 for `schema`. Without it, the shape is the same. */
   fromVersion1?(record: Record<string, unknown>): object;
   /** For an account that only apps of format 1 have written to. They ignore unknown fields. */
@@ -50,7 +62,14 @@ const PROFILE = { kind: 'profiles', field: 'profileId' } as const;
 
 /** What backup, sync and the server know of each kind. Its table has the kind's name. */
 export const STORED_KINDS: { [Kind in RecordKind]: StoredKind<Kind> } = {
-  profiles: { noun: 'Profile', schema: storedProfileSchema, parents: [], parts: PROFILE_PARTS },
+  profiles: {
+    noun: 'Profile',
+    schema: storedProfileSchema,
+    parents: [],
+    parts: PROFILE_PARTS,
+    guard: settleLock,
+    fromVersion1: profileFromVersion1,
+  },
   readings: {
     noun: 'Reading',
     schema: storedReadingSchema,
@@ -97,11 +116,18 @@ export function writtenIn<Kind extends RecordKind>(
   return format < FORMAT && asVersion1 && isLive(record) ? asVersion1(record) : record;
 }
 
-export const mergeRecords = <Kind extends RecordKind>(
+/** Only for a profile's lock does it matter which version was held and which is sent. */
+export function mergeRecords<Kind extends RecordKind>(
   kind: Kind,
-  a: RecordOf<Kind>,
-  b: RecordOf<Kind>,
-): RecordOf<Kind> => mergeParts(STORED_KINDS[kind].parts, a, b);
+  held: RecordOf<Kind>,
+  sent: RecordOf<Kind>,
+): RecordOf<Kind> {
+  const { parts, guard } = STORED_KINDS[kind];
+  const merged = mergeParts(parts, held, sent);
+  return guard && isLive(merged) && isLive(held) && isLive(sent)
+    ? guard(merged, held, sent)
+    : merged;
+}
 
 /** A deletion marker names only its profile. */
 export const parentId = (record: RecordOf, { field }: { field: string }): string | undefined =>

@@ -23,3 +23,10 @@ export const medicineAsVersion1 = ({ history, stamps, ...medicine }: Medicine): 
   ...medicine,
   schedules: schedulesAsVersion1(history),
 });
+
+/** Format 1 said only whether a profile was locked, and ignored any hash. */
+export const profileFromVersion1 = ({
+  pinHash,
+  lockFamily,
+  ...profile
+}: Record<string, unknown>): object => profile;

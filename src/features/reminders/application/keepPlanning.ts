@@ -1,4 +1,3 @@
-import { lockChanged } from '@/features/profiles/application/access';
 import { clockChanged } from '@/shared/clock/clock';
 import { committed } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
@@ -19,11 +18,7 @@ export function keepPlanning(db: Db): () => void {
   // A page can stay open for longer than the plan lasts.
   const timer = setInterval(replan, HOUR_MS);
   replan();
-  return stopAll(
-    stopCommits,
-    lockChanged.listen(replan),
-    clockChanged.listen(replan),
-    onForeground(replan),
-    () => clearInterval(timer),
+  return stopAll(stopCommits, clockChanged.listen(replan), onForeground(replan), () =>
+    clearInterval(timer),
   );
 }

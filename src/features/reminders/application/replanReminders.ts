@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 
-import { hasPin } from '@/features/profiles/application/access';
 import type { Profile } from '@/features/profiles/domain/profile';
 import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
 import { catchUpWithPhoneClock } from '@/shared/clock/phoneClock';
@@ -26,9 +25,7 @@ export const usePlanning = create<{ access?: ReminderAccess; problem?: string }>
 
 async function wantedReminders(db: Db, now: number): Promise<Reminder[]> {
   const wanted: Reminder[] = [];
-  for (const { id, name, ...profile } of await listProfiles(db)) {
-    // A lock that cannot be read counts as a lock.
-    const locked = profile.locked || (await hasPin(id).catch(() => true));
+  for (const { id, name, locked } of await listProfiles(db)) {
     for (const source of reminderSources.get()) {
       wanted.push(...(await source(db, { id, name, locked }, now)));
     }

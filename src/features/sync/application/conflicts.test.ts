@@ -40,7 +40,7 @@ test('a second phone receives every kind of record, over several pages, and send
   const contents = await b.contents();
   expect(contents).toEqual(await a.contents());
   expect(Object.values(contents).map((list) => list.length)).toEqual([1, 1200, 1, 1]);
-  expect(cloud.requests.map(({ readings }) => readings.length)).toEqual([999, 201, 0, 0]);
+  expect(cloud.requests.map(({ readings }) => readings.length)).toEqual([0, 1000, 200, 0, 0]);
 });
 
 test('long notes are split over requests that the server accepts', async () => {

@@ -26,6 +26,6 @@ export async function joinLogbook(db: Db, own: Profile, target: Profile): Promis
   if (!(await requestAccess(target))) return;
   // If the app is closed between the two steps, the offer returns and the copy adds nothing twice.
   await commit(db, (trx) => copyLogbook(trx, own.id, target.id));
-  admit(target.id);
+  admit(target);
   await deleteProfile(db, own.id);
 }

@@ -165,7 +165,7 @@ describe.each([
     await chooseProfile(a.db, ravi, true);
     await a.sync();
     await chooseProfile(a.db, ravi, syncs);
-    await givePin(ravi);
+    await givePin(a.db, ravi);
     answerPinRequests('0000');
     await leave(a.db);
     expect([cloud.accounts.size, (await signedInAccount(a.db)) !== null]).toEqual([1, true]);

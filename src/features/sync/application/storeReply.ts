@@ -1,5 +1,6 @@
+import { settleLock } from '@/features/profiles/domain/travellingLock';
 import type { Trx } from '@/shared/db/tables';
-import { ownerOf, RECORD_KINDS, type RecordKind } from '@/shared/records/record';
+import { isLive, ownerOf, RECORD_KINDS, type RecordKind } from '@/shared/records/record';
 import { sameData } from '@/shared/utils/canonicalJson';
 
 import type { Account } from '../domain/account';
@@ -67,6 +68,17 @@ async function withParentsHere(
   return kept;
 }
 
+/** A profile with an unsent edit takes the account's lock at once, since its records come now. */
+async function receiveLocks(trx: Trx, profiles: RecordOf<'profiles'>[]): Promise<void> {
+  const stored = await RECORD_TABLES.profiles.find(trx, idsOf(profiles));
+  const unsent = await unsentAmong(trx, 'profiles', idsOf(profiles));
+  for (const held of profiles.filter(isLive)) {
+    const own = stored.get(held.id);
+    if (!isLive(own) || !unsent.has(own.id) || !held.locked) continue;
+    await RECORD_TABLES.profiles.put(trx, [settleLock(own, held, own)]);
+  }
+}
+
 /** A profile that only the account has comes to this phone. One already here waits to be chosen. */
 async function receiveProfiles(
   trx: Trx,
@@ -82,11 +94,9 @@ async function receiveProfiles(
     if (choices[profile.id]) await RECORD_TABLES.profiles.put(trx, [profile], { onServer: true });
     if (!own) await followsCursor.write(trx, true, profile.id);
   }
-  await receive(
-    trx,
-    'profiles',
-    profiles.filter(({ id }) => before[id]),
-  );
+  const synced = profiles.filter(({ id }) => before[id]);
+  await receiveLocks(trx, synced);
+  await receive(trx, 'profiles', synced);
   return choices;
 }
 

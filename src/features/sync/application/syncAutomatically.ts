@@ -1,3 +1,4 @@
+import { useUnlockedId } from '@/features/profiles/application/access';
 import { dataWiped } from '@/features/profiles/application/deleteData';
 import { committed } from '@/shared/db/commit';
 import type { Db } from '@/shared/db/tables';
@@ -35,14 +36,15 @@ export function syncAutomatically(db: Db): () => void {
   const syncIfSignedIn = async (): Promise<void> => {
     if (await signedInAccount(db)) await syncNow(db);
   };
-  const stopListening = committed.listen((kinds) => {
-    if (kinds.size === 0) return;
+  const sendSoon = (): void => {
     clearTimeout(timer);
     timer = setTimeout(async () => (await hasUnsent(db)) && syncNow(db), PAUSE_AFTER_EDIT_MS);
-  });
+  };
   void syncIfSignedIn();
   return stopAll(
-    stopListening,
+    committed.listen((kinds) => kinds.size > 0 && sendSoon()),
+    // Records may have been waiting for this PIN.
+    useUnlockedId.subscribe(({ id }) => id && sendSoon()),
     retryWhileUnavailable(() => void syncIfSignedIn()),
     onForeground(() => void syncIfSignedIn()),
     dataWiped.listen(() => void forgetToken()),

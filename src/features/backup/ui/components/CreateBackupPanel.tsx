@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { isLocked, type Member } from '@/features/profiles/application/household';
+import type { Profile } from '@/features/profiles/domain/profile';
 import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
@@ -24,7 +24,7 @@ function nameLastBackup(day: Day | null | undefined): string {
   return `Last backup: ${wrongClock ? 'made while the phone’s date was wrong' : formatDay(day)}`;
 }
 
-export function CreateBackupPanel({ members }: { members: readonly Member[] }): ReactElement {
+export function CreateBackupPanel({ household }: { household: readonly Profile[] }): ReactElement {
   const db = useDb();
   const open = useOpenProfile();
   const last = useProfileQuery(
@@ -35,19 +35,19 @@ export function CreateBackupPanel({ members }: { members: readonly Member[] }): 
   const [created, setCreated] = useState<{ leftOut: string[]; unnoted?: string }>();
   const progress = useProgress();
 
-  const others = members.filter(({ profile }) => profile.id !== open.id);
-  const included = (member: Member): boolean => toggled[member.profile.id] ?? !isLocked(member);
+  const others = household.filter((profile) => profile.id !== open.id);
+  const included = (profile: Profile): boolean => toggled[profile.id] ?? !profile.locked;
   const create = useAction(async () => {
     setCreated(undefined);
-    const wanted = [open, ...others.filter(included).map(({ profile }) => profile)];
+    const wanted = [open, ...others.filter(included)];
     const { profiles, unnoted } = await createBackup(
       db,
       wanted,
       progress.begin('Writing the backup'),
     );
     const leftOut = others
-      .filter(({ profile }) => !profiles.includes(profile))
-      .map((member) => `${member.profile.name}${isLocked(member) ? ' (locked)' : ''}`);
+      .filter((profile) => !profiles.includes(profile))
+      .map((profile) => `${profile.name}${profile.locked ? ' (locked)' : ''}`);
     setCreated({ leftOut, unnoted });
   });
 
@@ -59,20 +59,20 @@ export function CreateBackupPanel({ members }: { members: readonly Member[] }): 
         title={nameLastBackup(last)}
         subtitle={`One file with ${open.name}’s readings, medicines, doses and targets`}
       />
-      {others.map((member) => (
+      {others.map((profile) => (
         <ToggleRow
-          key={member.profile.id}
-          icon={isLocked(member) ? 'lock' : 'user'}
-          title={`Include ${member.profile.name}`}
-          subtitle={isLocked(member) ? 'Locked: left out without its PIN' : undefined}
-          on={included(member)}
+          key={profile.id}
+          icon={profile.locked ? 'lock' : 'user'}
+          title={`Include ${profile.name}`}
+          subtitle={profile.locked ? 'Locked: left out without its PIN' : undefined}
+          on={included(profile)}
           disabled={create.busy}
-          onChange={(on) => setToggled({ ...toggled, [member.profile.id]: on })}
+          onChange={(on) => setToggled({ ...toggled, [profile.id]: on })}
         />
       ))}
       <Notice
         icon="eye"
-        text="The file is not encrypted, and no PIN protects it. Keep it somewhere private, away from this phone."
+        text="The file is not encrypted. Anyone who has it can read it on a computer and work out its PIN. Keep it somewhere private, away from this phone."
       />
       {create.busy && progress.line}
       <Problem text={create.problem} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { useMembers } from '@/features/profiles/ui/useLocks';
+import { useProfiles } from '@/features/profiles/ui/useLocks';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { LinkRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
@@ -16,7 +16,7 @@ import { RestoreScreen } from './RestoreScreen';
 
 export function BackupScreen(): ReactElement {
   const navigation = useNavigation();
-  const members = useMembers();
+  const profiles = useProfiles();
   const [restoring, setRestoring] = useState(false);
   const [arrivedIds, setArrivedIds] = useState<string[]>([]);
   const [report, setReport] = useState<string>();
@@ -30,14 +30,14 @@ export function BackupScreen(): ReactElement {
     };
     return <RestoreScreen onBack={() => finish()} onRestored={finish} />;
   }
-  const arrivals = members.data?.filter(({ profile }) => arrivedIds.includes(profile.id));
+  const arrivals = profiles.data?.filter((profile) => arrivedIds.includes(profile.id));
   return (
     <Page title="Backup" onBack={navigation.goBack}>
       {report && <Notice tone="green" icon="check-circle" text={report} />}
-      {arrivals?.map(({ profile }) => (
+      {arrivals?.map((profile) => (
         <ArrivalNotice key={profile.id} profile={profile} />
       ))}
-      <Loaded query={members}>{(list) => <CreateBackupPanel members={list} />}</Loaded>
+      <Loaded query={profiles}>{(list) => <CreateBackupPanel household={list} />}</Loaded>
       <Panel title="Restore">
         <LinkRow
           icon="download"

@@ -5,12 +5,13 @@ import { useDb } from '@/shared/hooks/useDb';
 import { confirm } from '@/shared/ui/confirm';
 import { LinkRow, ToggleRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
-import { Problem } from '@/shared/ui/Notice';
+import { Notice, Problem } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
 import { showMessage } from '@/shared/ui/snackbar';
 
 import { confirmPin } from '../../application/access';
 import { removePin, setFingerprint } from '../../application/changeLock';
+import { pinIdsOf } from '../../domain/pinHash';
 import { useLockStatus } from '../useLocks';
 import { useOpenProfile } from '../useOpenProfile';
 
@@ -24,7 +25,7 @@ const ANY_FINGER = {
 export function LockPanel({ onChoosePin }: { onChoosePin: () => void }): ReactElement {
   const db = useDb();
   const profile = useOpenProfile();
-  const status = useLockStatus(profile.id);
+  const status = useLockStatus(profile);
   const action = useAction((work: () => Promise<void>) => work());
 
   const choosePin = (): Promise<void> =>
@@ -42,6 +43,12 @@ export function LockPanel({ onChoosePin }: { onChoosePin: () => void }): ReactEl
 
   return (
     <Panel title="Lock">
+      {pinIdsOf(profile).length > 1 && (
+        <Notice
+          tone="yellow"
+          text="This profile had a different PIN on another phone, and now opens with each of them. Change the PIN to keep only one."
+        />
+      )}
       <Loaded query={status}>
         {(lock) =>
           lock ? (
@@ -64,7 +71,7 @@ export function LockPanel({ onChoosePin }: { onChoosePin: () => void }): ReactEl
               <LinkRow
                 icon="unlock"
                 title="Remove PIN"
-                subtitle="Anyone with this phone can then open it"
+                subtitle="Anyone can then open it, on any of your phones"
                 onPress={remove}
               />
             </>

@@ -8,7 +8,7 @@ import { usePinRequest, type PinRequest } from '../../application/access';
 import { useSecretCheck } from '../useSecretCheck';
 import { CheckButtons, PinCheckPad } from './PinCheck';
 
-function PinSheet({ profile, opensWith, answer }: PinRequest): ReactElement {
+function PinSheet({ profile, opensWith, hint, answer }: PinRequest): ReactElement {
   const check = useSecretCheck(profile, 'pin', () => answer(true));
   return (
     <BottomSheet
@@ -16,6 +16,7 @@ function PinSheet({ profile, opensWith, answer }: PinRequest): ReactElement {
       onClose={() => answer(false)}
       footer={<CheckButtons check={check} offersFingerprint={opensWith === 'pinOrFingerprint'} />}
     >
+      {hint && <ThemedText colour="soft">{hint}</ThemedText>}
       <PinCheckPad check={check} />
     </BottomSheet>
   );
@@ -30,7 +31,7 @@ function NoPinSheet({ profile: { name }, answer }: PinRequest): ReactElement {
       footer={<ActionButton label="Got it" onPress={close} />}
     >
       <ThemedText colour="soft">
-        It has no PIN on this phone yet. {name} can switch to it and choose one.
+        Its PIN did not come with it. {name} can switch to it and choose one.
       </ThemedText>
     </BottomSheet>
   );
@@ -41,5 +42,5 @@ export function PinRequestHost(): ReactElement | null {
   const { request } = usePinRequest();
   if (!request) return null;
   const Sheet = request.opensWith === 'nothing' ? NoPinSheet : PinSheet;
-  return <Sheet key={request.profile.id} {...request} />;
+  return <Sheet key={request.profile.id + request.hint} {...request} />;
 }

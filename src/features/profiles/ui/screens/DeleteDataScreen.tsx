@@ -12,12 +12,12 @@ import { Panel } from '@/shared/ui/Panel';
 
 import { requestAccessToAll } from '../../application/access';
 import { deleteAllData } from '../../application/deleteData';
-import { useMembers } from '../useLocks';
+import { useProfiles } from '../useLocks';
 
 export function DeleteDataScreen({ warning }: { warning?: string }): ReactElement {
   const db = useDb();
   const navigation = useNavigation();
-  const names = useMembers().data?.map(({ profile }) => profile.name);
+  const names = useProfiles().data?.map(({ name }) => name);
   const wipe = useAction(async () => {
     const sure = await confirm({
       title: 'Delete all data on this phone?',

@@ -49,7 +49,7 @@ export function ForgotPinScreen({ profile, onBack }: Props): ReactElement {
         onSubmitEditing={check.submit}
         error={check.error}
       />
-      <Notice text="Without the PIN or the code, this profile cannot be opened here. A backup or a synced account opens on another phone with a new PIN." />
+      <Notice text="Without the PIN or the code, this profile cannot be opened, on this phone or on another." />
     </Step>
   );
 }

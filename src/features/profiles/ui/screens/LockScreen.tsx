@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function LockScreen({ profile, onForgot, onSwitch }: Props): ReactElement {
-  const check = useSecretCheck(profile, 'pin', () => admit(profile.id));
+  const check = useSecretCheck(profile, 'pin', () => admit(profile));
   return (
     <FormPage title={<AppName />} footer={<CheckButtons check={check} offersFingerprint />}>
       <View className="items-center gap-1">

@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import type { Member } from '../../application/household';
+import type { Profile } from '../../domain/profile';
+import { useLockStatus } from '../useLocks';
 import { ForgotPinScreen } from './ForgotPinScreen';
 import { LockScreen } from './LockScreen';
 import { NewPinScreen } from './NewPinScreen';
 import { ProfilePicker } from './ProfilePicker';
 
 /** What stands in for a locked profile's logbook. */
-export function LockedProfile({ profile, hasPin }: Member): ReactElement {
+export function LockedProfile({ profile }: { profile: Profile }): ReactElement {
+  const status = useLockStatus(profile);
+  const hasPin = profile.pinIds !== undefined && status.data !== null;
   const [view, setView] = useState<'lock' | 'picker' | 'forgot'>('lock');
   const back = (): void => setView('lock');
   const pick = (): void => setView('picker');
@@ -22,7 +25,7 @@ export function LockedProfile({ profile, hasPin }: Member): ReactElement {
   return (
     <NewPinScreen
       profile={profile}
-      hint="This profile was locked, and a PIN never leaves its phone. Use 4 to 6 digits."
+      hint="This profile was locked, but its PIN did not come with it. Use 4 to 6 digits."
       onBack={pick}
     />
   );

@@ -10,20 +10,18 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
 
 import { switchToProfile } from '../../application/access';
-import { isLocked, type Member } from '../../application/household';
+import type { Profile } from '../../domain/profile';
 import { Avatar } from '../components/Avatar';
 import { NewProfileSteps } from '../components/NewProfileSteps';
-import { useMembers } from '../useLocks';
+import { useProfiles } from '../useLocks';
 
 interface RowProps {
-  member: Member;
+  profile: Profile;
   open: boolean;
   onPress: () => void;
 }
 
-function MemberRow({ member, open, onPress }: RowProps): ReactElement {
-  const { name } = member.profile;
-  const locked = isLocked(member);
+function ProfileRow({ profile: { name, locked }, open, onPress }: RowProps): ReactElement {
   const closed = locked
     ? { text: 'Locked', icon: 'lock' as const }
     : { text: 'No PIN', icon: 'chevron-right' as const };
@@ -57,7 +55,7 @@ interface Props {
 
 /** Needs no navigator, so that the Lock screen can lead to it too. */
 export function ProfilePicker({ current, onBack, children }: Props): ReactElement {
-  const members = useMembers();
+  const profiles = useProfiles();
   const [adding, setAdding] = useState(false);
   if (adding) return <NewProfileSteps title="Add profile" onBack={() => setAdding(false)} />;
 
@@ -65,14 +63,14 @@ export function ProfilePicker({ current, onBack, children }: Props): ReactElemen
   return (
     <Page title="Profiles" onBack={onBack}>
       <Panel title="Who is using the app?">
-        <Loaded query={members}>
+        <Loaded query={profiles}>
           {(list) =>
-            list.map((member) => (
-              <MemberRow
-                key={member.profile.id}
-                member={member}
-                open={member.profile.id === current?.id && current.open}
-                onPress={() => pick(member.profile.id)}
+            list.map((profile) => (
+              <ProfileRow
+                key={profile.id}
+                profile={profile}
+                open={profile.id === current?.id && current.open}
+                onPress={() => pick(profile.id)}
               />
             ))
           }

@@ -5,14 +5,12 @@ import { LinkRow } from '@/shared/ui/InsetRow';
 import { Panel } from '@/shared/ui/Panel';
 
 import { lockAgain } from '../../application/access';
-import { useLockStatus } from '../useLocks';
 import { useOpenProfile } from '../useOpenProfile';
 import { ProfilePicker } from './ProfilePicker';
 
 export function ProfilesScreen(): ReactElement {
   const navigation = useNavigation();
-  const { id, name } = useOpenProfile();
-  const lock = useLockStatus(id).data;
+  const { id, name, locked } = useOpenProfile();
   return (
     <ProfilePicker current={{ id, open: true }} onBack={navigation.goBack}>
       <Panel title={`${name}’s profile`}>
@@ -22,7 +20,7 @@ export function ProfilesScreen(): ReactElement {
           subtitle="Rename, lock or delete"
           onPress={() => navigation.navigate('ProfileSettings')}
         />
-        {lock && (
+        {locked && (
           <LinkRow
             icon="lock"
             title="Lock now"

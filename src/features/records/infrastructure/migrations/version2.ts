@@ -1,5 +1,6 @@
 import { upgradeMedicines } from '@/features/medicines/infrastructure/upgradeMedicines';
 
+import { adoptLocks } from './adoptLocks';
 import type { Migration } from './migration';
 
 const BACKUP_MARKS = [
@@ -33,6 +34,8 @@ export const version2: Migration = {
     ...['takenAt', 'dosingId', 'amount', 'note', 'notedAt'].map(
       (column) => `alter table doseEvents add column ${column} text`,
     ),
+    `alter table profiles add column lockFamily text`,
+    `alter table profiles add column pinIds text`,
   ],
-  rewrites: [upgradeMedicines],
+  rewrites: [upgradeMedicines, adoptLocks],
 };
