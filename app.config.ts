@@ -30,6 +30,9 @@ export default {
       // Files come and go through the system's picker and share sheet.
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // expo-screen-capture would notice screenshots with this. Its DETECT_SCREEN_CAPTURE must stay:
+      // on Android 14 the library uses that as it starts, and it gives access to no picture.
+      'android.permission.READ_MEDIA_IMAGES',
       // The app draws over no other, and receives no push messages.
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',

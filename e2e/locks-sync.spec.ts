@@ -30,7 +30,7 @@ test('a second phone opens a locked profile only with its PIN or recovery code',
   await sent;
 
   // The first phone is still open, and shuts as soon as it hears of the new PIN.
-  await button(page, 'Sync now').click();
+  await button(page, 'Sync').click();
   await expect(shown(page, 'set on another phone')).toBeVisible();
   await enterPin(page, '1357');
   await expect(button(page, 'Add reading')).toBeVisible();

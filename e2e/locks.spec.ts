@@ -164,6 +164,24 @@ test('a PIN is set and removed in the profile’s settings', async ({ page }) =>
   await expect(button(page, 'Set a PIN')).toBeVisible();
 });
 
+test('on a small phone, every key and way out shows without scrolling', async ({ page }) => {
+  const expectWhole = async (...names) => {
+    for (const name of [...'1234567890', 'Continue', ...names]) {
+      await expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
+    }
+  };
+  // 640 high, less the status bar and the gesture bar.
+  await page.setViewportSize({ width: 360, height: 592 });
+  await openWith(page, {}, '/profile');
+  await button(page, 'Set a PIN').click();
+  await expectWhole();
+  await choosePin(page, PIN);
+  await button(page, 'Remove PIN').click();
+  await expectWhole('Close');
+  await page.reload();
+  await expectWhole('Forgot PIN', 'Switch profile');
+});
+
 const ADDRESSES = [
   ...Object.values({ ...TAB_PATHS, ...PAGE_PATHS }),
   `${PAGE_PATHS.EditReading}?id=${reading.id}`,

@@ -41,6 +41,22 @@ describe('Android', () => {
     );
   });
 
+  test('takes the permissions to read pictures from expo-screen-capture', () => {
+    const library = readFileSync(
+      'node_modules/expo-screen-capture/android/src/main/AndroidManifest.xml',
+      'utf8',
+    );
+    const declared = library.match(/(?<=android\.permission\.)\w+/g);
+    expect(declared.filter((name) => !namesWhere('remove').includes(name))).toEqual([
+      'DETECT_SCREEN_CAPTURE',
+    ]);
+  });
+
+  test('links the module that keeps a locked profile out of Recents', () =>
+    expect(JSON.stringify(askExpo('autolinking', 'resolve', '--platform', 'android'))).toContain(
+      'org.bpsugarlogbook.recentspicture.RecentsPictureModule',
+    ));
+
   test('asks for location only where a Bluetooth scan needs it', () => {
     const scan = permissions.find((permission) => shortName(permission) === 'BLUETOOTH_SCAN');
     expect(scan['android:usesPermissionFlags']).toBe('neverForLocation');

@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/shared/hooks/queryClient';
 import { ConfirmHost } from '@/shared/ui/confirm';
+import { AwayCover } from '@/shared/ui/privatePage';
 import { SnackbarHost } from '@/shared/ui/snackbar';
 import { ThemeScope } from '@/shared/ui/theme/ThemeScope';
 import { useScheme } from '@/shared/ui/theme/useTheme';
@@ -42,6 +43,7 @@ export function App(): ReactElement {
                 </CrashBoundary>
                 <SnackbarHost />
                 <ConfirmHost />
+                <AwayCover />
               </View>
             </View>
           </ThemeScope>

@@ -3,12 +3,12 @@ import { useEffect, type ReactNode } from 'react';
 import { isOpen, lockAgain, useUnlockedId } from '@/features/profiles/application/access';
 import { onLongAbsence } from '@/features/profiles/application/absence';
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
-import { AwayCover } from '@/features/profiles/ui/components/AwayCover';
 import { LockedProfile } from '@/features/profiles/ui/screens/LockedProfile';
 import { ProfilePicker } from '@/features/profiles/ui/screens/ProfilePicker';
 import { useActiveProfile } from '@/features/profiles/ui/useLocks';
 import { OpenProfileContext } from '@/features/profiles/ui/useOpenProfile';
 import { AfterDeletionNotice } from '@/features/sync/ui/screens/AfterDeletionNotice';
+import { PrivatePage } from '@/shared/ui/privatePage';
 
 import { FailurePage } from './FailurePage';
 import { FirstLaunch } from './FirstLaunch';
@@ -54,7 +54,7 @@ function Gate({ activeId, children }: { activeId?: string; children: ReactNode }
   return (
     <OpenProfileContext value={profile}>
       {children}
-      {profile.locked && <AwayCover />}
+      {profile.locked && <PrivatePage />}
     </OpenProfileContext>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FieldScroll } from './FieldScroll';
 import { KeyboardSafe, PinnedFooter } from './KeyboardSafe';
+import { AwayCover } from './privatePage';
 import { RoundButton } from './RoundButton';
 import { ThemeScope } from './theme/ThemeScope';
 import { ThemedText } from './ThemedText';
@@ -53,6 +54,7 @@ export function Overlay({ title, onClose, footer, children }: OverlayProps): Rea
               <TapArea onPress={onClose} className="absolute inset-0" />
             </View>
           </KeyboardSafe>
+          <AwayCover />
         </View>
       </ThemeScope>
     </Modal>

@@ -3,7 +3,9 @@ import { newId } from '@/shared/records/newId';
 import { Refusal } from '@/shared/utils/errors';
 
 import type { LockSecrets } from '../domain/lock';
+import { pinIdOf } from '../domain/pinHash';
 import { nameFault, tidyName } from '../domain/profile';
+import { changeLockState } from '../infrastructure/lockStore';
 import { listProfiles } from '../infrastructure/profileTable';
 import { admit } from './access';
 import { hashPin } from './changeLock';
@@ -26,7 +28,9 @@ export async function addProfile(
 ): Promise<void> {
   const name = await checkedName(db, details.name);
   const lock = secrets && { locked: true, pinHash: await hashPin(secrets), lockFamily: newId() };
-  admit(await createProfile(db, { ...details, name, ...lock }));
+  const profile = await createProfile(db, { ...details, name, ...lock });
+  admit(profile);
+  if (lock) await changeLockState(profile.id, { lastPin: pinIdOf(lock.pinHash) });
 }
 
 export async function renameProfile(db: Db, id: string, typed: string): Promise<void> {

@@ -35,14 +35,14 @@ async function replaceLock(db: Db, opened: Profile, pinHash: string | undefined)
 /** Sets or replaces the PIN and opens the profile. The old PIN or recovery code comes first. */
 export async function setPin(db: Db, profile: Profile, secrets: LockSecrets): Promise<void> {
   const pinHash = await hashPin(secrets);
-  const [chosenPin, oldPins] = [pinIdOf(pinHash), pinIdsOf(profile)];
+  const [newPin, oldPins] = [pinIdOf(pinHash), pinIdsOf(profile)];
   const { fingerprintPin = '' } = await readLockState(profile.id);
   await replaceLock(db, profile, pinHash);
   // The screens still hold the old lock for a moment, and must not close.
-  admit({ id: profile.id, pinIds: [...oldPins, chosenPin] });
+  admit({ id: profile.id, pinIds: [...oldPins, newPin] });
   await changeLockState(profile.id, {
-    chosenPin,
-    fingerprintPin: oldPins.includes(fingerprintPin) ? chosenPin : undefined,
+    lastPin: newPin,
+    fingerprintPin: oldPins.includes(fingerprintPin) ? newPin : undefined,
   });
   lockStateChanged.emit();
 }

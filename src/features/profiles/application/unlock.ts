@@ -10,21 +10,21 @@ export type SecretKind = 'pin' | 'recovery';
 /** What a screen may know of a lock. */
 export interface LockStatus extends WrongTries {
   fingerprint: 'on' | 'off' | 'unavailable';
-  /** The PIN that was chosen on this phone has given way to one from another. */
+  /** The PIN that this phone knew has given way to one from another. */
   replaced: boolean;
 }
 
 /** Null for a profile that has no PIN. */
 export async function loadLockStatus(profile: ProfileIdentity): Promise<LockStatus | null> {
   if ((await readPins(profile)).length === 0) return null;
-  const { wrongTries, blockedAt, fingerprintPin = '', chosenPin } = await readLockState(profile.id);
+  const { wrongTries, blockedAt, fingerprintPin = '', lastPin } = await readLockState(profile.id);
   const pinIds = pinIdsOf(profile);
   const chosen = pinIds.includes(fingerprintPin) ? 'on' : 'off';
   return {
     wrongTries,
     blockedAt,
     fingerprint: (await fingerprintEnrolled()) ? chosen : 'unavailable',
-    replaced: chosenPin !== undefined && !pinIds.includes(chosenPin),
+    replaced: lastPin !== undefined && !pinIds.includes(lastPin),
   };
 }
 
@@ -40,10 +40,10 @@ export async function trySecret(
   for (const hashes of (await readPins(profile)).map(readPin)) {
     right ||= (await hashSecret(hashes.salt, digitsOf(typed))) === hashes[kind];
   }
-  const chosenPin = pinIdsOf(profile).find((id) => id === state.chosenPin);
+  const lastPin = profile.pinIds?.[0] ?? state.lastPin;
   await changeLockState(
     profile.id,
-    right ? { wrongTries: 0, blockedAt: undefined, chosenPin } : afterWrongTry(state, Date.now()),
+    right ? { wrongTries: 0, blockedAt: undefined, lastPin } : afterWrongTry(state, Date.now()),
   );
   return right;
 }

@@ -15,8 +15,8 @@ export interface WrongTries {
 export interface LockState extends WrongTries {
   /** The fingerprint works while this PIN does. A PIN from another phone turns it off. */
   fingerprintPin?: string;
-  /** The last PIN that was chosen on this phone, until another has been given in its place. */
-  chosenPin?: string;
+  /** The last PIN that was chosen or given on this phone. */
+  lastPin?: string;
 }
 
 export function pinFault(pin: string): string | undefined {

@@ -59,8 +59,8 @@ export async function readLockState(profileId: string): Promise<LockState> {
   const pin = version1PinIn(stored);
   if (!pin) return stored;
   const { wrongTries, blockedAt, fingerprint } = stored;
-  const chosenPin = pinIdOf(pin);
-  return { wrongTries, blockedAt, chosenPin, fingerprintPin: fingerprint ? chosenPin : undefined };
+  const lastPin = pinIdOf(pin);
+  return { wrongTries, blockedAt, lastPin, fingerprintPin: fingerprint ? lastPin : undefined };
 }
 
 export async function changeLockState(

@@ -17,6 +17,8 @@ export interface SecretCheck {
   askFingerprint?: () => void;
   error: string | undefined;
   secondsLeft: number;
+  /** The PIN that this phone knew no longer opens the profile. */
+  replaced: boolean;
 }
 
 const WRONG = { pin: 'Wrong PIN', recovery: 'Wrong recovery code' };
@@ -63,5 +65,6 @@ export function useSecretCheck(
     askFingerprint: status.data?.fingerprint === 'on' ? fingerprint.run : undefined,
     error: secondsLeft > 0 ? 'Too many wrong tries' : (attempt.problem ?? fingerprint.problem),
     secondsLeft,
+    replaced: status.data?.replaced ?? false,
   };
 }

@@ -14,6 +14,7 @@ export function PinCheckPad({ check }: { check: SecretCheck }): ReactElement {
       onChange={check.setTyped}
       onSubmit={check.submit}
       error={check.error}
+      note={check.replaced ? 'Use the PIN that was set on another phone' : undefined}
       disabled={check.secondsLeft > 0}
     />
   );
@@ -40,11 +41,15 @@ export function CheckButtons({ check, offersFingerprint }: Props): ReactElement 
     );
   }
   return (
-    <>
-      <ActionButton label="Continue" onPress={submit} />
+    <View className="flex-row flex-wrap gap-2">
       {offersFingerprint && askFingerprint && (
-        <ActionButton look="quiet" icon="unlock" label="Use fingerprint" onPress={askFingerprint} />
+        <View className="max-w-full grow">
+          <ActionButton look="quiet" label="Use fingerprint" onPress={askFingerprint} />
+        </View>
       )}
-    </>
+      <View className="max-w-full grow">
+        <ActionButton label="Continue" onPress={submit} />
+      </View>
+    </View>
   );
 }

@@ -31,7 +31,7 @@ function NoPinSheet({ profile: { name }, answer }: PinRequest): ReactElement {
       footer={<ActionButton label="Got it" onPress={close} />}
     >
       <ThemedText colour="soft">
-        Its PIN did not come with it. {name} can switch to it and choose one.
+        It has no PIN on this phone yet. {name} can switch to it and choose one.
       </ThemedText>
     </BottomSheet>
   );

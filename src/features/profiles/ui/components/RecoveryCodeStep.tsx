@@ -5,6 +5,7 @@ import { useAction } from '@/shared/hooks/useAction';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { Choice } from '@/shared/ui/Choice';
 import { Notice, Problem } from '@/shared/ui/Notice';
+import { PrivatePage } from '@/shared/ui/privatePage';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Refusal } from '@/shared/utils/errors';
 
@@ -35,6 +36,7 @@ export function RecoveryCodeStep({ onNoted, ...frame }: Props): ReactElement {
         </>
       }
     >
+      <PrivatePage />
       <View className="rounded-hero bg-tint px-3 py-8">
         <ThemedText selectable size="display" weight="strong" className="text-center">
           {code}

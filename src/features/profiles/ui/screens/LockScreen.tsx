@@ -11,6 +11,7 @@ import { AppName } from '../components/AppName';
 import { Avatar } from '../components/Avatar';
 import { CheckButtons, PinCheckPad } from '../components/PinCheck';
 import { useSecretCheck } from '../useSecretCheck';
+import { useShortScreen } from '../useShortScreen';
 
 interface Props {
   profile: Profile;
@@ -20,10 +21,11 @@ interface Props {
 
 export function LockScreen({ profile, onForgot, onSwitch }: Props): ReactElement {
   const check = useSecretCheck(profile, 'pin', () => admit(profile));
+  const short = useShortScreen();
   return (
     <FormPage title={<AppName />} footer={<CheckButtons check={check} offersFingerprint />}>
       <View className="items-center gap-1">
-        <Avatar name={profile.name} />
+        {!short && <Avatar name={profile.name} />}
         <ThemedText
           role="heading"
           aria-level={2}
