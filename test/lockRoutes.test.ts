@@ -41,7 +41,7 @@ let cloud, inHand;
 /** A phone with a keychain of its own. Picking it up with `use()` is a cold start. */
 async function aPhone(contents = { profiles: [] }) {
   const phone = await newPhone(contents);
-  const useTokens = phone.use;
+  const takeTokens = phone.use;
   phone.use = () => {
     if (inHand !== phone) {
       if (inHand) inHand.keychain = [...keychain];
@@ -51,7 +51,7 @@ async function aPhone(contents = { profiles: [] }) {
       lockAgain();
     }
     aMinuteLater();
-    return useTokens();
+    return takeTokens();
   };
   return phone;
 }

@@ -1,9 +1,8 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import { Refusal } from '@/shared/utils/errors';
 
+import { chooseFile } from './chooseFile';
 import { refuseIfTooLarge } from './fileLimit';
-import { discardCopy, readBytes } from './pickedFile';
+import { removePickedFiles } from './pickedFile';
 
 interface TextFile {
   name: string;
@@ -22,14 +21,13 @@ export function decodeUtf8(bytes: Uint8Array): string {
 export async function chooseTextFile(
   checkName?: (name: string) => void,
 ): Promise<TextFile | undefined> {
-  // Apps label CSV and JSON files with all sorts of types, so none is filtered out.
-  const [asset] = (await getDocumentAsync({ type: '*/*', base64: false })).assets ?? [];
-  if (!asset) return undefined;
+  const file = await chooseFile();
+  if (!file) return undefined;
   try {
-    checkName?.(asset.name);
-    refuseIfTooLarge(asset.size ?? 0);
-    return { name: asset.name, text: decodeUtf8(await readBytes(asset)) };
+    checkName?.(file.name);
+    refuseIfTooLarge(file.size);
+    return { name: file.name, text: decodeUtf8(await file.read(0, file.size)) };
   } finally {
-    discardCopy(asset);
+    removePickedFiles();
   }
 }

@@ -24,9 +24,3 @@ export function removePickedFiles(): void {
   const folder = new Directory(Paths.cache, 'DocumentPicker');
   if (folder.exists) folder.delete();
 }
-
-export const readBytes = (asset: DocumentPickerAsset): Promise<Uint8Array> =>
-  new File(asset.uri).bytes();
-
-/** The picker hands over a copy in the app's cache. */
-export const discardCopy = (asset: DocumentPickerAsset): void => new File(asset.uri).delete();

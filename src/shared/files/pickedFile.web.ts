@@ -13,9 +13,3 @@ export function bytesOf({ uri, file }: DocumentPickerAsset): FileBytes {
 
 /** A browser reads the file where it is. */
 export function removePickedFiles(): void {}
-
-export async function readBytes(asset: DocumentPickerAsset): Promise<Uint8Array> {
-  return new Uint8Array(await new Response(asset.file).arrayBuffer());
-}
-
-export const discardCopy = (asset: DocumentPickerAsset): void => URL.revokeObjectURL(asset.uri);
