@@ -1,6 +1,6 @@
 import { doseId, type DoseEvent } from '@/features/medicines/domain/dose';
 import { dosesBetween } from '@/features/medicines/domain/dosesBetween';
-import { prescribe } from '@/features/medicines/domain/editHistory';
+import { append, prescribe } from '@/features/medicines/domain/editHistory';
 import {
   historyFields,
   prescriptionOf,
@@ -40,6 +40,12 @@ export function prescribed(
 ): Medicine {
   const wanted = { ...prescriptionOf(presentSchedule(medicine.history)), ...changes };
   return { ...medicine, ...historyFields(prescribe(medicine.history, wanted, toZonedTime(at))) };
+}
+
+/** The medicine with this much in hand on its start date. */
+export function counted(medicine: Medicine, count: number): Medicine {
+  const at = toZonedTime(localInstant(medicine.startDate, '00:00'));
+  return { ...medicine, history: append(medicine.history, { supply: { count } }, at) };
 }
 
 /** By default today's first dose of the medicine, taken on time. */

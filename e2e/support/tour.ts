@@ -1,6 +1,6 @@
 import { aProfile, aReading, randomReadings } from '@test/logbooks';
-import { randomMedicines, withMedicines } from '@test/medicines';
-import { localDay } from '@/shared/utils/days';
+import { aMedicine, counted, prescribed, randomMedicines, withMedicines } from '@test/medicines';
+import { addDays, localDay } from '@/shared/utils/days';
 
 import { atRest } from './activity';
 import { chooseCsv } from './files';
@@ -13,6 +13,11 @@ const readings = [
 ];
 const doses = randomMedicines({ days: 30 });
 const medicineId = doses.medicines[0].id;
+const inhaler = prescribed(aMedicine({ name: 'Salbutamol', strength: '100 mcg' }), {
+  whenNeeded: true,
+  amount: '2 puffs',
+});
+doses.medicines.push(counted(inhaler, 4));
 
 export const FULL_LOGBOOK = {
   profiles: [
@@ -72,7 +77,21 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
   medicines: ['/medicines'],
   medicine: [`/medicine?id=${medicineId}`],
   'medicine form': [`/medicine-form?id=${medicineId}`],
+  'new medicine': ['/medicine-form'],
+  'medicine form in full': [
+    `/medicine-form?id=${medicineId}`,
+    async (page) => {
+      await field(page, 'Strength').fill('850 mg');
+      await choice(page, 'Every few days').click();
+      await page.getByRole('checkbox', { name: 'Different amounts' }).click();
+      await tap(/^Dates and supply/)(page);
+    },
+  ],
+  'medicine when needed': [`/medicine?id=${inhaler.id}`],
+  'medicine supply': [`/medicine?id=${inhaler.id}`, tap('Count again')],
+  'extra dose': [`/medicine?id=${medicineId}`, tap('Record an extra dose')],
   doses: [`/doses?day=${localDay()}`],
+  'past doses': [`/doses?day=${addDays(localDay(), -1)}&medicineId=${medicineId}`],
   reports: ['/reports'],
   export: ['/export'],
   learn: ['/learn'],
