@@ -41,9 +41,7 @@ test('insulin with two amounts, a weekly tablet and an inhaler can all be entere
 
   await startAdding(page, 'Alendronate');
   await choice(page, 'Every few days').click();
-  await expect(
-    shown(page, 'Next: Fri 12 Jun 08:00, Sun 14 Jun 08:00, Tue 16 Jun 08:00'),
-  ).toBeVisible();
+  await expect(shown(page, 'Next: Fri 12 Jun 08:00, Sun 14 Jun, Tue 16 Jun')).toBeVisible();
   await choice(page, 'Weeks').click();
   await button(page, 'Less often').click();
   await openDates(page);

@@ -207,7 +207,7 @@ test.each([
   [{ times: at('08:00', '14:00', '20:30') }, 'Next: today 20:30, tomorrow 08:00 and 14:00'],
   [
     { times: at('20:00'), everyDays: 14, startDate: DAY },
-    'Next: today 20:00, Wed 24 Jun 20:00, Wed 8 Jul 20:00',
+    'Next: today 20:00, Wed 24 Jun, Wed 8 Jul',
   ],
   [
     { startDate: '2030-01-01', times: at('08:00') },

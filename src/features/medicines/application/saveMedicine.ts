@@ -20,6 +20,8 @@ import {
 } from '../domain/medicineDraft';
 import { MEDICINE_PARTS } from '../domain/medicineParts';
 import { medicineSchema } from '../domain/medicineSchema';
+import { ALLOWED_LEAD_MS } from '../domain/wrongClock';
+import { lastTakenAt } from '../infrastructure/doseEventTable';
 import { findMedicine, medicineTable } from '../infrastructure/medicineTable';
 import { healedHistory } from './healDates';
 import { keptDraft } from './keptDraft';
@@ -81,36 +83,43 @@ export const editMedicine = (
     });
   });
 
-const note = (history: Change[], parts: Pick<Change, 'state' | 'supply'>): ReturnType<Edit> => ({
-  history: append(history, parts, toZonedTime(Date.now())),
-});
+/** Adds a change that needs no form, and leaves a half-written edit of the medicine as it is. */
+const addChange = (
+  trx: Trx,
+  key: MedicineKey,
+  parts: Pick<Change, 'state' | 'supply'>,
+  at = Date.now(),
+): Promise<Medicine> =>
+  change(trx, key, (_, history) => ({ history: append(history, parts, toZonedTime(at)) }));
 
 // Pausing, stopping and resuming leave the dates of the course as they are.
 
 export const pauseMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  commit(db, (trx) => change(trx, key, (_, history) => note(history, { state: 'paused' })));
+  commit(db, (trx) => addChange(trx, key, { state: 'paused' }));
 
 export const stopMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  commit(db, (trx) => change(trx, key, (_, history) => note(history, { state: 'stopped' })));
+  commit(db, (trx) => addChange(trx, key, { state: 'stopped' }));
 
 export const resumeMedicine = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  commit(db, (trx) =>
-    change(trx, key, ({ endDate }, history) => {
-      if (endDate && endDate < localDay()) {
-        throw new Refusal('This course has ended. Give it new dates to start it again.');
-      }
-      return note(history, { state: 'current' });
-    }),
-  );
+  commit(db, async (trx) => {
+    const { endDate } = await requireMedicine(trx, key);
+    if (endDate && endDate < localDay()) {
+      throw new Refusal('This course has ended. Give it new dates to start it again.');
+    }
+    return addChange(trx, key, { state: 'current' });
+  });
 
 export const forgetSupply = (db: Db, key: MedicineKey): Promise<Medicine> =>
-  commit(db, (trx) => change(trx, key, (_, history) => note(history, { supply: {} })));
+  commit(db, (trx) => addChange(trx, key, { supply: {} }));
 
-/** Leaves a half-written edit of the medicine as it is. */
+/** A dose that is already recorded is never taken off the new count, even if its time is just ahead. */
 export const countSupply = (db: Db, key: MedicineKey, typed: string): Promise<Medicine> =>
-  commit(db, (trx) =>
-    change(trx, key, (_, history) => note(history, { supply: { count: readSupply(typed) } })),
-  );
+  commit(db, async (trx) => {
+    const now = Date.now();
+    const lead = Date.parse((await lastTakenAt(trx, key.id, now)) ?? '') - now;
+    const at = lead >= 0 && lead < ALLOWED_LEAD_MS ? now + lead + 1 : now;
+    return addChange(trx, key, { supply: { count: readSupply(typed) } }, at);
+  });
 
 /** Its doses go with it. */
 export function deleteMedicine(db: Db, { id, profileId }: MedicineKey): Promise<void> {

@@ -1,11 +1,10 @@
 import { MAX_NOTE_LENGTH } from '@/features/readings/domain/reading';
-import { MINUTE_MS, type ZonedTime } from '@/shared/utils/days';
+import type { ZonedTime } from '@/shared/utils/days';
 import { characterCount } from '@/shared/utils/text';
 
 import { isExtra, type Dose } from './dose';
 import { textFault } from './medicineDraft';
-
-const ALLOWED_LEAD_MS = 5 * MINUTE_MS;
+import { ALLOWED_LEAD_MS } from './wrongClock';
 
 /** What a person can say about a dose beyond its answer. Only an extra dose has its own amount. */
 export interface DoseDetails {

@@ -95,12 +95,14 @@ export function dayInSentence(day: Day, today: Day): string {
   return Math.abs(daysBetween(today, day)) <= 1 ? name.toLowerCase() : name;
 }
 
-/** "Next: today 20:00, tomorrow 08:00 and 20:00". Amounts are named where they differ. */
+/** "Next: today 20:00, tomorrow 08:00 and 20:00". One time for all is said once; amounts only if they differ. */
 export function describeNextDoses(doses: readonly Dose[], today: Day): string {
   if (doses.length === 0) return 'No more doses fall within these dates.';
   const differ = doses.some(({ amount }) => amount !== doses[0]?.amount);
+  const oneTime = doses.every(({ time }) => time === doses[0]?.time);
   const parts = doses.map(({ day, time, amount }, index) => {
     const at = `${nameTime(time)}${differ && amount ? ` (${amount})` : ''}`;
+    if (index > 0 && !differ && oneTime) return `, ${dayInSentence(day, today)}`;
     if (day === doses[index - 1]?.day) return ` and ${at}`;
     return `${index > 0 ? ', ' : ''}${dayInSentence(day, today)} ${at}`;
   });

@@ -14,7 +14,7 @@ import { tidyHistory } from './history';
 import type { Change, Dating } from './medicine';
 
 /** Two phones' clocks may differ by this much without either being wrong. */
-const ALLOWED_LEAD_MS = 5 * MINUTE_MS;
+export const ALLOWED_LEAD_MS = 5 * MINUTE_MS;
 export const MOST_DATINGS = 5;
 
 /** Dates the change now. The dates that were picked on the same wrong calendar move with it. */

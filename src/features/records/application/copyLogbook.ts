@@ -1,11 +1,14 @@
 import { doseId } from '@/features/medicines/domain/dose';
-import { medicineSchema } from '@/features/medicines/domain/medicineSchema';
+import { append } from '@/features/medicines/domain/editHistory';
+import { historyFields } from '@/features/medicines/domain/history';
+import { MEDICINE_PARTS } from '@/features/medicines/domain/medicineParts';
 import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
 import { tagSpeller } from '@/features/readings/application/storeReadings';
 import type { Trx } from '@/shared/db/tables';
 import { derivedId } from '@/shared/records/derivedId';
-import { isLive, nextStamp, type RecordKind } from '@/shared/records/record';
-import { checked } from '@/shared/records/schemas';
+import { revise } from '@/shared/records/parts';
+import { isLive, type RecordKind } from '@/shared/records/record';
+import { toZonedTime } from '@/shared/utils/days';
 import { foldCase } from '@/shared/utils/text';
 
 import type { LiveOfKind } from '../domain/kinds';
@@ -48,7 +51,11 @@ export async function copyLogbook(trx: Trx, fromId: string, profileId: string): 
     const moved = { ...medicine, id: copyId(medicine.id) };
     // A medicine that is in both must not ring twice.
     return names.has(foldCase(medicine.name))
-      ? checked(medicineSchema, { ...moved, active: false, updatedAt: nextStamp() })
+      ? revise(
+          MEDICINE_PARTS,
+          moved,
+          historyFields(append(moved.history, { state: 'paused' }, toZonedTime(Date.now()))),
+        )
       : moved;
   });
   await copy('doseEvents', (event) => {

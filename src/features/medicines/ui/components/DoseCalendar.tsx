@@ -39,11 +39,11 @@ function DayCell({ day, doses, now, onPress }: CellProps): ReactElement {
       className="flex-1 p-0.5"
     >
       <View
-        className={`h-12 items-center rounded-input border pt-1 ${day === today ? 'border-link' : 'border-card'}`}
+        className={`min-h-12 grow items-center rounded-input border py-1 ${day === today ? 'border-link' : 'border-card'}`}
         style={filled && { backgroundColor: palette[`${filled}-fill`] }}
       >
         <ThemedText
-          size="fixed"
+          size="detail"
           maxFontSizeMultiplier={1.3}
           weight="strong"
           colour={filled ? `${filled}-ink` : 'soft'}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { useAction } from '@/shared/hooks/useAction';
@@ -13,30 +14,25 @@ import { loadLastTaken } from '../../application/loadMedicine';
 import type { CurrentMedicine } from '../../domain/medicine';
 import { takeOneNow } from '../answerWithUndo';
 
-export function WhenNeededRow({
-  medicine,
-  title,
-}: {
+interface Props {
   medicine: CurrentMedicine;
-  title: string;
-}): ReactElement {
+  /** Without one, the row is about the medicine whose page it is on. */
+  title?: string;
+}
+
+export function WhenNeededRow({ medicine, title }: Props): ReactElement {
   const db = useDb();
   const today = useCurrentDay();
   const { data: last } = useProfileQuery(['lastTaken', medicine.id], (from) =>
     loadLastTaken(from, medicine),
   );
   const take = useAction(() => takeOneNow(db, medicine));
+  const known = last ? `Last taken at ${nameTimeFrom(today, last)}` : 'No dose recorded yet';
+  // A blank line keeps the button in its place while the time loads.
+  const story = last === undefined ? ' ' : known;
   return (
-    <InsetRow
-      title={title}
-      subtitle={
-        last
-          ? `Last taken at ${nameTimeFrom(today, last)}`
-          : last === null
-            ? 'None recorded yet'
-            : ' '
-      }
-      trailing={
+    <InsetRow title={title ?? story} subtitle={title && story}>
+      <View className="gap-2 py-1">
         <ActionButton
           compact
           look="quiet"
@@ -44,9 +40,8 @@ export function WhenNeededRow({
           spokenLabel={`Took one now: ${medicine.name}`}
           onPress={take.run}
         />
-      }
-    >
-      {take.problem && <Problem text={take.problem} />}
+        <Problem text={take.problem} />
+      </View>
     </InsetRow>
   );
 }

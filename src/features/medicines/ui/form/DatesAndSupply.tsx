@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useCurrentDay } from '@/shared/hooks/useClock';
@@ -17,6 +17,8 @@ import type { FieldProps } from './fieldProps';
 interface Props extends FieldProps {
   /** The stored medicine's start date, if one is being edited. */
   storedStart?: Day;
+  /** Called when a tap has unfolded the fields, which may lie out of sight. */
+  onUnfolded: () => void;
 }
 
 function Fields({ draft, faults, onChange, storedStart }: Props): ReactElement {
@@ -65,12 +67,21 @@ export function DatesAndSupply(props: Props): ReactElement {
   const today = useCurrentDay();
   const [open, setOpen] = useState(draft.endDate !== undefined || draft.supply !== '');
   if (!open && (faults.endDate ?? faults.supply)) setOpen(true);
+  const justTapped = useRef(false);
+  function toggle(): void {
+    justTapped.current = true;
+    setOpen(!open);
+  }
+  function reveal(): void {
+    if (justTapped.current) props.onUnfolded();
+    justTapped.current = false;
+  }
   const isPlain = draft.startDate === today && !draft.endDate;
   return (
     <>
       <Touchable
         aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={toggle}
         className="min-h-16 flex-row items-center gap-3 rounded-card bg-inset px-3 py-2"
       >
         <View className="flex-1">
@@ -81,7 +92,11 @@ export function DatesAndSupply(props: Props): ReactElement {
         </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
-      {open && <Fields {...props} />}
+      {open && (
+        <View className="gap-3" onLayout={reveal}>
+          <Fields {...props} />
+        </View>
+      )}
     </>
   );
 }

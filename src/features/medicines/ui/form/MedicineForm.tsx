@@ -120,7 +120,11 @@ export function MedicineForm({
       <FoodField {...fields} />
       <FrequencyFields {...fields} />
       {!draft.whenNeeded && <TimeFields {...fields} />}
-      <DatesAndSupply {...fields} storedStart={medicine?.startDate} />
+      <DatesAndSupply
+        {...fields}
+        storedStart={medicine?.startDate}
+        onUnfolded={() => scroller.current?.scrollToEnd()}
+      />
       {!pinned && preview}
     </FormPage>
   );

@@ -33,7 +33,7 @@ export function TimeFields({ draft, faults, onChange }: FieldProps): ReactElemen
             <View className="shrink grow basis-[7rem]">
               <TextField
                 label={`Amount ${row + 1}`}
-                placeholder="Like 8 units"
+                placeholder="Optional"
                 autoCorrect={false}
                 autoCapitalize="none"
                 value={amount ?? draft.amount}

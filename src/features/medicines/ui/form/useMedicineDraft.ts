@@ -28,8 +28,8 @@ export function useMedicineDraft(
   const [opened] = useState(fresh);
   const [draft, setDraft] = useState({
     ...opened,
-    ...(kept && changedFields(kept.opened, kept.draft)),
     ...(restart && restartOf(opened, localDay())),
+    ...(kept && changedFields(kept.opened, kept.draft)),
   });
   const [resumed, setResumed] = useState(kept !== undefined);
   const unsaved = !sameData(opened, draft);

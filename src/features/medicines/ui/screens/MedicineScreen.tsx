@@ -40,9 +40,7 @@ function Prescribed({ medicine, today }: { medicine: CurrentMedicine; today: Day
         subtitle={[describeDoses(medicine), describeDates(medicine)].filter(Boolean).join('\n')}
         trailing={state !== 'current' && <Badge label={STATE_LOOKS[state].label} tone="grey" />}
       />
-      {medicine.whenNeeded && state === 'current' && (
-        <WhenNeededRow medicine={medicine} title={medicine.amount || 'One dose'} />
-      )}
+      {medicine.whenNeeded && state === 'current' && <WhenNeededRow medicine={medicine} />}
       <ExtraDoseButton medicine={medicine} day={today} />
     </Panel>
   );
