@@ -241,12 +241,15 @@ describe('a wrong clock', () => {
     expect(await person.dosings(-1, 1)).toEqual(['500 mg', '850 mg', '850 mg']);
   });
 
-  test('a course that was added years ahead starts today, and keeps its length', async () => {
-    clockShows('07:00', YEARS);
-    await person.add({ endDate: addDays(localDay(), 2) });
-    await correctTo('15:00');
-    expect(await person.days(-5, 9)).toEqual([day(1), day(2)]);
-  });
+  test.each([YEARS, -YEARS])(
+    'a course that was added %i days off starts today, and keeps its length',
+    async (error) => {
+      clockShows('07:00', error);
+      await person.add({ endDate: addDays(localDay(), 2) });
+      await correctTo('15:00');
+      expect(await person.days(-5, 9)).toEqual([day(1), day(2)]);
+    },
+  );
 
   test('an edit after the correction wins over the misdated one', async () => {
     const medicine = await person.add();

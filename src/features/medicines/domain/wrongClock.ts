@@ -16,6 +16,8 @@ import type { Change, Dating } from './medicine';
 /** Two phones' clocks may differ by this much without either being wrong. */
 export const ALLOWED_LEAD_MS = 5 * MINUTE_MS;
 export const MOST_DATINGS = 5;
+/** A phone that has lost its time goes back to a year such as 1970 or 2000. */
+const EARLIEST_TRUE_TIME = Date.parse('2020-01-01');
 
 /** Dates the change now. The dates that were picked on the same wrong calendar move with it. */
 function datedNow({ from, dates }: Change, now: number, lastAnswered?: Day): Partial<Change> {
@@ -36,10 +38,17 @@ function datedNow({ from, dates }: Change, now: number, lastAnswered?: Day): Par
   };
 }
 
+/** A medicine of format 1, or of plain fields, may be dated from a start date long ago. */
+function wasAddedUnderResetClock([first]: readonly Change[], now: number): boolean {
+  if (!first || first.firstDay || now < EARLIEST_TRUE_TIME) return false;
+  return Date.parse(first.from) < EARLIEST_TRUE_TIME;
+}
+
 /** Whether `healDates` may have anything to do. */
 export const mayBeMisdated = (history: readonly Change[], now: number): boolean =>
   Date.parse(history.at(-1)?.from ?? '') > now + ALLOWED_LEAD_MS ||
-  history.some(({ misdated }) => misdated);
+  history.some(({ misdated }) => misdated) ||
+  wasAddedUnderResetClock(history, now);
 
 /**
  * A change that lies in the future was made under a clock that ran ahead, or else the clock is
@@ -48,7 +57,9 @@ export const mayBeMisdated = (history: readonly Change[], now: number): boolean 
  * runs on for half the way there, it is right, and the first date is forgotten.
  */
 export function healDates(history: Change[], now: number, lastAnswered?: Day): Change[] {
-  let putBackTo = -Infinity;
+  // Whatever is dated before this was made while the clock was behind.
+  const isReset = wasAddedUnderResetClock(history, now) && !history[0]?.misdated;
+  let putBackTo = isReset ? EARLIEST_TRUE_TIME : -Infinity;
   function heal(change: Change): Change {
     const { from, dates, firstDay, misdated = [] } = change;
     const stillAhead = misdated.filter((dating) => Date.parse(dating.from) > now);
