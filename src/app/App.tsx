@@ -13,6 +13,7 @@ import { SnackbarHost } from '@/shared/ui/snackbar';
 import { ThemeScope } from '@/shared/ui/theme/ThemeScope';
 import { useScheme } from '@/shared/ui/theme/useTheme';
 
+import { AfterRescue } from './AfterRescue';
 import { CrashBoundary } from './CrashBoundary';
 import { DatabaseGate } from './DatabaseGate';
 import { FontGate } from './FontGate';
@@ -36,9 +37,11 @@ export function App(): ReactElement {
                 <CrashBoundary>
                   <DatabaseGate>
                     <Services />
-                    <ProfileGate>
-                      <Navigator />
-                    </ProfileGate>
+                    <AfterRescue>
+                      <ProfileGate>
+                        <Navigator />
+                      </ProfileGate>
+                    </AfterRescue>
                   </DatabaseGate>
                 </CrashBoundary>
                 <SnackbarHost />

@@ -10,20 +10,52 @@ import {
   type Driver,
 } from 'kysely';
 
+import { isDamage } from '@/shared/utils/errors';
+import { createSignal } from '@/shared/utils/signal';
+
+/** Fires with the error when a query runs into a damaged part of the file. */
+export const damageFound = createSignal<unknown>();
+
+export interface TurnTakingDriver extends Driver {
+  /** Waits for its turn, lets `before` close or move the file, and opens it again. */
+  reopen(before: () => Promise<void>): Promise<void>;
+}
+
 /** Hands its one connection out in turn, so no other query can slip into a transaction. */
-function turnTakingDriver(open: () => Promise<SQLiteDatabase>): Driver {
+export function turnTakingDriver(open: () => Promise<SQLiteDatabase>): TurnTakingDriver {
   let sqlite: SQLiteDatabase;
+  let opening: Promise<void> | undefined;
+
+  /** Queries share an attempt. If it fails, the next query makes another. */
+  function whenOpen(before = async (): Promise<void> => undefined): Promise<void> {
+    return (opening ??= before()
+      .then(open)
+      .then(
+        (file) => void (sqlite = file),
+        (error: unknown) => {
+          opening = undefined;
+          throw error;
+        },
+      ));
+  }
+
+  async function run<Row>({ sql, parameters }: CompiledQuery): Promise<{ rows: Row[] }> {
+    const statement = await sqlite.prepareAsync(sql);
+    try {
+      const result = await statement.executeAsync<Row>(parameters as SQLiteBindValue[]);
+      return { rows: await result.getAllAsync() };
+    } finally {
+      // Finalising a failed statement fails too, in words that would hide the cause.
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  }
+
   const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
-      const statement = await sqlite.prepareAsync(sql);
-      try {
-        const result = await statement.executeAsync<Row>(parameters as SQLiteBindValue[]);
-        return { rows: await result.getAllAsync() };
-      } finally {
-        // Finalising a failed statement fails too, in words that would hide the cause.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
-    },
+    executeQuery: <Row>(query: CompiledQuery) =>
+      run<Row>(query).catch((error: unknown) => {
+        if (isDamage(error)) damageFound.emit(error);
+        throw error;
+      }),
     streamQuery() {
       throw new Error('expo-sqlite does not stream');
     },
@@ -31,10 +63,15 @@ function turnTakingDriver(open: () => Promise<SQLiteDatabase>): Driver {
   const inUse = new Mutex();
 
   return {
-    async init() {
-      sqlite = await open();
-    },
+    init: async () => undefined,
+    reopen: (before) =>
+      inUse.runExclusive(async () => {
+        await opening?.catch(() => undefined);
+        opening = undefined;
+        await whenOpen(before);
+      }),
     async acquireConnection() {
+      await whenOpen();
       await inUse.acquire();
       return connection;
     },
@@ -49,9 +86,9 @@ function turnTakingDriver(open: () => Promise<SQLiteDatabase>): Driver {
   };
 }
 
-export function expoSqliteDialect(open: () => Promise<SQLiteDatabase>): Dialect {
+export function expoSqliteDialect(driver: Driver): Dialect {
   return {
-    createDriver: () => turnTakingDriver(open),
+    createDriver: () => driver,
     createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

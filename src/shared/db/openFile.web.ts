@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { Refusal } from '@/shared/utils/errors';
 
+import { completePool } from './browserFiles.web';
 import { LOGBOOK_FILE } from './logbookFile';
 
 // Long enough for the page before a reload to let go.
@@ -30,14 +31,21 @@ function outwaitLastWorker(error: unknown): Promise<never> {
   return new Promise(() => setTimeout(() => location.reload(), WAIT_FOR_LAST_WORKER_MS));
 }
 
-async function open(name: string): Promise<SQLiteDatabase> {
+async function prepareStorage(): Promise<void> {
   if (!window.isSecureContext) {
     throw new Refusal('A browser stores the logbook only on localhost or an https address.');
   }
-  await claimForThisTab(name);
+  await claimForThisTab(LOGBOOK_FILE);
   // Asks the browser not to evict the logbook when the disk runs low.
   void navigator.storage.persist();
-  const file = await openDatabaseAsync(name).catch(outwaitLastWorker);
+  await completePool();
+}
+
+let prepared: Promise<void> | undefined;
+
+async function open(): Promise<SQLiteDatabase> {
+  await (prepared ??= prepareStorage());
+  const file = await openDatabaseAsync(LOGBOOK_FILE).catch(outwaitLastWorker);
   sessionStorage.removeItem(HAS_WAITED);
   return file;
 }
@@ -45,7 +53,12 @@ async function open(name: string): Promise<SQLiteDatabase> {
 let attempt: Promise<SQLiteDatabase> | undefined;
 
 /** A page has one attempt, since expo-sqlite's worker cannot open the file after failing to. */
-export const openLogbookFile = (): Promise<SQLiteDatabase> => (attempt ??= open(LOGBOOK_FILE));
+export const openLogbookFile = (): Promise<SQLiteDatabase> => (attempt ??= open());
+
+export async function closeLogbookFile(): Promise<void> {
+  await (await attempt)?.closeAsync();
+  attempt = undefined;
+}
 
 /** Comes before another attempt. */
 export const forgetFailedOpening = (): void => location.reload();

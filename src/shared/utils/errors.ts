@@ -1,12 +1,22 @@
 /** A refusal whose message was written for the person. */
 export class Refusal extends Error {}
 
+const detailOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);
+
+export const isStorageFault = (error: unknown): boolean =>
+  /disk is full|disk I\/O|quota|no space/i.test(detailOf(error));
+
+/** SQLite's words for a file that it cannot make sense of. */
+export const isDamage = (error: unknown): boolean =>
+  /disk image is malformed|malformed database schema|is not a database/.test(detailOf(error));
+
 /** Words any failure for the screen. */
 export function explainError(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  const detail = error instanceof Error ? error.message : String(error);
-  if (/disk is full|disk I\/O|quota|no space/i.test(detail)) {
+  if (isStorageFault(error)) {
     return 'The phone’s storage is full or cannot be written to. Free some space and try again.';
   }
-  return `Something went wrong. Please try again. (${detail})`;
+  if (isDamage(error)) return 'Part of the file that holds your logbook can no longer be read.';
+  return `Something went wrong. Please try again. (${detailOf(error)})`;
 }

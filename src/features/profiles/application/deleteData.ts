@@ -1,4 +1,5 @@
 import { commit } from '@/shared/db/commit';
+import { eraseDamagedFile } from '@/shared/db/damagedFile';
 import type { Db } from '@/shared/db/tables';
 import { isLive, markDeleted } from '@/shared/records/record';
 import { createSignal } from '@/shared/utils/signal';
@@ -19,14 +20,20 @@ export const eraseUnusedPins = (db: Db): Promise<void> =>
     }
   });
 
+/** Deleted data lingers in these three places. */
+async function eraseTraces(db: Db): Promise<void> {
+  await eraseUnusedPins(db);
+  await emptyWriteAheadLog(db);
+  await eraseDamagedFile();
+}
+
 /** Its readings, medicines and doses go with it, and reminders follow the commit. */
 export async function deleteProfile(db: Db, id: string): Promise<void> {
   await commit(db, async (trx) => {
     const profile = (await profileTable.find(trx, [id])).get(id);
     if (isLive(profile)) await profileTable.put(trx, [markDeleted(profile)]);
   });
-  await eraseUnusedPins(db);
-  await emptyWriteAheadLog(db);
+  await eraseTraces(db);
 }
 
 /**
@@ -36,6 +43,5 @@ export async function deleteProfile(db: Db, id: string): Promise<void> {
 export async function deleteAllData(db: Db): Promise<void> {
   await commit(db, emptyEveryTable);
   dataWiped.emit();
-  await eraseUnusedPins(db);
-  await emptyWriteAheadLog(db);
+  await eraseTraces(db);
 }

@@ -1,0 +1,13 @@
+import { localState } from '@/shared/db/localState';
+import type { RecordKind } from '@/shared/records/record';
+
+export interface Rescue {
+  saved: Record<RecordKind, number>;
+  /** False if any record could not be read. */
+  whole: boolean;
+  /** The names given to profiles that were lost while some of their records were not. */
+  renamed: string[];
+}
+
+/** Kept until someone has been told. */
+export const lastRescue = localState<Rescue>('rescue');
