@@ -14,19 +14,19 @@ import type { ChosenFile, FinishedImport } from './importMemory';
 import { daysSpanned } from './planImport';
 import type { Preview } from './previewImport';
 
-/** Saves all that a preview shows, or none of it. */
+/** Saves all that a preview shows, or none of it. Gives the id of the import. */
 export async function importReadings(
   db: Db,
   profileId: string,
   { name: fileName, layout, remembered }: ChosenFile,
   { columns, questions, findings }: Preview,
   onProgress?: OnProgress,
-): Promise<void> {
+): Promise<string | undefined> {
   const { toAdd = [], toReplace: replaced = [] } = findings ?? {};
   const days = daysSpanned(toAdd);
-  if (!days) return;
+  if (!days) return undefined;
   const source = { source: 'import', sourceId: `${layout}/${newId()}` } as const;
-  await commit(db, async (trx) => {
+  return commit(db, async (trx) => {
     let count = 0;
     for (const batch of batchesOf(toAdd)) {
       const readings = batch.map(({ id, entry }) => ({ ...entry, ...source, id }));
@@ -39,6 +39,7 @@ export async function importReadings(
     await lastImport.write(trx, finished, profileId);
     const answers = { ...remembered, ...answersToRemember([...columns, ...questions]) };
     await answersFor(layout).write(trx, answers, profileId);
+    return finished.id;
   });
 }
 

@@ -46,7 +46,7 @@ export async function previewImport(
       : tableRowReader(tableOf(sheet, roles, ask));
     const [tally, add] = startTally(readRow, identifier(profile.id), !own);
     for (const [at, rows] of batchesOf(sheet.rows).entries()) {
-      if (at > 0) await letScreenDraw();
+      await letScreenDraw();
       onProgress?.(at * BATCH_SIZE, sheet.rows.length);
       rows.forEach(add);
     }

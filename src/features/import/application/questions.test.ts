@@ -31,6 +31,13 @@ describe('a column', () => {
     },
   );
 
+  test('that names a measure is not left out for cells that cannot be read', async () => {
+    const { findings } = await previewOf('Date,BP\n2026-03-04,132/84/70');
+    expect(findings.unreadable).toEqual([
+      { line: 2, cause: 'Blood pressure “132/84/70”. It is not a number' },
+    ]);
+  });
+
   test('keeps what its heading says about when, once it is named', async () => {
     const text = 'Date,Morning sugar,Evening,Night\n2026-03-04,104,151,133';
     expect(await readingsIn(text, { Evening: SUGAR, Night: SUGAR })).toEqual([

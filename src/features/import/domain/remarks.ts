@@ -48,15 +48,10 @@ function remarksOf(words: readonly Word[]): Remarks | Skipped {
     one.context
       ? one.context === context || 'hoursAfter' in when
       : !one.roughTime && (!one.meal || one.meal === meal);
-  const kept = words.flatMap((word) =>
-    word.text && !(word.when && isHeld(word.when)) ? word.text : [],
-  );
-  const sentences = kept.filter((text) => characterCount(text) > MAX_TAG_LENGTH);
-  return {
-    when,
-    note: sentences.join('\n'),
-    tags: tidyTags(kept.filter((text) => !sentences.includes(text))),
-  };
+  const kept = words.flatMap(({ text, when: one }) => (text && !(one && isHeld(one)) ? text : []));
+  const isSentence = (text: string): boolean => characterCount(text) > MAX_TAG_LENGTH;
+  const tags = tidyTags(kept.filter((text) => !isSentence(text)));
+  return { when, tags, note: kept.filter(isSentence).join('\n') };
 }
 
 type RemarksReader = (row: Row, inPlaceOfTime: string) => Remarks | Skipped;
@@ -124,9 +119,8 @@ export function remarksReader(table: Table, series: Series, all: Series[]): Rema
   });
 
   return (row, inPlaceOfTime) => {
-    const remarks = remarksIn(
-      [inPlaceOfTime, ...wordColumns.map((at) => cellOf(row, at))].join('\0'),
-    );
+    const cells = [inPlaceOfTime, ...wordColumns.map((at) => cellOf(row, at))];
+    const remarks = remarksIn(cells.join('\0'));
     const notes = noted.map((at) => cellOf(row, at)).filter((note) => !isBlank(note));
     if (notes.length === 0 || 'skipped' in remarks) return remarks;
     const note = [...notes, remarks.note].join('\n').replace(/\r\n?/g, '\n').trim();

@@ -17,6 +17,7 @@ const isWhen: Test = (cell) => saysWhen(readWhen(cell)) || namesOtherRecord(cell
 const isKind: Test = (cell) =>
   readHeading(cell).measure ?? (readHeading(cell).notKept || namesOtherRecord(cell));
 const isClock: Test = (cell) => !readNumberCell(cell) && readTimeCell(cell);
+const isDatePart: Test = (cell) => /^(\d\d?|\d{4})$/.test(cell) || someDayIn(`1 ${cell}`);
 
 function fits(measure: Measure, cell: string): boolean {
   const { amount = 0, second } = readNumberCell(cell) ?? {};
@@ -27,10 +28,7 @@ function fits(measure: Measure, cell: string): boolean {
 /** What a column can hold apart from a measure, and the cells for which that is worth offering. */
 const ROLES = {
   value: ['Whatever kind the row names', readNumberCell],
-  date: [
-    'Date',
-    (cell) => someDayIn(cell) ?? someDayIn(`1 ${cell}`) ?? /^(\d\d?|\d{4})$/.test(cell),
-  ],
+  date: ['Date', (cell) => someDayIn(cell) ?? isDatePart(cell)],
   time: ['Time', (cell) => readTimeCell(cell) ?? isTimePart(cell)],
   when: ['When it was taken, such as fasting', (cell) => isWords(cell) || /^\d$/.test(cell)],
   note: ['Note', () => true],
@@ -53,8 +51,7 @@ function roleOfNumbers({ heading, samples }: Column): Role | undefined {
   if (measure || namesAnyMeasure || !when || !plainWords(heading)) return measure?.id;
   // "Fasting", "Result" and "mg/dL" are how people head sugar. "Evening" could be anything.
   const isSugar = units.length > 0 ? /\/d?L$/.test(units.join()) : when.context || !saysWhen(when);
-  const isOther =
-    /\btime\b/i.test(heading.replace(/bed time/i, '')) || /\d ?\//.test(samples.join());
+  const isOther = /\btime\b/i.test(heading.replace(/bed time/i, '')) || /\d ?\//.test(`${samples}`);
   return isSugar && !isOther ? SUGAR : undefined;
 }
 
@@ -98,10 +95,9 @@ function proposeRole(column: Column): Role | undefined {
   const lasts = HEADINGS.duration.occurIn(plainWords(heading.replace(/\(.*\)/, '')));
   const titledTime = namesTime && samples.some(measure || saysWhen(when) ? isClock : readTimeCell);
   if (titledTime || samples.every(isClock)) return lasts ? undefined : 'time';
-  return samples.some(readNumberCell) ||
-    (measure && samples.every((cell) => /^(hi|lo)$/i.test(cell)))
-    ? roleOfNumbers(column)
-    : roleOfWords(column);
+  const holdsValue: Test = (cell) =>
+    readNumberCell(cell) ?? (measure && /^(\d|hi$|lo$)/i.test(cell));
+  return samples.some(holdsValue) ? roleOfNumbers(column) : roleOfWords(column);
 }
 
 /** A column's heading, with its place where the heading alone would not tell it from another. */
@@ -114,10 +110,8 @@ export function nameOfColumn(columns: readonly Column[], at: number): string {
 /** For each column, what it holds. An empty column has no question. */
 export function columnQuestions({ columns }: Sheet): (Question<Role> | undefined)[] {
   const roles = columns.map((column) => column.samples[0] && proposeRole(column));
-  const hasKinds = columns.some(
-    ({ heading }, at) =>
-      HEADINGS.kind.match(plainWords(heading)) && (roles[at] ?? 'kind') === 'kind',
-  );
+  const mayBeKinds = columns.filter((_, at) => (roles[at] ?? 'kind') === 'kind');
+  const hasKinds = mayBeKinds.some(({ heading }) => HEADINGS.kind.match(plainWords(heading)));
   return columns.map(({ heading, samples }, at) => {
     if (samples.length === 0) return undefined;
     // Beside a column of kinds, "Value" may be the value of anything.

@@ -13,18 +13,25 @@ export interface Tally {
   unreadable: { line: number; cause: string }[];
 }
 
+/** What a reading says, first without its context, note and tags and then with them. */
+function statementsOf({ entry }: Found): [bare: string, full: string] {
+  const { type, takenAt, values, context, meal, hoursAfter, note, tags } = entry;
+  const bare = `${takenAt} ${type} ${Object.values(values).join()}`;
+  const hasMore = context ?? (note || tags[0]);
+  return [bare, hasMore ? `${bare} ${context} ${meal} ${hoursAfter} ${note} ${tags.join()}` : bare];
+}
+
 /** Returns a test for a reading that says nothing which an earlier row has not said. */
 function repeatSpotter(): (found: Found) => boolean {
-  const lines = new Map<string, number>();
-  return ({ line, usualClock, entry }) => {
-    const { type, takenAt, values, context, meal, hoursAfter, note, tags } = entry;
-    if (usualClock) return false;
-    const bare = `${takenAt} ${type} ${Object.values(values).join()}`;
-    const hasMore = context !== undefined || Boolean(note) || tags.length > 0;
-    const full = hasMore ? `${bare} ${context} ${meal} ${hoursAfter} ${note} ${tags.join()}` : bare;
-    const earlier = lines.get(full) ?? line;
-    if (earlier === line) lines.set(bare, line).set(full, line);
-    return earlier !== line;
+  const [latest, lines] = [new Map<string, Found>(), new Map<string, number>()];
+  return (found) => {
+    if (found.usualClock) return false;
+    const before = latest.get(found.entry.takenAt);
+    latest.set(found.entry.takenAt, found);
+    // Most moments come once, and then there is nothing to compare.
+    if (!before) return false;
+    for (const said of statementsOf(before)) if (!lines.has(said)) lines.set(said, before.line);
+    return (lines.get(statementsOf(found)[1]) ?? found.line) !== found.line;
   };
 }
 

@@ -109,9 +109,9 @@ export function readTimeCell(cell: string): TimeOfDay | undefined {
 
 /** Without an offset, the time is on the phone's clock. */
 export function instantOf(day: Day, { sinceMidnightMs, offset }: TimeOfDay): number {
-  const wall = Date.parse(day) + sinceMidnightMs;
-  if (offset !== undefined) return wall - offset * MINUTE_MS;
-  const clock = new Date(wall).toISOString().slice(11, 16);
+  if (offset !== undefined) return Date.parse(day) + sinceMidnightMs - offset * MINUTE_MS;
+  const parts = [sinceMidnightMs / HOUR_MS, (sinceMidnightMs / MINUTE_MS) % 60].map(Math.floor);
+  const clock = parts.map((part) => String(part).padStart(2, '0')).join(':');
   return localInstant(day, clock) + (sinceMidnightMs % MINUTE_MS);
 }
 

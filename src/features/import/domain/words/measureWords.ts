@@ -55,7 +55,7 @@ export const NOT_SUGAR = phrases(`
 export const NOT_KEPT = phrases(`
   urin*, intake, tsp, spoon*, tablet*, tabs, serving*, portion*, exchange*, broteinheit*, serial*,
   seriennummer, id, index, transmitter, record type, aufzeichnungstyp, temporary, midlertidig,
-  temperat*, activity, duration, *dauer, durée, *varighed, bmi, map, non, pulse pressure, target*, goal, ziel*, cible, objectif,
+  temperat*, activity, duration, *dauer, durée, *varighed, bmi, map, non hdl, pulse pressure, target*, goal, ziel*, cible, objectif,
   objetivo, цель, целев*, range, limit, threshold, average, avg, median, durchschnitt*, mittelwert,
   moyenne, promedio, средн*, औसत, 平均, max, minimum, maximum, lowest, highest, deviation, rate,
   trend, delta, diff*, sensitivity, ratio, predict*, estimat*`);

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { READING_TYPES, type ReadingEntry } from '@/features/readings/domain/reading';
 import { KINDS } from '@/features/readings/domain/kinds';
 import { describeValue, detailsOf } from '@/features/readings/domain/wording';
 import { CategoryChip } from '@/features/readings/ui/components/CategoryChip';
+import { useClock } from '@/shared/hooks/useClock';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Notice } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
@@ -93,8 +94,9 @@ function EntryRow({ entry }: { entry: ReadingEntry }): ReactElement {
   );
 }
 
-/** What a file adds, and what it does not. */
-export function FindingsPanels(props: Props): ReactElement {
+/** What a file adds, and what it does not. Counting takes too long to repeat as progress is drawn. */
+export const FindingsPanels = memo(function FindingsPanels(props: Props): ReactElement {
+  useClock();
   const { toAdd, unreadable } = props.findings;
   return (
     <>
@@ -115,4 +117,4 @@ export function FindingsPanels(props: Props): ReactElement {
       </ListPanel>
     </>
   );
-}
+});

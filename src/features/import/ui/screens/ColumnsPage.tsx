@@ -16,7 +16,7 @@ export interface StepProps {
   answering: Answering;
   onAnswer: (answers: Answers) => void;
   onBack: () => void;
-  onDone: () => void;
+  onDone: (importId?: string) => void;
 }
 
 export function ColumnsPage(props: StepProps): ReactElement {
@@ -25,7 +25,9 @@ export function ColumnsPage(props: StepProps): ReactElement {
   const columns = questions.flatMap((one) => (one ? withAnswer(one, answering) : []));
   const unknown = columns.filter(({ needsPerson }) => needsPerson);
   const open = unknown.filter(({ answer }) => !answer);
-  const empty = file.sheet.columns.filter(({ heading }, at) => heading && !questions[at]);
+  const empty = file.sheet.columns
+    .flatMap((one, at) => (!questions[at] && one.heading) || [])
+    .join('; ');
   const missing = open.length === 0 && missingRole(columns.map(({ answer }) => answer));
   const row = (column: Asked): ReactElement => (
     <AnswerRow key={column.id} showsHint question={column} onAnswer={onAnswer} />
@@ -53,15 +55,9 @@ export function ColumnsPage(props: StepProps): ReactElement {
         </Panel>
       )}
       <Panel title={file.name}>
-        <ThemedText size="detail" colour="soft">
-          Under each column is how the app will read it. Tap a column to change that.
-        </ThemedText>
+        <ThemedText size="detail">Tap a column to change how it is read.</ThemedText>
         {columns.filter(({ needsPerson }) => !needsPerson).map(row)}
-        {empty.length > 0 && (
-          <ThemedText size="detail" colour="soft">
-            {`These columns are empty: ${empty.map(({ heading }) => heading).join('; ')}.`}
-          </ThemedText>
-        )}
+        {empty !== '' && <ThemedText size="detail">{`Empty columns: ${empty}.`}</ThemedText>}
       </Panel>
     </Page>
   );

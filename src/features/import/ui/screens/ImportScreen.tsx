@@ -20,7 +20,7 @@ import { ownColumns } from '../../domain/ownRows';
 import type { Answering, Answers } from '../../domain/questions';
 import { refuseOtherFormats } from '../../domain/sheet';
 import { LastImportPanel } from '../components/LastImportPanel';
-import { ColumnsPage } from './ColumnsPage';
+import { ColumnsPage, type StepProps } from './ColumnsPage';
 import { ReviewPage } from './ReviewPage';
 
 const SOURCES = [
@@ -43,22 +43,16 @@ function Introduction(): ReactElement {
 }
 
 /** First the columns, then the readings. The app's own export starts at the readings. */
-function Steps({
-  file,
-  onLeave,
-}: {
-  file: ChosenFile;
-  onLeave: (imported?: true) => void;
-}): ReactElement {
+function Steps({ file, onDone }: Pick<StepProps, 'file' | 'onDone'>): ReactElement {
   const [isOwn] = useState(() => ownColumns(file.sheet) !== undefined);
   const [confirmed, setConfirmed] = useState(isOwn);
   const [answering, setAnswering] = useState<Answering>({ given: {}, remembered: file.remembered });
   const onAnswer = (answers: Answers): void =>
     setAnswering((old) => ({ ...old, given: { ...old.given, ...answers } }));
-  const onBack = (): void => (confirmed && !isOwn ? setConfirmed(false) : onLeave());
+  const onBack = (): void => (confirmed && !isOwn ? setConfirmed(false) : onDone());
   useAndroidBack(onBack);
   const step = { file, answering, onAnswer, onBack };
-  if (confirmed) return <ReviewPage {...step} onDone={() => onLeave(true)} />;
+  if (confirmed) return <ReviewPage {...step} onDone={onDone} />;
   return <ColumnsPage {...step} onDone={() => setConfirmed(true)} />;
 }
 
@@ -68,21 +62,20 @@ export function ImportScreen(): ReactElement {
   const profile = useOpenProfile();
   const progress = useProgress();
   const [file, setFile] = useState<ChosenFile>();
-  const [justImported, setJustImported] = useState(false);
-  const last = useProfileQuery(
-    ['lastImport'],
-    async () => (await lastImport.read(db, profile.id)) ?? null,
-  );
+  const [importedId, setImportedId] = useState<string>();
+  const last = useProfileQuery(['lastImport'], async () => [await lastImport.read(db, profile.id)]);
+  // Straight after an import, the one before it must not show while this loads.
+  const finished = last.data?.find((one) => !importedId || one?.id === importedId);
   const choosing = useAction(async () => {
     const chosen = await chooseTextFile(refuseOtherFormats);
     if (chosen) setFile(await openFile(db, profile.id, chosen, progress.begin('Reading the file')));
   });
 
-  function leave(imported?: true): void {
-    if (imported) setJustImported(true);
+  function leave(id?: string): void {
+    if (id) setImportedId(id);
     setFile(undefined);
   }
-  if (file) return <Steps file={file} onLeave={leave} />;
+  if (file) return <Steps file={file} onDone={leave} />;
 
   const footer = (
     <>
@@ -98,9 +91,7 @@ export function ImportScreen(): ReactElement {
   );
   return (
     <Page title="Import" onBack={navigation.goBack} footer={footer}>
-      {last.data && !last.isFetching && (
-        <LastImportPanel finished={last.data} justNow={justImported} />
-      )}
+      {finished && <LastImportPanel finished={finished} justNow={finished.id === importedId} />}
       <Introduction />
     </Page>
   );

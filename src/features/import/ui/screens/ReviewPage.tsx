@@ -20,14 +20,14 @@ import type { StepProps } from './ColumnsPage';
 export function ReviewPage({ file, answering, onAnswer, onBack, onDone }: StepProps): ReactElement {
   const db = useDb();
   const profile = useOpenProfile();
-  const { preview, progress: reading, problem } = usePreview(file.sheet, answering);
+  const { preview, rowsRead, problem } = usePreview(file.sheet, answering);
   const progress = useProgress();
   const saving = useAction(async () => {
-    if (!preview) return;
-    await importReadings(db, profile.id, file, preview, progress.begin('Saving readings'));
-    onDone();
+    const onProgress = progress.begin('Saving readings');
+    if (preview) onDone(await importReadings(db, profile.id, file, preview, onProgress));
   });
 
+  const [reading, total] = [rowsRead !== undefined, file.sheet.rows.length];
   const findings = preview?.findings;
   // An answer shows at once, while the file is being read again.
   const questions = preview?.questions.map((one) => withAnswer(one, answering)) ?? [];
@@ -36,12 +36,12 @@ export function ReviewPage({ file, answering, onAnswer, onBack, onDone }: StepPr
   const footer = (
     <>
       <Problem text={saving.problem ?? problem} />
-      {reading && <ProgressLine label="Reading the file" {...reading} />}
+      {reading && <ProgressLine label="Reading the file" done={rowsRead ?? 0} total={total} />}
       {saving.busy && progress.line}
       <ActionButton
         label="Import"
         busy={saving.busy}
-        disabled={!findings?.toAdd.length || reading !== undefined}
+        disabled={!findings?.toAdd.length || reading}
         onPress={saving.run}
       />
     </>
