@@ -1,7 +1,7 @@
 import { randomReadings } from '@test/logbooks';
 
 import { checkAccess } from './support/access';
-import { closeBeforeEachWrite } from './support/interrupt';
+import { closeAtEachWrite } from './support/interrupt';
 import { logReading } from './support/readings';
 import { openWith, readDatabase } from './support/seed';
 import { signIn, test, upToDate } from './support/sync';
@@ -42,7 +42,7 @@ test('closing the page during a sync loses nothing on the phone or in the cloud'
   await openWith(page, { readings: randomReadings({ count: EACH, seed: 100 }) }, '/sync');
   await signIn(page);
 
-  const last = await closeBeforeEachWrite(page, {
+  const last = await closeAtEachWrite(page, {
     path: '/sync',
     async prepare(phone, round) {
       if (round > 0) await catchUp(phone);

@@ -4,7 +4,7 @@ import { addDays } from '@/shared/utils/days';
 
 import { chooseBackup } from './support/backups';
 import { chooseCsv } from './support/files';
-import { closeBeforeEachWrite } from './support/interrupt';
+import { closeAtEachWrite } from './support/interrupt';
 import { fillReading } from './support/readings';
 import { openWith } from './support/seed';
 import { button, expect, shown, test } from './support/test';
@@ -19,7 +19,7 @@ test('closing the page during Save leaves the reading or its draft, and saves no
 }) => {
   const saved = [];
   await openWith(page);
-  await closeBeforeEachWrite(page, {
+  await closeAtEachWrite(page, {
     path: '/',
     async prepare(phone, round) {
       await fillReading(phone, { numbers: { 'Blood sugar': 100 + round } });
@@ -44,7 +44,7 @@ test('closing the page during Save leaves the reading or its draft, and saves no
 test('closing the page during a restore leaves the old logbook or the new one, whole', async ({
   page,
 }) => {
-  const logbooks = [1, 2].map((seed) => randomReadings({ count: ROWS, seed }));
+  const logbooks = [100, ROWS].map((count) => randomReadings({ count, seed: count }));
   const idsOf = (readings) =>
     readings
       .map(({ id }) => id)
@@ -52,7 +52,7 @@ test('closing the page during a restore leaves the old logbook or the new one, w
       .join();
   let current = 0;
   await openWith(page, { readings: logbooks[current] }, '/backup');
-  await closeBeforeEachWrite(page, {
+  await closeAtEachWrite(page, {
     path: '/backup',
     async prepare(phone) {
       const readings = logbooks[1 - current];
@@ -74,7 +74,7 @@ test('closing the page during a restore leaves the old logbook or the new one, w
 test('closing the page during an import adds all of the file or none of it', async ({ page }) => {
   let stored = 0;
   await openWith(page, {}, '/import');
-  await closeBeforeEachWrite(page, {
+  await closeAtEachWrite(page, {
     path: '/import',
     async prepare(phone, round) {
       const rows = Array.from(

@@ -6,18 +6,20 @@ export function watchActivity() {
     requests: new Set(),
     timers: new Set(),
     quietFrames: 0,
-    /** Is shown each request to the database, and can keep it from being sent. */
-    lets: (_request) => true,
+    /** Is shown each request to the database, and can hold it back to send later. */
+    lets: (_request, _send) => true,
   });
   const stir = () => (activity.quietFrames = 0);
 
   const answered = ({ data }) => (activity.requests.delete(data.id), stir());
   const { postMessage } = Worker.prototype;
   Worker.prototype.postMessage = function (request) {
-    if (!activity.lets(request)) return;
-    activity.requests.add(request.id);
-    this.addEventListener('message', answered);
-    postMessage.call(this, request);
+    const send = () => {
+      activity.requests.add(request.id);
+      this.addEventListener('message', answered);
+      postMessage.call(this, request);
+    };
+    if (activity.lets(request, send)) send();
   };
 
   const { setTimeout, clearTimeout } = window;

@@ -2,13 +2,17 @@ import { atRest } from './activity';
 import { readDatabase } from './seed';
 import { expect } from './test';
 
-/** Runs in the page. The database gets so many more writes, and then nothing at all. */
+/** Runs in the page. The database gets so many more writes; the next is held, and all else dropped. */
 function allowWrites(count: number) {
   const { activity } = window;
-  activity.lets = ({ data: { source = '' } }) => {
-    const writes = /^\s*(insert|replace|update|delete|commit)\b/i.test(source);
-    if (writes && count-- === 0) activity.cut = true;
-    return !activity.cut;
+  let statement = '';
+  activity.lets = ({ type, data }, send) => {
+    if (activity.sendHeld) return false;
+    statement = data.source ?? statement;
+    const executes = type === 'run' || type === 'exec';
+    const writes = executes && /^\s*(insert|replace|update|delete|commit)\b/i.test(statement);
+    if (writes && count-- === 0) activity.sendHeld = send;
+    return !activity.sendHeld;
   };
 }
 
@@ -22,14 +26,14 @@ async function expectSound(query) {
 }
 
 /**
- * Repeats some work, closing the page before its first write to the database, then before its
+ * Repeats some work, closing the page just as its first write to the database starts, then its
  * second, and so on, until a round gets as far as its confirmation. So every point at which the
  * work can be cut short is tried, however fast the machine is.
  *
  * `prepare` gets the app open at `path`, and gives the function that starts the work. `check` gets
  * what is stored once the app has been opened again, and says whether the work had finished.
  */
-export async function closeBeforeEachWrite(page, work) {
+export async function closeAtEachWrite(page, work) {
   const { path, prepare, confirmation, whileClosed = () => {}, check } = work;
   const outcomes = [];
   for (let round = 0, cut = true; cut; round++) {
@@ -37,7 +41,7 @@ export async function closeBeforeEachWrite(page, work) {
     await atRest(page);
     await page.evaluate(allowWrites, round);
     await start();
-    const isCut = () => page.evaluate(() => window.activity.cut === true);
+    const isCut = () => page.evaluate(() => window.activity.sendHeld !== undefined);
     await expect
       .poll(async () => (await isCut()) || confirmation(page).isVisible(), {
         intervals: [50],
@@ -48,6 +52,7 @@ export async function closeBeforeEachWrite(page, work) {
     // A confirmation that was given too early has time to show.
     if (cut) await atRest(page);
     const confirmed = await confirmation(page).isVisible();
+    await page.evaluate(() => window.activity.sendHeld?.());
     await page.close();
     whileClosed();
 
@@ -60,7 +65,7 @@ export async function closeBeforeEachWrite(page, work) {
     if (confirmed) expect(finished, 'confirmed work is stored').toBe(true);
     outcomes.push(finished);
   }
-  // The first round lets nothing be written, so it takes a second to show that writes are undone.
+  // The first round may close before anything is written. The second must have a write to undo.
   expect(outcomes.slice(0, 2), 'some rounds were cut short').toEqual([false, false]);
   expect(outcomes.at(-1), 'some rounds finished').toBe(true);
   return page;
