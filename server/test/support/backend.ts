@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -9,6 +10,7 @@ import { Client } from 'pg';
 
 import { FORMAT } from '@/features/records/domain/kinds';
 
+import { embeddedPool } from '../../src/db/embeddedPool';
 import { CLIENT_ID, startProvider } from './provider';
 
 async function administer(statement: string) {
@@ -17,10 +19,25 @@ async function administer(statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
+// Installing the dependencies, and so any other PGlite, removes it.
+const BLANK_FOLDER = 'node_modules/.cache/blank-pglite';
+
+/** PGlite takes seconds to set up a folder, so tests start from copies of one. */
+async function blankFolder() {
+  if (existsSync(BLANK_FOLDER)) return BLANK_FOLDER;
+  mkdirSync(path.dirname(BLANK_FOLDER), { recursive: true });
+  const folder = mkdtempSync(BLANK_FOLDER);
+  await (await embeddedPool(folder)).end();
+  // Another process may have finished first.
+  await rename(folder, BLANK_FOLDER).catch(() => rmSync(folder, { recursive: true }));
+  return BLANK_FOLDER;
+}
+
 /** An empty PGlite folder, or with TEST_DATABASE_URL an empty database on that PostgreSQL. */
 export async function freshStorage() {
   if (!process.env.TEST_DATABASE_URL) {
     const folder = mkdtempSync(path.join(tmpdir(), 'logbook-server-'));
+    cpSync(await blankFolder(), folder, { recursive: true });
     return {
       settings: { DATA_DIR: folder, DATABASE_URL: '' },
       remove: async () => rmSync(folder, { recursive: true }),
@@ -36,9 +53,12 @@ export async function freshStorage() {
   };
 }
 
+// A test ends before optimising PGlite's WebAssembly would pay.
+const QUICK_START = ['--liftoff-only'];
+
 /** The real server, as a process of its own on a free loopback port. */
-export async function startProcess(settings) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+export async function startProcess(settings, nodeFlags = QUICK_START) {
+  const child = spawn(process.execPath, [...nodeFlags, '--import', 'tsx', 'server/src/main.ts'], {
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
   });
   const closed = once(child, 'close');
@@ -57,7 +77,11 @@ export async function startProcess(settings) {
 }
 
 /** A provider and the server. On PostgreSQL there are two processes, which take requests in turn. */
-export async function startBackend({ settings: extra = {}, storage: given = undefined } = {}) {
+export async function startBackend({
+  settings: extra = {},
+  storage: given = undefined,
+  nodeFlags = undefined,
+} = {}) {
   const provider = await startProvider();
   const storage = given ?? (await freshStorage());
   const settings = {
@@ -69,7 +93,9 @@ export async function startBackend({ settings: extra = {}, storage: given = unde
   };
   const startAll = () =>
     Promise.all(
-      Array.from({ length: settings.DATABASE_URL ? 2 : 1 }, () => startProcess(settings)),
+      Array.from({ length: settings.DATABASE_URL ? 2 : 1 }, () =>
+        startProcess(settings, nodeFlags),
+      ),
     );
   let servers = await startAll().catch((error) => {
     provider.close();
