@@ -8,6 +8,7 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 180_000,
   setupFilesAfterEnv: ['./test/setup.ts'],
+  transform: { '\\.[jt]sx?$': './test/transform.js' },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
