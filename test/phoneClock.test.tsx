@@ -26,19 +26,16 @@ jest.mock('@/features/health/infrastructure/phoneHealth', () => ({ phoneHealth: 
 
 // These tests change the system behind the app's back, and `Date` stays in UTC throughout.
 const NOW = '2026-06-10T12:00:00.000Z';
-const PATIENCE = { timeout: 30_000 };
 let logbook, stopPlanning;
 
 const nextReminder = () =>
   [...notifications.waiting.values()].sort((a, b) => a.trigger.date - b.trigger.date)[0];
 const expectNextReminder = (at, body) =>
-  waitFor(
-    () =>
-      expect(nextReminder()).toMatchObject({
-        trigger: { date: Date.parse(at) },
-        content: { body },
-      }),
-    PATIENCE,
+  waitFor(() =>
+    expect(nextReminder()).toMatchObject({
+      trigger: { date: Date.parse(at) },
+      content: { body },
+    }),
   );
 const returnToApp = () =>
   act(async () => {
@@ -85,7 +82,7 @@ test('after a flight, a reading gets the new offset, and earlier ones keep their
     </Navigator>,
     logbook,
   );
-  await screen.findByText('Today, 12:00', {}, PATIENCE);
+  await screen.findByText('Today, 12:00');
   phone.timeZone = 'Asia/Kolkata';
   await returnToApp();
   screen.getByText('Today, 17:30');
@@ -106,10 +103,10 @@ test('after a flight, a reading gets the new offset, and earlier ones keep their
 
 test('a screen that stays open notices a new zone and style by itself', async () => {
   renderScreen(<MedicinesScreen />, logbook);
-  await screen.findByText('500 mg · 20:00', {}, PATIENCE);
+  await screen.findByText('500 mg · 20:00');
   // It is 22:00 there.
   Object.assign(phone, { timeZone: 'Pacific/Port_Moresby', uses24hourClock: false });
-  await screen.findByText('500 mg · 8:00\u00a0pm · Missed', {}, PATIENCE);
+  await screen.findByText('500 mg · 8:00\u00a0pm · Missed');
   await expectNextReminder('2026-06-11T20:00+10:00', 'Test: due at 8:00\u00a0pm');
 });
 

@@ -48,8 +48,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-const PATIENCE = { timeout: 30_000 };
-
 /** Compiles the classes for this platform, as Metro does. */
 function loadStyles() {
   const css = execFileSync(
@@ -68,25 +66,22 @@ const styles = () => hosts().map(({ props }) => StyleSheet.flatten(props.style) 
 const wordsIn = (node) => (node.children ?? []).filter((child) => typeof child === 'string');
 const words = () => hosts().flatMap(wordsIn).join(' ');
 const labelled = (label) => hosts().filter(({ props }) => props.accessibilityLabel === label);
-const shown = (text) => waitFor(() => expect(words()).toContain(text), PATIENCE);
+const shown = (text) => waitFor(() => expect(words()).toContain(text));
 
 async function press(name) {
-  await waitFor(() => expect(labelled(name)).not.toHaveLength(0), PATIENCE);
+  await waitFor(() => expect(labelled(name)).not.toHaveLength(0));
   await act(async () => fireEvent.press(screen.getByLabelText(name)));
 }
 
 async function type(label, text) {
   const field = () => screen.queryAllByLabelText(label).find((node) => node.type === 'TextInput');
-  await waitFor(() => expect(field()).toBeDefined(), PATIENCE);
+  await waitFor(() => expect(field()).toBeDefined());
   fireEvent.changeText(field(), text);
 }
 
 async function settle() {
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0), PATIENCE);
-  await waitFor(
-    () => expect(hosts().map(({ type }) => type)).not.toContain('ActivityIndicator'),
-    PATIENCE,
-  );
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitFor(() => expect(hosts().map(({ type }) => type)).not.toContain('ActivityIndicator'));
 }
 
 /** A chart is drawn once it knows its width. */
@@ -136,7 +131,7 @@ test(`the whole app starts, saves a reading and opens every screen on ${Platform
   await press('Add reading');
   await type('Blood sugar', '126');
   await press('Save');
-  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Home'), PATIENCE);
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Home'));
   await shown('126');
   expect(styles()).toContainEqual(
     expect.objectContaining({ backgroundColor: PALETTES.light.card, boxShadow: SHADOWS.low }),

@@ -7,8 +7,6 @@ import { renderScreen } from '@test/renderScreen';
 
 import { ChartsScreen } from './ChartsScreen';
 
-const SLOW = { timeout: 20_000 };
-
 async function openCharts() {
   setNow('2026-03-10T12:00:00Z');
   const sugar = (days, mgdl, note) =>
@@ -20,7 +18,7 @@ async function openCharts() {
     sugar(0, 95),
   ];
   renderScreen(<ChartsScreen />, await testLogbook({ readings }));
-  await screen.findByLabelText('Readings: 4', {}, SLOW);
+  await screen.findByLabelText('Readings: 4');
 }
 
 test('on a phone, a touch on a drawn dot picks that reading', async () => {
@@ -43,8 +41,6 @@ test('on a phone, the logbook names each reading and each empty cell', async () 
   fireEvent.press(screen.getByLabelText('Logbook'));
   await screen.findByLabelText(
     'Fasting, Sat 7 Mar, 08:00: 180 mg/dL, High, above your target, has a note',
-    {},
-    SLOW,
   );
   expect(screen.getAllByLabelText(/^Add: Fasting/)).toHaveLength(4);
 });

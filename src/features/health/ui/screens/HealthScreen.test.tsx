@@ -15,9 +15,8 @@ jest.mock('react-native-health-connect', () =>
   jest.requireActual('@test/stand-ins/react-native-health-connect'),
 );
 
-const PATIENCE = { timeout: 30_000 };
-const see = (text) => screen.findByText(text, {}, PATIENCE);
-const find = (role, query) => screen.findByRole(role, { disabled: false, ...query }, PATIENCE);
+const see = (text) => screen.findByText(text);
+const find = (role, query) => screen.findByRole(role, { disabled: false, ...query });
 async function press(name, role = 'button') {
   const control = await find(role, { name });
   await act(async () => void fireEvent.press(control));

@@ -21,13 +21,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-const PATIENT = { timeout: 30_000 };
 // The list and its queries update once more in the frame after they draw.
 const settle = () =>
   act(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
 
 async function find(text) {
-  const found = await screen.findByText(text, {}, PATIENT);
+  const found = await screen.findByText(text);
   await settle();
   return found;
 }

@@ -11,7 +11,6 @@ import { syncNow } from '../../application/syncNow';
 import { syncNewsFor } from '../../application/notices';
 import { SyncNotice } from './SyncNotice';
 
-const PATIENCE = { timeout: 20_000 };
 const [asha, ravi] = [aProfile(), aProfile({ name: 'Ravi' })];
 let cloud, phone;
 
@@ -64,7 +63,7 @@ test('the notice can be put away', async () => {
     db: phone.db,
     profile: asha,
   });
-  await screen.findByText(/this phone was signed out/, {}, PATIENCE);
+  await screen.findByText(/this phone was signed out/);
   fireEvent.press(screen.getByText('Not now'));
-  await waitFor(async () => expect(await troubleFor(phone.db, asha)).toBeNull(), PATIENCE);
+  await waitFor(async () => expect(await troubleFor(phone.db, asha)).toBeNull());
 });
