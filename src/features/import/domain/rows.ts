@@ -21,8 +21,10 @@ export function countLineEnds(text: string, lineEnd: string): number {
 
 /** A cell without its spaces, or the wrapping by which a spreadsheet keeps a number as text. */
 export function cellOf({ cells }: Row, column: number | undefined): string {
-  const cell = (column === undefined ? undefined : cells[column])?.trim() ?? '';
-  return /^['=]/.test(cell) ? cell.replace(/^="(.*)"$|^'(\d.*)$/, '$1$2') : cell;
+  const cell = column === undefined ? '' : cells[column];
+  if (!cell) return '';
+  const text = cell.trim();
+  return text[0] === "'" || text[0] === '=' ? text.replace(/^="(.*)"$|^'(\d.*)$/, '$1$2') : text;
 }
 
 /** One stray quote mark would swallow the rows after it, so these are read a line at a time. */

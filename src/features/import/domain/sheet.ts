@@ -165,7 +165,7 @@ function refuseUnfit(text: string): void {
 }
 
 // Each turn given to the screen costs a frame, so a file of ordinary size takes none.
-const PIECES_IN_A_TURN = 3;
+const PIECES_IN_A_TURN = 5;
 
 /** Finds the table in a file's text. */
 export async function readSheet(text: string, onProgress?: OnProgress): Promise<Sheet> {

@@ -9,10 +9,11 @@ const STANDS_ALONE = /\d+|[\u3040-\u9fff\uac00-\ud7a3]/g;
 const PUNCTUATION = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u0964\u2000-\u206f\u3000-\u303f]+/g;
 
 /** Turns any script's digits, and the wide letters and signs of East Asian keyboards, into ASCII. */
-export const toNarrow = (text: string): string =>
-  toAsciiDigits(text).replace(/[\uff01-\uff5e]/g, (wide) =>
-    String.fromCharCode(wide.charCodeAt(0) - 0xfee0),
-  );
+export function toNarrow(text: string): string {
+  if (!/[^\0-\x7f]/.test(text)) return text;
+  const narrow = (wide: string): string => String.fromCharCode(wide.charCodeAt(0) - 0xfee0);
+  return toAsciiDigits(text).replace(/[\uff01-\uff5e]/g, narrow);
+}
 
 /** "BGValue (Nüchtern)" gives "bg value nuchtern". */
 export function plainWords(text: string): string {

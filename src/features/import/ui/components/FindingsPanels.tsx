@@ -45,10 +45,11 @@ function Summary(props: Props): ReactElement {
   const timeless = toAdd.filter(({ usualClock }) => usualClock).length;
   const usual = `${nameTime('07:00')} for fasting, or else ${nameTime('12:00')}`;
   const leftOut = leftOutLines(props);
-  const byType = READING_TYPES.flatMap((type) => {
-    const { length } = toAdd.filter(({ entry }) => entry.type === type);
-    return length > 0 ? `${KINDS[type].label}: ${readings(length)}` : [];
-  });
+  const counts = new Map(READING_TYPES.map((type) => [type, 0]));
+  for (const { entry } of toAdd) counts.set(entry.type, (counts.get(entry.type) ?? 0) + 1);
+  const byType = [...counts].flatMap(([type, n]) =>
+    n ? `${KINDS[type].label}: ${readings(n)}` : [],
+  );
   return (
     <Panel title={days ? countOf(toAdd.length, 'new reading') : 'Nothing new to import'}>
       {days && (
