@@ -20,7 +20,6 @@ import { showMessage } from '@/shared/ui/snackbar';
 import { TextField } from '@/shared/ui/TextField';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { changedFields, sameData } from '@/shared/utils/canonicalJson';
-import { Refusal } from '@/shared/utils/errors';
 
 import {
   isOptional,
@@ -67,21 +66,25 @@ export function TargetsScreen(): ReactElement {
   const [base, setBase] = useState(opened.targets);
   const [typed, setTyped] = useState(() => typedTargetsOf(base, units));
   const [editing, setEditing] = useState<TargetKey>();
+  const [refused, setRefused] = useState<TargetKey[]>([]);
   const { targets, problems } = readTargets(typed, base, units);
   const faulty = Object.keys(problems) as TargetKey[];
+  const toCorrect = refused.find((key) => problems[key]);
   const { leave } = useLeaveGuard(faulty.length > 0 || !sameData(targets, opened.targets));
 
   const save = useAction(async () => {
     setEditing(undefined);
-    if (faulty[0]) throw new Refusal(`Not saved. Check “${TARGET_FIELDS[faulty[0]].label}”.`);
+    setRefused(faulty);
+    if (faulty.length > 0) return;
     await changeProfile(db, opened.id, { targets: changedFields(opened.targets, targets) });
     leave();
     showMessage('Targets saved');
   });
 
   function reset(): void {
-    setBase(DEFAULT_TARGETS);
-    setTyped(typedTargetsOf(DEFAULT_TARGETS, units));
+    // The weight goal is the person's own, and has no default to go back to.
+    setBase({ ...DEFAULT_TARGETS, weightGoal: base.weightGoal });
+    setTyped({ ...typedTargetsOf(DEFAULT_TARGETS, units), weightGoal: typed.weightGoal });
   }
 
   // A valid target is shown in the other unit. Anything else stays as typed, to be read in it.
@@ -130,7 +133,11 @@ export function TargetsScreen(): ReactElement {
       onBack={navigation.goBack}
       footer={
         <>
-          <Problem text={save.problem} />
+          <Problem
+            text={
+              toCorrect ? `Not saved. Check “${TARGET_FIELDS[toCorrect].label}”.` : save.problem
+            }
+          />
           <ActionButton label="Save" busy={save.busy} onPress={save.run} />
         </>
       }
