@@ -13,6 +13,22 @@ test.each(ZONES)('in %s a reading is listed under the day where it was taken', (
   ]);
 });
 
+test('readings of one moment are joined, and show the tags that they share once', () => {
+  const at = (time, tags) => aReading({ takenAt: `2026-03-05T${time}Z`, tags });
+  const readings = [
+    at('09:00:20.000', []),
+    at('09:00:00.001', ['a']),
+    at('09:00:00.000', ['b']),
+    at('09:00:00.000', ['b']),
+  ];
+  expect(entriesOf(readings)).toMatchObject([
+    { joinsAbove: false, joinsBelow: false, showsTags: true },
+    { joinsAbove: false, joinsBelow: true, showsTags: true },
+    { joinsAbove: true, joinsBelow: true, showsTags: false },
+    { joinsAbove: true, joinsBelow: false, showsTags: true },
+  ]);
+});
+
 test.each([
   ['2027-01-06', 'Today · Wed 6 Jan'],
   ['2027-01-05', 'Yesterday · Tue 5 Jan'],

@@ -5,6 +5,7 @@ import { ReadingRow } from '@/features/readings/ui/components/ReadingRow';
 import { useClock } from '@/shared/hooks/useClock';
 import { CardSlice } from '@/shared/ui/CardSlice';
 import { ThemedText } from '@/shared/ui/ThemedText';
+import { nameTimeOf } from '@/shared/utils/dateWords';
 import { dayOf, type Day } from '@/shared/utils/days';
 import { searchWords } from '@/shared/utils/text';
 
@@ -23,26 +24,36 @@ interface Props extends Entry {
 
 export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
   const { reading, first, last, today, search, selected, onOpen, onToggle, onTagPress } = props;
+  const { joinsAbove, joinsBelow, showsTags } = props;
+  const tags = showsTags ? reading.tags : [];
   useClock();
   const selecting = selected !== undefined;
   const press = (): void => (selecting ? onToggle : onOpen)(reading.id);
   return (
-    <CardSlice first={first} last={last}>
+    <CardSlice first={first} last={last} touchesNext={joinsBelow}>
       {first && (
         <ThemedText role="heading" aria-level={2} size="detail" colour="soft">
           {dayHeading(dayOf(reading.takenAt), today)}
         </ThemedText>
       )}
-      <View>
+      <View
+        className={`bg-inset ${joinsAbove ? '' : 'rounded-t-card'} ${joinsBelow ? '' : 'rounded-b-card'}`}
+      >
+        {joinsBelow && !joinsAbove && (
+          <ThemedText size="detail" weight="strong" colour="soft" className="px-3 pt-3">
+            Together at {nameTimeOf(reading.takenAt)}
+          </ThemedText>
+        )}
         <ReadingRow
           reading={reading}
+          timeShownAbove={joinsAbove || joinsBelow}
           selected={selected}
           onPress={press}
           onLongPress={() => onToggle(reading.id)}
         >
-          {(reading.note !== undefined || reading.tags.length > 0) && (
+          {(reading.note !== undefined || tags.length > 0) && (
             <Annotations
-              reading={reading}
+              reading={{ ...reading, tags }}
               words={searchWords(search)}
               onPress={press}
               onTagPress={selecting ? undefined : onTagPress}

@@ -17,6 +17,8 @@ interface Props {
   onPress: () => void;
   /** For lists that are not already grouped by day. */
   showsDay?: boolean;
+  /** For one of several readings under a heading that gives their time. */
+  timeShownAbove?: boolean;
   /** Set while rows are being selected: the row is then a checkbox. */
   selected?: boolean;
   onLongPress?: () => void;
@@ -28,6 +30,7 @@ export function ReadingRow({
   reading,
   onPress,
   showsDay,
+  timeShownAbove,
   selected,
   onLongPress,
   children,
@@ -41,7 +44,7 @@ export function ReadingRow({
   const details = [...(named ? [] : [kind.label]), ...detailsOf(reading, profile)];
   const subtitle = showsDay
     ? [details.join(' · '), nameMoment(reading.takenAt)].filter(Boolean).join('\n')
-    : [...details, nameTimeOf(reading.takenAt)].join(' · ');
+    : [...details, ...(timeShownAbove ? [] : [nameTimeOf(reading.takenAt)])].join(' · ');
   return (
     <InsetRow
       icon={selected === undefined ? kind.icon : selected ? 'check-square' : 'square'}
