@@ -100,20 +100,19 @@ test('a reading takes two taps, with the context of the person’s habit', async
   await expect(choice(page, 'Lunch')).not.toBeChecked();
   await button(page, 'Close').click();
 
-  await fillReading(page, { time: '09:00' });
-  await expect(choice(page, 'Random')).toBeChecked();
+  await fillReading(page, { numbers: { 'Blood sugar': 164 }, time: '09:00' });
+  await expect(choice(page, 'After meal')).toBeChecked();
   await choice(page, 'Fasting').click();
   await field(page, 'Time').fill('14:00');
   await expect(choice(page, 'Fasting')).toBeChecked();
 });
 
-test('a double tap saves once, and the form reopens on the last type', async ({ page }) => {
+test('two clicks at once save once, and water adds up by the day', async ({ page }) => {
   await openWith(page);
   await fillReading(page, { type: 'Water', numbers: { Water: 250 } });
   await button(page, 'Save').evaluate((element) => [element.click(), element.click()]);
   await expect(shown(page, /250 ml that day/)).toBeVisible();
-  await button(page, 'Add reading').click();
-  await expect(choice(page, 'Water')).toBeChecked();
+  await fillReading(page, { type: 'Water' });
   await expect(shown(page, 'Total for the day: 250 ml')).toBeVisible();
 });
 
@@ -217,6 +216,7 @@ test('a half-written reading survives a restart, with a tag that was only typed'
   await button(page, 'Close').click();
 
   await fillReading(page, {});
+  await field(page, 'Note').click();
   await button(page, 'Write again: खाली पेट no walk').click();
   await expect(shown(page, '16/500')).toBeVisible();
   await field(page, 'Add tag').fill('wed');
@@ -274,4 +274,85 @@ test('a typed value is given up for another type only after a question', async (
   await expect(field(page, 'Systolic')).toBeVisible();
   await choice(page, 'Blood sugar').click();
   await expect(number(page)).toHaveValue('');
+});
+
+test('Home stops offering a draft once it is emptied', async ({ page }) => {
+  await openWith(page);
+  await fillReading(page, { numbers: { 'Blood sugar': 143 } });
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await page.goto('/');
+  await button(page, 'Finish your reading').click();
+  await number(page).fill('');
+  await button(page, 'Close').click();
+  await expect(shown(page, /No readings yet/)).toBeVisible();
+  await expect(button(page, 'Finish your reading')).toHaveCount(0);
+});
+
+test('the other HbA1c unit converts a stored result', async ({ page }) => {
+  await openWith(page, {
+    readings: [aReading({ type: 'hba1c', values: { percent: 10 }, takenAt: NOW })],
+  });
+  await edit(page);
+  await choice(page, 'mmol/mol').click();
+  await expect(number(page, 'HbA1c')).toHaveValue('86');
+  await save(page);
+  await expect(button(page, 'HbA1c 86 mmol/mol. Edit')).toBeVisible();
+  await expect(chip(page, 'High')).toBeVisible();
+});
+
+test('cholesterol follows a mmol/L profile, and its chip is the total’s', async ({ page }) => {
+  await openWith(page, mmol);
+  await fillReading(page, { type: 'Cholesterol', numbers: { 'Total cholesterol': '5,2', LDL: 6 } });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('LDL cannot be higher than total cholesterol');
+  await expect(number(page, 'LDL')).toBeFocused();
+  await number(page, 'LDL').fill('3.1');
+  await save(page);
+  await expect(button(page, 'Cholesterol 5.2 mmol/L. Edit')).toBeVisible();
+  await expect(shown(page, /LDL 3\.1 mmol\/L/)).toBeVisible();
+  await expect(chip(page, 'Total: Borderline')).toBeVisible();
+});
+
+test('a year long past is asked about', async ({ page }) => {
+  await openWith(page);
+  await fillReading(page, { numbers: { 'Blood sugar': 45 }, day: '1927-03-12' });
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Was this in 1927?')).toBeVisible();
+  await button(page, 'Change it').click();
+  await field(page, 'Date').fill('2025-12-12');
+  await save(page);
+  await expect(shown(page, 'Reading saved')).toBeVisible();
+  await expect(shown(page, CRITICAL)).toHaveCount(0);
+});
+
+test('a reading dated in the future is not the latest, and Home offers to correct it', async ({
+  page,
+}) => {
+  const readings = [
+    aReading({ takenAt: '2026-03-11T08:00:00Z', values: { mgdl: 96 } }),
+    aReading({ takenAt: '2037-03-12T08:00:00Z', values: { mgdl: 150 } }),
+  ];
+  await openWith(page, { readings });
+  await expect(button(page, 'Blood sugar 96 mg/dL. Edit')).toBeVisible();
+  await button(page, 'Correct its date').click();
+  await field(page, 'Date').fill('2026-03-12');
+  await save(page);
+  await expect(button(page, 'Blood sugar 150 mg/dL. Edit')).toBeVisible();
+  await expect(button(page, 'Correct its date')).toHaveCount(0);
+});
+
+test('targets: Reset keeps the weight goal, and a refusal goes once it is corrected', async ({
+  page,
+}) => {
+  await openWith(page, {}, '/targets');
+  await field(page, 'Weight goal').fill('70');
+  await field(page, 'Fasting, up to').fill('990');
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Not saved/)).toBeVisible();
+  await field(page, 'Fasting, up to').fill('110');
+  await expect(shown(page, /^Not saved/)).toHaveCount(0);
+  await button(page, 'Reset to defaults').click();
+  await expect(field(page, 'Fasting, up to')).toHaveValue('99');
+  await expect(field(page, 'Weight goal')).toHaveValue('70');
 });

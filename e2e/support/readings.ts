@@ -1,12 +1,18 @@
 import { button, choice, expect, field } from './test';
 
+export async function chooseType(page, type: string) {
+  await button(page, 'More').waitFor();
+  if (!(await choice(page, type).isVisible())) await button(page, 'More').click();
+  await choice(page, type).click();
+}
+
 /** Opens the form and fills it in: `numbers` by field name, `choices` by their labels. */
 export async function fillReading(
   page,
   { type = 'Blood sugar', numbers = {}, choices = [], day, time, note, tags = [] },
 ) {
   await button(page, 'Add reading').click();
-  await choice(page, type).click();
+  await chooseType(page, type);
   for (const [name, value] of Object.entries(numbers)) {
     await page.getByRole('textbox', { name, exact: true }).fill(String(value));
   }

@@ -62,6 +62,31 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
       await button(page, 'Save').click();
     },
   ],
+  'add with this reading': [
+    '/',
+    async (page) => {
+      await fillReading(page, { numbers: { 'Blood sugar': 128 } });
+      for (const [what, digits] of [
+        ['carbs', '55'],
+        ['insulin', '6.5'],
+        ['blood pressure', '13284'],
+        ['weight', '102.5'],
+      ]) {
+        await button(page, 'Add to this reading').click();
+        await button(page, `Add ${what}`).click();
+        await page.keyboard.type(digits);
+      }
+    },
+  ],
+  'add a sitting': [
+    '/add?type=bp',
+    async (page) => {
+      await page.keyboard.type('1388674');
+      await button(page, 'Add another').click();
+      await page.keyboard.type('200102100');
+    },
+  ],
+  'add cholesterol': ['/add?type=cholesterol', tap('More')],
   'add foods': ['/add?type=meal', tap('Add foods')],
   'edit and delete': [`/edit?id=${readings.at(-1).id}`, tap('Delete')],
   history: ['/history'],

@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { FormRequest } from '@/features/readings/domain/opening';
 import type { PeriodName } from '@/features/readings/domain/period';
-import type { ReadingType, SugarTiming } from '@/features/readings/domain/reading';
+import type { ReadingType } from '@/features/readings/domain/reading';
 import type { Day } from '@/shared/utils/days';
 
 // A screen gets its route's parameters as props. In a browser they come from the address,
@@ -20,7 +21,8 @@ export const TAB_PATHS = {
 };
 
 export const PAGE_PATHS = {
-  AddReading: path<(SugarTiming & { type?: ReadingType; day?: Day }) | undefined>('add'),
+  /** `finish` is the id of a half-written reading. */
+  AddReading: path<(FormRequest & { finish?: string }) | undefined>('add'),
   EditReading: path<{ id: string }>('edit'),
   MedicineForm: path<{ id?: string; restart?: boolean } | undefined>('medicine-form'),
   Medicine: path<{ id: string }>('medicine'),

@@ -15,6 +15,8 @@ interface ChoiceProps {
   spokenLabel?: string;
   /** Shortens a long label with an ellipsis. */
   oneLine?: boolean;
+  /** A circle, for a label of two letters. */
+  round?: boolean;
 }
 
 /** An outlined pill that tints when picked. */
@@ -26,6 +28,7 @@ export function Choice({
   icon,
   spokenLabel,
   oneLine,
+  round,
 }: ChoiceProps): ReactElement {
   const colour = picked ? 'link' : 'ink';
   return (
@@ -34,7 +37,7 @@ export function Choice({
       aria-checked={role === 'button' ? undefined : picked}
       aria-label={spokenLabel ?? label}
       onPress={() => onPress()}
-      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-hero border px-4 py-1 ${picked ? 'border-link bg-tint' : 'border-line bg-card'}`}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-hero border py-1 ${round ? 'px-2' : 'px-4'} ${picked ? 'border-link bg-tint' : 'border-line bg-card'}`}
     >
       {icon && <Icon name={icon} size={16} colour={colour} />}
       <ThemedText

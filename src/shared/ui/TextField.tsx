@@ -57,7 +57,7 @@ export function TextField({
     <View className="gap-1">
       {!labelInside && <FieldLabel text={label} />}
       <View
-        className={`gap-x-2 rounded-input border bg-inset px-3 ${border} ${input.multiline ? 'items-end pb-1' : 'flex-row items-center'}`}
+        className={`gap-x-2 rounded-input border bg-inset px-3 ${border} ${input.multiline && suffix ? 'items-end pb-1' : 'flex-row items-center'}`}
       >
         {icon && <Icon name={icon} />}
         <TextInput
@@ -76,7 +76,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          className={`min-h-12 min-w-0 py-2 font-regular text-ink web:outline-none ${large ? 'text-headline' : 'text-body'} ${input.multiline ? 'self-stretch' : 'flex-1'}`}
+          className={`min-h-12 min-w-0 font-regular text-ink web:outline-none ${large ? 'text-headline' : 'text-body'} ${input.multiline && suffix ? 'self-stretch' : 'flex-1'} ${input.multiline ? 'py-3' : 'py-2'}`}
         />
         {suffix ? (
           <ThemedText size="detail" colour="soft">

@@ -3,10 +3,11 @@ import Papa from 'papaparse';
 import type { Profile } from '@/features/profiles/domain/profile';
 import { categoryOf } from '@/features/readings/domain/assess';
 import { KINDS } from '@/features/readings/domain/kinds';
-import type { LoggedReading, NumberKey } from '@/features/readings/domain/reading';
-import { formatStored } from '@/features/readings/domain/scale';
+import type { LoggedReading, NumberKey, ReadingType } from '@/features/readings/domain/reading';
+import { formatStored, type Scale, type Units } from '@/features/readings/domain/scale';
 import { mainScale, unitsOf } from '@/features/readings/domain/wording';
 import { clockOf, dayOf } from '@/shared/utils/days';
+import { roundTo } from '@/shared/utils/numbers';
 
 import {
   CSV_CATEGORIES,
@@ -45,14 +46,27 @@ export const CSV_COLUMNS = [
 export type CsvColumn = (typeof CSV_COLUMNS)[number];
 type CsvRow = Partial<Record<CsvColumn, string | number>>;
 
-/** The columns of the numbers that follow a type's main one. Each has only one unit. */
-export const FURTHER_NUMBERS: readonly [CsvColumn, NumberKey][] = [
-  ['diastolic', 'dia'],
-  ['pulse', 'pulse'],
-  ['ldl', 'ldl'],
-  ['hdl', 'hdl'],
-  ['triglycerides', 'trig'],
-];
+const FURTHER_COLUMNS: Partial<Record<NumberKey, CsvColumn>> = {
+  dia: 'diastolic',
+  pulse: 'pulse',
+  ldl: 'ldl',
+  hdl: 'hdl',
+  trig: 'triglycerides',
+};
+
+/** The numbers that follow a type's main one. They are written in the row's units. */
+export function furtherNumbers(
+  type: ReadingType,
+  units: Units,
+): { column: CsvColumn; key: NumberKey; scale: Scale }[] {
+  return KINDS[type].fields.flatMap(({ key, scale }) => {
+    const column = FURTHER_COLUMNS[key];
+    return column ? { column, key, scale: scale(units) } : [];
+  });
+}
+
+// Enough for a converted number to come back exactly.
+const EXACT_DECIMALS = 8;
 
 const LINE_END = '\r\n';
 // A spreadsheet would run such text as a formula. The guard itself is listed so that it can come off.
@@ -94,7 +108,10 @@ function rowOf(reading: LoggedReading, profile: Profile): CsvRow {
     milliseconds: Math.round(Number(takenAt.slice(17, 23)) * 1000),
     utc_offset: `UTC${takenAt.slice(-6)}`,
   };
-  for (const [column, key] of FURTHER_NUMBERS) row[column] = values[key];
+  for (const { column, key, scale } of furtherNumbers(type, units)) {
+    if (values[key] !== undefined)
+      row[column] = roundTo(scale.fromStored(values[key]), EXACT_DECIMALS);
+  }
   return row;
 }
 

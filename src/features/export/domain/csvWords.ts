@@ -32,7 +32,7 @@ export const CSV_UNITS: Record<ReadingType, readonly [CsvUnit, ...CsvUnit[]]> = 
   heartRate: [['bpm']],
   water: [['ml']],
   hba1c: [['%'], ['mmol/mol', { unitHba1c: 'mmolMol' }]],
-  cholesterol: [['mg/dL']],
+  cholesterol: [['mg/dL'], ['mmol/L', { unitCholesterol: 'mmol' }]],
   spo2: [['%']],
   insulin: [['units']],
   meal: [['g']],

@@ -3,11 +3,12 @@ import { loadDoses, type MedicinesAndDoses } from '@/features/medicines/applicat
 import { loadLowSupplies } from '@/features/medicines/application/loadSupplies';
 import type { Supply } from '@/features/medicines/domain/supply';
 import type { Profile } from '@/features/profiles/domain/profile';
-import { keptDraft } from '@/features/readings/application/formMemory';
+import type { KeptDraft } from '@/features/readings/domain/keptDraft';
 import { periodEnding } from '@/features/readings/domain/period';
-import type { LoggedReading, ReadingType } from '@/features/readings/domain/reading';
+import type { LoggedReading } from '@/features/readings/domain/reading';
 import type { Summary } from '@/features/readings/domain/summary';
-import { latestReadings } from '@/features/readings/infrastructure/readingQueries';
+import { listNewDrafts } from '@/features/readings/infrastructure/draftStore';
+import { futureReading, latestReadings } from '@/features/readings/infrastructure/readingQueries';
 import { summarise } from '@/features/readings/infrastructure/summaryQueries';
 import { shouldOfferTargets } from '@/features/settings/application/targetsOffer';
 import { syncNewsFor, type SyncNews } from '@/features/sync/application/notices';
@@ -25,7 +26,8 @@ export interface HomeContents {
   hero?: Hero;
   /** The latest reading of each other type. */
   others: LoggedReading[];
-  unfinishedType?: ReadingType;
+  unfinished?: KeptDraft;
+  inFuture?: LoggedReading;
   medicinesAndDoses: MedicinesAndDoses;
   lowSupplies: Supply[];
   offersTargets: boolean;
@@ -49,7 +51,8 @@ async function readHome(db: Db, profile: Profile, today: Day): Promise<HomeConte
   return {
     hero: first && (await withWeek(db, profile, first, today)),
     others,
-    unfinishedType: (await keptDraft().read(db, profile.id))?.draft.type,
+    unfinished: (await listNewDrafts(db, profile.id))[0],
+    inFuture: await futureReading(db, profile.id),
     // Last night's dose can still be due.
     medicinesAndDoses: await loadDoses(db, profile.id, { from: addDays(today, -1), to: today }),
     lowSupplies: await loadLowSupplies(db, profile.id, Date.now()),

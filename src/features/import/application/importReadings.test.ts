@@ -259,6 +259,10 @@ describe('the app’s own export', () => {
         { type: 'weight', values: { kg: 68.0396 } },
         { type: 'hba1c', values: { percent: 6.45156, typedIn: 'mmolMol' } },
         { type: 'cholesterol', values: { total: 190.5, ldl: 110, hdl: 45.5, trig: 1200 } },
+        {
+          type: 'cholesterol',
+          values: { total: 201.084, ldl: 119.877, trig: 150, typedIn: 'mmol' },
+        },
         { type: 'insulin', values: { units: 0.25, kind: '=Mix, 30/70' } },
         { type: 'meal', values: { foodIds: ['chapati', 'chapati', 'dal'] }, meal: 'lunch' },
       ),

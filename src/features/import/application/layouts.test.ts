@@ -50,8 +50,9 @@ test.each([
       `${AFTERNOON} 171 | Rice, dal`,
       `${AFTERNOON} weight 71.5 | Rice, dal`,
       `${AFTERNOON} hba1c 6.4 | Rice, dal`,
+      `${AFTERNOON} cholesterol 189.483 mmol | Rice, dal`,
     ],
-    { lines: [5] },
+    {},
   ],
   [
     'outline.csv',

@@ -62,6 +62,7 @@ describe('a column', () => {
     ['Sys,Sys,Dia,Dia', '120,130,80,85', ['12:00 bp 120/80', '12:00 bp 130/85']],
     ['Sugar,Pulse', '104,70', ['12:00 104', '12:00 heartRate 70']],
     ['LDL cholesterol,Cholesterol,HDL', '110,190,45', ['12:00 cholesterol 190 110 45']],
+    ['Cholesterol (mmol/L),HDL (mmol/L)', '5,1', ['12:00 cholesterol 193.35 mmol 38.67']],
     [
       'SpO2 (%),Steps,Water (ml)',
       '97,"10,234","1,000"',

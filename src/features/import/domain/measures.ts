@@ -4,6 +4,7 @@ import { KINDS } from '@/features/readings/domain/kinds';
 import type { NumberField } from '@/features/readings/domain/kinds/kind';
 import { READING_TYPES, type Reading, type ReadingType } from '@/features/readings/domain/reading';
 import type { Units } from '@/features/readings/domain/scale';
+import { typedInOf } from '@/features/readings/domain/wording';
 
 import { splitUnits } from './cells/numberCell';
 import { mentionsWhen, readWhen, type When } from './cells/whenCell';
@@ -36,12 +37,11 @@ export interface Measure {
 // A pulse is read as a heart rate, and joins the pressure beside it if there is one.
 export const MEASURES: Measure[] = READING_TYPES.flatMap((type) => {
   const { label, fields, pairedWith } = KINDS[type];
-  const units = CSV_UNITS[type].map(([word, choice]): FileUnit => ({
-    word,
-    units: { ...STORED_UNITS, ...choice },
-    factor: 1,
-    keptAs: choice?.unitHba1c === 'mmolMol' ? { typedIn: 'mmolMol' } : undefined,
-  }));
+  const units = CSV_UNITS[type].map(([word, choice]): FileUnit => {
+    const appUnits = { ...STORED_UNITS, ...choice };
+    const typedIn = typedInOf(type, appUnits);
+    return { word, units: appUnits, factor: 1, keptAs: typedIn && { typedIn } };
+  });
   if (type === 'glucose') units.push(GRAMS_PER_LITRE);
   const pairedField = fields.find(({ key }) => key === pairedWith);
   return fields.flatMap((field, at): Measure | [] => {

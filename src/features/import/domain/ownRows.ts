@@ -1,9 +1,15 @@
-import { CSV_COLUMNS, FURTHER_NUMBERS, type CsvColumn } from '@/features/export/domain/csvFormat';
+import { CSV_COLUMNS, furtherNumbers, type CsvColumn } from '@/features/export/domain/csvFormat';
 import { splitList, withoutFormulaGuard } from '@/features/export/domain/csvFormat';
-import { CSV_CONTEXTS, CSV_MEALS, CSV_TYPES } from '@/features/export/domain/csvWords';
+import {
+  CSV_CONTEXTS,
+  CSV_MEALS,
+  CSV_TYPES,
+  STORED_UNITS,
+} from '@/features/export/domain/csvWords';
 import type { ReadingValues } from '@/features/readings/domain/reading';
 import { readingSchema } from '@/features/readings/domain/readingSchema';
 import { formatStored } from '@/features/readings/domain/scale';
+import { unitsOf } from '@/features/readings/domain/wording';
 import { MINUTE_MS, toZonedTime } from '@/shared/utils/days';
 
 import { splitMoment } from './cells/dateCell';
@@ -80,13 +86,17 @@ export function ownRowReader({ rows }: Sheet, columns: OwnColumns, ask: Ask): Ro
     const offset = readOffset(cell('utc_offset'));
     const pastMinute = Math.floor(readDecimal(cell('milliseconds')) ?? 0) % MINUTE_MS;
     const instant = instantOf(dated.day, { ...time, offset });
-    const further = Object.fromEntries(FURTHER_NUMBERS.map(([name, key]) => [key, number(name)]));
+    const units = unitsOf({ values: main }, STORED_UNITS);
+    const further = furtherNumbers(measure.type, units).map(({ column, key, scale }) => {
+      const amount = number(column);
+      return [key, typeof amount === 'number' ? scale.toStored(amount) : amount];
+    });
     const reading = {
       ...UNSTORED,
       type,
       takenAt: toZonedTime(instant + (instant % MINUTE_MS ? 0 : pastMinute), offset),
       values: {
-        ...further,
+        ...Object.fromEntries(further),
         ...main,
         kind: text('insulin_kind'),
         foodIds: splitList(text('foods')),

@@ -1,26 +1,46 @@
 import { commit } from '@/shared/db/commit';
 import { localState } from '@/shared/db/localState';
 import type { Db, Trx } from '@/shared/db/tables';
-import { DAY_MS } from '@/shared/utils/days';
 
-import { dangerOf } from '../domain/assess';
+import { bannerFor } from '../domain/assess';
 import type { Reading } from '../domain/reading';
-import { findReading } from '../infrastructure/readingQueries';
+import { findReadings } from '../infrastructure/readingQueries';
 
-const unseen = localState<{ id: string; savedAt: number }>('criticalReading');
+// Release 1.0.0 stored one reading, outside a list.
+const unseen = localState<{ id: string }[] | { id: string }>('criticalReading');
+
+/** The critical readings of the last day, newest first, until dismissed, corrected or deleted. */
+export async function criticalReadings(db: Db, profileId: string): Promise<Reading[]> {
+  const ids = [(await unseen.read(db, profileId)) ?? []].flat().map(({ id }) => id);
+  if (ids.length === 0) return [];
+  const readings = await findReadings(db, profileId, ids);
+  return readings.filter((reading) => bannerFor(reading, Date.now()));
+}
+
+const remember = (trx: Trx, profileId: string, readings: readonly Reading[]): Promise<void> =>
+  unseen.write(
+    trx,
+    readings.map(({ id }) => ({ id })),
+    profileId,
+  );
 
 export async function noteIfCritical(trx: Trx, reading: Reading): Promise<void> {
-  if (dangerOf(reading))
-    await unseen.write(trx, { id: reading.id, savedAt: Date.now() }, reading.profileId);
+  const { profileId } = reading;
+  if (bannerFor(reading, Date.now()))
+    await remember(trx, profileId, [reading, ...(await criticalReadings(trx, profileId))]);
 }
 
-/** The critical reading saved in the last day, until it is dismissed, corrected or deleted. */
-export async function criticalReading(db: Db, profileId: string): Promise<Reading | null> {
-  const noted = await unseen.read(db, profileId);
-  if (!noted || Date.now() - noted.savedAt > DAY_MS) return null;
-  const reading = await findReading(db, profileId, noted.id);
-  return reading && dangerOf(reading) ? reading : null;
+export function dismissCriticalReadings(
+  db: Db,
+  profileId: string,
+  seen: readonly Reading[],
+): Promise<void> {
+  return commit(db, async (trx) => {
+    const all = await criticalReadings(trx, profileId);
+    await remember(
+      trx,
+      profileId,
+      all.filter(({ id }) => !seen.some((other) => other.id === id)),
+    );
+  });
 }
-
-export const dismissCriticalReading = (db: Db, profileId: string): Promise<void> =>
-  commit(db, (trx) => unseen.clear(trx, profileId));

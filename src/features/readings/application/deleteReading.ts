@@ -5,9 +5,9 @@ import { markDeleted } from '@/shared/records/record';
 
 import type { Reading } from '../domain/reading';
 import { READING_PARTS } from '../domain/readingParts';
+import { clearDraft } from '../infrastructure/draftStore';
 import { findReading } from '../infrastructure/readingQueries';
 import { readingTable } from '../infrastructure/readingTable';
-import { keptDraft } from './formMemory';
 import { readingChanged } from './readingChanged';
 
 async function bringBack(db: Db, reading: Reading): Promise<void> {
@@ -30,7 +30,7 @@ export async function deleteReading(
   const before = await commit(db, async (trx) => {
     const reading = await findReading(trx, profileId, id);
     if (reading) await readingTable.put(trx, [markDeleted(reading)]);
-    await keptDraft(id).clear(trx, profileId);
+    await clearDraft(trx, profileId, id);
     return reading;
   });
   if (before) readingChanged.emit({ before });

@@ -1,15 +1,27 @@
 import { setNow, travelTo } from '@test/clock';
 import { testLogbook } from '@test/database';
-import { aProfile, aReading } from '@test/logbooks';
+import { aProfile, aReading, daysAgo } from '@test/logbooks';
+import { renameTag, deleteTag } from '@/features/tags/application/changeTags';
 import { commit } from '@/shared/db/commit';
+import { localState } from '@/shared/db/localState';
 
+import { listNewDrafts, writeDraft } from '../infrastructure/draftStore';
 import { readingTable } from '../infrastructure/readingTable';
-import { keptDraft } from './formMemory';
+import { dueNow } from './dueNow';
 import { openNewReading, openStoredReading } from './openForm';
 import { addReading, editReading } from './saveReading';
 
 const inMgdl = aProfile();
 const inMmol = aProfile({ unitGlucose: 'mmol', unitWeight: 'lb' });
+
+const keep = (db, { draftId: id, request, fresh: opened }, changes) =>
+  writeDraft(db, inMgdl.id, {
+    id,
+    request,
+    opened,
+    draft: { ...opened, ...changes },
+    keptAt: Date.now(),
+  });
 
 beforeEach(() => {
   travelTo('UTC');
@@ -50,9 +62,8 @@ test('HbA1c starts in the unit of the latest one', async () => {
 describe('a new reading resumed after a unit switch', () => {
   async function resumed(type, changes) {
     const { db } = await testLogbook();
-    const { fresh } = await openNewReading(db, inMgdl, { type });
-    await keptDraft().write(db, { opened: fresh, draft: { ...fresh, ...changes } }, inMgdl.id);
-    return { db, draft: (await openNewReading(db, inMmol, {})).kept.draft };
+    await keep(db, await openNewReading(db, inMgdl, { type }), changes);
+    return { db, draft: (await openNewReading(db, inMmol, { type })).kept.draft };
   }
 
   test.each([
@@ -74,9 +85,7 @@ describe('an edit resumed after a unit switch', () => {
   async function resumed(fields, changes, meanwhile = {}) {
     const reading = aReading(fields);
     const { db } = await testLogbook({ readings: [reading] });
-    const { fresh } = await openStoredReading(db, inMgdl, reading.id);
-    const draft = { ...fresh, ...changes };
-    await keptDraft(reading.id).write(db, { opened: fresh, draft }, inMgdl.id);
+    await keep(db, await openStoredReading(db, inMgdl, reading.id), changes);
     await commit(db, (trx) => readingTable.put(trx, [{ ...reading, ...meanwhile }]));
     const { kept } = await openStoredReading(db, inMmol, reading.id);
     return [kept.draft, await editReading(db, inMmol, reading.id, kept.opened, kept.draft)];
@@ -102,5 +111,196 @@ describe('an edit resumed after a unit switch', () => {
     );
     expect(draft.numbers).toEqual({ mgdl: '5.5' });
     expect(saved).toMatchObject({ values: { mgdl: 99 }, tags: ['walk', 'festival'] });
+  });
+});
+
+describe('what the form opens on, at 20:00', () => {
+  const VALUES = {
+    glucose: { mgdl: 100 },
+    bp: { sys: 120, dia: 80 },
+    weight: { kg: 70 },
+    meal: { carbsG: 50 },
+    water: { ml: 200 },
+  };
+  /** One reading on each of these days back. A name that is no type is a kind of insulin. */
+  const logged = (name, clock, from, to = from) =>
+    Array.from({ length: to - from + 1 }, (_, day) =>
+      aReading({
+        takenAt: daysAgo(from + day, clock),
+        ...(VALUES[name]
+          ? { type: name, values: VALUES[name] }
+          : { type: 'insulin', values: { units: 6, kind: name } }),
+      }),
+    );
+  async function opensOn(lists, request = {}) {
+    const { db } = await testLogbook({ readings: lists.flat() });
+    const { fresh } = await openNewReading(db, inMgdl, request);
+    const parts = [fresh, ...fresh.others];
+    expect(parts.flatMap(({ numbers }) => Object.values(numbers))).toEqual([]);
+    return parts.map(({ type, insulinKind }) => insulinKind || type);
+  }
+  afterEach(() => dueNow.provide(async () => undefined));
+
+  test.each([
+    ['nothing logged', [], ['glucose']],
+    [
+      'pressure at this hour',
+      [
+        ['glucose', '07:00', 1, 7],
+        ['bp', '19:30', 1, 3],
+      ],
+      ['bp'],
+    ],
+    ['only ever pressure, long ago', [['bp', '07:00', 90]], ['bp']],
+    [
+      'water once, just now',
+      [
+        ['glucose', '07:00', 1, 7],
+        ['water', '19:55', 0],
+      ],
+      ['glucose'],
+    ],
+    [
+      'insulin at this hour',
+      [
+        ['glucose', '07:00', 1, 7],
+        ['Lantus', '20:00', 1, 7],
+      ],
+      ['glucose'],
+    ],
+    ['nothing but insulin', [['Lantus', '20:00', 1, 7]], ['glucose']],
+    [
+      'a new habit after an old one',
+      [
+        ['glucose', '20:00', 1, 25],
+        ['bp', '20:05', 1, 4],
+      ],
+      ['glucose', 'bp'],
+    ],
+    [
+      'a habit given up',
+      [
+        ['glucose', '20:00', 1, 25],
+        ['weight', '20:00', 5, 25],
+      ],
+      ['glucose'],
+    ],
+    [
+      'a meal with two insulins',
+      [
+        ['glucose', '19:45', 1, 7],
+        ['meal', '19:45', 1, 7],
+        ['Rapid', '19:45', 1, 7],
+        ['Lantus', '20:00', 1, 7],
+        ['bp', '07:00', 1, 7],
+      ],
+      ['glucose', 'meal', 'Lantus', 'Rapid'],
+    ],
+  ])('%s', async (_, habits, expected) => {
+    expect(await opensOn(habits.map((habit) => logged(...habit)))).toEqual(expected);
+  });
+
+  test('insulin that is asked for names the kind of that hour, and none where there are several', async () => {
+    const insulin = { type: 'insulin' };
+    const lunch = logged('Rapid', '12:00', 1, 3);
+    expect(await opensOn([lunch, logged('Lantus', '20:00', 1, 3)], insulin)).toEqual(['Lantus']);
+    expect(await opensOn([lunch, logged('Lantus', '23:00', 1, 3)], insulin)).toEqual(['insulin']);
+    expect(await opensOn([lunch], insulin)).toEqual(['Rapid']);
+  });
+
+  test('what is due comes before the habit, and a request before both', async () => {
+    const timing = { context: 'afterMeal', meal: 'dinner' };
+    dueNow.provide(async () => ({ types: ['weight', 'glucose'], timing }));
+    const habit = [logged('bp', '20:00', 1, 7)];
+    expect(await opensOn(habit)).toEqual(['glucose', 'weight']);
+    expect(await opensOn(habit, { type: 'bp' })).toEqual(['bp']);
+    const { db } = await testLogbook();
+    expect((await openNewReading(db, inMgdl, {})).fresh).toMatchObject(timing);
+    const { fresh } = await openNewReading(db, inMgdl, { day: '2026-03-10', context: 'fasting' });
+    expect(fresh).toMatchObject({ context: 'fasting', others: [] });
+  });
+});
+
+describe('a draft that was left', () => {
+  const CELL = { type: 'glucose', day: '2026-03-10', context: 'fasting' };
+  async function leave(request, changes, readings = []) {
+    const { db } = await testLogbook({ readings });
+    const start = await openNewReading(db, inMgdl, request);
+    await keep(db, start, changes);
+    return {
+      db,
+      finish: async () => (await openNewReading(db, inMgdl, { finish: start.draftId })).kept.draft,
+    };
+  }
+
+  test.each([
+    [{}, CELL],
+    [CELL, {}],
+    [CELL, { ...CELL, day: '2026-03-09' }],
+    [{ type: 'bp' }, { type: 'glucose', context: 'afterMeal', hoursAfter: 2 }],
+  ])('for %j does not stand in for %j, and outlives its save', async (left, asked) => {
+    const { db, finish } = await leave(left, { numbers: { mgdl: '143', sys: '130' } });
+    const { kept, fresh, draftId } = await openNewReading(db, inMgdl, asked);
+    expect(kept).toBeUndefined();
+    await addReading(db, inMgdl, { ...fresh, numbers: { mgdl: '99' } }, draftId);
+    expect((await finish()).numbers).toEqual({ mgdl: '143', sys: '130' });
+  });
+
+  test('comes back by itself within the hour, and later only when it is asked for', async () => {
+    const typedAt = '2026-03-12T20:00:00.000+00:00';
+    const { db, finish } = await leave({}, { numbers: { mgdl: '143' }, typedAt });
+    expect((await openNewReading(db, inMgdl, {})).kept).toBeDefined();
+    setNow('2026-03-15T09:00:00Z');
+    expect((await openNewReading(db, inMgdl, {})).kept).toBeUndefined();
+    expect(await addReading(db, inMgdl, await finish())).toMatchObject({ takenAt: typedAt });
+  });
+
+  test('without a number, gives its note to a reading of today', async () => {
+    const { db, finish } = await leave({}, { note: 'dizzy' });
+    setNow('2026-03-15T09:00:00Z');
+    expect(
+      await addReading(db, inMgdl, { ...(await finish()), numbers: { mgdl: '99' } }),
+    ).toMatchObject({
+      takenAt: '2026-03-15T09:00:00.000+00:00',
+      note: 'dizzy',
+    });
+  });
+
+  test('follows a tag that was renamed, merged or deleted, and keeps a new one', async () => {
+    const tags = ['wlak', 'jog', 'old', 'kept'];
+    const readings = [...tags, 'run'].map((tag) => aReading({ tags: [tag, 'other'] }));
+    const { db, finish } = await leave({}, { tags: [...tags, 'new'] }, readings);
+    await renameTag(db, inMgdl, 'wlak', 'Walk');
+    await renameTag(db, inMgdl, 'jog', 'run');
+    await deleteTag(db, inMgdl, 'old');
+    expect((await finish()).tags).toEqual(['Walk', 'run', 'kept', 'new']);
+  });
+
+  test.each([
+    [
+      { numbers: { mgdl: '135' } },
+      { context: 'fasting', takenAt: '2026-03-09T07:00:00.000+00:00' },
+    ],
+    [{ note: 'dizzy' }, { context: 'random', takenAt: undefined, note: 'dizzy' }],
+  ])('by release 1.0.0 with %j opens as %j', async (typed, expected) => {
+    const fasting = [5, 6].map((days) =>
+      aReading({ takenAt: daysAgo(days, '07:00'), context: 'fasting' }),
+    );
+    const { db } = await testLogbook({ readings: fasting });
+    const units = { unitGlucose: 'mgdl', unitWeight: 'kg' };
+    const opened = {
+      type: 'glucose',
+      units,
+      numbers: {},
+      insulinKind: '',
+      foodIds: [],
+      note: '',
+      tags: [],
+      typedTag: '',
+    };
+    const draft = { ...opened, ...typed, takenAt: '2026-03-09T07:00:00.000+00:00' };
+    await localState('readingDraft/new').write(db, { opened, draft }, inMgdl.id);
+    const [{ id }] = await listNewDrafts(db, inMgdl.id);
+    expect((await openNewReading(db, inMgdl, { finish: id })).kept.draft).toMatchObject(expected);
   });
 });

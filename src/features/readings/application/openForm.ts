@@ -1,62 +1,69 @@
 import type { Profile } from '@/features/profiles/domain/profile';
 import type { Db } from '@/shared/db/tables';
-import { clockOf, dayOf, localInstant, toZonedTime, type Day } from '@/shared/utils/days';
+import { dayOf, toZonedTime } from '@/shared/utils/days';
 
-import { blankDraft, carryChanges, draftOf, type ReadingDraft } from '../domain/draft';
-import { isLongPast, usualClock, type PastTiming } from '../domain/habit';
-import { timingFor, type Reading, type ReadingType, type SugarTiming } from '../domain/reading';
+import { draftOf, timeOf, type ReadingDraft } from '../domain/draft';
+import { answers, resumeEdit, resumeNew, type KeptDraft } from '../domain/keptDraft';
+import { freshDraft, openingFor, type FormRequest, type Opening } from '../domain/opening';
+import type { Reading } from '../domain/reading';
+import type { Units } from '../domain/scale';
 import { unitsOf } from '../domain/wording';
-import { recentSugarTimings } from '../infrastructure/habitQueries';
+import { listNewDrafts, newDraftId, readDraft } from '../infrastructure/draftStore';
+import { recentReadings, recentSugarTimings } from '../infrastructure/habitQueries';
 import { findReading, latestReadings } from '../infrastructure/readingQueries';
-import { keptDraft, lastTypeUsed, type KeptDraft } from './formMemory';
-
-/** What a grid cell or a test reminder already knows about the reading. */
-export interface Prefill extends SugarTiming {
-  type?: ReadingType;
-  day?: Day;
-}
+import { isHeld } from './draftLife';
+import { dueNow } from './dueNow';
 
 export interface FormStart {
+  draftId: string;
+  request: FormRequest;
   /** The form with nothing typed in it yet. */
   fresh: ReadingDraft;
   kept?: KeptDraft;
+  /** Set for a new reading. */
+  opening?: Opening;
   /** Set when a reading is being edited. */
   stored?: Reading;
-  pastTimings: PastTiming[];
 }
 
-/** A number stays in the unit in which it was typed. One not yet typed takes today's unit. */
-function resumeNew({ opened, draft }: KeptDraft, profile: Profile): KeptDraft {
-  const { numbers, units } = draft;
-  const unitGlucose = numbers.mgdl?.trim() ? units.unitGlucose : profile.unitGlucose;
-  const unitWeight = numbers.kg?.trim() ? units.unitWeight : profile.unitWeight;
-  return { opened, draft: { ...draft, units: { ...units, unitGlucose, unitWeight } } };
+/** A laboratory result starts in the unit of the last one; cholesterol also in that of the meter. */
+async function unitsToTypeIn(db: Db, profile: Profile): Promise<Units> {
+  const results = await latestReadings(db, profile.id, ['hba1c', 'cholesterol']);
+  const used = results.map((result) => unitsOf(result, profile));
+  const { unitGlucose, unitWeight } = profile;
+  return {
+    unitGlucose,
+    unitWeight,
+    unitHba1c: used.find((units) => units.unitHba1c)?.unitHba1c,
+    unitCholesterol: used.find((units) => units.unitCholesterol)?.unitCholesterol ?? unitGlucose,
+  };
 }
 
-/** The reading, its tags and the person's unit may all have changed since the edit was left. */
-function resumeEdit({ opened, draft }: KeptDraft, stored: Reading, profile: Profile): KeptDraft {
-  return { opened: draftOf(stored, profile), draft: carryChanges(opened, draft, stored, profile) };
-}
-
+/** `finish` names a half-written reading that the person asked for. */
 export async function openNewReading(
   db: Db,
   profile: Profile,
-  { type, day, ...timing }: Prefill,
+  { finish, ...request }: FormRequest & { finish?: string },
 ): Promise<FormStart> {
-  const pastTimings = await recentSugarTimings(db, profile);
-  const chosenType =
-    type ?? (timing.context ? 'glucose' : await lastTypeUsed.read(db, profile.id)) ?? 'glucose';
-  const fresh = { ...blankDraft(chosenType, profile), ...timingFor(chosenType, timing) };
-  const [lastHba1c] = await latestReadings(db, profile.id, ['hba1c']);
-  if (lastHba1c) fresh.units = unitsOf(lastHba1c, profile);
-  const now = toZonedTime(Date.now());
-  if (
-    day &&
-    (day < dayOf(now) || (day === dayOf(now) && isLongPast(pastTimings, timing, clockOf(now))))
-  )
-    fresh.takenAt = toZonedTime(localInstant(day, usualClock(pastTimings, timing)));
-  const kept = await keptDraft().read(db, profile.id);
-  return { fresh, kept: kept && resumeNew(kept, profile), pastTimings };
+  const instant = Date.now();
+  const now = toZonedTime(instant);
+  const known = {
+    units: await unitsToTypeIn(db, profile),
+    due: await dueNow.get()(db, profile, instant),
+    timings: await recentSugarTimings(db, profile),
+    readings: await recentReadings(db, profile, dayOf(now)),
+  };
+  const opening = openingFor(request, known, now);
+  const start = { draftId: newDraftId(), request, opening, fresh: freshDraft(opening) };
+
+  const left = (await listNewDrafts(db, profile.id)).find(
+    (kept) => !isHeld(kept.id) && (finish ? kept.id === finish : answers(kept, request, instant)),
+  );
+  const kept = left && (await readDraft(db, profile.id, left.id));
+  if (!kept) return start;
+  const itsOpening = openingFor(kept.request, known, timeOf(kept.draft, instant));
+  const itsFresh = freshDraft(itsOpening, kept.draft.type);
+  return { ...start, draftId: kept.id, kept: resumeNew(kept, itsFresh) };
 }
 
 /** Null when the profile has no such reading. */
@@ -67,11 +74,12 @@ export async function openStoredReading(
 ): Promise<FormStart | null> {
   const stored = await findReading(db, profile.id, id);
   if (!stored) return null;
-  const kept = await keptDraft(id).read(db, profile.id);
+  const kept = await readDraft(db, profile.id, id);
   return {
+    draftId: id,
+    request: {},
     fresh: draftOf(stored, profile),
     kept: kept && resumeEdit(kept, stored, profile),
     stored,
-    pastTimings: [],
   };
 }

@@ -6,17 +6,20 @@ import { sameData } from '@/shared/utils/canonicalJson';
 import { dayOf } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
-import { carryChanges, checkDraft, type ReadingDraft } from '../domain/draft';
+import { checkDraft } from '../domain/checkDraft';
+import { carryChanges, type ReadingDraft } from '../domain/draft';
+import { noteProblem } from '../domain/entryChecks';
 import { KINDS } from '../domain/kinds';
 import type { Reading, ReadingEntry } from '../domain/reading';
 import { READING_PARTS } from '../domain/readingParts';
 import { readingSchema } from '../domain/readingSchema';
-import { tidyTags } from '../domain/tags';
+import { tagsProblem, tidyTags } from '../domain/tags';
+import { clearDraft } from '../infrastructure/draftStore';
 import type { Owner } from '../infrastructure/filterSql';
+import { insulinKinds, spellKind } from '../infrastructure/insulinQueries';
 import { findReading, pageOfReadings } from '../infrastructure/readingQueries';
 import { readingTable } from '../infrastructure/readingTable';
 import { noteIfCritical } from './criticalReading';
-import { keptDraft, lastTypeUsed } from './formMemory';
 import { readingChanged } from './readingChanged';
 import { storeNewReadings, tagSpeller } from './storeReadings';
 
@@ -25,10 +28,20 @@ interface Saved {
   after: Reading;
 }
 
-function entryOf(draft: ReadingDraft, stored?: Reading): ReadingEntry {
-  const result = checkDraft(draft, Date.now(), stored);
-  if ('faults' in result) throw new Refusal(Object.values(result.faults)[0]?.problem);
-  return result.entry;
+function entriesOf(draft: ReadingDraft, stored?: Reading): [ReadingEntry, ...ReadingEntry[]] {
+  const {
+    entries: [first, ...rest],
+    faults,
+    otherFaults,
+  } = checkDraft(draft, Date.now(), stored);
+  if (first) return [first, ...rest];
+  throw new Refusal([faults, ...otherFaults].flatMap(Object.values).find(Boolean)?.problem);
+}
+
+async function withKnownKind(trx: Trx, owner: Owner, entry: ReadingEntry): Promise<ReadingEntry> {
+  if (!entry.values.kind) return entry;
+  const kind = spellKind(await insulinKinds(trx, owner), entry.values.kind);
+  return { ...entry, values: { ...entry.values, kind } };
 }
 
 /** For a type with one total a day, the reading that already holds this entry's day. */
@@ -51,35 +64,59 @@ async function overwrite(trx: Trx, before: Reading, entry: ReadingEntry): Promis
   return { before, after };
 }
 
-async function save(db: Db, write: (trx: Trx) => Promise<Saved>): Promise<Reading> {
-  const saved = await commit(db, async (trx) => {
-    const { before, after } = await write(trx);
-    if (!sameData(before?.values, after.values)) await noteIfCritical(trx, after);
-    return { before, after };
-  });
-  readingChanged.emit(saved);
-  return saved.after;
+/** A day's new total takes the place of the old one, and keeps its note and tags. */
+function joinedWith(total: Reading, entry: ReadingEntry): ReadingEntry {
+  const notes = [...new Set([total.note, entry.note])].filter(Boolean);
+  const note = notes.join('\n');
+  const tags = tidyTags([...total.tags, ...entry.tags]);
+  const tooLong = notes.length > 1 && noteProblem(note);
+  if (tooLong)
+    throw new Refusal(`This note is added to the one that the day already has. ${tooLong}`);
+  const tooMany = tags.length > total.tags.length && tagsProblem(tags);
+  if (tooMany)
+    throw new Refusal(`These tags are added to those that the day already has. ${tooMany}.`);
+  return { ...entry, note: note || undefined, tags };
 }
 
-export async function addReading(db: Db, owner: Owner, draft: ReadingDraft): Promise<Reading> {
-  const entry = entryOf(draft);
-  return save(db, async (trx) => {
-    // In the same transaction, so that a saved reading never comes back as a draft.
-    await keptDraft().clear(trx, owner.id);
-    await lastTypeUsed.write(trx, entry.type, owner.id);
-    const total = await totalOnSameDay(trx, owner, entry);
-    if (total) {
-      const note = [total.note, entry.note].filter(Boolean).join('\n') || undefined;
-      return overwrite(trx, total, {
-        ...entry,
-        note,
-        tags: tidyTags([...total.tags, ...entry.tags]),
-      });
+async function add(trx: Trx, owner: Owner, entry: ReadingEntry): Promise<Saved> {
+  const total = await totalOnSameDay(trx, owner, entry);
+  if (total) return overwrite(trx, total, joinedWith(total, entry));
+  const typed = { ...(await withKnownKind(trx, owner, entry)), source: 'manual' } as const;
+  const [after] = (await storeNewReadings(trx, owner.id, [typed])) as [Reading];
+  return { after };
+}
+
+/** Stores all or none, and ends the draft in the same transaction. Gives the last reading. */
+async function save(
+  db: Db,
+  owner: Owner,
+  draftId: string | undefined,
+  write: (trx: Trx) => Promise<Saved[]>,
+): Promise<Reading> {
+  const saved = await commit(db, async (trx) => {
+    if (draftId) await clearDraft(trx, owner.id, draftId);
+    const written = await write(trx);
+    for (const { before, after } of written) {
+      const same = before?.takenAt === after.takenAt && sameData(before.values, after.values);
+      if (!same) await noteIfCritical(trx, after);
     }
-    const [after] = (await storeNewReadings(trx, owner.id, [{ ...entry, source: 'manual' }])) as [
-      Reading,
-    ];
-    return { after };
+    return written;
+  });
+  saved.forEach(readingChanged.emit);
+  return (saved.at(-1) as Saved).after;
+}
+
+/** Stores each filled part of the form as a reading of its own, and gives the main one. */
+export function addReading(
+  db: Db,
+  owner: Owner,
+  draft: ReadingDraft,
+  draftId?: string,
+): Promise<Reading> {
+  return save(db, owner, draftId, async (trx) => {
+    const saved: Saved[] = [];
+    for (const entry of entriesOf(draft)) saved.push(await add(trx, owner, entry));
+    return saved;
   });
 }
 
@@ -91,14 +128,13 @@ export function editReading(
   opened: ReadingDraft,
   edited: ReadingDraft,
 ): Promise<Reading> {
-  return save(db, async (trx) => {
-    await keptDraft(id).clear(trx, owner.id);
+  return save(db, owner, id, async (trx) => {
     const stored = await findReading(trx, owner.id, id);
     if (!stored) throw new Refusal('This reading has been deleted.');
-    const entry = entryOf(carryChanges(opened, edited, stored, opened.units), stored);
+    const [entry] = entriesOf(carryChanges(opened, edited, stored, opened.units), stored);
     const moved = dayOf(entry.takenAt) !== dayOf(stored.takenAt);
     if (moved && (await totalOnSameDay(trx, owner, entry)))
       throw new Refusal('That day already has a total. Edit that one instead.');
-    return overwrite(trx, stored, entry);
+    return [await overwrite(trx, stored, entry)];
   });
 }

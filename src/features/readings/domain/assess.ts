@@ -1,6 +1,7 @@
 import type { Targets } from '@/features/profiles/domain/targets';
+import { DAY_MS } from '@/shared/utils/days';
 
-import type { Category, Danger, Standing } from './category';
+import { CATEGORIES, type Category, type Danger, type Standing } from './category';
 import { KINDS } from './kinds';
 import type { LoggedReading, ReadingType, SugarTiming } from './reading';
 import { decide, type Facts, type Rule } from './rules';
@@ -53,12 +54,26 @@ export function categoryOf(reading: Assessable, targets: Targets): Category {
   return decide(rulebookFor(reading.type, targets).category, factsOf(reading)) ?? 'logged';
 }
 
+/** "Normal", or "Total: Normal" where the category says nothing of the reading's other numbers. */
+export function labelCategory(type: ReadingType, category: Category): string {
+  const { ratedPart } = KINDS[type];
+  return `${ratedPart ? `${ratedPart}: ` : ''}${CATEGORIES[category].label}`;
+}
+
 /** Undefined where the type has no target. */
 export function standingOf(reading: Assessable, targets: Targets): Standing | undefined {
   return decide(rulebookFor(reading.type, targets).standing, factsOf(reading));
 }
 
-/** Set when the reading calls for the critical banner. */
+/** Set when the reading is critical. */
 export function dangerOf(reading: Assessable): Danger | undefined {
   return decide(KINDS[reading.type].dangerRules ?? [], factsOf(reading));
+}
+
+/** The banner asks how the person feels now, which a reading from over a day ago cannot. */
+export function bannerFor(
+  reading: Assessable & Pick<LoggedReading, 'takenAt'>,
+  now: number,
+): Danger | undefined {
+  return now - Date.parse(reading.takenAt) <= DAY_MS ? dangerOf(reading) : undefined;
 }

@@ -181,8 +181,10 @@ test.each([
 
 test('weight is compared with a goal once there is one', () => {
   expect(
-    [69, 70.2, 71].map((kg) => named({ type: 'weight', values: { kg } }, { weightGoal: 70 })),
-  ).toEqual(['Below goal', 'At goal', 'Above goal']);
+    [69.4, 69.5, 70.5, 70.6].map((kg) =>
+      named({ type: 'weight', values: { kg } }, { weightGoal: 70 }),
+    ),
+  ).toEqual(['Below goal', 'At goal', 'At goal', 'Above goal']);
 });
 
 test('HbA1c in mmol/mol is classified unrounded', () => {

@@ -25,7 +25,8 @@ export type Category = keyof typeof CATEGORIES;
 export type Standing = 'below' | 'within' | 'above';
 
 /** Which way a critical reading is dangerous. */
-export type Danger = 'high' | 'low';
+export const DANGERS = ['low', 'high'] as const;
+export type Danger = (typeof DANGERS)[number];
 
 export const EMERGENCY_POINTER = 'If you feel unwell, call your local emergency number.';
 

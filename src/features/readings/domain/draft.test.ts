@@ -1,6 +1,7 @@
 import { aProfile, aReading } from '@test/logbooks';
 
-import { blankDraft, checkDraft, draftOf, faultsToShow } from './draft';
+import { checkDraft, faultsToShow } from './checkDraft';
+import { blankDraft, draftOf } from './draft';
 import { suggestTiming } from './habit';
 import { CONTEXTS } from './reading';
 import { storedReadingSchema } from './readingSchema';
@@ -13,7 +14,8 @@ const mgdl = aProfile();
 const mmol = aProfile({ unitGlucose: 'mmol', unitWeight: 'lb' });
 const check = (type, numbers, units = mgdl, more = {}) =>
   checkDraft({ ...blankDraft(type, units), numbers, ...more }, NOW);
-const problems = (checked) => Object.values(checked.faults ?? {}).map(({ problem }) => problem);
+const problems = (checked) =>
+  Object.values(faultsToShow(checked.faults, true)).map(({ problem }) => problem);
 
 test.each([
   ['glucose', 'mgdl', {}, 19, 20, 600, 601],
@@ -28,7 +30,9 @@ test.each([
   ['insulin', 'units', {}, 0, 0.5, 500, 501],
   ['cholesterol', 'total', {}, 5.2, 20, 2000, 2001],
 ])('the limits of %s %s', (type, key, rest, ...values) => {
-  const accepted = values.map((value) => 'entry' in check(type, { ...rest, [key]: String(value) }));
+  const accepted = values.map(
+    (value) => check(type, { ...rest, [key]: String(value) }).entries.length > 0,
+  );
   expect(accepted).toEqual([false, true, true, false]);
 });
 
@@ -42,7 +46,7 @@ test('pressure is whole, with systolic above diastolic', () => {
 });
 
 test('limits apply in the unit typed', () => {
-  expect(check('glucose', { mgdl: '1.1' }, mmol).entry.values).toEqual({ mgdl: 19.8 });
+  expect(check('glucose', { mgdl: '1.1' }, mmol).entries[0].values).toEqual({ mgdl: 19.8 });
   expect(problems(check('glucose', { mgdl: '33.4' }, mmol))[0]).toMatch(
     /between 1.1 and 33.3 mmol\/L/,
   );
@@ -52,7 +56,7 @@ test('mmol/L takes no second decimal, which would not be shown but would decide 
   expect(problems(check('glucose', { mgdl: '6.95' }, mmol))).toEqual([
     'Blood sugar must have at most one decimal',
   ]);
-  expect(check('glucose', { mgdl: '6.90' }, mmol).entry.values).toEqual({ mgdl: 124.2 });
+  expect(check('glucose', { mgdl: '6.90' }, mmol).entries[0].values).toEqual({ mgdl: 124.2 });
 });
 
 test.each([
@@ -68,7 +72,7 @@ test.each([
 
 test('a number that may only be unfinished is not called wrong until Save', () => {
   const shown = (typed, tried) =>
-    Object.keys(faultsToShow(check('glucose', { mgdl: typed }), tried));
+    Object.keys(faultsToShow(check('glucose', { mgdl: typed }).faults, tried));
   expect([shown('1', false), shown('1', true), shown('6.5', false), shown('900', false)]).toEqual([
     [],
     ['mgdl'],
@@ -89,13 +93,11 @@ test.each([
         const stored = aReading({
           id: 'a',
           profileId: 'p',
-          ...check('glucose', { mgdl: typed }, units, { context }).entry,
+          ...check('glucose', { mgdl: typed }, units, { context }).entries[0],
         });
-        const { entry } = checkDraft(
-          { ...draftOf(stored, otherUnits), note: 'edited' },
-          NOW,
-          stored,
-        );
+        const {
+          entries: [entry],
+        } = checkDraft({ ...draftOf(stored, otherUnits), note: 'edited' }, NOW, stored);
         expect([entry.values, entry.context, draftOf(entry, units).numbers.mgdl]).toEqual([
           stored.values,
           context,
@@ -107,9 +109,13 @@ test.each([
 );
 
 test('pounds and mmol/mol read back as typed', () => {
-  expect(describeValue(aReading(check('weight', { kg: '150' }, mmol).entry), mmol)).toBe('150 lb');
+  expect(describeValue(aReading(check('weight', { kg: '150' }, mmol).entries[0]), mmol)).toBe(
+    '150 lb',
+  );
   for (let typed = 10; typed <= 195; typed++) {
-    const { entry } = check('hba1c', { percent: String(typed) }, mgdl, {
+    const {
+      entries: [entry],
+    } = check('hba1c', { percent: String(typed) }, mgdl, {
       units: { ...mgdl, unitHba1c: 'mmolMol' },
     });
     expect(describeValue(aReading(entry), mgdl)).toBe(`${typed} mmol/mol`);
@@ -132,7 +138,7 @@ test('a deletion marker keeps no values or notes', () => {
 
 test('a note of 500 emoji fits; one more is refused, not cut', () => {
   const withNote = (count) => check('glucose', { mgdl: '90' }, mgdl, { note: '🍰'.repeat(count) });
-  expect(withNote(500).entry.note).toBe('🍰'.repeat(500));
+  expect(withNote(500).entries[0].note).toBe('🍰'.repeat(500));
   expect(problems(withNote(501))).toEqual(['A note can have at most 500 characters. Remove 1.']);
 });
 

@@ -1,10 +1,10 @@
 import { MINUTE_MS, type ZonedTime } from '@/shared/utils/days';
-import { parseNumber, roundTo, type ParsedNumber } from '@/shared/utils/numbers';
+import { parseNumber, roundTo, toAsciiDigits } from '@/shared/utils/numbers';
 import { characterCount } from '@/shared/utils/text';
 
 import type { NumberField } from './kinds/kind';
 import { MAX_NOTE_LENGTH } from './reading';
-import { formatInUnit, SUGAR_SCALES, withUnit, type Scale, type Units } from './scale';
+import { formatInUnit, withOtherUnit, withUnit, type Scale, type Units } from './scale';
 
 export interface NumberFault {
   problem: string;
@@ -30,46 +30,70 @@ function checkLimits(label: string, value: number, scale: Scale): Checked {
   };
 }
 
-function readTyped(
+function decimalsFault(
   label: string,
-  typed: string,
+  value: number,
   { decimals, typedDecimals = decimals }: Scale,
-): ParsedNumber {
-  const parsed = parseNumber(typed);
-  if ('problem' in parsed || roundTo(parsed.value, typedDecimals) === parsed.value) return parsed;
+): NumberFault | undefined {
   const allowed = ['be a whole number', 'have at most one decimal', 'have at most two decimals'];
-  return { problem: `${label} must ${allowed[typedDecimals]}` };
+  return roundTo(value, typedDecimals) === value
+    ? undefined
+    : { problem: `${label} must ${allowed[typedDecimals]}` };
 }
 
 /** Checks typed text against a scale's decimals and limits. */
 export function checkInScale(label: string, typed: string, scale: Scale): Checked {
-  const parsed = readTyped(label, typed, scale);
-  return 'problem' in parsed ? parsed : checkLimits(label, parsed.value, scale);
+  const parsed = parseNumber(typed);
+  if ('problem' in parsed) return parsed;
+  return decimalsFault(label, parsed.value, scale) ?? checkLimits(label, parsed.value, scale);
 }
 
-/** Checks a number against the entry limits of the unit that it is in. */
-export function checkNumber(field: NumberField, value: number, units: Units): Checked {
-  const result = checkLimits(field.label, value, field.scale(units));
-  const other = units.unitGlucose === 'mgdl' ? 'mmol' : 'mgdl';
-  if (field.key !== 'mgdl' || !fits(value, SUGAR_SCALES[other])) return result;
-
-  const question = `Did you mean ${SUGAR_SCALES[other].unit}?`;
-  const fitsUnits: Units = { ...units, unitGlucose: other };
+/** Adds the question "Did you mean…?" to the result for a value that fits the other unit instead. */
+function offerOtherUnit(field: NumberField, value: number, units: Units, result: Checked): Checked {
+  const fitsUnits = field.unitSetting && withOtherUnit(units, field.unitSetting);
+  if (!fitsUnits || !fits(value, field.scale(fitsUnits))) return result;
+  const question = `Did you mean ${field.scale(fitsUnits).unit}?`;
   if ('problem' in result)
     return { ...result, problem: `${result.problem}. ${question}`, fitsUnits };
   // 25.5 is within both limits, but no meter shows mg/dL with a decimal.
-  return other === 'mmol' && !Number.isInteger(value)
+  return field.scale(units).decimals === 0 && !Number.isInteger(value)
     ? { problem: question, fitsUnits, settled: true }
     : result;
 }
 
-export function checkTypedNumber(field: NumberField, typed: string, units: Units): Checked {
-  const parsed = readTyped(field.label, typed, field.scale(units));
-  return 'problem' in parsed ? parsed : checkNumber(field, parsed.value, units);
+/** Checks a number against the entry limits of the unit that it is in. */
+export function checkNumber(field: NumberField, value: number, units: Units): Checked {
+  return offerOtherUnit(field, value, units, checkLimits(field.label, value, field.scale(units)));
 }
 
+export function checkTypedNumber(field: NumberField, typed: string, units: Units): Checked {
+  const parsed = parseNumber(typed);
+  if ('problem' in parsed) return parsed;
+  const scale = field.scale(units);
+  // Outside the limits the unit may be the fault, which matters more than a decimal too many.
+  return (
+    (fits(parsed.value, scale) && decimalsFault(field.label, parsed.value, scale)) ||
+    checkNumber(field, parsed.value, units)
+  );
+}
+
+/** Whether one more digit could still give a number within the limits, as 2 may become 22. */
+export function mayGrow(typed: string, { max }: Scale): boolean {
+  const digits = toAsciiDigits(typed.trim());
+  return /^\d+$/.test(digits) && Number(digits) * 10 <= max;
+}
+
+/** Whether nothing can follow, so that the cursor may move on. */
+export function isComplete(typed: string, scale: Scale): boolean {
+  const whole = (scale.typedDecimals ?? scale.decimals) === 0;
+  return whole && 'stored' in checkInScale('', typed, scale) && !mayGrow(typed, scale);
+}
+
+/** A later time than this is in the future. Clocks differ by a few minutes. */
+export const latestPossible = (now: number): number => now + 5 * MINUTE_MS;
+
 export function timeProblem(takenAt: ZonedTime, now: number): string | undefined {
-  return Date.parse(takenAt) > now + 5 * MINUTE_MS
+  return Date.parse(takenAt) > latestPossible(now)
     ? 'The time may not be more than 5 minutes in the future'
     : undefined;
 }

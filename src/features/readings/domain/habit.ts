@@ -14,23 +14,24 @@ const NEAR_MINUTES = 60;
 const FEWEST_FOR_A_HABIT = 2;
 const LONG_PAST_MINUTES = 4 * 60;
 
-function minutesApart(a: ClockTime, b: ClockTime): number {
-  const gap = Math.abs(minuteOfDay(a) - minuteOfDay(b));
-  return Math.min(gap, DAY_MINUTES - gap);
+/** Whether a reading was taken within an hour of this time of day. */
+export function isNear({ takenAt }: Pick<ReadingEntry, 'takenAt'>, clock: ClockTime): boolean {
+  const gap = Math.abs(minuteOfDay(clockOf(takenAt)) - minuteOfDay(clock));
+  return Math.min(gap, DAY_MINUTES - gap) <= NEAR_MINUTES;
 }
 
+export const isHabit = (times: number, outOf: number): boolean =>
+  times >= FEWEST_FOR_A_HABIT && times > outOf / 2;
+
 function usual<Value>(values: readonly Value[]): Value | undefined {
-  return values.find((value) => {
-    const times = values.filter((other) => other === value).length;
-    return times >= FEWEST_FOR_A_HABIT && times > values.length / 2;
-  });
+  return values.find((value) =>
+    isHabit(values.filter((other) => other === value).length, values.length),
+  );
 }
 
 /** What the person usually logs within an hour of this time, otherwise Random. */
 export function suggestTiming(past: readonly PastTiming[], clock: ClockTime): SugarTiming {
-  const near = past.filter(
-    ({ takenAt, context }) => context && minutesApart(clockOf(takenAt), clock) <= NEAR_MINUTES,
-  );
+  const near = past.filter((timing) => timing.context && isNear(timing, clock));
   const context = usual(near.map((timing) => timing.context)) ?? 'random';
   const alike = near.filter((timing) => timing.context === context);
   return timingFor('glucose', {

@@ -53,8 +53,8 @@ export type NumberKey =
 export interface ReadingValues extends Partial<Record<NumberKey, number>> {
   /** Sugar, in place of `mgdl`. */
   offScale?: OffScale;
-  /** HbA1c that was typed in mmol/mol and is shown that way. `percent` holds it unrounded. */
-  typedIn?: 'mmolMol';
+  /** HbA1c typed in mmol/mol, or cholesterol in mmol/L, which reads back that way. */
+  typedIn?: 'mmolMol' | 'mmol';
   /** The kind of insulin. */
   kind?: string;
   foodIds?: string[];

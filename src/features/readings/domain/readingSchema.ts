@@ -39,7 +39,7 @@ const LONGEST_TAG = 200;
 
 const EXTRAS = {
   offScale: optional(z.enum(['HI', 'LO'])),
-  typedIn: optional(z.literal('mmolMol')),
+  typedIn: optional(z.enum(['mmolMol', 'mmol'])),
   kind: textSchema(MAX_KIND_LENGTH).default(''),
   foodIds: listSchema(idSchema, 200).default([]),
 };

@@ -11,6 +11,16 @@ export const HBA1C_UNITS = { percent: '%', mmolMol: 'mmol/mol' };
 /** The units in which numbers are typed and shown. A profile is one. */
 export interface Units extends Pick<Profile, 'unitGlucose' | 'unitWeight'> {
   unitHba1c?: keyof typeof HBA1C_UNITS;
+  unitCholesterol?: SugarUnit;
+}
+
+/** The numbers that meters and laboratories give in either of two units. */
+export type UnitSetting = Exclude<keyof Units, 'unitWeight'>;
+
+export function withOtherUnit(units: Units, setting: UnitSetting): Units {
+  return setting === 'unitHba1c'
+    ? { ...units, unitHba1c: units.unitHba1c === 'mmolMol' ? 'percent' : 'mmolMol' }
+    : { ...units, [setting]: units[setting] === 'mmol' ? 'mgdl' : 'mmol' };
 }
 
 /** One unit of a number: its limits on entry, and the way to and from the stored unit. */
@@ -67,6 +77,25 @@ export const HBA1C_SCALES: Record<keyof typeof HBA1C_UNITS, Scale> = {
     fromStored: (percent) => (percent - 2.152) / 0.09148,
   },
 };
+
+type Limits = readonly [min: number, max: number];
+
+/** For cholesterol and triglycerides, which differ in how many mg/dL make one mmol/L. */
+export function lipidScales(
+  mgdlPerMmol: number,
+  mgdl: Limits,
+  mmol: Limits,
+): Record<SugarUnit, Scale> {
+  return {
+    mgdl: plainScale(SUGAR_UNITS.mgdl, ...mgdl, 1),
+    mmol: {
+      ...plainScale(SUGAR_UNITS.mmol, ...mmol, 2),
+      // Four decimals hold the product exactly.
+      toStored: (typed) => roundTo(typed * mgdlPerMmol, 4),
+      fromStored: (stored) => stored / mgdlPerMmol,
+    },
+  };
+}
 
 /** A number that is already in the scale's unit, as text. */
 export function formatInUnit(value: number, scale: Scale): string {

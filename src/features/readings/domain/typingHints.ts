@@ -2,15 +2,9 @@ import type { Targets } from '@/features/profiles/domain/targets';
 
 import { factsOf, type Assessable } from './assess';
 import { KINDS } from './kinds';
-import { formatWithUnit, type Units } from './scale';
+import { formatWithUnit, withOtherUnit, type Units } from './scale';
 import { labelTarget, targetOf } from './target';
 import { mainScale } from './wording';
-
-const otherUnits = ({ unitGlucose, unitWeight, unitHba1c }: Units): Units => ({
-  unitGlucose: unitGlucose === 'mgdl' ? 'mmol' : 'mgdl',
-  unitWeight,
-  unitHba1c: unitHba1c === 'mmolMol' ? 'percent' : 'mmolMol',
-});
 
 /** The lines under the number: its value in the other unit, the target, and the day so far. */
 export function hintsWhileTyping(
@@ -19,17 +13,20 @@ export function hintsWhileTyping(
   targets: Targets,
   restOfDay: number,
 ): string[] {
-  const { perDay, remark } = KINDS[reading.type];
+  const {
+    perDay,
+    remark,
+    fields: [{ unitSetting }],
+  } = KINDS[reading.type];
   const { amount } = factsOf(reading);
   const scale = mainScale(reading.type, units);
-  const other = mainScale(reading.type, otherUnits(units));
+  const other = unitSetting && mainScale(reading.type, withOtherUnit(units, unitSetting));
   const target = targetOf(reading.type, targets, units, reading);
-  const meaning = [
-    amount !== undefined && other.unit !== scale.unit && formatWithUnit(amount, other),
-    target && labelTarget(target),
-  ];
+  const label = target && labelTarget(target);
+  const inOtherUnit = amount !== undefined && other && formatWithUnit(amount, other);
   return [
-    meaning.filter(Boolean).join(' · '),
+    // Together they take two lines, which must not break in the middle of the range.
+    inOtherUnit && label ? `${inOtherUnit} · ${label.replace(': ', ':\n')}` : inOtherUnit || label,
     remark?.(reading.values),
     perDay === 'summed' && `Total for the day: ${formatWithUnit(restOfDay + (amount ?? 0), scale)}`,
     perDay === 'single' &&

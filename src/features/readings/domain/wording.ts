@@ -2,19 +2,41 @@ import { countOf } from '@/shared/utils/numbers';
 
 import { factsOf, type Assessable } from './assess';
 import { KINDS } from './kinds';
-import { CONTEXTS, MEALS, type ReadingEntry, type ReadingType, type SugarTiming } from './reading';
+import {
+  CONTEXTS,
+  MEALS,
+  type ReadingEntry,
+  type ReadingType,
+  type ReadingValues,
+  type SugarTiming,
+} from './reading';
 import { formatStored, formatWithUnit, withUnit, type Scale, type Units } from './scale';
 
 /** The scale of the number that is charted and averaged. */
 export const mainScale = (type: ReadingType, units: Units): Scale =>
   KINDS[type].fields[0].scale(units);
 
-/** The person's units, except that HbA1c reads back in the unit in which it was typed. */
+/** The person's units, except that a laboratory result reads back in the unit in which it was typed. */
 export function unitsOf(
-  { values }: Pick<ReadingEntry, 'values'>,
+  { values: { typedIn } }: Pick<ReadingEntry, 'values'>,
   { unitGlucose, unitWeight }: Units,
 ): Units {
-  return { unitGlucose, unitWeight, unitHba1c: values.typedIn };
+  return {
+    unitGlucose,
+    unitWeight,
+    unitHba1c: typedIn === 'mmolMol' ? typedIn : undefined,
+    unitCholesterol: typedIn === 'mmol' ? typedIn : undefined,
+  };
+}
+
+/** What a reading that is typed in these units keeps of them, for `unitsOf`. */
+export function typedInOf(type: ReadingType, units: Units): ReadingValues['typedIn'] {
+  const {
+    extras,
+    fields: [{ unitSetting }],
+  } = KINDS[type];
+  const unit = extras?.includes('typedIn') && unitSetting && units[unitSetting];
+  return unit === 'mmolMol' || unit === 'mmol' ? unit : undefined;
 }
 
 /** "96" or "128/82": a stored amount or pair, such as an average, without its unit. */
@@ -70,7 +92,9 @@ export function detailsOf(reading: Assessable, units: Units): string[] {
   const otherNumbers = fields.slice(1).map(({ key, label, scale }) => {
     const value = values[key];
     return (
-      key !== pairedWith && value !== undefined && `${label} ${formatWithUnit(value, scale(units))}`
+      key !== pairedWith &&
+      value !== undefined &&
+      `${label} ${formatWithUnit(value, scale(unitsOf(reading, units)))}`
     );
   });
   return [

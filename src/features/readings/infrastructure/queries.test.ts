@@ -11,10 +11,12 @@ import { categoryOf, dangerOf, factsOf, standingOf } from '../domain/assess';
 import { CATEGORIES } from '../domain/category';
 import { CONTEXTS, READING_TYPES } from '../domain/reading';
 import { hasTag } from '../domain/tags';
-import { countReadings, latestReadings, pageOfReadings } from './readingQueries';
+import { recentReadings } from './habitQueries';
+import { amountToCompare, insulinKinds } from './insulinQueries';
+import { countReadings, futureReading, latestReadings, pageOfReadings } from './readingQueries';
 import { readingTable } from './readingTable';
 import { summarise } from './summaryQueries';
-import { listTags } from './tagQueries';
+import { carriersOf, listTags } from './tagQueries';
 
 const profile = aProfile({
   targets: {
@@ -150,6 +152,11 @@ test('no everyday query scans the readings table', async () => {
     await summarise(db, profile, 'glucose', { ...filter, ...week });
   }
   await latestReadings(db, profile.id);
+  await futureReading(db, profile.id);
+  await recentReadings(db, profile, '2030-01-01');
+  await insulinKinds(db, profile);
+  await amountToCompare(db, profile, 'Rapid', 400);
+  await carriersOf(db, profile.id, ['exercise']);
   await listTags(db, profile.id);
   await readingTable.find(db, [readings[0].id]);
 
@@ -159,6 +166,19 @@ test('no everyday query scans the readings table', async () => {
       /SCAN (readings|sameDay|tagged|readingTags)/,
     );
   }
+});
+
+test('a reading dated in the future is never the latest', async () => {
+  const inMinutes = (minutes) =>
+    aReading({ takenAt: new Date(Date.now() + minutes * 60_000).toISOString() });
+  const [old, soon, later, years] = [-60 * 24 * 9, 4, 30, 60 * 24 * 3650].map(inMinutes);
+  const after = async (...readings) => {
+    const { db } = await testLogbook({ readings });
+    return [await latestReadings(db, profile.id), await futureReading(db, profile.id)];
+  };
+  expect(await after(old, later, years)).toEqual([[old], years]);
+  expect(await after(later)).toEqual([[], later]);
+  expect(await after(old, soon)).toEqual([[soon], undefined]);
 });
 
 test('the latest reading is the last one taken, also after a flight across the date line', async () => {

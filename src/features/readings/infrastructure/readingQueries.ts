@@ -1,8 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 
+import { listOf } from '@/shared/db/bulk';
 import type { Db } from '@/shared/db/tables';
 import { BATCH_SIZE } from '@/shared/utils/batches';
+import { addDays, localDay } from '@/shared/utils/days';
 
+import { latestPossible } from '../domain/entryChecks';
 import type { ReadingFilter } from '../domain/filter';
 import { KINDS } from '../domain/kinds';
 import { READING_TYPES, type LoggedReading, type ReadingType } from '../domain/reading';
@@ -143,33 +146,53 @@ export async function idsOfReadings(
   return JSON.parse(ids) as string[];
 }
 
-export async function findReading(
+/** Newest first. */
+export function findReadings(
+  db: Db,
+  profileId: string,
+  ids: readonly string[],
+): Promise<LoggedReading[]> {
+  return readingsAt(
+    db,
+    sql`select rowKey from readings where id in ${listOf(ids)} and +profileId = ${profileId}`,
+  );
+}
+
+export const findReading = async (
   db: Db,
   profileId: string,
   id: string,
-): Promise<LoggedReading | undefined> {
-  return (
-    await readingsAt(
-      db,
-      sql`select rowKey from readings where id = ${id} and +profileId = ${profileId}`,
-    )
-  )[0];
-}
+): Promise<LoggedReading | undefined> => (await findReadings(db, profileId, [id]))[0];
 
-/** The latest reading of each type that has one, in the order of the types. */
+// Calendars in two time zones are at most this many days apart.
+const DAYS_BETWEEN_ZONES = 2;
+
+/** The latest reading of each type that has one, in the order of the types. The future is left out. */
 export async function latestReadings(
   db: Db,
   profileId: string,
   types: readonly ReadingType[] = READING_TYPES,
 ): Promise<LoggedReading[]> {
-  const sameType = sql`from readings indexed by readingsByType where profileId = ${profileId} and type = types.column1`;
+  const sameType = sql`from readings indexed by readingsByType
+    where profileId = ${profileId} and type = types.column1
+      and day <= ${addDays(localDay(), DAYS_BETWEEN_ZONES)} and instant <= ${latestPossible(Date.now())}`;
   // After a flight west the latest reading can lie on an earlier calendar day than the one before it.
   const latest = await readingsAt(
     db,
     sql`select (
-          select rowKey ${sameType} and day >= date((select max(day) ${sameType}), '-2 days')
+          select rowKey ${sameType}
+            and day >= date((select day ${sameType} order by day desc limit 1), ${`-${DAYS_BETWEEN_ZONES} days`})
           order by instant desc, rowKey desc limit 1)
         from (values ${sql.join(types.map((type) => sql`(${type})`))}) as types`,
   );
   return types.flatMap((type) => latest.filter((reading) => reading.type === type));
+}
+
+/** The reading that is dated furthest in the future, as a wrong clock leaves them. */
+export async function futureReading(db: Db, profileId: string): Promise<LoggedReading | undefined> {
+  const rowKey = sql`select rowKey from readings indexed by readingsByTime
+    where profileId = ${profileId} and day >= ${addDays(localDay(), -DAYS_BETWEEN_ZONES)}
+      and instant > ${latestPossible(Date.now())}
+    order by day desc, instant desc limit 1`;
+  return (await readingsAt(db, rowKey))[0];
 }

@@ -4,6 +4,8 @@ import { listOf } from '@/shared/db/bulk';
 import type { Db } from '@/shared/db/tables';
 import type { Day } from '@/shared/utils/days';
 
+import { tagKey } from '../domain/tags';
+
 export interface TagUse {
   key: string;
   /** As spelled on the earliest reading that has it. */
@@ -36,4 +38,28 @@ export async function tagsOnReadings(
     where readings.id in ${listOf(ids)} and +readings.profileId = ${profileId}
     group by tag.value order by count(*) desc, tag.value`;
   return (await query.execute(db)).rows.map(({ name }) => name);
+}
+
+export interface TagCarrier {
+  tag: string;
+  readingId: string;
+  /** All of that reading's tags. */
+  tags: string[];
+}
+
+/** For each of these tags that is in use, its latest reading. */
+export async function carriersOf(
+  db: Db,
+  profileId: string,
+  tags: readonly string[],
+): Promise<TagCarrier[]> {
+  if (tags.length === 0) return [];
+  const query = sql<Record<keyof TagCarrier, string>>`
+    select (select name ${LAST}) as tag, readings.id as readingId, readings.tags
+    from tagCounts cross join readings on readings.rowKey = (select rowKey ${LAST})
+    where tagCounts.profileId = ${profileId} and tagCounts.tagKey in ${listOf(tags.map(tagKey))}`;
+  return (await query.execute(db)).rows.map((row) => ({
+    ...row,
+    tags: JSON.parse(row.tags) as string[],
+  }));
 }

@@ -3,25 +3,25 @@ import { View } from 'react-native';
 
 import { ActionButton } from '@/shared/ui/ActionButton';
 
-import { servingsOf, totalCarbs } from '../../domain/food';
+import { servingsOf } from '../../domain/food';
 import { FOODS } from '../../infrastructure/foods';
 import { FoodSheet } from './FoodSheet';
-import { PortionRow, type MealEditing } from './PortionRow';
+import { PortionRow } from './PortionRow';
 
 interface Props {
   /** A food's id, once for each portion. */
   foodIds: readonly string[];
-  /** `carbsG` is undefined when no listed food is left. */
-  onChange: (foodIds: string[], carbsG: number | undefined) => void;
+  onChange: (foodIds: string[]) => void;
+  /** Opens on the search, for someone who has just asked for foods. */
+  searchesAtOnce?: boolean;
 }
 
 /** The foods of a meal, and the way to add more. */
-export function FoodPicker({ foodIds, onChange }: Props): ReactElement {
-  const [searching, setSearching] = useState(false);
-  const meal: MealEditing = { foodIds, onChange: (ids) => onChange(ids, totalCarbs(FOODS, ids)) };
+export function FoodPicker({ searchesAtOnce = false, ...meal }: Props): ReactElement {
+  const [searching, setSearching] = useState(searchesAtOnce);
   return (
     <View className="gap-2">
-      {servingsOf(FOODS, foodIds).map((serving) => (
+      {servingsOf(FOODS, meal.foodIds).map((serving) => (
         <PortionRow key={serving.id} {...serving} {...meal} />
       ))}
       <ActionButton

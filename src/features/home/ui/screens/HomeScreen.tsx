@@ -5,6 +5,7 @@ import { BackupNudge } from '@/features/backup/ui/components/BackupNudge';
 import { LowSupplies } from '@/features/medicines/ui/components/LowSupplies';
 import { TodaysDoses } from '@/features/medicines/ui/components/TodaysDoses';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
+import { FutureReading } from '@/features/readings/ui/components/FutureReading';
 import { UnfinishedReading } from '@/features/readings/ui/components/UnfinishedReading';
 import { TargetsOffer } from '@/features/settings/ui/components/TargetsOffer';
 import { SyncNotice } from '@/features/sync/ui/components/SyncNotice';
@@ -23,7 +24,8 @@ function Cards({ home }: { home: HomeContents }): ReactElement {
   return (
     <>
       {home.syncNews && <SyncNotice news={home.syncNews} />}
-      {home.unfinishedType && <UnfinishedReading type={home.unfinishedType} />}
+      {home.unfinished && <UnfinishedReading kept={home.unfinished} />}
+      {home.inFuture && <FutureReading reading={home.inFuture} />}
       <TodaysDoses {...home.medicinesAndDoses} />
       {home.lowSupplies.length > 0 && <LowSupplies supplies={home.lowSupplies} />}
       {home.offersTargets && <TargetsOffer />}

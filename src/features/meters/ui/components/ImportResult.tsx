@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
-import { dangerOf } from '@/features/readings/domain/assess';
+import { bannerFor, dangerOf } from '@/features/readings/domain/assess';
 import { EMERGENCY_POINTER } from '@/features/readings/domain/category';
 import type { Reading } from '@/features/readings/domain/reading';
 import { findReading } from '@/features/readings/infrastructure/readingQueries';
 import { CriticalBanner } from '@/features/readings/ui/components/CriticalBanner';
 import { ReadingRow } from '@/features/readings/ui/components/ReadingRow';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useMinute } from '@/shared/hooks/useClock';
 import { Panel } from '@/shared/ui/Panel';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
@@ -38,6 +39,7 @@ function worthShowing(saved: readonly Reading[]): Reading[] {
 export function ImportResult({ saved, skipped }: Intake): ReactElement {
   const navigation = useNavigation();
   const title = saved.length > 0 ? `${countOf(saved.length, 'reading')} saved` : 'No new readings';
+  const now = useMinute();
   useAnnouncement(title);
   // Loaded afresh, because the person may edit or delete one from here.
   const ids = worthShowing(saved).map(({ id }) => id);
@@ -55,7 +57,7 @@ export function ImportResult({ saved, skipped }: Intake): ReactElement {
           reading={reading}
           onPress={() => navigation.navigate('EditReading', { id: reading.id })}
         />,
-        <CriticalBanner key={`${reading.id} banner`} reading={reading} />,
+        <CriticalBanner key={`${reading.id} banner`} danger={bannerFor(reading, now)} />,
       ])}
       {(Object.keys(SKIPS) as Skip[]).map((reason) => {
         const count = skipped.filter((skip) => skip === reason).length;

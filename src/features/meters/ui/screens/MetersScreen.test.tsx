@@ -75,7 +75,8 @@ test('nothing is fetched unless the profile is confirmed', async () => {
 
 test('an import shows progress, then what was saved, critical and skipped', async () => {
   const results = sugarResults(4);
-  results[0].raw = PLUS_INFINITY;
+  // Only a reading of the last day gets the banner.
+  Object.assign(results[0], { raw: PLUS_INFINITY, time: '2027-01-06T08:00:00' });
   results[1].origin = 0x4a;
   await importFrom(new SugarMeter(results));
   await see('4 of 4');

@@ -1,15 +1,18 @@
 import { ladderBands, ladderRules, type Ladder } from '../ladder';
+import type { NumberKey } from '../reading';
 import { ALWAYS } from '../rules';
-import { formatWithUnit, HBA1C_SCALES, plainScale, WEIGHT_SCALES } from '../scale';
+import { formatWithUnit, HBA1C_SCALES, lipidScales, plainScale, WEIGHT_SCALES } from '../scale';
 import { fixedRanges, numberField, type NumberField, type ReadingKind } from './kind';
 import { PULSE_SCALE } from './pressure';
 
 const GOAL_MARGIN_KG = 0.5;
+// Both ends of the margin count as at goal.
+const ONE_GRAM = 0.001;
 
 const weightLadder = (goal: number): Ladder => [
   { category: 'belowGoal' },
-  { category: 'atGoal', from: goal - GOAL_MARGIN_KG },
-  { category: 'aboveGoal', from: goal + GOAL_MARGIN_KG },
+  { category: 'atGoal', from: goal - GOAL_MARGIN_KG - ONE_GRAM },
+  { category: 'aboveGoal', from: goal + GOAL_MARGIN_KG + ONE_GRAM },
 ];
 
 export const weight: ReadingKind = {
@@ -60,6 +63,7 @@ const glycated: NumberField = {
   key: 'percent',
   label: 'HbA1c',
   scale: (units) => HBA1C_SCALES[units.unitHba1c ?? 'percent'],
+  unitSetting: 'unitHba1c',
 };
 
 export const hba1c: ReadingKind = {
@@ -86,22 +90,48 @@ export const hba1c: ReadingKind = {
   targetBands: ({ hba1cMax = 5.7 }) => [{ high: hba1cMax }],
 };
 
-// From 20, so that a result in mmol/L is refused instead of being called Normal.
-const total = numberField('total', 'Total cholesterol', plainScale('mg/dL', 20, 2000, 1));
+const CHOLESTEROL_MGDL_PER_MMOL = 38.67;
+const TRIGLYCERIDES_MGDL_PER_MMOL = 88.57;
+
+function lipid(key: NumberKey, label: string, scales: ReturnType<typeof lipidScales>): NumberField {
+  return { key, label, optional: true, scale: (units) => scales[units.unitCholesterol ?? 'mgdl'] };
+}
+
+// From 20 mg/dL, so that a result in mmol/L is never taken for a Normal one in mg/dL.
+const total: NumberField = {
+  ...lipid(
+    'total',
+    'Total cholesterol',
+    lipidScales(CHOLESTEROL_MGDL_PER_MMOL, [20, 2000], [0.6, 40]),
+  ),
+  optional: false,
+  unitSetting: 'unitCholesterol',
+};
+const ldl = lipid('ldl', 'LDL', lipidScales(CHOLESTEROL_MGDL_PER_MMOL, [1, 2000], [0.03, 40]));
+const hdl = lipid('hdl', 'HDL', lipidScales(CHOLESTEROL_MGDL_PER_MMOL, [1, 500], [0.03, 12]));
+const triglycerides = lipid(
+  'trig',
+  'Triglycerides',
+  lipidScales(TRIGLYCERIDES_MGDL_PER_MMOL, [1, 10_000], [0.02, 110]),
+);
 
 export const cholesterol: ReadingKind = {
   label: 'Cholesterol',
   icon: 'layers',
-  fields: [
-    total,
-    numberField('ldl', 'LDL', plainScale('mg/dL', 1, 2000, 1), true),
-    numberField('hdl', 'HDL', plainScale('mg/dL', 1, 500, 1), true),
-    numberField('trig', 'Triglycerides', plainScale('mg/dL', 1, 10_000, 1), true),
-  ],
+  fields: [total, ldl, hdl, triglycerides],
+  extras: ['typedIn'],
+  entryConflict(values) {
+    const above = [ldl, hdl].find(({ key }) => (values[key] ?? 0) > (values.total ?? Infinity));
+    return (
+      above && { key: above.key, message: `${above.label} cannot be higher than total cholesterol` }
+    );
+  },
+  ratedPart: 'Total',
   ...fixedRanges(total, [
     { category: 'normal' },
     { category: 'borderline', from: 200 },
-    { category: 'high', from: 240 },
+    // Above 239, which takes in 6.2 mmol/L.
+    { category: 'high', from: 239.01 },
   ]),
   toldAs: 'results',
   targetBands: () => [{ high: 200 }],

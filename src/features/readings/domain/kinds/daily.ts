@@ -24,7 +24,7 @@ export const water: ReadingKind = {
 
 export const insulin: ReadingKind = {
   label: 'Insulin',
-  icon: 'edit-2',
+  icon: 'syringe',
   fields: [numberField('units', 'Insulin', plainScale('units', 0.01, 500, 2))],
   extras: ['kind'],
   toldAs: 'dayTotals',
@@ -32,7 +32,7 @@ export const insulin: ReadingKind = {
 
 export const meal: ReadingKind = {
   label: 'Meal',
-  icon: 'shopping-bag',
+  icon: 'cutlery',
   fields: [numberField('carbsG', 'Carbs', plainScale('g', 0, 1000, 1), true)],
   extras: ['foodIds'],
   toldAs: 'dayTotals',

@@ -4,13 +4,20 @@ import type { Category, Danger, Standing } from '../category';
 import { ladderBands, ladderRules, type Band, type Ladder } from '../ladder';
 import type { NumberKey, ReadingValues, SugarTiming } from '../reading';
 import type { Rule } from '../rules';
-import type { Scale, Units } from '../scale';
+import type { Scale, Units, UnitSetting } from '../scale';
 
 export interface NumberField {
   key: NumberKey;
   label: string;
   scale(units: Units): Scale;
   optional?: boolean;
+  /** Set where a value may have been meant in the other unit, which is then offered. */
+  unitSetting?: UnitSetting;
+}
+
+interface Conflict {
+  key: NumberKey;
+  message: string;
 }
 
 /** The target in stored units. A missing end is open. */
@@ -31,8 +38,8 @@ export interface ReadingKind {
     | 'percent'
     | 'layers'
     | 'wind'
-    | 'edit-2'
-    | 'shopping-bag'
+    | 'syringe'
+    | 'cutlery'
     | 'map';
   /** The first field is the one that is charted and averaged. */
   fields: readonly [NumberField, ...NumberField[]];
@@ -45,7 +52,11 @@ export interface ReadingKind {
   /** How a period is told, where an average of its readings would mislead. */
   toldAs?: 'dayTotals' | 'results';
   /** A fault between fields that are each within their limits. */
-  conflict?(values: ReadingValues): { key: NumberKey; message: string } | undefined;
+  conflict?(values: ReadingValues): Conflict | undefined;
+  /** Refused when typed, though a stored reading may have it. */
+  entryConflict?(values: ReadingValues): Conflict | undefined;
+  /** Names the number that the category is of, where it says nothing of the others. */
+  ratedPart?: string;
   /** Where none holds, the reading is Logged. */
   categoryRules?(targets: Targets): Rule<Category>[];
   /** Only where the standing does not follow from the category. */

@@ -108,7 +108,12 @@ export const sugar: ReadingKind = {
   label: 'Blood sugar',
   icon: 'droplet',
   fields: [
-    { key: 'mgdl', label: 'Blood sugar', scale: (units) => SUGAR_SCALES[units.unitGlucose] },
+    {
+      key: 'mgdl',
+      label: 'Blood sugar',
+      scale: (units) => SUGAR_SCALES[units.unitGlucose],
+      unitSetting: 'unitGlucose',
+    },
   ],
   extras: ['offScale'],
   categoryRules,

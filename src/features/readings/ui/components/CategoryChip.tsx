@@ -4,13 +4,15 @@ import { View } from 'react-native';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { Badge } from '@/shared/ui/Badge';
 import { BottomSheet } from '@/shared/ui/BottomSheet';
+import { Notice } from '@/shared/ui/Notice';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
 
-import { categoryOf, type Assessable } from '../../domain/assess';
+import { categoryOf, labelCategory, type Assessable } from '../../domain/assess';
 import { CATEGORIES } from '../../domain/category';
 import { KINDS } from '../../domain/kinds';
 import type { Band } from '../../domain/ladder';
+import { explainRounding } from '../../domain/rounding';
 import { describeTiming, unitsOf } from '../../domain/wording';
 
 export function BandList({ bands }: { bands: readonly Band[] }): ReactElement {
@@ -37,13 +39,17 @@ function BandsSheet({
 }): ReactElement {
   const profile = useOpenProfile();
   const kind = KINDS[reading.type];
-  const bands = kind.bands?.(profile.targets, unitsOf(reading, profile), reading) ?? [];
+  const units = unitsOf(reading, profile);
+  const bands = kind.bands?.(profile.targets, units, reading) ?? [];
+  const rounding = explainRounding(reading, units, profile.targets);
+  const rated = kind.ratedPart ? kind.fields[0] : kind;
   return (
     <BottomSheet
-      title={[kind.label, describeTiming(reading)].filter(Boolean).join(' · ')}
+      title={[rated.label, describeTiming(reading)].filter(Boolean).join(' · ')}
       onClose={onClose}
     >
       <BandList bands={bands} />
+      {rounding ? <Notice text={rounding} /> : null}
       <ThemedText size="detail" colour="soft">
         {bands.length > 0
           ? 'These are names of ranges, not a diagnosis. Your clinic’s own targets go in Settings, under Target ranges.'
@@ -55,7 +61,8 @@ function BandsSheet({
 
 /** A reading's category. A tap explains the ranges in use. */
 export function CategoryChip({ reading }: { reading: Assessable }): ReactElement {
-  const { label, tone } = CATEGORIES[categoryOf(reading, useOpenProfile().targets)];
+  const category = categoryOf(reading, useOpenProfile().targets);
+  const label = labelCategory(reading.type, category);
   const [explaining, setExplaining] = useState(false);
   return (
     <>
@@ -64,7 +71,7 @@ export function CategoryChip({ reading }: { reading: Assessable }): ReactElement
         onPress={() => setExplaining(true)}
         className="min-h-12 max-w-full justify-center"
       >
-        <Badge label={label} tone={tone} />
+        <Badge label={label} tone={CATEGORIES[category].tone} />
       </Touchable>
       {explaining && <BandsSheet reading={reading} onClose={() => setExplaining(false)} />}
     </>

@@ -2,17 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Notice } from '@/shared/ui/Notice';
 
-import { dangerOf, type Assessable } from '../../domain/assess';
-import { criticalMessage } from '../../domain/category';
+import { criticalMessage, type Danger } from '../../domain/category';
 
 export function CriticalBanner({
-  reading,
+  danger,
   children,
 }: {
-  reading: Assessable;
+  danger: Danger | undefined;
   children?: ReactNode;
 }): ReactElement | null {
-  const danger = dangerOf(reading);
   if (!danger) return null;
   return (
     <Notice tone="crimson" text={criticalMessage(danger)}>

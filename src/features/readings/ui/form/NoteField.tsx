@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { Choice, ChoiceStrip } from '@/shared/ui/Choice';
@@ -20,8 +20,11 @@ export function NoteField({
   error,
 }: FieldProps & { error?: string }): ReactElement {
   const { data: recent = [] } = useProfileQuery(['recentNotes'], recentNotes);
+  // Until it is wanted, the note is a small box beside the one for tags.
+  const [touched, setTouched] = useState(false);
+  const open = touched || note !== '';
   return (
-    <>
+    <View className={`grow gap-2 ${open ? 'basis-[100%]' : 'basis-[8rem]'}`}>
       {/* No maxLength: it would cut pasted text without a word. */}
       <TextField
         label="Note"
@@ -30,10 +33,11 @@ export function NoteField({
         numberOfLines={Platform.OS === 'web' ? visibleLines(note) : undefined}
         value={note}
         onChangeText={(text) => change({ note: text })}
-        suffix={`${characterCount(note.trim())}/${MAX_NOTE_LENGTH}`}
+        onFocus={() => setTouched(true)}
+        suffix={open ? `${characterCount(note.trim())}/${MAX_NOTE_LENGTH}` : undefined}
         error={error}
       />
-      {note === '' && recent.length > 0 && (
+      {open && note === '' && recent.length > 0 && (
         <ChoiceStrip role="group" label="Written recently">
           {recent.map((text) => (
             <Choice
@@ -49,6 +53,6 @@ export function NoteField({
           ))}
         </ChoiceStrip>
       )}
-    </>
+    </View>
   );
 }

@@ -1,85 +1,104 @@
-import { useRef, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { FieldError, TextField } from '@/shared/ui/TextField';
-import { usePalette } from '@/shared/ui/theme/useTheme';
+import { Choice } from '@/shared/ui/Choice';
+import { FieldLabel } from '@/shared/ui/TextField';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
-import type { DraftFaults } from '../../domain/draft';
 import { KINDS } from '../../domain/kinds';
-import type { NumberField } from '../../domain/kinds/kind';
-import type { FieldProps } from './useReadingForm';
+import type { OffScale } from '../../domain/reading';
+import { NumberBox } from './NumberBox';
+import type { PartProps } from './partProps';
 
-interface Props extends FieldProps {
-  faults: DraftFaults;
-  focused: boolean;
-  onSubmit: () => void;
+function OneNumber(part: PartProps): ReactElement {
+  const { draft, change } = part;
+  const {
+    fields: [field],
+    extras = [],
+  } = KINDS[draft.type];
+  const { unit, max } = field.scale(draft.units);
+  const offScaleChoice = (shown: OffScale): ReactNode =>
+    extras.includes('offScale') && (
+      <Choice
+        role="checkbox"
+        round
+        label={shown}
+        picked={draft.offScale === shown}
+        onPress={() => change({ offScale: draft.offScale === shown ? undefined : shown })}
+      />
+    );
+  const width = extras.includes('offScale')
+    ? 'w-[7.5rem]'
+    : max < 10_000
+      ? 'w-[10rem]'
+      : 'w-[12rem]';
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+      {offScaleChoice('LO')}
+      <View className="max-w-full grow flex-row flex-wrap items-center justify-center gap-x-2">
+        <NumberBox {...part} field={field} size="hero" className={`text-center ${width}`} />
+        <FieldLabel text={field.optional ? `${unit} ${field.label.toLowerCase()}` : unit} />
+      </View>
+      {offScaleChoice('HI')}
+    </View>
+  );
 }
 
-/** One large number, or a labelled box for each of several. */
-export function NumberInputs({ draft, change, faults, focused, onSubmit }: Props): ReactElement {
-  const palette = usePalette();
-  const boxes = useRef<(TextInput | null)[]>([]);
-  const { fields } = KINDS[draft.type];
-  const [main] = fields;
-
-  function inputProps({ key, scale }: NumberField, index: number): TextInputProps {
-    const { decimals, typedDecimals = decimals } = scale(draft.units);
-    return {
-      value: draft.numbers[key] ?? '',
-      onChangeText: (text) =>
-        change({ numbers: { ...draft.numbers, [key]: text }, offScale: undefined }),
-      inputMode: typedDecimals > 0 ? 'decimal' : 'numeric',
-      autoFocus: focused && index === 0 && !main.optional,
-      autoComplete: 'off',
-      submitBehavior: 'submit',
-      onSubmitEditing: onSubmit,
-    };
-  }
-
-  if (fields.length > 1) {
-    return (
-      <View className="flex-row flex-wrap gap-2 self-stretch pb-1">
-        {fields.map((field, index) => (
-          <View key={field.key} className="shrink grow basis-[8rem]">
-            <TextField
-              {...inputProps(field, index)}
-              ref={(box) => void (boxes.current[index] = box)}
-              onSubmitEditing={() => {
-                const next = boxes.current[index + 1];
-                if (next) next.focus();
-                else onSubmit();
-              }}
-              large={!field.optional}
-              label={field.label}
-              placeholder={field.optional ? 'Optional' : undefined}
-              suffix={field.scale(draft.units).unit}
-              error={faults[field.key]?.problem}
+/** "130 / 82" with the pulse beside it. */
+export function PressureNumbers({ large, ...part }: PartProps & { large: boolean }): ReactElement {
+  const { fields, pairedWith } = KINDS[part.draft.type];
+  const size = large ? 'hero' : 'display';
+  return (
+    <View className="flex-row flex-wrap items-end justify-center gap-x-1.5">
+      {fields.map((field) => (
+        <Fragment key={field.key}>
+          {field.key === pairedWith && (
+            <ThemedText
+              aria-hidden
+              size="display"
+              colour="soft"
+              className={large ? 'pb-3' : 'pb-1.5'}
+            >
+              /
+            </ThemedText>
+          )}
+          <View
+            className={`grow items-center ${large && !field.optional ? 'basis-[6rem]' : 'basis-[4rem]'}`}
+          >
+            <FieldLabel text={field.label} />
+            <NumberBox
+              {...part}
+              field={field}
+              size={field.optional ? 'headline' : size}
+              className={`w-full text-center ${large ? 'min-h-15.5' : ''}`}
             />
           </View>
-        ))}
-      </View>
-    );
-  }
-
-  const { unit } = main.scale(draft.units);
-  return (
-    <>
-      <View className="max-w-full flex-row flex-wrap items-end justify-center gap-x-2">
-        <TextInput
-          {...inputProps(main, 0)}
-          {...(draft.offScale && { value: '', placeholder: draft.offScale })}
-          aria-label={main.label}
-          aria-invalid={Boolean(faults[main.key])}
-          placeholderTextColor={palette.ink}
-          maxFontSizeMultiplier={1.5}
-          className="w-[10rem] max-w-full border-b-2 border-link p-0 text-center font-regular text-hero text-ink web:outline-none"
-        />
-        <ThemedText size="detail" colour="soft" className="pb-2">
-          {main.optional ? `${unit} ${main.label.toLowerCase()}` : unit}
-        </ThemedText>
-      </View>
-      <FieldError text={faults[main.key]?.problem} />
-    </>
+        </Fragment>
+      ))}
+    </View>
   );
+}
+
+function LabelledNumbers(part: PartProps): ReactElement {
+  const { type, units } = part.draft;
+  return (
+    <View className="flex-row flex-wrap gap-x-4 gap-y-2 px-2">
+      {KINDS[type].fields.map((field) => (
+        <View key={field.key} className="grow basis-[8rem]">
+          <FieldLabel text={field.label} />
+          <View className="flex-row items-center gap-2">
+            <NumberBox {...part} field={field} size="headline" className="min-w-0 flex-1" />
+            <FieldLabel text={field.scale(units).unit} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The main reading's numbers. */
+export function NumberInputs(part: PartProps): ReactElement {
+  const { fields, pairedWith } = KINDS[part.draft.type];
+  if (pairedWith) return <PressureNumbers {...part} large />;
+  return fields.length > 1 ? <LabelledNumbers {...part} /> : <OneNumber {...part} />;
 }

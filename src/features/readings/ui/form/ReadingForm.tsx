@@ -1,81 +1,112 @@
 import { useNavigation } from '@react-navigation/native';
-import * as Haptics from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
-import { FoodPicker } from '@/features/foods/ui/components/FoodPicker';
-import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
-import { useAction } from '@/shared/hooks/useAction';
 import { useMinute } from '@/shared/hooks/useClock';
-import { useDb } from '@/shared/hooks/useDb';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { FormPage } from '@/shared/ui/FormPage';
 import { Problem } from '@/shared/ui/Notice';
 import { ResumedNotice } from '@/shared/ui/ResumedNotice';
-import { hideMessage, showMessage } from '@/shared/ui/snackbar';
-import { TextField } from '@/shared/ui/TextField';
+import { hideMessage } from '@/shared/ui/snackbar';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { nameMoment } from '@/shared/utils/dateWords';
-import { MINUTE_MS } from '@/shared/utils/days';
+import { dayOf, MINUTE_MS } from '@/shared/utils/days';
 
 import type { FormStart } from '../../application/openForm';
-import { addReading, editReading } from '../../application/saveReading';
-import { testReminderChosen } from '../../application/testReminderChosen';
-import { dangerOf } from '../../domain/assess';
-import { checkDraft, faultsToShow } from '../../domain/draft';
+import {
+  checkDraft,
+  faultsToShow,
+  hasFault,
+  readValues,
+  type CheckedDraft,
+  type DraftFaults,
+} from '../../domain/checkDraft';
+import { timeOf, type DraftPart } from '../../domain/draft';
 import { KINDS } from '../../domain/kinds';
-import { testRemindersAfter } from '../../domain/testReminder';
+import { freshDraft, withType } from '../../domain/opening';
+import { Companions } from './Companions';
 import { DeleteReadingButton } from './DeleteReadingButton';
+import { InsulinKind } from './InsulinKind';
+import { LabUnitChoice } from './LabUnitChoice';
+import { MealFoods } from './MealFoods';
 import { NoteField } from './NoteField';
-import { NumberInputs } from './NumberInputs';
+import { createNumberBoxes, type PartProps } from './partProps';
+import { AddAnother, EarlierInSitting } from './Sitting';
 import { TagField } from './TagField';
-import { TestReminderChoice } from './TestReminderChoice';
 import { TimingChoices } from './TimingChoices';
 import { TypeChoice } from './TypeChoice';
-import { useReadingForm } from './useReadingForm';
+import { useReadingForm, type ReadingFormState } from './useReadingForm';
+import { useSave } from './useSave';
+import { useTestAgain } from './useTestAgain';
 import { ValueCard } from './ValueCard';
+import { Warnings } from './Warnings';
 import { WhenField } from './WhenField';
 
-export function ReadingForm({ start }: { start: FormStart }): ReactElement {
-  const db = useDb();
-  const profile = useOpenProfile();
-  const navigation = useNavigation();
-  const minute = useMinute();
-  const { stored } = start;
-  const { opened, draft, takenAt, unsaved, resumed, change, startAgain, forget } =
-    useReadingForm(start);
-  const { leave, hasLeft } = useLeaveGuard(unsaved, forget);
-  const scroll = useRef<ScrollView>(null);
-  const [triedToSave, setTriedToSave] = useState(false);
-  const [remindInHours, setRemindInHours] = useState<number>();
-  const { fields, extras = [] } = KINDS[draft.type];
-  const faults = faultsToShow(checkDraft(draft, minute + MINUTE_MS, stored), triedToSave);
-  const fieldProps = { draft, change };
-  useEffect(hideMessage, []);
+interface Props {
+  start: FormStart;
+  form: ReadingFormState;
+  leave: () => void;
+}
 
-  const save = useAction(async () => {
-    if (hasLeft()) return;
-    const checked = checkDraft(draft, Date.now(), stored);
-    if ('faults' in checked) {
-      setTriedToSave(true);
-      if (checked.faults.takenAt || fields.some(({ key }) => checked.faults[key]))
-        scroll.current?.scrollTo({ y: 0 });
-      else scroll.current?.scrollToEnd();
-      return;
-    }
-    const reading = await (stored
-      ? editReading(db, profile, stored.id, opened, draft)
-      : addReading(db, profile, draft));
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(console.warn);
-    leave();
-    // A critical reading is confirmed by its banner, which nothing may cover.
-    if (!dangerOf(reading)) showMessage('Reading saved');
-    const reminder = testRemindersAfter(reading, Date.now()).find(
-      ({ timing }) => timing.hoursAfter === remindInHours,
+function Fields({ start, form, leave }: Props): ReactElement {
+  const { stored, opening } = start;
+  const { draft, change } = form;
+  const navigation = useNavigation();
+  const now = useMinute();
+  const scroll = useRef<ScrollView>(null);
+  const [boxes] = useState(createNumberBoxes);
+  const [showsAllFaults, setShowsAllFaults] = useState(false);
+  const { label, fields, extras = [] } = KINDS[draft.type];
+  const takenAt = timeOf(draft, now);
+  const testAgain = useTestAgain(draft, takenAt, now);
+
+  function pointOut({ faults, otherFaults }: Omit<CheckedDraft, 'entries'>): void {
+    setShowsAllFaults(true);
+    const [first] = [draft, ...draft.others].flatMap(({ type }, place) =>
+      KINDS[type].fields
+        .filter(({ key }) => [faults, ...otherFaults][place]?.[key])
+        .map(({ key }) => ({ place, key })),
     );
-    if (reminder) testReminderChosen.emit({ profileId: profile.id, reminder });
+    if (first) return boxes.focus(first.place === 0 ? 'main' : first.place - 1, first.key);
+    Keyboard.dismiss();
+    scroll.current?.scrollToEnd();
+  }
+
+  function refusesAnother(): boolean {
+    const { faults } = readValues(draft, draft.units);
+    setShowsAllFaults(false);
+    if (hasFault(faults)) pointOut({ faults, otherFaults: [] });
+    return hasFault(faults);
+  }
+
+  const save = useSave(start, form, {
+    onFaults: pointOut,
+    onSaved(reading) {
+      leave();
+      testAgain.onSaved(reading);
+    },
   });
+
+  const checked = checkDraft(draft, now + MINUTE_MS, stored);
+  const faults = faultsToShow(checked.faults, showsAllFaults);
+  const otherFaults = checked.otherFaults.map((each) => faultsToShow(each, showsAllFaults));
+  const main: PartProps = {
+    draft,
+    change,
+    place: 'main',
+    faults,
+    boxes,
+    autoFocus: !stored && !fields[0].optional,
+    onSubmit: save.run,
+    stored,
+  };
+  const others = draft.others.map((part, place): [DraftPart, DraftFaults] => [
+    part,
+    otherFaults[place] ?? {},
+  ]);
+  const moment = { draft, takenAt, now, stored };
+  const isSitting = !stored && draft.type === 'bp';
 
   return (
     <FormPage
@@ -89,69 +120,65 @@ export function ReadingForm({ start }: { start: FormStart }): ReactElement {
         </>
       }
     >
-      {resumed && (
+      {form.resumed && (
         <ResumedNotice
           what={stored ? 'This change' : `This reading (${nameMoment(takenAt)})`}
-          onStartAgain={startAgain}
+          onStartAgain={() => form.begin(start.fresh)}
         />
       )}
-      {!stored && (
+      {opening ? (
         <TypeChoice
           draft={draft}
-          change={(changes) => {
-            setTriedToSave(false);
-            change(changes);
+          onChange={(type) => {
+            const fresh = freshDraft(opening, type);
+            form.begin(fresh, withType(form.latest(), fresh));
           }}
         />
-      )}
-      {stored && (
+      ) : (
         <ThemedText weight="strong" className="px-1">
-          {KINDS[draft.type].label}
+          {label}
         </ThemedText>
       )}
-      <ValueCard {...fieldProps} takenAt={takenAt} stored={stored} faults={faults}>
-        <NumberInputs
-          key={draft.type}
-          {...fieldProps}
-          faults={faults}
-          focused={!stored}
-          onSubmit={save.run}
-        />
-      </ValueCard>
-      <TimingChoices {...fieldProps} stored={stored} />
-      {extras.includes('kind') && (
-        <TextField
-          label="Kind of insulin"
-          placeholder="Optional"
-          value={draft.insulinKind}
-          onChangeText={(insulinKind) => change({ insulinKind })}
-          error={faults.insulinKind?.problem}
-        />
-      )}
-      {extras.includes('foodIds') && (
-        <FoodPicker
-          foodIds={draft.foodIds}
-          onChange={(foodIds, carbsG) =>
-            change({
-              foodIds,
-              numbers: { ...draft.numbers, carbsG: String(carbsG ?? '') },
-            })
-          }
-        />
+      {isSitting && <EarlierInSitting {...main} />}
+      <ValueCard {...main} day={dayOf(takenAt)} />
+      <Warnings {...moment} parts={[[draft, faults], ...(isSitting ? others : [])]} />
+      <LabUnitChoice {...main} />
+      <TimingChoices {...main} />
+      {extras.includes('kind') && <InsulinKind {...main} />}
+      {extras.includes('foodIds') && <MealFoods {...main} />}
+      {isSitting && <AddAnother {...main} refuses={refusesAnother} />}
+      {opening && draft.type === 'glucose' && (
+        <>
+          <Companions {...main} opening={opening} otherFaults={otherFaults} />
+          <Warnings {...moment} parts={others} />
+        </>
       )}
       <WhenField
         takenAt={takenAt}
+        now={now}
         onChange={(time) => change({ takenAt: time })}
         error={faults.takenAt?.problem}
       />
-      <TestReminderChoice
-        offered={testRemindersAfter({ ...draft, takenAt }, minute)}
-        hours={remindInHours}
-        onChange={setRemindInHours}
-      />
-      <TagField {...fieldProps} error={faults.tags?.problem} />
-      <NoteField {...fieldProps} error={faults.note?.problem} />
-      {stored && <DeleteReadingButton reading={stored} onDeleted={leave} />}
+      <TagField {...main} error={faults.tags?.problem}>
+        <NoteField {...main} error={faults.note?.problem} />
+      </TagField>
+      {testAgain.row}
+      {stored && (
+        <DeleteReadingButton
+          reading={stored}
+          onDeleted={() => {
+            form.life.discard();
+            leave();
+          }}
+        />
+      )}
     </FormPage>
   );
+}
+
+export function ReadingForm({ start }: { start: FormStart }): ReactElement {
+  const form = useReadingForm(start);
+  const { leave } = useLeaveGuard(form.unsaved, form.life.discard);
+  useEffect(hideMessage, []);
+  return <Fields key={form.round} start={start} form={form} leave={leave} />;
 }

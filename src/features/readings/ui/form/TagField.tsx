@@ -1,75 +1,99 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { Choice } from '@/shared/ui/Choice';
-import { FieldLabel, TextField } from '@/shared/ui/TextField';
+import { TextField } from '@/shared/ui/TextField';
 
 import { cleanTag, hasTag, tagKey, tagsProblem, tidyTags, withoutTag } from '../../domain/tags';
 import { completeTag, suggestTags } from '../../domain/tagSuggestions';
 import { listTags } from '../../infrastructure/tagQueries';
 import type { FieldProps } from './useReadingForm';
 
+// About one line of pills. The rest appear once the person turns to the tag box.
+const OFFERED_AT_FIRST = 3;
+
+interface Props extends FieldProps {
+  error?: string;
+  /** The note, which shares a line with the tag box. */
+  children: ReactElement;
+}
+
 export function TagField({
   draft: { tags, typedTag },
   change,
   error,
-}: FieldProps & { error?: string }): ReactElement {
+  children,
+}: Props): ReactElement {
   const { data: used } = useProfileQuery(['tagsForForm'], (db, { id }) => listTags(db, id));
-  const typed = cleanTag(typedTag);
-  const offered = !used ? [] : typed ? completeTag(used, typed) : suggestTags(used);
-  const shown = tidyTags([...offered, ...tags]);
+  const [offersAll, setOffersAll] = useState(false);
+  // A tag that is unticked keeps its pill, so that a slip can be taken back.
+  const [everTicked, setEverTicked] = useState(tags);
+  if (tags.some((tag) => !hasTag(everTicked, tag)))
+    setEverTicked(tidyTags([...everTicked, ...tags]));
 
-  const add = (tag: string): void => change({ tags: tidyTags([...tags, tag]), typedTag: '' });
+  const typed = cleanTag(typedTag);
+  const known = [...(used ?? []), ...everTicked.map((name) => ({ name, uses: 0, lastInstant: 0 }))];
+  const completions = typed ? completeTag(known, typed) : [];
+  const suggestions = used
+    ? suggestTags(used).slice(0, offersAll ? undefined : OFFERED_AT_FIRST)
+    : [];
+  const shown = tidyTags(typed ? [...completions, ...tags] : [...suggestions, ...everTicked]);
+
+  const complete = (tag: string): void => change({ tags: tidyTags([...tags, tag]), typedTag: '' });
+  function press(tag: string): void {
+    if (hasTag(completions, tag)) complete(tag);
+    else change({ tags: hasTag(tags, tag) ? withoutTag(tags, tag) : [...tags, tag] });
+  }
   function confirmTyped(): void {
     // A tag that cannot be added stays in the box, beside the reason.
     if (!tagsProblem(tidyTags([...tags, typed])))
-      add(shown.find((tag) => tagKey(tag) === tagKey(typed)) ?? typed);
+      complete(shown.find((tag) => tagKey(tag) === tagKey(typed)) ?? typed);
   }
 
-  const pills = (
-    <View role="group" aria-label="Tags" className="flex-row flex-wrap gap-2">
-      {shown.map((tag) => (
-        <Choice
-          key={tagKey(tag)}
-          role="checkbox"
-          label={tag}
-          picked={hasTag(tags, tag)}
-          onPress={() => (hasTag(tags, tag) ? change({ tags: withoutTag(tags, tag) }) : add(tag))}
-        />
-      ))}
-      {typed !== '' && !hasTag(shown, typed) && (
-        <Choice
-          role="button"
-          icon="plus"
-          oneLine
-          label={`Create “${typed}”`}
-          picked={false}
-          onPress={confirmTyped}
-        />
-      )}
-    </View>
-  );
   // The pills sit above the box, where the keyboard does not cover the completions.
   return (
     <>
-      <View className="gap-1">
-        <FieldLabel text="Tags" />
-        {pills}
+      <View role="group" aria-label="Tags" className="min-h-12 flex-row flex-wrap gap-2">
+        {shown.map((tag) => (
+          <Choice
+            key={tagKey(tag)}
+            role="checkbox"
+            label={tag}
+            picked={hasTag(tags, tag)}
+            onPress={() => press(tag)}
+          />
+        ))}
+        {typed !== '' && !hasTag(shown, typed) && (
+          <Choice
+            role="button"
+            icon="plus"
+            oneLine
+            label={`Create “${typed}”`}
+            picked={false}
+            onPress={confirmTyped}
+          />
+        )}
       </View>
-      <TextField
-        label="Add tag"
-        labelInside
-        icon="tag"
-        value={typedTag}
-        onChangeText={(text) => change({ typedTag: text })}
-        onSubmitEditing={confirmTyped}
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        autoCapitalize="none"
-        enterKeyHint="done"
-        error={error}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <View className="grow basis-[8rem]">
+          <TextField
+            label="Add tag"
+            labelInside
+            icon="tag"
+            value={typedTag}
+            onChangeText={(text) => change({ typedTag: text })}
+            onFocus={() => setOffersAll(true)}
+            onSubmitEditing={confirmTyped}
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            autoCapitalize="none"
+            enterKeyHint="done"
+            error={error}
+          />
+        </View>
+        {children}
+      </View>
     </>
   );
 }

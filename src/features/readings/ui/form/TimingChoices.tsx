@@ -20,7 +20,6 @@ export function TimingChoices({
   stored,
 }: FieldProps & { stored?: SugarTiming }): ReactElement {
   const [own, setOwn] = useState<SugarTiming>(stored ?? {});
-  // Any tap makes the whole timing the person's own, so a change of time no longer moves it.
   const choose = (part: SugarTiming): void => change(timingFor(draft.type, { ...draft, ...part }));
   function toggle(part: Pick<SugarTiming, 'meal' | 'hoursAfter'>): void {
     const key = 'meal' in part ? 'meal' : 'hoursAfter';

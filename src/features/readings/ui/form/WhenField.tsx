@@ -9,16 +9,19 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { nameMoment } from '@/shared/utils/dateWords';
 import { clockOf, dayOf, type ZonedTime } from '@/shared/utils/days';
 
+import { latestPossible } from '../../domain/entryChecks';
 import { retime } from '../../domain/retime';
 
 interface Props {
   takenAt: ZonedTime;
+  now: number;
   onChange: (takenAt: ZonedTime) => void;
   error?: string;
 }
 
-export function WhenField({ takenAt, onChange, error }: Props): ReactElement {
-  const [open, setOpen] = useState(false);
+export function WhenField({ takenAt, now, onChange, error }: Props): ReactElement {
+  // A reading that is dated in the future was opened to have its date corrected.
+  const [open, setOpen] = useState(Date.parse(takenAt) > latestPossible(now));
   const [day, clock] = [dayOf(takenAt), clockOf(takenAt)];
   const words = nameMoment(takenAt);
   return (
@@ -42,7 +45,7 @@ export function WhenField({ takenAt, onChange, error }: Props): ReactElement {
         <Touchable
           aria-label={`${words}. Change`}
           onPress={() => setOpen(true)}
-          className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 rounded-input bg-inset px-3"
+          className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 rounded-card bg-inset px-3"
         >
           <Icon name="calendar" colour="link" />
           <ThemedText className="shrink grow">{words}</ThemedText>

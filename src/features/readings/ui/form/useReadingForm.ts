@@ -1,76 +1,82 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
-import { commit } from '@/shared/db/commit';
-import { keepDraft } from '@/shared/db/keepDraft';
-import { useMinute } from '@/shared/hooks/useClock';
 import { useDb } from '@/shared/hooks/useDb';
-import { changedFields } from '@/shared/utils/canonicalJson';
-import { clockOf, toZonedTime, type ZonedTime } from '@/shared/utils/days';
+import { sameData } from '@/shared/utils/canonicalJson';
 
-import { keptDraft } from '../../application/formMemory';
+import { draftLife, type DraftLife } from '../../application/draftLife';
 import type { FormStart } from '../../application/openForm';
-import { hasValue, type ReadingDraft } from '../../domain/draft';
-import { suggestTiming } from '../../domain/habit';
+import { hasContent, withTypingTime, type ReadingDraft } from '../../domain/draft';
+import type { KeptDraft } from '../../domain/keptDraft';
 
-export interface ReadingFormState {
-  opened: ReadingDraft;
-  /** With the suggested context filled in, while the person has chosen none. */
-  draft: ReadingDraft;
-  /** The time that the form shows; it follows the clock until the person sets one. */
-  takenAt: ZonedTime;
-  unsaved: boolean;
-  /** The draft was left from an earlier visit. */
-  resumed: boolean;
-  change: (changes: Partial<ReadingDraft>) => void;
-  startAgain: () => void;
-  forget: () => void;
-}
-
-function hasContent(opened: ReadingDraft, draft: ReadingDraft, editing: boolean): boolean {
-  if (editing) return Object.keys(changedFields(opened, draft)).length > 0;
-  return hasValue(draft) || [draft.note, ...draft.tags, draft.typedTag].some(Boolean);
-}
-
-export function useReadingForm({ fresh, kept, stored, pastTimings }: FormStart): ReadingFormState {
-  const db = useDb();
-  const profileId = useOpenProfile().id;
-  const now = useMinute();
-  const [{ opened, typed, resumed }, setState] = useState({
-    opened: kept?.opened ?? fresh,
-    typed: kept?.draft ?? fresh,
-    resumed: kept !== undefined,
-  });
-  const readingId = stored?.id;
-  const unsaved = hasContent(opened, typed, stored !== undefined);
-
-  useEffect(() => {
-    if (typed === opened) return;
-    // A resumed draft keeps the time at which it was written.
-    const draft = { ...typed, takenAt: typed.takenAt ?? toZonedTime(Date.now()) };
-    keepDraft(db, keptDraft(readingId), profileId, unsaved ? { opened, draft } : undefined);
-  }, [db, profileId, readingId, opened, typed, unsaved]);
-
-  const takenAt = typed.takenAt ?? toZonedTime(now);
-  const suggests = !stored && typed.type === 'glucose' && !typed.context;
-  const forget = (): void =>
-    void commit(db, (trx) => keptDraft(readingId).clear(trx, profileId)).catch(console.warn);
-  return {
-    opened,
-    draft: suggests ? { ...typed, ...suggestTiming(pastTimings, clockOf(takenAt)) } : typed,
-    takenAt,
-    unsaved,
-    resumed,
-    change: (changes) => setState((state) => ({ ...state, typed: { ...state.typed, ...changes } })),
-    startAgain() {
-      forget();
-      setState({ opened: fresh, typed: fresh, resumed: false });
-    },
-    forget,
-  };
-}
+type Changes = Partial<ReadingDraft>;
 
 export interface FieldProps {
   draft: ReadingDraft;
-  change: ReadingFormState['change'];
+  /** A function gets the draft as it is at that instant, which may be ahead of what is drawn. */
+  change: (changes: Changes | ((draft: ReadingDraft) => Changes)) => void;
+}
+
+interface Contents extends Pick<KeptDraft, 'request' | 'opened' | 'draft'> {
+  /** The draft was left from an earlier visit. */
+  resumed: boolean;
+  /** Counts each fresh start, so that the fields can forget what they hold. */
+  round: number;
+}
+
+export interface ReadingFormState extends FieldProps, Contents {
+  unsaved: boolean;
+  life: DraftLife;
+  latest: () => ReadingDraft;
+  /** Begins afresh from `opened`, with whatever `draft` has beyond it. */
+  begin: (opened: ReadingDraft, draft?: ReadingDraft) => void;
+}
+
+/** The form's contents. Each change is stored, so that they outlive the app being closed. */
+export function useReadingForm({
+  draftId,
+  request,
+  fresh,
+  kept,
+  stored,
+}: FormStart): ReadingFormState {
+  const db = useDb();
+  const profileId = useOpenProfile().id;
+  const [life] = useState(() => draftLife(db, profileId, draftId));
+  useEffect(() => life.hold(), [life]);
+  const [contents, setContents] = useState<Contents>({
+    request: kept?.request ?? request,
+    opened: kept?.opened ?? fresh,
+    draft: kept?.draft ?? fresh,
+    resumed: kept !== undefined,
+    round: 0,
+  });
+  const latest = useRef(contents);
+
+  const isUnsaved = ({ opened, draft }: Contents): boolean =>
+    stored ? !sameData(opened, draft) : hasContent(opened, draft);
+
+  function show(next: Contents): void {
+    if (!life.takesChanges()) return;
+    latest.current = next;
+    setContents(next);
+    const { request, opened, draft } = next;
+    life.keep(
+      isUnsaved(next) ? { id: draftId, request, opened, draft, keptAt: Date.now() } : undefined,
+    );
+  }
+
+  return {
+    ...contents,
+    unsaved: isUnsaved(contents),
+    life,
+    latest: () => latest.current.draft,
+    change(changes) {
+      const before = latest.current.draft;
+      const draft = { ...before, ...(typeof changes === 'function' ? changes(before) : changes) };
+      show({ ...latest.current, draft: stored ? draft : withTypingTime(draft, Date.now()) });
+    },
+    begin: (opened, draft = opened) =>
+      show({ request, opened, draft, resumed: false, round: latest.current.round + 1 }),
+  };
 }

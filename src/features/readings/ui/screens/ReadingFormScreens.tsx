@@ -11,24 +11,21 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { FormPage } from '@/shared/ui/FormPage';
 import { Loaded } from '@/shared/ui/Loaded';
 
-import {
-  openNewReading,
-  openStoredReading,
-  type FormStart,
-  type Prefill,
-} from '../../application/openForm';
+import { openNewReading, openStoredReading, type FormStart } from '../../application/openForm';
+import type { FormRequest } from '../../domain/opening';
 import { READING_TYPES } from '../../domain/reading';
 import { contextSchema, mealSchema } from '../../domain/readingSchema';
 import { ReadingForm } from '../form/ReadingForm';
 
 // In a browser these come from the address, as text.
-const prefillSchema = z
+const requestSchema = z
   .object({
     type: z.enum(READING_TYPES),
     day: z.iso.date(),
     context: contextSchema,
     meal: mealSchema,
     hoursAfter: z.coerce.number().pipe(z.literal([1, 2])),
+    finish: z.string(),
   })
   .partial()
   .catch({});
@@ -59,8 +56,8 @@ function OpeningForm({ title, open }: OpeningProps): ReactElement {
   );
 }
 
-export function AddReadingScreen(prefill: Prefill): ReactElement {
-  const wanted = prefillSchema.parse(prefill);
+export function AddReadingScreen(request: FormRequest & { finish?: string }): ReactElement {
+  const wanted = requestSchema.parse(request);
   return (
     <OpeningForm
       key={JSON.stringify(wanted)}

@@ -29,6 +29,7 @@ export const version2: Migration = {
       set stamps = json_object('main', updatedAt, 'note', updatedAt), updatedAt = tagsUpdatedAt
       where tagsUpdatedAt > updatedAt`,
     `alter table readings drop column tagsUpdatedAt`,
+    `delete from localState where key like 'lastTypeUsed/%'`,
     ...BACKUP_MARKS,
     `alter table medicines rename column schedules to history`,
     ...['takenAt', 'dosingId', 'amount', 'note', 'notedAt'].map(
