@@ -14,6 +14,8 @@ import type { Ask, Question } from '../domain/questions';
 import { compare, type Identified, type Pair } from '../domain/sameReading';
 import { undoneImports } from './importMemory';
 
+const IDS_IN_A_QUERY = 20_000;
+
 export function daysSpanned(found: readonly Identified[]): DayRange | undefined {
   const days = [...new Set(found.map(({ entry }) => dayOf(entry.takenAt)))].sort();
   return days[0] ? { from: days[0], to: days.at(-1) ?? days[0] } : undefined;
@@ -69,7 +71,8 @@ export async function planImport(
   const wasUndone = (stamp: string): boolean =>
     undone.some(([from, to]) => stamp >= from && stamp <= to);
   const deleted = new Set<string>();
-  for (const ids of batchesOf(found.flatMap(({ id }) => (logged.has(id) ? [] : id)))) {
+  const missing = found.map(({ id }) => id).filter((id) => !logged.has(id));
+  for (const ids of batchesOf(missing, IDS_IN_A_QUERY)) {
     for (const [id, one] of await readingTable.find(db, ids)) {
       if (!one.deleted) logged.set(id, one);
       else if (!wasUndone(one.updatedAt)) deleted.add(id);

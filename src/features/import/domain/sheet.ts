@@ -1,4 +1,5 @@
-import { letScreenDraw, type OnProgress } from '@/shared/utils/batches';
+import { CSV_COLUMNS } from '@/features/export/domain/csvFormat';
+import { BATCH_SIZE, letScreenDraw, type OnProgress } from '@/shared/utils/batches';
 import { Refusal } from '@/shared/utils/errors';
 import { countOf } from '@/shared/utils/numbers';
 
@@ -192,12 +193,12 @@ export async function readSheet(text: string, onProgress?: OnProgress): Promise<
   if (rows.length === 0) throw new Refusal('This file has headings, but no rows under them.');
 
   const columns: Column[] = [];
+  // The app's own export needs no samples, since its columns are known.
+  const sampled = headings.join() === CSV_COLUMNS.join() ? [] : rows;
   for (const [column, heading] of headings.entries()) {
-    if (pieces.length >= PIECES_IN_A_TURN) await letScreenDraw();
-    columns.push({
-      heading: heading.slice(0, LONGEST_PHRASE).replace(/\s+/g, ' ').trim(),
-      samples: samplesOf(rows, column),
-    });
+    if (sampled.length > BATCH_SIZE) await letScreenDraw();
+    const name = heading.slice(0, LONGEST_PHRASE).replace(/\s+/g, ' ').trim();
+    columns.push({ heading: name, samples: samplesOf(sampled, column) });
   }
   return { columns, rows, delimiter, title: all.slice(0, first).flatMap(filledCells).join(' ') };
 }
