@@ -172,10 +172,16 @@ test('on a small phone, every key and way out shows without scrolling', async ({
   };
   // 640 high, less the status bar and the gesture bar.
   await page.setViewportSize({ width: 360, height: 592 });
-  await openWith(page, {}, '/profile');
-  await button(page, 'Set a PIN').click();
-  await expectWhole();
+  await page.goto('/');
+  await button(page, 'Accept').click();
+  await field(page, 'Profile name').fill('Asha');
+  await button(page, 'Continue').click();
+  await choice(page, 'mmol/L').click();
+  await button(page, 'Continue').click();
+  await expectWhole('Skip');
   await choosePin(page, PIN);
+  await owner(page, 'Asha').click();
+  await button(page, 'Name and PIN').click();
   await button(page, 'Remove PIN').click();
   await expectWhole('Close');
   await page.reload();

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { RestoreScreen } from '@/features/backup/ui/screens/RestoreScreen';
+import { STORED_KINDS } from '@/features/records/domain/kinds';
 import { lastRescue, type Rescue } from '@/features/records/infrastructure/rescue/lastRescue';
 import { fetchAgain } from '@/features/sync/application/fetchAgain';
 import { signedInAccount } from '@/features/sync/infrastructure/accountState';
@@ -18,12 +19,14 @@ import { Panel } from '@/shared/ui/Panel';
 import { showFailure, showMessage } from '@/shared/ui/snackbar';
 import { countOf } from '@/shared/utils/numbers';
 
-function describeRescue({ saved, whole }: Rescue): string {
+function describeRescue({ saved, incomplete }: Rescue): string {
   if (saved.profiles === 0) return 'Nothing in the damaged file could be read.';
-  const counts = `${countOf(saved.readings, 'reading')} and ${countOf(saved.medicines, 'medicine')}`;
-  return whole
-    ? `Everything was saved: ${counts}.`
-    : `The app saved ${counts}. Some records could not be read, so check your readings and medicines.`;
+  if (incomplete.length === 0) return 'Your whole logbook was saved.';
+  const losses = incomplete.map(
+    (kind) => `Some ${STORED_KINDS[kind].noun.toLowerCase()}s could not be read.`,
+  );
+  if (incomplete.includes('medicines')) losses.push('A missing medicine gives no reminder.');
+  return `The app saved ${countOf(saved.readings, 'reading')}. ${losses.join(' ')}`;
 }
 
 function SyncOffer({ hasProfiles }: { hasProfiles: boolean }): ReactElement | null {
@@ -39,6 +42,7 @@ function SyncOffer({ hasProfiles }: { hasProfiles: boolean }): ReactElement | nu
 function RescueReport({ rescue }: { rescue: Rescue }): ReactElement {
   const db = useDb();
   const [restoring, setRestoring] = useState(false);
+  const whole = rescue.incomplete.length === 0;
   const close = useAction(() => commit(db, (trx) => lastRescue.clear(trx)));
   useEffect(() => void fetchAgain(db).catch(showFailure), [db]);
 
@@ -53,8 +57,8 @@ function RescueReport({ rescue }: { rescue: Rescue }): ReactElement {
   return (
     <Page title="What was saved">
       <Notice
-        tone={rescue.whole ? 'green' : 'yellow'}
-        icon={rescue.whole ? 'check-circle' : undefined}
+        tone={whole ? 'green' : 'yellow'}
+        icon={whole ? 'check-circle' : undefined}
         text={describeRescue(rescue)}
       />
       {rescue.renamed.map((name) => (
@@ -65,7 +69,7 @@ function RescueReport({ rescue }: { rescue: Rescue }): ReactElement {
           text={`One profile lost its name, units and targets. It is now called “${name}”. Check them in Settings.`}
         />
       ))}
-      {!rescue.whole && (
+      {!whole && (
         <Panel title="Bring back what is missing">
           <LinkRow
             icon="download"

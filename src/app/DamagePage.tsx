@@ -22,7 +22,7 @@ export function DamagePage({ onRescued, onRetry }: Props): ReactElement {
         <InsetRow
           icon="save"
           title="Save the rest"
-          subtitle="All that can still be read goes into a new file. A large logbook takes a few minutes."
+          subtitle="All that can still be read goes into a new file. A large logbook can take a few minutes."
         />
         <InsetRow
           icon="archive"

@@ -14,7 +14,7 @@ import { testLogbook } from '@test/database';
 import { fileOf } from '@test/files';
 import { answerPinRequests, givePin, PIN, resetLocks } from '@test/locks';
 import { aProfile, aReading, randomReadings } from '@test/logbooks';
-import { aDoseEvent, aMedicine, randomMedicines, withMedicines } from '@test/medicines';
+import { aDoseEvent, aMedicine, prescribed, randomMedicines, withMedicines } from '@test/medicines';
 
 import { describeReplace, describeRestore } from '../domain/changes';
 import { LIMITS } from '../domain/limits';
@@ -216,6 +216,18 @@ describe('Replace', () => {
       }),
       { numRuns: 5 },
     ));
+
+  it('changes a medicine once, however often it is repeated', async () => {
+    const { db } = await testLogbook({ also: withMedicines({ medicines: [medicine] }) });
+    const text = await backUp(db);
+    await put(db, 'medicines', edited(prescribed(medicine, { strength: '1 g' }, Date.now())));
+    for (const changed of [1, 0]) {
+      setNow(Date.now() + 60_000);
+      expect(await restore(db, text, 'replace')).toMatchObject({ changed });
+    }
+    await undoReplace(db);
+    expect(await stored(db, 'medicines', medicine)).toMatchObject({ strength: '1 g' });
+  });
 
   it('ends an earlier Undo only for the profiles that it changes, and says so first', async () => {
     const { db } = await testLogbook({ profiles: [me, ravi] });

@@ -6,6 +6,7 @@ import { ActionButton } from '@/shared/ui/ActionButton';
 import { Problem } from '@/shared/ui/Notice';
 
 import { pinFault, type LockSecrets } from '../../domain/lock';
+import { useShortScreen } from '../useShortScreen';
 import { PinPad } from './PinPad';
 import { RecoveryCodeStep } from './RecoveryCodeStep';
 import { Step, type StepFrame } from './Step';
@@ -24,6 +25,7 @@ export function NewPinSteps({ question, hint, save, skip, ...frame }: Props): Re
   const [error, setError] = useState<string>();
   const [pin, setPin] = useState<string>();
   const [repeated, setRepeated] = useState(false);
+  const short = useShortScreen();
   const skipping = useAction(async () => skip?.());
 
   function enter(chosen: string | undefined, why?: string): void {
@@ -54,11 +56,12 @@ export function NewPinSteps({ question, hint, save, skip, ...frame }: Props): Re
   return (
     <Step
       {...frame}
+      progress={short ? undefined : frame.progress}
       {...(choosing
         ? { question, hint }
         : {
             question: 'Repeat your PIN',
-            hint: 'Enter the same digits once more, to be sure that they are the ones you meant.',
+            hint: 'Enter the same digits once more, to be sure of them.',
             onBack: () => enter(undefined),
           })}
       footer={

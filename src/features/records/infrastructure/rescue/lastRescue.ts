@@ -3,8 +3,8 @@ import type { RecordKind } from '@/shared/records/record';
 
 export interface Rescue {
   saved: Record<RecordKind, number>;
-  /** False if any record could not be read. */
-  whole: boolean;
+  /** The kinds of which some records could not be read. */
+  incomplete: RecordKind[];
   /** The names given to profiles that were lost while some of their records were not. */
   renamed: string[];
 }

@@ -76,7 +76,7 @@ async function expectTrueRescue(bytes) {
     if (!report.renamed.includes(record.name)) expect(record).toEqual(original[id]);
   }
   expect(report.saved.readings).toBe(readings.filter(({ id }) => id in records).length);
-  if (report.whole) expect(records).toEqual(original);
+  if (report.incomplete.length === 0) expect(records).toEqual(original);
   else await restore(db, backup, 'merge');
   expect({ ...(await recordsOf(db)), [asha.id]: asha }).toEqual(original);
   expect(await listProfiles(db)).toMatchObject([
@@ -87,7 +87,7 @@ async function expectTrueRescue(bytes) {
 
 it('saves everything when only an index is damaged', async () => {
   const report = await expectTrueRescue(zeroed(sound, await rootPage(sound, 'readingsByTime')));
-  expect(report).toMatchObject({ whole: true, saved: { profiles: 1, readings: 401 } });
+  expect(report).toMatchObject({ incomplete: [], saved: { profiles: 1, readings: 401 } });
 });
 
 it('loses no more than a zeroed page held', async () => {
@@ -119,7 +119,10 @@ it.each([1000, 3 * PAGE, 30 * PAGE + 100])(
 it('drops a record that was garbled where SQLite cannot tell', async () => {
   const bytes = Buffer.from(sound);
   bytes.write('x', bytes.indexOf('{"mgdl":') + 8);
-  expect(await expectTrueRescue(bytes)).toMatchObject({ whole: false, saved: { readings: 400 } });
+  expect(await expectTrueRescue(bytes)).toMatchObject({
+    incomplete: ['readings'],
+    saved: { readings: 400 },
+  });
 });
 
 it('keeps the readings of a lost profile, behind its PIN', async () => {
@@ -133,7 +136,7 @@ it('keeps the readings of a lost profile, behind its PIN', async () => {
 
 it('starts an empty logbook when the file is no database at all', async () => {
   expect(await expectTrueRescue(zeroed(sound, 1))).toMatchObject({
-    whole: false,
+    incomplete: RECORD_KINDS,
     saved: { profiles: 0 },
   });
 });

@@ -21,8 +21,6 @@ import { eachReadableBatch } from './readableRows';
 /** Triggers fill the other tables again. */
 const COPIED = [...RECORD_KINDS, 'deletions', 'localState'] as const;
 
-const isRecordKind = (table: string): boolean => RECORD_KINDS.some((kind) => kind === table);
-
 /** Gives undefined for work that the damage defeats. A full disk is no reason to leave out data. */
 async function unlessDamaged<Result>(work: Promise<Result>): Promise<Result | undefined> {
   try {
@@ -124,16 +122,17 @@ export async function rescue(damaged: SQLiteDatabase, fresh: SQLiteDatabase): Pr
   // Records arrive whether or not their parents could be read.
   await fresh.execAsync(`${SETTINGS} pragma foreign_keys = off;`);
   const db = queryBuilder(async () => fresh);
-  let whole = await createTables(db, (await unlessDamaged(versionOf(damaged))) ?? 0);
+  const readable = await createTables(db, (await unlessDamaged(versionOf(damaged))) ?? 0);
+  const partial = new Set<string>(readable ? [] : COPIED);
   await db.transaction().execute(async (trx) => {
     for (const table of COPIED) {
-      if (!(await copyTable(damaged, trx, table)) && isRecordKind(table)) whole = false;
+      if (!(await copyTable(damaged, trx, table))) partial.add(table);
     }
   });
   await migrate(db);
 
   await db.transaction().execute(async (trx) => {
-    for (const kind of RECORD_KINDS) if (!(await dropGarbled(trx, kind))) whole = false;
+    for (const kind of RECORD_KINDS) if (!(await dropGarbled(trx, kind))) partial.add(kind);
     await sql`delete from localState where not json_valid(value)`.execute(trx);
     const renamed = await replaceLostProfiles(trx);
     for (const table of COPIED) {
@@ -145,6 +144,7 @@ export async function rescue(damaged: SQLiteDatabase, fresh: SQLiteDatabase): Pr
       const query = sql<{ count: number }>`select count(*) as count from ${sql.table(kind)}`;
       saved[kind] = (await query.execute(trx)).rows[0]?.count ?? 0;
     }
-    await lastRescue.write(trx, { saved, whole, renamed });
+    const incomplete = RECORD_KINDS.filter((kind) => partial.has(kind));
+    await lastRescue.write(trx, { saved, incomplete, renamed });
   });
 }
