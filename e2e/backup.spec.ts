@@ -124,6 +124,17 @@ test('a deleted profile is not restored by Merge, which leads to Replace', async
   await expect(hero(page)).toBeVisible();
 });
 
+test('with the storage full, a backup is still made and says so', async ({ page, site }) => {
+  await openWith(page, { readings: [reading] }, '/backup');
+  await expect(shown(page, 'No backup yet')).toBeVisible();
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: site.url, quotaSize: 1 });
+  // The browser has set room aside for files that are open; a restart gives it up.
+  await page.reload();
+  expect(JSON.parse(await downloadBackup(page)).readings).toHaveLength(1);
+  await expect(shown(page, 'The file is complete')).toBeVisible();
+});
+
 test('a restore after making a new profile leads to the restored logbook', async ({ page }) => {
   await firstLaunch(page, { name: 'Test' });
   await page.goto('/backup');

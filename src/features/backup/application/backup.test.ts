@@ -217,6 +217,20 @@ describe('Replace', () => {
       { numRuns: 5 },
     ));
 
+  it('compares nothing twice, unless the logbook has changed since the preview', async () => {
+    const reading = aReading();
+    const { db } = await testLogbook({ readings: [reading] });
+    const text = await backUp(db);
+    const [first, find] = [await prepare(db, text), jest.spyOn(RECORD_TABLES.readings, 'find')];
+    await restoreBackup(db, first, 'replace');
+    expect(find).not.toHaveBeenCalled();
+    find.mockRestore();
+
+    const second = await prepare(db, text);
+    await put(db, 'readings', markDeleted(reading));
+    expect(await restoreBackup(db, second, 'replace')).toMatchObject({ added: 1 });
+  });
+
   it('changes a medicine once, however often it is repeated', async () => {
     const { db } = await testLogbook({ also: withMedicines({ medicines: [medicine] }) });
     const text = await backUp(db);

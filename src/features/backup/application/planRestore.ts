@@ -33,6 +33,8 @@ interface Planning {
   mode: RestoreMode;
   /** Gets the changes a batch at a time, in an order that is safe to write. */
   take?: <Kind extends RecordKind>(kind: Kind, changes: Change<Kind>[]) => Promise<void>;
+  /** The batches that this phone holds just as the file does. They are passed over, and added to. */
+  identical: Set<string>;
   onProgress?: OnProgress;
 }
 
@@ -42,7 +44,7 @@ const CHILD_KINDS = RECORD_KINDS.filter((kind) => kind !== 'profiles');
 export async function planRestore(
   db: Db,
   backup: Backup,
-  { mode, ...planning }: Planning,
+  { mode, identical, ...planning }: Planning,
 ): Promise<ChangeCounts> {
   const counts = noChanges();
   const profileIds = backup.logbooks.map(({ profile }) => profile.id);
@@ -62,7 +64,6 @@ export async function planRestore(
     local: RecordOf<Kind> | undefined,
     filed: RecordOf<Kind>,
   ): RecordOf<Kind> {
-    if (local && sameData(local, filed)) return local;
     // Newer answers outlive a Replace, or this morning's dose would be asked for again.
     const answered = kind === 'doseEvents' && local && !returningMedicines.has(medicineOf(filed));
     if (mode === 'replace' && known.has(ownerOf(filed)) && !answered)
@@ -98,19 +99,25 @@ export async function planRestore(
     });
   }
 
+  /** Gives the number of records that this phone holds just as the file does. */
   async function settleBatch<Kind extends RecordKind>(
     kind: Kind,
     batch: RecordOf<Kind>[],
-  ): Promise<void> {
+  ): Promise<number> {
     const locals = await RECORD_TABLES[kind].find(
       db,
       batch.map((record) => record.id),
     );
     const changes: Change<Kind>[] = [];
+    let same = 0;
     for (const filed of batch) {
       const before = locals.get(filed.id);
       if (before && ownerOf(before) !== ownerOf(filed)) {
         throw new InvalidBackup('It holds a record of another profile on this phone.');
+      }
+      if (sameData(before, filed)) {
+        same += 1;
+        continue;
       }
       if (deletedMedicines.has(medicineOf(filed))) {
         counts.leftDeleted += 1;
@@ -123,6 +130,7 @@ export async function planRestore(
       changes.push({ before, after });
     }
     await take(kind, changes);
+    return same;
   }
 
   for (const logbook of backup.logbooks) {
@@ -140,10 +148,11 @@ export async function planRestore(
   let done = profileIds.length;
   for (const kind of restored.size > 0 ? CHILD_KINDS : []) {
     await backup.eachBatch(kind, async (batch: RecordOf[]) => {
-      await settleBatch(
-        kind,
-        batch.filter((record) => restored.has(ownerOf(record))),
-      );
+      const name = `${kind} ${batch[0]?.id}`;
+      const wanted = batch.filter((record) => restored.has(ownerOf(record)));
+      if (!identical.has(name) && (await settleBatch(kind, wanted)) === batch.length) {
+        identical.add(name);
+      }
       planning.onProgress?.((done += batch.length), backup.size);
     });
   }

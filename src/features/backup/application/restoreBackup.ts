@@ -15,6 +15,7 @@ import {
   lastBackupDay,
   markBackedUp,
   newestReadingRow,
+  rowsWritten,
 } from '../infrastructure/backupQueries';
 import { copyMadeAt, startCopy } from '../infrastructure/replaceCopy';
 import { mayRestoreOver } from './permitted';
@@ -32,6 +33,8 @@ export interface PreparedRestore extends Backup {
   replacing?: ChangeCounts;
   /** Whether one of those profiles can still undo an earlier Replace. */
   hasUndo: boolean;
+  /** What the preview found to be the same. It holds for as long as nothing is written. */
+  compared: { rowsWritten: number; identical: Set<string> };
 }
 
 const idOf = ({ profile }: Logbook): string => profile.id;
@@ -57,10 +60,11 @@ export async function prepareRestore(
   );
   if (logbooks.length === 0) throw new Refusal('A locked profile is restored only with its PIN.');
 
+  const compared = { rowsWritten: await rowsWritten(db), identical: new Set<string>() };
   const counts = await planRestore(
     db,
     { ...backup, logbooks: replaced },
-    { mode: 'replace', onProgress },
+    { mode: 'replace', identical: compared.identical, onProgress },
   );
   for (const logbook of absent) counts.added += liveSizeOf(logbook);
   const copies = await Promise.all(replaced.map((logbook) => copyMadeAt(db, idOf(logbook))));
@@ -72,6 +76,7 @@ export async function prepareRestore(
     deletedIds: absent.filter((logbook) => staysDeleted(logbook, known)).map(idOf),
     replacing: replaced.length > 0 ? counts : undefined,
     hasUndo: copies.some(Boolean),
+    compared,
   };
 }
 
@@ -83,11 +88,12 @@ function staysDeleted({ profile }: Logbook, markers: Map<string, RecordOf<'profi
 /** All of it happens, the copy for Undo included, or none of it. */
 export function restoreBackup(
   db: Db,
-  backup: Backup,
+  { compared, ...backup }: PreparedRestore,
   mode: RestoreMode,
   onProgress?: OnProgress,
 ): Promise<ChangeCounts> {
   return commit(db, async (trx) => {
+    const untouched = (await rowsWritten(trx)) === compared.rowsWritten;
     const existing = new Set((await listProfiles(trx)).map(({ id }) => id));
     // After a Merge, readings that only this phone had are still in no file.
     const uncovered = new Set<string>();
@@ -98,6 +104,7 @@ export function restoreBackup(
     const addToCopy = startCopy(trx);
     const counts = await planRestore(trx, backup, {
       mode,
+      identical: new Set(untouched ? compared.identical : []),
       onProgress,
       async take(kind, changes) {
         await RECORD_TABLES[kind].put(

@@ -42,6 +42,12 @@ export async function eachBatchOfIds(
   }
 }
 
+/** Grows with every row that the app writes. */
+export async function rowsWritten(db: Db): Promise<number> {
+  const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
 export async function newestReadingRow(db: Db): Promise<number> {
   const query = db.selectFrom('readings').select(({ fn }) => fn.max('rowKey').as('rowKey'));
   return (await query.executeTakeFirst())?.rowKey ?? 0;
