@@ -31,8 +31,6 @@ interface Props extends TextInputProps {
   /** Shows the label as the placeholder, for a search box and the like. */
   labelInside?: boolean;
   icon?: IconName;
-  /** For a number that is the point of the form. */
-  large?: boolean;
   /** A unit or a counter at the end of the box. */
   suffix?: string;
   error?: string;
@@ -43,7 +41,6 @@ export function TextField({
   label,
   labelInside,
   icon,
-  large,
   suffix,
   error,
   onFocus,
@@ -76,7 +73,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          className={`min-h-12 min-w-0 font-regular text-ink web:outline-none ${large ? 'text-headline' : 'text-body'} ${input.multiline && suffix ? 'self-stretch' : 'flex-1'} ${input.multiline ? 'py-3' : 'py-2'}`}
+          className={`min-h-12 min-w-0 font-regular text-body text-ink web:outline-none ${input.multiline && suffix ? 'self-stretch' : 'flex-1'} ${input.multiline ? 'py-3' : 'py-2'}`}
         />
         {suffix ? (
           <ThemedText size="detail" colour="soft">

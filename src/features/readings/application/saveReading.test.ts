@@ -257,9 +257,15 @@ describe('a possible slip', () => {
     [62, 'Long', undefined],
     [5, 'Tiny', undefined],
     [40, 'New', undefined],
-    [142, '', 'Did you mean 142 units of insulin?'],
+    [142, '', 'Did you mean 142 units of insulin? The most that you have logged before is 60.'],
   ])('%d units of %j: %s', async (units, kind, words) => {
     expect(await asked(dose(units, kind))).toEqual(words ? [expect.stringContaining(words)] : []);
+  });
+
+  test('is a first amount of three digits', async () => {
+    const { db } = await testLogbook();
+    expect(await possibleSlips(db, profile, [dose(99, '')])).toEqual([]);
+    expect(await possibleSlips(db, profile, [dose(142, '')])).toHaveLength(1);
   });
 
   test('is a date a year or more ago, unless the edit left it alone', async () => {

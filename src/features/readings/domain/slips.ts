@@ -31,12 +31,11 @@ export const closeBelow = (units: number): number => Math.min(units / 2, units -
 export function insulinSlip(units: number, kind: string, highest?: number): Slip | undefined {
   if (highest === undefined ? units < LARGE_FIRST_AMOUNT : highest > closeBelow(units))
     return undefined;
-  const insulin = kind || 'insulin';
   return {
-    title: `Did you mean ${units} units of ${insulin}?`,
+    title: `Did you mean ${units} units of ${kind || 'insulin'}?`,
     message:
       highest === undefined
-        ? `You have not logged ${kind || 'insulin without a name'} before. Check the number before you save it.`
+        ? 'You have not logged insulin before. Check the number before you save it.'
         : `The most that you have logged before is ${highest}. Check the number before you save it.`,
   };
 }

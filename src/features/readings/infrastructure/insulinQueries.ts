@@ -25,7 +25,20 @@ export async function insulinKinds(db: Db, owner: Owner): Promise<string[]> {
 export const spellKind = (known: readonly string[], kind: string): string =>
   known.find((other) => foldCase(other) === foldCase(kind)) ?? kind;
 
-/** An earlier amount of this kind that is close to `units`, or else the highest of all. */
+async function closeOrHighest(earlier: ReadingsQuery, units: number): Promise<number | undefined> {
+  // On an ordinary day the latest doses settle it, however long the logbook is.
+  const close = await newest(earlier.where('amount', '>', closeBelow(units)), 1)
+    .select('amount')
+    .executeTakeFirst();
+  const found =
+    close ?? (await earlier.select(({ fn }) => fn.max('amount').as('amount')).executeTakeFirst());
+  return found?.amount ?? undefined;
+}
+
+/**
+ * An earlier amount of this kind that is close to `units`, or else the highest of all. A kind that
+ * is new, unnamed or misspelt is compared with every other.
+ */
 export async function amountToCompare(
   db: Db,
   owner: Owner,
@@ -33,11 +46,5 @@ export async function amountToCompare(
   units: number,
 ): Promise<number | undefined> {
   const ofKind = doses(db, owner).where(sql<boolean>`${INSULIN_KIND} = ${kind} collate nocase`);
-  // On an ordinary day the latest doses settle it, however long the logbook is.
-  const close = await newest(ofKind.where('amount', '>', closeBelow(units)), 1)
-    .select('amount')
-    .executeTakeFirst();
-  const found =
-    close ?? (await ofKind.select(({ fn }) => fn.max('amount').as('amount')).executeTakeFirst());
-  return found?.amount ?? undefined;
+  return (await closeOrHighest(ofKind, units)) ?? closeOrHighest(doses(db, owner), units);
 }
