@@ -1,8 +1,10 @@
 import { aReading } from '@test/logbooks';
 import { aMedicine, withMedicines } from '@test/medicines';
 
+import { chooseBackup, downloadBackup } from './support/backups';
+import { chooseCsv } from './support/files';
 import { fillReading } from './support/readings';
-import { openWith } from './support/seed';
+import { openWith, readDatabase } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
 
 test.use({ timezoneId: 'UTC', hasTouch: true });
@@ -71,7 +73,40 @@ for (const gap of [50, 200, 400]) {
     await expect(page.getByRole('button', { name: /mmol\/L/ })).toHaveCount(1);
   });
 
-  test(`medicines, settings and files, with double taps ${gap} ms apart`, async ({ page }) => {
+  test(`a sitting, a banner, an import and a restore, with double taps ${gap} ms apart`, async ({
+    page,
+  }) => {
+    await openWith(page);
+    const doubleTap = await doubleTapper(page, gap);
+    await fillReading(page, { type: 'Blood pressure', numbers: { Systolic: 190, Diastolic: 95 } });
+    await doubleTap(button(page, 'Add another'));
+    await page.keyboard.type('17090');
+    await expect(shown(page, 'Average of 2: 180/93')).toBeVisible();
+    await doubleTap(button(page, 'Save'));
+    await doubleTap(button(page, 'Got it'));
+    await expect(shown(page, /^Good /)).toBeVisible();
+
+    await page.goto('/backup');
+    const backup = await downloadBackup(page);
+    await page.goto('/import');
+    await chooseCsv(page, 'Date,Time,Glucose (mg/dL)\n2026-03-14,08:00,96\n');
+    await doubleTap(button(page, 'Continue'));
+    await expect(shown(page, '1 new reading')).toBeVisible();
+    await doubleTap(button(page, 'Import'));
+    await expect(shown(page, '1 reading imported')).toBeVisible();
+
+    await page.goto('/backup');
+    await chooseBackup(page, backup);
+    await doubleTap(button(page, 'Replace'));
+    await expect(shown(page, 'Backup restored')).toBeVisible();
+    expect(
+      await (
+        await readDatabase(page)
+      )('select amount from readings order by instant'),
+    ).toEqual([{ amount: 190 }, { amount: 170 }]);
+  });
+
+  test(`medicines and settings, with double taps ${gap} ms apart`, async ({ page }) => {
     await page.clock.setFixedTime('2026-06-10T09:00:00Z');
     const readings = [aReading({ takenAt: '2026-06-10T07:00:00Z' })];
     const also = withMedicines({ medicines: [aMedicine({ times: ['08:00'] })] });
