@@ -53,6 +53,8 @@ export function CriticalReadingNotice(): ReactElement | null {
                 ))}
               </View>
               <ActionButton
+                // The next readings get a new button, which a double tap does not reach.
+                key={readings[0]?.id}
                 look="danger"
                 compact
                 label="Got it"
