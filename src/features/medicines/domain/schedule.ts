@@ -9,7 +9,7 @@ import {
   type Day,
 } from '@/shared/utils/days';
 
-import { oncePerHistory, prescriptionOf, schedulesOf, type Schedule } from './history';
+import { oncePerHistory, schedulesOf, type Schedule } from './history';
 import type { Prescription, Slot } from './medicine';
 import { DAY_MINUTES } from './slots';
 
@@ -45,13 +45,12 @@ export interface Timeline {
   reach: number;
 }
 
-const wallTime = (day: Day, time: ClockTime): WallTime => ({
-  day,
-  time,
-  minute: Date.parse(day) / MINUTE_MS + minuteOfDay(time),
-});
+const firstMinuteOf = (day: Day): number => Date.parse(day) / MINUTE_MS;
 
-export const wallTimeOf = (zoned: string): WallTime => wallTime(dayOf(zoned), clockOf(zoned));
+export function wallTimeOf(zoned: string): WallTime {
+  const [day, time] = [dayOf(zoned), clockOf(zoned)];
+  return { day, time, minute: firstMinuteOf(day) + minuteOfDay(time) };
+}
 
 function slotsOn(schedule: Schedule, day: Day): Slot[] {
   const { state, startDate, endDate = day, everyDays, days, times } = schedule;
@@ -62,8 +61,16 @@ function slotsOn(schedule: Schedule, day: Day): Slot[] {
   return isDoseDay ? times : [];
 }
 
-const dosesIn = (slots: Slot[], schedule: Schedule, day: Day): PlannedDose[] =>
-  slots.map(({ id, time }) => ({ ...wallTime(day, time), slotId: id, schedule }));
+function dosesIn(slots: Slot[], schedule: Schedule, day: Day): PlannedDose[] {
+  const first = firstMinuteOf(day);
+  return slots.map(({ id, time }) => ({
+    day,
+    time,
+    minute: first + minuteOfDay(time),
+    slotId: id,
+    schedule,
+  }));
+}
 
 const regularDoses = (schedule: Schedule, day: Day): PlannedDose[] =>
   dosesIn(slotsOn(schedule, day), schedule, day);
@@ -100,8 +107,8 @@ export function isCrowded(
   timeline: Timeline,
   dose: PlannedDose,
   others: readonly WallTime[],
+  least = leastDistance(dose.schedule),
 ): boolean {
-  const least = leastDistance(dose.schedule);
   const has = (schedule: Schedule, { day, time }: WallTime): boolean =>
     slotsOn(schedule, day).some((slot) => slot.time === time);
   const prescribedSo = (other: WallTime): boolean =>
@@ -129,7 +136,8 @@ function beginPeriod(timeline: Timeline, schedule: Schedule, day: Day, doses: Pl
  * it. Each is left out if its slot is used that day, the day is full, or another dose is too near.
  */
 function handOver(timeline: Timeline, schedule: Schedule, now: WallTime): void {
-  const reach = Math.ceil(leastDistance(schedule) / DAY_MINUTES);
+  const least = leastDistance(schedule);
+  const reach = Math.ceil(least / DAY_MINUTES);
   const days = Array.from({ length: 2 * reach + 1 }, (_, index) => addDays(now.day, index - reach));
   const daysAhead = days.slice(reach);
   const before = days.flatMap((day) => planOn(timeline, day).doses);
@@ -151,12 +159,13 @@ function handOver(timeline: Timeline, schedule: Schedule, now: WallTime): void {
     .map((dose) => (isAhead(dose) ? { ...dose, schedule } : dose));
 
   const doses = before.filter(stays);
+  const room = new Map(daysAhead.map((day) => [day, roomOn(timeline, day)]));
   for (const dose of [...wanted.filter(isAhead), ...atOldTime]) {
     const sameDay = doses.filter(({ day }) => day === dose.day);
     const isFree =
       !sameDay.some(({ slotId }) => slotId === dose.slotId) &&
-      sameDay.length < roomOn(timeline, dose.day);
-    if (isFree && !isCrowded(timeline, dose, doses)) doses.push(dose);
+      sameDay.length < (room.get(dose.day) ?? 0);
+    if (isFree && !isCrowded(timeline, dose, doses, least)) doses.push(dose);
   }
   for (const dose of doses.sort((a, b) => a.minute - b.minute)) {
     if (dose.day >= now.day) timeline.handovers.get(dose.day)?.doses.push(dose);
@@ -169,11 +178,12 @@ export const timelineOf = oncePerHistory((history): Timeline => {
   let inForce: string | undefined;
   for (const schedule of schedulesOf(history)) {
     const { from, firstDay } = schedule.change;
-    const content = JSON.stringify([prescriptionOf(schedule), schedule.times]);
+    const content = JSON.stringify({ ...schedule, change: undefined, dosingId: undefined });
     if (content === inForce && !firstDay) continue;
     inForce = content;
     // After a flight west, the wall clock shows a time that the history has already passed.
-    if (!now || wallTimeOf(from).minute > now.minute) now = wallTimeOf(from);
+    const made = wallTimeOf(from);
+    if (!now || made.minute > now.minute) now = made;
     if (firstDay) beginPeriod(timeline, schedule, now.day, dosesIn(firstDay, schedule, now.day));
     else handOver(timeline, schedule, now);
   }
