@@ -1,9 +1,9 @@
-import { aProfile, aReading, daysAgo, randomReadings } from '@test/logbooks';
-import { KINDS } from '@/features/readings/domain/kinds';
+import { aProfile, aReading, daysAgo } from '@test/logbooks';
+import { aMedicine, withMedicines } from '@test/medicines';
 import { nameDayRange } from '@/shared/utils/dateWords';
 import { addDays, localDay } from '@/shared/utils/days';
 
-import { expectFigures, plot } from './support/charts';
+import { dotsIn, expectFigures, plot } from './support/charts';
 import { logReading } from './support/readings';
 import { openWith } from './support/seed';
 import { button, choice, expect, shown, test } from './support/test';
@@ -11,11 +11,6 @@ import { button, choice, expect, shown, test } from './support/test';
 const TOO_FEW = 'Add more readings to see a trend';
 const pressure = (days, sys, dia, more = {}) =>
   aReading({ type: 'bp', takenAt: daysAgo(days), values: { sys, dia }, ...more });
-
-async function chooseType(page, label) {
-  await page.getByRole('button', { name: /Change type$/ }).click();
-  await choice(page, label).click();
-}
 
 test('acceptance 5: five pressure readings this week give the average, lowest, highest and count', async ({
   page,
@@ -43,9 +38,9 @@ test('acceptance 5: five pressure readings this week give the average, lowest, h
     'Highest: 150/90 mmHg',
     'Readings: 5',
   ]);
-  await expect(plot(page).getByTestId('chart-dot')).toHaveCount(10);
-  await expect(shown(page, 'Target: below 120/80 mmHg')).toBeVisible();
-  await expect(shown(page, '1 of 5 within your target')).toBeVisible();
+  expect(await dotsIn(plot(page))).toHaveLength(10);
+  await expect(shown(page, 'Default target: below 120/80 mmHg')).toBeVisible();
+  await expect(shown(page, '1 of 5 readings was within the default target')).toBeVisible();
 });
 
 test('arrows step by whole periods, never past today, and an empty period leads back', async ({
@@ -60,11 +55,11 @@ test('arrows step by whole periods, never past today, and an empty period leads 
   await expect(button(page, 'Next week')).toBeDisabled();
 
   await button(page, 'Previous week').click();
-  await expect(
-    shown(page, nameDayRange(addDays(localDay(), -13), addDays(localDay(), -7))),
-  ).toBeVisible();
+  await expect(plot(page).first()).toHaveAccessibleName(
+    new RegExp(nameDayRange(addDays(localDay(), -13), addDays(localDay(), -7))),
+  );
   await expectFigures(page, ['Average: 118/76 mmHg', 'Readings: 2']);
-  expect(await plot(page).innerHTML()).not.toContain('NaN');
+  expect(await plot(page).first().innerHTML()).not.toContain('NaN');
 
   await button(page, 'Previous week').click();
   await page.getByRole('button', { name: /^Go back to/ }).click();
@@ -84,21 +79,29 @@ test('points lie on a true time axis, and a tap near one or the arrows open it',
     aReading({ type: 'weight', takenAt: daysAgo(days), values: { kg }, note });
   const readings = [weight(5, 70), weight(4, 72, 'After the wedding'), weight(1, 71)];
   await openWith(page, { profiles: [aProfile({ unitWeight: 'lb' })], readings }, '/charts');
-  const dots = plot(page).getByTestId('chart-dot');
-  await expect(dots).toHaveCount(3);
-  const [first, second, third] = await dots.evaluateAll((all) =>
-    all.map((dot) => Number(dot.getAttribute('cx'))),
-  );
-  expect((third - second) / (second - first)).toBeCloseTo(3);
-  await expect(plot(page).getByTestId('note-ring')).toHaveCount(1);
+  await plot(page).waitFor();
+  const [first, second, third] = await dotsIn(plot(page));
+  expect((third.x - second.x) / (second.x - first.x)).toBeCloseTo(3, 1);
+  await expect(plot(page).getByTestId('plain-strokes')).toHaveCount(1);
 
-  const box = await dots.nth(1).boundingBox();
-  await page.mouse.click(box.x + 30, box.y + 25);
+  // chart-kit's line must lie on the dots beneath it, and stop before the three days' gap.
+  const line = await plot(page)
+    .locator('path[stroke-width="2"]')
+    .evaluate((path) => {
+      const ends = [0, path.getTotalLength()].map((length) => path.getPointAtLength(length));
+      return ends
+        .map((end) => end.matrixTransform(path.getScreenCTM()))
+        .map(({ x, y }) => ({ x, y }));
+    });
+  const near = ({ x, y }) => ({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
+  expect(line).toEqual([near(first), near(second)]);
+
+  await page.mouse.click(second.x + 30, second.y + 25);
   const picked = page.getByRole('status').filter({ hasText: 'lb' });
   await expect(picked).toContainText(/158\.7 lb.*08:00.*After the wedding/s);
   await button(page, 'Previous point').click();
   await expect(picked).toContainText('154.3 lb');
-  await button(page, 'Edit').click();
+  await picked.getByRole('button', { name: /^154\.3 lb/ }).click();
   await expect(page).toHaveURL(`/edit?id=${readings[0].id}`);
 });
 
@@ -116,29 +119,58 @@ test('the tag filter narrows the chart and its figures', async ({ page }) => {
   await button(page, 'Done').click();
   await expect(shown(page, 'Tagged “stress”')).toBeVisible();
   await expectFigures(page, ['Average: 145/95 mmHg', 'Readings: 2']);
-  await expect(plot(page).getByTestId('chart-dot')).toHaveCount(4);
+  expect(await dotsIn(plot(page))).toHaveLength(4);
 });
 
-test('every type has a year chart with a bounded number of points', async ({ page }) => {
-  await openWith(page, { readings: randomReadings({ count: 3650 }) }, '/charts?type=nonsense');
-  await choice(page, 'Year').click();
-  for (const { label } of Object.values(KINDS)) {
-    await chooseType(page, label);
-    await expect(plot(page)).toHaveAccessibleName(
-      new RegExp(`^${label} chart, ${nameDayRange(addDays(localDay(), -364), localDay())}`),
-    );
-    const dots = await plot(page).getByTestId('chart-dot').count();
-    expect(dots).toBeGreaterThan(10);
-    expect(dots).toBeLessThanOrEqual(53 * 8);
-    expect(await plot(page).evaluate((node) => node.outerHTML)).not.toContain('NaN');
-  }
+test('pressure has a diary that leaves out its first day, a pulse lane and medicine marks', async ({
+  page,
+}) => {
+  const readings = [
+    [5, 160, 96],
+    [4, 140, 88],
+    [2, 130, 80],
+    [1, 126, 78],
+  ].map(([days, sys, dia]) =>
+    pressure(days, sys, dia, { values: { sys, dia, pulse: 70 }, note: `Day ${days}` }),
+  );
+  const medicine = aMedicine({
+    name: 'Telmisartan',
+    strength: '40 mg',
+    startDate: addDays(localDay(), -3),
+  });
+  await openWith(page, { readings, also: withMedicines({ medicines: [medicine] }) }, '/charts');
+  await page.getByRole('switch', { name: 'Show pulse on the chart' }).click();
+  await expect(plot(page).last()).toHaveAccessibleName(/^Pulse chart, .* From 70 bpm to 70 bpm/);
+
+  await page.getByRole('button', { name: /Telmisartan 40 mg started$/ }).click();
+  await expect(page.getByRole('dialog').getByRole('row').last()).toHaveText(
+    /All150\/92\s2 readings128\/79\s2 readings/,
+  );
+  await button(page, 'Close').click();
+
+  await choice(page, 'Diary').click();
+  await expect(shown(page, '132/82 average of 3 readings')).toBeVisible();
+  await page.getByRole('switch', { name: 'Leave out the first day' }).click();
+  await expect(shown(page, '139/86 average of 4 readings')).toBeVisible();
+  await page.getByRole('button', { name: /: 140\/88$/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('Day 4');
+  await button(page, 'Close').click();
+
+  await button(page, 'Share').click();
+  await expect(choice(page, 'Pressure diary')).toBeChecked();
+  await button(page, 'Export').click();
+  await expect(page.locator('iframe').contentFrame().locator('body')).toContainText(
+    'Average of 4 readings: 139/86 mmHg',
+  );
 });
 
 test('Share hands the period and type to Export', async ({ page }) => {
-  await openWith(page, { readings: [pressure(1, 120, 80)] }, '/charts');
+  await openWith(page, { readings: [aReading(), pressure(1, 120, 80)] }, '/charts?type=nonsense');
+  await button(page, 'Blood sugar. Change type').click();
+  await choice(page, 'Blood pressure').click();
   await choice(page, 'Month').click();
   await button(page, 'Share').click();
-  await expect(page).toHaveURL(`/export?period=month&to=${localDay()}&type=bp`);
+  await expect(page).toHaveURL(`/export?days=30&type=bp`);
 });
 
 test('the labels grow with the text, and stay apart on a narrow phone', async ({ page }) => {

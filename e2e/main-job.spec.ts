@@ -83,15 +83,12 @@ test('a week of readings and a medicine are all there after closing and reopenin
   await picture('history');
 
   await button(reopened, 'Charts').click();
-  await choice(reopened, 'After meal').click();
   await expectFigures(reopened, [
-    'Average: 147 mg/dL',
-    'Lowest: 118 mg/dL',
-    'Highest: 204 mg/dL',
-    'Readings: 7',
+    'After meal, Average: 147 mg/dL',
+    'After meal, Lowest: 118 mg/dL',
+    'After meal, Highest: 204 mg/dL',
   ]);
   await picture('chart');
-  await choice(reopened, 'All').click();
   await choice(reopened, 'Logbook').click();
   await picture('grid');
 

@@ -4,6 +4,7 @@ import { aDoseEvent, aMedicine, randomMedicines, withMedicines } from '@test/med
 
 import { periodEnding } from '@/features/readings/domain/period';
 import { doctorPageHtml } from '@/features/reports/application/doctorPage';
+import { sheetHtml } from '@/features/reports/application/sheets';
 import { addDays, localDay } from '@/shared/utils/days';
 
 import { openWith } from './support/seed';
@@ -37,9 +38,9 @@ test('a report tells the week and the month, and steps back in time', async ({ p
   await expect(button(page, 'Next week')).toBeDisabled();
 
   await button(page, 'Previous week').click();
-  await expect(shown(page, '144/93; the only reading was Stage 2.')).toBeVisible();
+  await expect(shown(page, 'reading: 144/93, which is Stage 2.')).toBeVisible();
   await button(page, 'Previous week').click();
-  await expect(shown(page, 'No readings in this week.')).toBeVisible();
+  await expect(shown(page, 'No readings in these dates.')).toBeVisible();
   await button(page, 'Next week').click();
   await button(page, 'Next week').click();
 
@@ -54,15 +55,15 @@ test('tags narrow a report, and Share opens Export on its dates and tags', async
   await button(page, 'Tags: Any tag').click();
   await page.getByRole('checkbox', { name: 'stress' }).click();
   await button(page, 'Done').click();
-  await expect(shown(page, '134/87; the only reading was Stage 1.')).toBeVisible();
+  await expect(shown(page, 'reading: 134/87, which is Stage 1.')).toBeVisible();
 
   await button(page, 'Share').click();
-  await expect(page).toHaveURL(/\/export\?period=week&to=[\d-]+$/);
+  await expect(page).toHaveURL('/export?days=7');
   await expect(shown(page, '1 reading')).toBeVisible();
   await expect(button(page, 'Tags: stress')).toBeVisible();
 });
 
-test('a full month’s summary fits on one A4 page, and the document asks for nothing', async ({
+test('a full month’s summary, grid and diary each fit one A4 page, and the document asks for nothing', async ({
   page,
 }) => {
   const { db, profile } = await testLogbook({
@@ -72,12 +73,18 @@ test('a full month’s summary fits on one A4 page, and the document asks for no
   const month = { ...periodEnding('month', localDay()), types: ['glucose', 'bp', 'weight'] };
   const requests = [];
   page.on('request', (request) => requests.push(request.url()));
-  await page.setContent(await doctorPageHtml(db, profile, month, { includeNotes: true }));
-  await page.locator('.detail').evaluate((detail) => detail.remove());
-
-  const pdf = (await page.pdf({ preferCSSPageSize: true })).toString('latin1');
-  expect(pdf.match(/\/MediaBox \[[^\]]*\]/g)).toEqual([
-    expect.stringMatching(/0 0 59[45]\S* 84[12]/),
-  ]);
+  const options = { includeNotes: true, leaveOutFirstDay: true };
+  for (const html of [
+    await doctorPageHtml(db, profile, month, options),
+    await sheetHtml(db, profile, 'logbook', month, options),
+    await sheetHtml(db, profile, 'diary', month, options),
+  ]) {
+    await page.setContent(html);
+    await page.evaluate(() => document.querySelector('.detail')?.remove());
+    const pdf = (await page.pdf({ preferCSSPageSize: true })).toString('latin1');
+    expect(pdf.match(/\/MediaBox \[[^\]]*\]/g)).toEqual([
+      expect.stringMatching(/0 0 59[45]\S* 84[12]/),
+    ]);
+  }
   expect(requests).toEqual([]);
 });

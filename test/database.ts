@@ -1,5 +1,6 @@
 import { profileTable } from '@/features/profiles/infrastructure/profileTable';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
+import { storeSubtotals } from '@/features/readings/infrastructure/storeSubtotals';
 import { commit } from '@/shared/db/commit';
 import { connect } from '@/features/records/infrastructure/connect';
 
@@ -19,5 +20,6 @@ export async function testLogbook({
     await readingTable.put(trx, readings);
     await also(trx);
   });
+  await storeSubtotals(db);
   return { db, profile: profiles[0], file };
 }

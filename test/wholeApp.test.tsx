@@ -86,7 +86,7 @@ async function settle() {
 
 /** A chart is drawn once it knows its width. */
 function measurePlots() {
-  for (const plot of screen.getAllByTestId('plot')) {
+  for (const plot of screen.getAllByTestId('chart')) {
     fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 340, height: 220 } } });
   }
 }

@@ -99,6 +99,15 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
   'sugar year': ['/charts', (page) => choice(page, 'Year').click()],
   'sugar grid': ['/charts', (page) => choice(page, 'Logbook').click()],
   'pressure chart': ['/charts?type=bp'],
+  'pressure diary': ['/charts?type=bp', (page) => choice(page, 'Diary').click()],
+  'chart point': ['/charts?type=bp', tap('Read Systolic point by point')],
+  'medicine change': [
+    '/charts',
+    async (page) => {
+      await choice(page, 'Year').click();
+      await tap(/more changes$/)(page);
+    },
+  ],
   medicines: ['/medicines'],
   medicine: [`/medicine?id=${medicineId}`],
   'medicine form': [`/medicine-form?id=${medicineId}`],

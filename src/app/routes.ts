@@ -1,7 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { FormRequest } from '@/features/readings/domain/opening';
-import type { PeriodName } from '@/features/readings/domain/period';
 import type { ReadingType } from '@/features/readings/domain/reading';
 import type { Day } from '@/shared/utils/days';
 
@@ -30,7 +29,17 @@ export const PAGE_PATHS = {
   Doses: path<{ day: Day; ids?: string; medicineId?: string }>('doses'),
   Tags: path('tags'),
   Reports: path('reports'),
-  Export: path<{ period?: PeriodName; to?: Day; type?: ReadingType } | undefined>('export'),
+  Export: path<
+    | {
+        days?: number;
+        from?: Day;
+        to?: Day;
+        type?: ReadingType;
+        sheet?: 'logbook' | 'diary';
+        firstDay?: 'counted';
+      }
+    | undefined
+  >('export'),
   Learn: path('learn'),
   Article: path<{ id: string }>('article'),
   Settings: path('settings'),

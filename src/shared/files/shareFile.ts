@@ -47,7 +47,8 @@ export const shareText = (
   shareWritten(title, type, async (append) => pieces.forEach((piece) => append(piece)));
 
 export async function sharePdf(title: string, html: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...A4, margins: MARGINS });
+  // Without `textZoom`, Android enlarges the page with the phone's font size.
+  const { uri } = await printToFileAsync({ html, ...A4, margins: MARGINS, textZoom: 100 });
   const file = freshFile(fileName(title, 'pdf'));
   await new File(uri).move(file);
   await shareAsync(file.uri, FILE_TYPES.pdf);

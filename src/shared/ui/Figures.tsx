@@ -9,10 +9,16 @@ export interface Figure {
   unit?: string;
 }
 
+interface Props {
+  figures: readonly Figure[];
+  /** Without the rule, for the top of a card. */
+  bare?: boolean;
+}
+
 /** A line of small labelled numbers under a rule, at the foot of a card. */
-export function Figures({ figures }: { figures: readonly Figure[] }): ReactElement {
+export function Figures({ figures, bare }: Props): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2 border-t border-line pt-3">
+    <View className={`flex-row flex-wrap gap-2 ${bare ? '' : 'border-t border-line pt-3'}`}>
       {figures.map(({ label, value, unit }) => (
         <View
           key={label}
@@ -24,7 +30,9 @@ export function Figures({ figures }: { figures: readonly Figure[] }): ReactEleme
           <ThemedText size="caption" colour="soft" className="text-center">
             {label}
           </ThemedText>
-          <ThemedText size="lead">{value}</ThemedText>
+          <ThemedText size="lead" className="text-center">
+            {value}
+          </ThemedText>
           {unit ? (
             <ThemedText size="caption" colour="soft">
               {unit}

@@ -31,7 +31,10 @@ export function parseNumber(typed: string): ParsedNumber {
   return { value: Number(text) };
 }
 
+/** "1,200". */
+export const withCommas = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** "1 reading", "1,200 readings". */
 export function countOf(count: number, one: string, many: string = `${one}s`): string {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
+  return `${withCommas(count)} ${count === 1 ? one : many}`;
 }

@@ -1,148 +1,356 @@
+import { sensorReadings, unevenReadings } from '@test/chartLogbooks';
+import { setNow } from '@test/clock';
 import { testLogbook } from '@test/database';
 import { aProfile, aReading } from '@test/logbooks';
+import { aDoseEvent, aMedicine, prescribed, withMedicines } from '@test/medicines';
 import { periodEnding } from '@/features/readings/domain/period';
-import { summaryFigures } from '@/features/readings/domain/summaryFigures';
+import { READING_TYPES } from '@/features/readings/domain/reading';
+import { selectedReadings } from '@/features/readings/infrastructure/selectionQueries';
 import { describeComparison } from '@/features/tags/domain/comparison';
+import { dayOf } from '@/shared/utils/days';
 
-import { describeOffScale, describeWithin } from '../domain/chartWords';
-import { dayParts } from '../domain/dayParts';
+import { figureColumns } from '../domain/figureColumns';
+import {
+  describeChange,
+  deviationSentence,
+  offScaleSentence,
+  withinSentence,
+} from '../domain/figureWords';
+import { describeLane, describePoint, selectPoint } from '../domain/laneWords';
+import { nameChangeDay } from '../domain/medicineChanges';
+import { loadAroundChange } from './loadAroundChange';
 import { loadChartView } from './loadChartView';
 
-const at = (time, fields) => aReading({ takenAt: `2026-03-${time}:00.000+00:00`, ...fields });
-const sugar = (mgdl, context, more = {}) => at('05T08:00', { values: { mgdl }, context, ...more });
+const TODAY = '2026-03-10';
+const DAY = { from: '2026-03-05', to: '2026-03-05' };
+beforeEach(() => setNow(`${TODAY}T23:00:00Z`));
 
-async function viewOf(readings, { profile = aProfile(), ...filter } = {}) {
-  const { db } = await testLogbook({ profiles: [profile], readings });
-  return loadChartView(db, profile, {
+const at = (time, fields) => aReading({ takenAt: `2026-03-${time}:00.000+00:00`, ...fields });
+const sugar = (mgdl, context, more = {}, time = '05T08:00') =>
+  at(time, { values: typeof mgdl === 'string' ? { offScale: mgdl } : { mgdl }, context, ...more });
+const withTargets = (targets, fields) =>
+  aProfile({ targets: { ...aProfile().targets, ...targets }, ...fields });
+
+async function viewOf(readings, { profile = aProfile(), also, withPulse, ...filter } = {}) {
+  const { db } = await testLogbook({ profiles: [profile], readings, also });
+  const request = {
     type: readings[0].type,
-    period: 'week',
-    filter: { ...periodEnding('week', '2026-03-10'), ...filter },
-  });
+    withPulse,
+    filter: { ...periodEnding('week', TODAY), ...filter },
+  };
+  const view = await loadChartView(db, profile, request);
+  const behind = (lane, point) =>
+    selectedReadings(db, profile, selectPoint(lane, view.chart.axis, point), {
+      skip: 0,
+      limit: 5000,
+    });
+  return { ...view, db, profile, behind };
 }
 
-describe('targets', () => {
+describe('sugar', () => {
   const mixed = [
     sugar(90, 'fasting'),
     sugar(130, 'afterMeal', { hoursAfter: 2 }),
-    sugar(130, 'afterMeal'),
+    sugar(150, 'afterMeal'),
     sugar(120),
   ];
+  const told = ({ lanes }) =>
+    lanes.map(({ title, target, bands, points }) => [title, target, bands, points.length]);
 
-  test('one context has its own band', async () => {
-    expect((await viewOf(mixed, { contexts: ['fasting'] })).targets).toMatchObject({
-      bands: [{ low: 70, high: 99 }],
-      captions: ['Your target: 70–99 mg/dL'],
-    });
+  test('has a lane for each context in use, with its own labelled band', async () => {
+    const profile = withTargets({ glucoseFastingMax: 130 });
+    expect(told((await viewOf(mixed, { profile })).chart)).toEqual([
+      ['Fasting', 'Your target: 70–130 mg/dL', [{ low: 70, high: 130 }], 1],
+      ['After meal', 'Default target: 70–139 mg/dL', [{ low: 70, high: 140 }], 2],
+      ['Random', 'Default target: 70–139 mg/dL', [{ low: 70, high: 140 }], 1],
+    ]);
   });
 
-  test('contexts with different targets get lines and words, but no band', async () => {
-    expect((await viewOf(mixed)).targets).toEqual({
-      bands: [],
-      limits: [70, 99, 140],
-      captions: ['Fasting: 70–99 mg/dL', 'After meal, Random: 70–139 mg/dL'],
-    });
+  test('with a two-hour target gives those readings a lane and a row of their own', async () => {
+    const profile = withTargets({ glucoseTwoHourMax: 115.2 }, { unitGlucose: 'mmol' });
+    const { chart, figures, behind } = await viewOf(mixed.slice(1, 3), { profile });
+    expect(chart.lanes.map(({ title, target }) => `${title}. ${target}`)).toEqual([
+      'After meal. Default target: 3.9–7.7 mmol/L',
+      '2 hours after. Your target: 3.9–6.3 mmol/L',
+    ]);
+    expect(figures.rows.map(({ summary }) => summary.numbers.sum)).toEqual([150, 130]);
+    expect(await behind(chart.lanes[1], chart.lanes[1].points[0])).toEqual([mixed[1]]);
   });
 
-  test('contexts that share a target share its band', async () => {
-    expect((await viewOf(mixed.slice(1))).targets.bands).toEqual([{ low: 70, high: 140 }]);
+  test('for one day has each reading’s own target, and carbs, insulin and doses beneath', async () => {
+    const medicines = [
+      aMedicine(),
+      aMedicine({ name: 'Aspirin', strength: '75 mg' }),
+      aMedicine({ name: 'Untaken' }),
+    ];
+    const doseEvents = medicines
+      .slice(0, 2)
+      .map((medicine) => aDoseEvent(medicine, { day: DAY.to }));
+    const { chart } = await viewOf(
+      [
+        sugar(95, 'fasting', {}, '05T07:00'),
+        sugar(160, 'afterMeal', {}, '05T09:00'),
+        sugar(120, 'bedtime', {}, '05T22:00'),
+        at('05T07:30', { type: 'meal', values: { carbsG: 55 } }),
+        at('05T07:30', { type: 'insulin', values: { units: 6 } }),
+        at('06T07:30', { type: 'insulin', values: { units: 9 } }),
+      ],
+      { ...DAY, also: withMedicines({ medicines, doseEvents }) },
+    );
+    expect(chart.lanes[0].bands).toEqual([
+      { low: 70, high: 99, to: 8 * 60 },
+      { low: 70, high: 140, from: 8 * 60 },
+    ]);
+    expect(chart.lanes[0].line).toEqual([
+      [
+        { minute: 420, value: 95 },
+        { minute: 540, value: 160 },
+      ],
+    ]);
+    expect(
+      chart.lanes
+        .slice(1)
+        .map((lane) => [
+          lane.title,
+          ...lane.points.map((point) => describePoint(lane, chart.axis, point)),
+        ]),
+    ).toEqual([
+      ['Carbs (g)', 'Thu 5 Mar, 07:30: 55 g'],
+      ['Insulin (units)', 'Thu 5 Mar, 07:30: 6 units'],
+      ['Doses taken', '08:00: Aspirin 75 mg\n08:00: Metformin 500 mg'],
+    ]);
   });
 
-  test('a two-hour target splits the after-meal readings', async () => {
-    const profile = aProfile({
-      unitGlucose: 'mmol',
-      targets: { ...aProfile().targets, glucoseTwoHourMax: 115.2 },
+  test('of a sensor is ranges, beside finger-sticks that stay dots', async () => {
+    const sensor = sensorReadings({ days: 7, lastDay: TODAY });
+    const { chart, behind } = await viewOf([
+      ...sensor,
+      sugar(90, 'fasting'),
+      sugar(99, 'fasting', {}, '06T07:00'),
+    ]);
+    expect(chart.lanes.map(({ style, points }) => [style, points.length])).toEqual([
+      ['dots', 2],
+      ['ranges', 7],
+    ]);
+    const [, lane] = chart.lanes;
+    const own = sensor
+      .filter(({ takenAt }) => dayOf(takenAt) === '2026-03-05')
+      .map(({ values }) => values.mgdl);
+    expect(lane.points[1]).toMatchObject({
+      count: 288,
+      low: Math.min(...own),
+      high: Math.max(...own),
+      value: expect.closeTo(own.reduce((sum, mgdl) => sum + mgdl) / 288),
     });
-    expect((await viewOf(mixed, { profile, contexts: ['afterMeal'] })).targets).toMatchObject({
-      bands: [],
-      captions: ['After meal: 3.9–7.7 mmol/L', '2 h after meal: 3.9–6.3 mmol/L'],
-    });
+    expect((await behind(lane, lane.points[1])).map(({ values }) => values.mgdl)).toEqual(own);
   });
 
   test.each([
-    ['bp', { sys: 120, dia: 80 }, ['Target: below 120/80 mmHg']],
-    ['heartRate', { bpm: 70 }, ['Target: 60–100 bpm']],
-    ['water', { ml: 200 }, ['Target: 2000 ml or more']],
-    ['hba1c', { percent: 6.45156, typedIn: 'mmolMol' }, ['Target: below 39 mmol/mol']],
-    ['weight', { kg: 70 }, []],
-  ])('%s', async (type, values, captions) => {
-    expect((await viewOf([at('05T08:00', { type, values })])).targets.captions).toEqual(captions);
+    [['HI', 100, 120], '110 100 HI', 'HI once'],
+    [['LO', 'HI', 100], '100 LO HI', 'HI once and LO once'],
+    [['HI', 'HI'], '– HI HI', 'HI twice'],
+  ])('%j has the average, lowest and highest %s', async (results, shown, remark) => {
+    const { figures, chart } = await viewOf(results.map((result) => sugar(result)));
+    const { average, lowest, highest } = figureColumns(figures);
+    expect([average, lowest, highest].map(({ of }) => of(figures.all).value).join(' ')).toBe(shown);
+    expect(offScaleSentence(figures.all.summary)).toContain(`The meter showed ${remark}.`);
+    expect(chart.lanes[0].points).toHaveLength(results.length);
   });
+
+  test.each([
+    [100, 94, 'mgdl', 'down from 100 mg/dL the week before'],
+    [100.4, 100.6, 'mgdl', 'up from 100 mg/dL the week before'],
+    [100, 101, 'mmol', 'the same as the week before'],
+  ])('from %d to %d in %s is “%s”', async (before, now, unitGlucose, words) => {
+    const readings = [sugar(before, 'fasting', {}, '03T07:00'), sugar(now, 'fasting')];
+    const { figures } = await viewOf(readings, { profile: aProfile({ unitGlucose }) });
+    expect(describeChange(figures, figures.rows[0])).toBe(words);
+  });
+
+  test('has a standard deviation from 30 numbers, which HI is not', async () => {
+    const thirty = Array.from({ length: 30 }, (_, index) => sugar(index % 2 ? 80 : 120));
+    const words = async (readings) => {
+      const { figures } = await viewOf(readings);
+      return deviationSentence(figures, figures.rows);
+    };
+    expect(await words(thirty)).toBe('Standard deviation: Random 20 mg/dL.');
+    expect(await words([...thirty.slice(1), sugar('HI')])).toBeUndefined();
+  });
+
+  test('has quarters of the day that average readings, and the last HbA1c by the period’s end', async () => {
+    const hba1c = (day, percent) =>
+      aReading({ type: 'hba1c', takenAt: `${day}T10:00:00Z`, values: { percent } });
+    const { findings } = await viewOf([
+      ...[
+        ['05T06:00', 90],
+        ['06T06:30', 90],
+        ['07T11:59', 180],
+        ['08T18:00', 140],
+      ].map(([time, mgdl]) => sugar(mgdl, 'random', {}, time)),
+      hba1c('2025-11-01', 7.1),
+      hba1c('2026-04-01', 6.4),
+    ]);
+    expect(findings.sugar.timeOfDay.parts).toEqual([
+      { fromHour: 6, toHour: 12, average: 120 },
+      { fromHour: 18, toHour: 24, average: 140 },
+    ]);
+    expect(findings.sugar.hba1c.values.percent).toBe(7.1);
+  });
+
+  test('under a tag filter compares that tag within a context', async () => {
+    const readings = [
+      ...[160, 170, 180].map((mgdl) => sugar(mgdl, 'afterMeal', { tags: ['Ate out'] })),
+      ...[120, 130, 140].map((mgdl) => sugar(mgdl, 'afterMeal')),
+    ];
+    const {
+      findings: { tagFinding },
+      profile,
+    } = await viewOf(readings, { tags: { match: 'any', names: ['Ate out'] } });
+    expect(describeComparison(tagFinding.comparisons[0], tagFinding.tag, profile)).toBe(
+      'After meal, tagged Ate out: 170 (3 readings); others: 130 (3)',
+    );
+  });
+});
+
+test('pressure is each day’s average and range over the whole target, and its pulse on request', async () => {
+  const pressure = (time, sys, dia, pulse) => at(time, { type: 'bp', values: { sys, dia, pulse } });
+  const readings = [
+    pressure('05T07:00', 140, 80, 70),
+    pressure('05T20:00', 130, 90),
+    pressure('06T07:00', 70, 40, 60),
+  ];
+  const { chart, figures } = await viewOf(readings, {
+    profile: withTargets({ sysMax: 135, diaMax: 85 }),
+    withPulse: true,
+  });
+  expect(
+    chart.lanes.map((lane) => [lane.bands, describePoint(lane, chart.axis, lane.points[0])]),
+  ).toEqual([
+    [[{ low: 90, high: 135 }], 'Thu 5 Mar: 2 readings from 130 mmHg to 140 mmHg, average 135 mmHg'],
+    [[{ low: 60, high: 85 }], 'Thu 5 Mar: 2 readings from 80 mmHg to 90 mmHg, average 85 mmHg'],
+    [[], 'Thu 5 Mar: one reading, 70 bpm'],
+  ]);
+  expect(describeLane(chart.lanes[0], chart.axis)).toBe(
+    'Systolic chart, 4 Mar – 10 Mar 2026. From 70 mmHg to 140 mmHg. The line starts at 135 mmHg and ends at 70 mmHg. Your target: below 135/85 mmHg.',
+  );
+  expect(figures.all).toMatchObject({
+    pulse: 65,
+    lowPressures: 1,
+    summary: { standings: { below: 1, within: 0, above: 2 } },
+  });
+});
+
+test('insulin is daily bars by kind: 24 and 4 each day are 28 units a day', async () => {
+  const insulin = (time, units, kind) => at(time, { type: 'insulin', values: { units, kind } });
+  const { chart, figures } = await viewOf([
+    insulin('05T22:00', 24, 'Lantus'),
+    insulin('05T23:00', 4, 'NovoRapid'),
+    insulin('06T12:00', 1.5, 'novorapid'),
+    insulin('06T19:00', 2.5, 'NovoRapid'),
+    insulin('06T22:00', 24, 'Lantus'),
+  ]);
+  expect(
+    chart.lanes.map(({ title, style, points }) => [title, style, points.map(({ value }) => value)]),
+  ).toEqual([
+    ['Lantus', 'bars', [24, 24]],
+    ['NovoRapid', 'bars', [4, 4]],
+  ]);
+  const { average, total } = figureColumns(figures);
+  expect(
+    [...figures.rows, figures.all].map(
+      (row) => `${row.label} ${average.of(row).value} ${total.of(row).value}`,
+    ),
+  ).toEqual(['Lantus 24 48', 'NovoRapid 4 8', 'All 28 56']);
 });
 
 test.each([
-  [['HI', 100, 120], '110 100 HI', '1 HI counted, but left out of the average.'],
-  [['LO', 'HI', 100], '100 LO HI', '1 HI and 1 LO counted, but left out of the average.'],
-  [['HI', 'HI'], '– HI HI', '2 HI counted, but left out of the average.'],
-  [[100, 100], '100 100 100', undefined],
-])('the average, lowest and highest of %j are %s', async (results, figures, remark) => {
-  const { summary, units, series } = await viewOf(
-    results.map((result) =>
-      at('05T08:00', {
-        values: typeof result === 'string' ? { offScale: result } : { mgdl: result },
-      }),
-    ),
-  );
-  expect(
-    Object.values(summaryFigures('glucose', units, summary))
-      .map(({ value }) => value)
-      .join(' '),
-  ).toBe(figures);
-  expect(describeOffScale(summary)).toBe(remark);
-  expect(series.points).toHaveLength(results.length);
-});
-
-test('water’s figures are of days, and a day keeps the mark of an earlier note', async () => {
-  const water = (time, ml, note) => at(time, { type: 'water', values: { ml }, note });
-  const { summary, measure, series } = await viewOf([
-    water('05T08:00', 1500, 'Hot day'),
-    water('05T15:00', 700),
-    water('06T08:00', 800),
-  ]);
-  expect(summary.numbers).toMatchObject({
-    average: { amount: 1500 },
-    lowest: { amount: 800 },
-    highest: { amount: 2200 },
-  });
-  expect(describeWithin(summary, measure)).toBe('1 of 2 days within your target');
-  expect(series.points.map(({ amount, reading }) => [amount, reading.note])).toEqual([
-    [2200, 'Hot day'],
-    [800, undefined],
-  ]);
-});
-
-test('an empty period knows where the last matching reading is', async () => {
-  const readings = [
-    at('01T08:00', { context: 'fasting' }),
-    at('02T08:00', {}),
-    at('20T08:00', { context: 'fasting' }),
-  ];
-  expect((await viewOf(readings, { contexts: ['fasting'] })).earlierDay).toBe('2026-03-01');
-});
-
-test('the quarters of the day average readings, not hours', async () => {
-  const { timeOfDay } = await viewOf(
+  ['water', [{ ml: 2200 }, { ml: 800 }], {}, 'You reached the default goal on 1 of 2 days.'],
+  [
+    'hba1c',
+    [{ percent: 8.1 }, { percent: 6.9 }],
+    {},
+    '0 of 2 readings were within the Normal range.',
+  ],
+  [
+    'hba1c',
+    [{ percent: 8.1 }, { percent: 6.9 }],
+    { hba1cMax: 7 },
+    '1 of 2 readings was within your target.',
+  ],
+  ['cholesterol', [{ total: 250 }], {}, 'The reading was above the Normal range.'],
+  [
+    'bp',
     [
-      ['05T06:00', 90],
-      ['06T06:30', 90],
-      ['07T11:59', 180],
-      ['08T18:00', 140],
-    ].map(([time, mgdl]) => at(time, { values: { mgdl } })),
+      { sys: 135, dia: 85 },
+      { sys: 70, dia: 40 },
+    ],
+    {},
+    '0 of 2 readings were within the default target.',
+  ],
+  ['weight', [{ kg: 70 }], {}, undefined],
+])('%s %j with the targets %j: %s', async (type, values, targets, sentence) => {
+  const readings = values.map((own, index) => at(`0${5 + index}T08:00`, { type, values: own }));
+  const { figures } = await viewOf(readings, { profile: withTargets(targets) });
+  expect(withinSentence(type, figures.all)).toBe(sentence);
+});
+
+test('a start, a new strength and a stop are marks, and a tap compares the days on each side', async () => {
+  const started = aMedicine({ startDate: '2026-03-01' });
+  const stronger = prescribed(started, { strength: '1000 mg' }, Date.parse('2026-03-05T15:00Z'));
+  const moved = prescribed(
+    stronger,
+    { times: [{ time: '09:00' }] },
+    Date.parse('2026-03-07T15:00Z'),
   );
-  expect(dayParts(timeOfDay.averages)).toEqual([
-    { hours: '06:00–12:00', average: 120 },
-    { hours: '18:00–24:00', average: 140 },
+  const stopped = prescribed(moved, { state: 'stopped' }, Date.parse('2026-03-09T15:00Z'));
+  const fasting = (time, mgdl) => sugar(mgdl, 'fasting', {}, time);
+  const readings = [
+    fasting('03T07:00', 150),
+    fasting('04T07:00', 140),
+    fasting('05T07:00', 300),
+    fasting('06T07:00', 120),
+    sugar(180, 'afterMeal', {}, '08T14:00'),
+  ];
+  const { changes, db, profile } = await viewOf(readings, {
+    from: '2026-03-01',
+    also: withMedicines({ medicines: [stopped] }),
+  });
+  expect(changes.map(nameChangeDay)).toEqual([
+    '1 Mar: Metformin 500 mg started',
+    '5 Mar: Metformin 1000 mg',
+    '9 Mar: Metformin stopped',
+  ]);
+
+  const { ranges, rows } = await loadAroundChange(db, profile, 'glucose', {}, '2026-03-05', TODAY);
+  expect(ranges).toEqual({
+    before: { from: '2026-02-03', to: '2026-03-04' },
+    after: { from: '2026-03-06', to: TODAY },
+  });
+  const side = (part) => part && [part.summary.numbers.average.amount, part.summary.count];
+  expect(rows.map(({ label, before, after }) => [label, side(before), side(after)])).toEqual([
+    ['Fasting', [145, 2], [120, 1]],
+    ['After meal', undefined, [180, 1]],
   ]);
 });
 
-test('the most used tag is compared within a context, once each side has three readings', async () => {
-  const readings = [
-    ...[160, 170, 180].map((mgdl) => sugar(mgdl, 'afterMeal', { tags: ['Ate out'] })),
-    ...[120, 130, 140].map((mgdl) => sugar(mgdl, 'afterMeal')),
-    sugar(90, 'fasting'),
-  ];
-  const { tagFinding, units } = await viewOf(readings, { contexts: ['afterMeal'] });
-  expect(describeComparison(tagFinding.comparisons[0], tagFinding.tag, units)).toBe(
-    'After meal, tagged Ate out: 170 (3 readings); others: 130 (3)',
-  );
-  expect((await viewOf(readings.slice(1), { contexts: ['afterMeal'] })).tagFinding).toBeUndefined();
+test('one reading makes no chart, and an empty period knows where the last one is', async () => {
+  expect((await viewOf([sugar(100)])).chart).toBeUndefined();
+  expect(
+    (await viewOf([at('01T08:00', {}), at('02T08:00', {}), at('20T08:00', {})])).earlierDay,
+  ).toBe('2026-03-02');
 });
+
+test.each(READING_TYPES)(
+  'the points of %s are bounded, in order, and each has its readings',
+  async (type) => {
+    const readings = unevenReadings({ type, count: 900, days: 365, lastDay: TODAY });
+    const { chart, behind } = await viewOf(readings, periodEnding('year', TODAY));
+    for (const lane of chart.lanes) {
+      const minutes = lane.points.map(({ minute }) => minute);
+      expect(minutes).toEqual([...minutes].sort((a, b) => a - b));
+      expect(minutes.length).toBeLessThanOrEqual(400);
+      expect(lane.line).toHaveLength(lane.style === 'bars' ? 0 : 2);
+      expect(await behind(lane, lane.points.at(-1))).not.toEqual([]);
+    }
+  },
+);

@@ -1,57 +1,36 @@
+import { loadChanges } from '@/features/medicines/application/loadChanges';
 import type { Profile } from '@/features/profiles/domain/profile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import type { DayRange, PeriodName } from '@/features/readings/domain/period';
+import { KINDS } from '@/features/readings/domain/kinds';
+import { daysIn, type DayRange } from '@/features/readings/domain/period';
 import type { ReadingType } from '@/features/readings/domain/reading';
-import type { Units } from '@/features/readings/domain/scale';
-import type { Summary } from '@/features/readings/domain/summary';
-import { unitsOf } from '@/features/readings/domain/wording';
 import { pageOfReadings } from '@/features/readings/infrastructure/readingQueries';
-import { summarise } from '@/features/readings/infrastructure/summaryQueries';
-import { loadSugarDetails, type SugarDetails } from '@/features/sugar/application/loadSugarDetails';
 import type { Db } from '@/shared/db/tables';
 import { dayOf, type Day } from '@/shared/utils/days';
 
-import { TIME_OF_DAY_AXIS, type Measure, type Series } from '../domain/series';
-import { targetsInUse, type ChartTargets } from '../domain/targetsInUse';
-import { summariseDays } from '../infrastructure/seriesQueries';
-import { loadSeries, measureOf } from './loadSeries';
-import { loadTagFinding, type TagFinding } from './loadTagFinding';
+import type { Figures } from '../domain/figures';
+import type { Chart, Lane } from '../domain/lane';
+import { changeDays, type ChangeDay } from '../domain/medicineChanges';
+import { entryLanes, loadChart } from './loadChart';
+import { loadDoseLane } from './loadDoseLane';
+import { loadFigures } from './loadFigures';
+import { loadFindings, type Findings } from './loadFindings';
 
-interface ChartRequest {
+export interface ChartRequest {
   type: ReadingType;
-  period: PeriodName;
-  filter: Pick<ReadingFilter, 'contexts' | 'tags'> & DayRange;
+  filter: Pick<ReadingFilter, 'tags'> & DayRange;
+  withPulse?: boolean;
 }
 
 /** It repeats its request, because it stays on screen while the next one loads. */
 export interface ChartView extends ChartRequest {
-  measure: Measure;
-  units: Units;
-  /** Of days where the measure is a day's total, otherwise of readings. */
-  summary: Summary;
-  series: Series;
-  targets: ChartTargets;
+  figures: Figures;
+  /** Unset with fewer than two points, which make no trend. */
+  chart?: Chart;
+  changes: ChangeDay[];
+  findings: Findings;
   /** Only for an empty period: the last day before it with a matching reading. */
   earlierDay?: Day;
-  sugar?: SugarDetails;
-  timeOfDay?: Series;
-  tagFinding?: TagFinding;
-}
-
-async function loadFigures(
-  db: Db,
-  profile: Profile,
-  { type, filter }: ChartRequest,
-): Promise<Pick<ChartView, 'summary' | 'sugar'>> {
-  if (type === 'glucose') {
-    const sugar = await loadSugarDetails(db, profile, filter);
-    return { summary: sugar.summary, sugar };
-  }
-  return {
-    summary: await (measureOf(type, filter) === 'dayTotal'
-      ? summariseDays(db, profile, { ...filter, types: [type] })
-      : summarise(db, profile, type, filter)),
-  };
 }
 
 async function lastDayUpTo(
@@ -59,13 +38,27 @@ async function lastDayUpTo(
   profile: Profile,
   { type, filter }: ChartRequest,
 ): Promise<Day | undefined> {
-  const { readings } = await pageOfReadings(
-    db,
-    profile,
-    { ...filter, types: [type], from: undefined },
-    { limit: 1 },
-  );
-  return readings[0] && dayOf(readings[0].takenAt);
+  const upToTheEnd = { ...filter, types: [type], from: undefined };
+  const [last] = (await pageOfReadings(db, profile, upToTheEnd, { limit: 1 })).readings;
+  const day = last && dayOf(last.takenAt);
+  return day && day < filter.from ? day : undefined;
+}
+
+/** What else happened on one day, to go beneath its sugar or pressure. */
+async function lanesBeneath(
+  db: Db,
+  profile: Profile,
+  { type, filter }: ChartRequest,
+): Promise<Lane[]> {
+  if (daysIn(filter) > 1 || (type !== 'glucose' && type !== 'bp')) return [];
+  const day = { from: filter.from, to: filter.to };
+  const lanes = await Promise.all([
+    ...(type === 'glucose' ? (['meal', 'insulin'] as const) : []).map((other) =>
+      entryLanes(db, profile, other, day),
+    ),
+    loadDoseLane(db, profile.id, day.to),
+  ]);
+  return lanes.flat();
 }
 
 export async function loadChartView(
@@ -73,26 +66,32 @@ export async function loadChartView(
   profile: Profile,
   request: ChartRequest,
 ): Promise<ChartView> {
-  const { type, period, filter } = request;
-  const [{ summary, sugar }, series, timeOfDay, tagFinding] = await Promise.all([
-    loadFigures(db, profile, request),
-    loadSeries(db, profile, type, filter),
-    type === 'glucose' && period !== 'day'
-      ? loadSeries(db, profile, type, filter, TIME_OF_DAY_AXIS)
-      : undefined,
-    loadTagFinding(db, profile, type, filter),
+  const { type, filter, withPulse } = request;
+  const figures = await loadFigures(db, profile, type, filter);
+  const { count } = figures.all.summary;
+  if (count === 0) {
+    return {
+      ...request,
+      figures,
+      changes: [],
+      findings: {},
+      earlierDay: await lastDayUpTo(db, profile, request),
+    };
+  }
+  const marked = daysIn(filter) > 1 && KINDS[type].toldAs === undefined;
+  const [{ axis, lanes }, beneath, changes, findings] = await Promise.all([
+    loadChart(db, profile, figures, filter, { withPulse }),
+    lanesBeneath(db, profile, request),
+    marked ? loadChanges(db, profile.id, filter) : [],
+    loadFindings(db, profile, figures, filter),
   ]);
-  const units = unitsOf(series.points.at(-1)?.reading ?? { values: {} }, profile);
+  // A day of water counts as one, however many glasses it has.
+  const enough = count > 1 || lanes.some(({ points }) => points.length > 1);
   return {
     ...request,
-    measure: measureOf(type, filter),
-    units,
-    summary,
-    series,
-    targets: targetsInUse(type, profile.targets, units, sugar?.timings ?? []),
-    earlierDay: summary.count === 0 ? await lastDayUpTo(db, profile, request) : undefined,
-    sugar,
-    timeOfDay,
-    tagFinding,
+    figures,
+    chart: enough ? { axis, lanes: [...lanes, ...beneath] } : undefined,
+    changes: changeDays(changes),
+    findings,
   };
 }

@@ -7,7 +7,7 @@ import { cleanTag, tidyTags } from '@/features/readings/domain/tags';
 import { localDay } from '@/shared/utils/days';
 
 import { csvLines, CSV_HEADER, splitList, withoutFormulaGuard } from '../domain/csvFormat';
-import { startingFilter } from '../domain/startingFilter';
+import { filterOf, startingChoices } from '../domain/exportChoices';
 import { csvPieces } from './csvPieces';
 import { loadExtent } from './loadExtent';
 
@@ -48,9 +48,11 @@ test('a row gives the value in the person’s unit, then what is stored', async 
   ]);
 });
 
+const startingFilter = (request, today) => filterOf(startingChoices(request, today), today);
+
 test.each([700, 2001])('%i readings, the last one today, give as many rows', async (count) => {
   const readings = randomReadings({ count, lastDay: localDay() });
-  const rows = rowsOf(await exported({ readings }, startingFilter({ period: 'year' }, localDay())));
+  const rows = rowsOf(await exported({ readings }, startingFilter({ days: 365 }, localDay())));
   expect(rows.map(({ date, time }) => `${date}T${time}`)).toEqual(
     readings.map(({ takenAt }) => takenAt.slice(0, 16)),
   );
@@ -99,12 +101,14 @@ test('any tags can be told apart again', () => {
 });
 
 test('a request from the address bar is checked', () => {
-  expect(startingFilter({ period: 'week', to: '2026-03-07', type: 'bp' }, '2026-06-30')).toEqual({
+  expect(startingFilter({ days: '7', to: '2026-03-07', type: 'bp' }, '2026-06-30')).toEqual({
     from: '2026-03-01',
     to: '2026-03-07',
     types: ['bp'],
   });
-  expect(startingFilter({ period: 'x', to: '2026-02-30', type: 'x' }, '2026-06-30')).toEqual({
+  expect(
+    startingFilter({ days: '1e9', from: '0001-01-01', to: '2026-02-30', type: 'x' }, '2026-06-30'),
+  ).toEqual({
     from: '2026-06-01',
     to: '2026-06-30',
   });

@@ -1,30 +1,44 @@
 import { useEffect, useState } from 'react';
 
-import { requestAccess } from '@/features/profiles/application/access';
+import { isOpen, requestAccess } from '@/features/profiles/application/access';
+import { pinIdsOf } from '@/features/profiles/domain/pinHash';
 import type { Profile } from '@/features/profiles/domain/profile';
-import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
+import { useProfiles } from '@/features/profiles/ui/useLocks';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { useAction, type Action } from '@/shared/hooks/useAction';
-import { useDbQuery } from '@/shared/hooks/useDbQuery';
 import { onBackground } from '@/shared/utils/appState';
 
 export interface ExportedProfile {
-  profile: Profile;
+  /** Changes only when the person picks another. Unset if it has been deleted since. */
+  profile: Profile | undefined;
+  /** True while nothing of it may be shown or exported, until its PIN is given again. */
+  lockedOut: boolean;
   everyone: Profile[];
   /** Takes effect only once that profile's PIN, if it has one, is given. */
   choose: Action<[Profile]>;
 }
 
-export function useExportedProfile(): ExportedProfile {
+export function useExportedProfile(onChanged: () => void): ExportedProfile {
   const open = useOpenProfile();
-  const everyone = useDbQuery(['exportableProfiles'], listProfiles).data ?? [];
-  const [grantedId, setGrantedId] = useState<string>();
+  const everyone = useProfiles().data ?? [];
+  const [chosenId, setChosenId] = useState(open.id);
+  const [pinGiven, setPinGiven] = useState<Parameters<typeof isOpen>[1]>({});
   const choose = useAction(async (wanted: Profile) => {
-    if (await requestAccess(wanted)) setGrantedId(wanted.id);
+    if (!(await requestAccess(wanted))) return;
+    if (wanted.id !== chosenId) onChanged();
+    setChosenId(wanted.id);
+    setPinGiven({ id: wanted.id, pinIds: pinIdsOf(wanted) });
   });
 
   // Whoever picks the phone up next has not given the other person's PIN.
-  useEffect(() => onBackground(() => setGrantedId(undefined)), []);
+  useEffect(() => onBackground(() => setPinGiven({})), []);
 
-  return { profile: everyone.find(({ id }) => id === grantedId) ?? open, everyone, choose };
+  if (chosenId === open.id) return { profile: open, lockedOut: false, everyone, choose };
+  const profile = everyone.find(({ id }) => id === chosenId);
+  return {
+    profile,
+    lockedOut: profile !== undefined && !isOpen(profile, pinGiven),
+    everyone,
+    choose,
+  };
 }

@@ -4,6 +4,9 @@ import { countOf } from '@/shared/utils/numbers';
 export const PERIOD_DAYS = { day: 1, week: 7, month: 30, year: 365 };
 export type PeriodName = keyof typeof PERIOD_DAYS;
 
+/** No period reaches further back. */
+export const EARLIEST_DAY = '1900-01-01';
+
 /** Both ends are included. */
 export interface DayRange {
   from: Day;
@@ -48,10 +51,3 @@ export function periodNameOf(range: DayRange): PeriodName | undefined {
 /** "week" or "90 days", as in "the week before". */
 export const nameLength = (range: DayRange): string =>
   periodNameOf(range) ?? countOf(daysIn(range), 'day');
-
-export const PERIODS: Record<PeriodName, string> = {
-  day: 'Day',
-  week: 'Week',
-  month: 'Month',
-  year: 'Year',
-};

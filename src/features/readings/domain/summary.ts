@@ -1,4 +1,5 @@
-import type { Category, Standing } from './category';
+import type { Category, Danger, Standing } from './category';
+import type { SugarTiming } from './reading';
 
 /** A number in its stored unit, with the diastolic beside it for pressure. */
 export interface Amounts {
@@ -25,12 +26,35 @@ export interface Summary {
   };
   categories: Partial<Record<Category, number>>;
   standings: Record<Standing, number>;
+  /** How many readings called for the critical banner, at either end. */
+  dangers: Record<Danger, number>;
 }
+
+/** One line of a table of figures: a sugar context, a time of day, a kind of insulin, or all. */
+export interface Part {
+  key: string;
+  label: string;
+  summary: Summary;
+  /** For sugar: what decides its target. */
+  timing?: SugarTiming;
+  /** For pressure: the average pulse, and how many readings were below 90/60. */
+  pulse?: number;
+  lowPressures?: number;
+}
+
+export interface Breakdown {
+  all: Part;
+  /** Only those that have readings. */
+  parts: Part[];
+}
+
+export const ALL = { key: 'all', label: 'All' };
 
 /** What SQLite adds up for the readings that share a category and a standing. */
 export interface Subtotal {
   category: Category;
   standing: Standing | null;
+  danger: Danger | null;
   offScale: 'HI' | 'LO' | null;
   count: number;
   measured: number;
@@ -48,7 +72,7 @@ export const PAIR_BASE = 1000;
 export function summaryOf(subtotals: readonly Subtotal[]): Summary {
   const total = (of: (subtotal: Subtotal) => number | null): number =>
     subtotals.reduce((sum, subtotal) => sum + (of(subtotal) ?? 0), 0);
-  const countWhere = (key: 'standing' | 'offScale', value: string): number =>
+  const countWhere = (key: 'standing' | 'danger' | 'offScale', value: string): number =>
     total((subtotal) => (subtotal[key] === value ? subtotal.count : 0));
 
   const categories: Summary['categories'] = {};
@@ -65,6 +89,7 @@ export function summaryOf(subtotals: readonly Subtotal[]): Summary {
       within: countWhere('standing', 'within'),
       above: countWhere('standing', 'above'),
     },
+    dangers: { low: countWhere('danger', 'low'), high: countWhere('danger', 'high') },
   };
   if (measured === 0) return summary;
 

@@ -25,7 +25,7 @@ export const allOf = (parts: RawBuilder<unknown>[]): RawBuilder<SqlBool> =>
 export const anyOf = (parts: RawBuilder<unknown>[]): RawBuilder<SqlBool> =>
   parts.length === 0 ? sql`false` : sql`(${sql.join(parts, sql` or `)})`;
 
-function conditionSql(condition: Condition): RawBuilder<unknown> {
+export function conditionSql(condition: Condition): RawBuilder<unknown> {
   if ('all' in condition) return allOf(condition.all.map(conditionSql));
   if ('any' in condition) return anyOf(condition.any.map(conditionSql));
   const [fact, is, value] = condition;

@@ -1,97 +1,99 @@
-import { loadSeries } from '@/features/charts/application/loadSeries';
-import { FOODS } from '@/features/foods/infrastructure/foods';
+import { loadChart } from '@/features/charts/application/loadChart';
+import type { Figures } from '@/features/charts/domain/figures';
+import { isDaily } from '@/features/charts/domain/figureWords';
+import type { Chart } from '@/features/charts/domain/lane';
 import { adherenceBetween } from '@/features/medicines/application/adherenceBetween';
+import { loadChanges } from '@/features/medicines/application/loadChanges';
 import { currentOf } from '@/features/medicines/domain/history';
 import { stateOf } from '@/features/medicines/domain/medicine';
 import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
 import type { Profile } from '@/features/profiles/domain/profile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import type { DayRange } from '@/features/readings/domain/period';
-import type { LoggedReading } from '@/features/readings/domain/reading';
-import { countReadings, eachReadingBatch } from '@/features/readings/infrastructure/readingQueries';
-import { loadContextFigures } from '@/features/sugar/application/loadContextFigures';
+import { EARLIEST_DAY } from '@/features/readings/domain/period';
+import type { ReadingType } from '@/features/readings/domain/reading';
+import { countReadings } from '@/features/readings/infrastructure/readingQueries';
+import { CROWDED } from '@/features/readings/infrastructure/subtotalsSql';
+import { loadLogbookGrid } from '@/features/sugar/application/loadLogbookGrid';
 import type { Db } from '@/shared/db/tables';
-import { letScreenDraw, type OnProgress } from '@/shared/utils/batches';
-import { dayOf, localDay } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 import { countOf } from '@/shared/utils/numbers';
 
-import { documentHtml } from '../domain/doctorPage/document';
-import type { ListedMedicine } from '../domain/doctorPage/contents';
-import { loadTypeFigures } from './loadTypeFigures';
+import type { ListedMedicine, Printing } from '../domain/doctorPage/contents';
+import { doctorDocument } from '../domain/doctorPage/document';
+import { crowdedDays, listedReadings } from '../infrastructure/reportQueries';
+import { loadPrinting } from './loadPrinting';
+import { loadAllFigures } from './loadReport';
 
 /** More than a year at ten readings a day, and already well over a hundred pages. */
 export const MAX_PDF_READINGS = 5000;
 
-async function loadLog(
-  db: Db,
-  profile: Profile,
-  filter: ReadingFilter,
-  onProgress?: OnProgress,
-): Promise<LoggedReading[]> {
-  const total = await countReadings(db, profile, filter);
-  if (total > MAX_PDF_READINGS) {
-    throw new Refusal(
-      `A PDF holds at most ${countOf(MAX_PDF_READINGS, 'reading')}, and you chose ${countOf(total, 'reading')}. Choose shorter dates, or export as CSV.`,
-    );
-  }
-  const readings: LoggedReading[] = [];
-  await eachReadingBatch(db, profile, filter, async (batch) => {
-    readings.push(...batch);
-    onProgress?.(readings.length, total);
-    await letScreenDraw();
-  });
-  return readings;
-}
-
-/** Those with a dose in the period and, if it reaches today, every current one. */
+/** Those with a dose or a change in the period and, if it reaches today, every current one. */
 async function loadMedicines(
   db: Db,
-  profileId: string,
-  { from, to }: DayRange,
+  { profile, filter, today }: Printing,
 ): Promise<ListedMedicine[]> {
-  const today = localDay();
-  const passed = { from, to: to < today ? to : today };
-  const { byMedicine } = await adherenceBetween(db, profileId, passed, Date.now());
-  return (await listMedicines(db, profileId)).map(currentOf).flatMap((medicine) => {
+  const { from, to } = filter;
+  const { byMedicine } = await adherenceBetween(
+    db,
+    profile.id,
+    { from, to: to < today ? to : today },
+    Date.now(),
+  );
+  const allChanges = await loadChanges(db, profile.id, { from: EARLIEST_DAY, to });
+  return (await listMedicines(db, profile.id)).map(currentOf).flatMap((medicine) => {
     const periods = byMedicine.filter((own) => own.medicine.id === medicine.id);
+    const changes = allChanges.filter(({ medicineId }) => medicineId === medicine.id);
     const current = to >= today && stateOf(medicine, today) === 'current';
-    return periods.length > 0 || current ? [{ medicine, periods }] : [];
+    const listed = periods.length > 0 || current || changes.some(({ day }) => day >= from);
+    return listed ? [{ medicine, periods, changes }] : [];
   });
+}
+
+/** One each for sugar and pressure. Without either, one for the first type that has a trend. */
+async function loadCharts(
+  db: Db,
+  { profile, filter }: Printing,
+  all: Figures[],
+): Promise<Partial<Record<ReadingType, Chart>>> {
+  const trends = all.filter((figures) => figures.all.summary.count > 1);
+  const main = trends.filter(({ type }) => type === 'glucose' || type === 'bp');
+  const charts: Partial<Record<ReadingType, Chart>> = {};
+  for (const figures of main.length > 0 ? main : trends.slice(0, 1)) {
+    charts[figures.type] = await loadChart(db, profile, figures, filter);
+  }
+  return charts;
 }
 
 /** The document for a doctor, ready to print on A4. It loads nothing and runs no script. */
 export async function doctorPageHtml(
   db: Db,
   profile: Profile,
-  filter: ReadingFilter,
-  { includeNotes, onProgress }: { includeNotes: boolean; onProgress?: OnProgress },
+  wanted: ReadingFilter,
+  { includeNotes }: { includeNotes: boolean },
 ): Promise<string> {
-  const readings = await loadLog(db, profile, filter, onProgress);
-  const types = await loadTypeFigures(db, profile, filter);
-  const [first, last, charted] = [readings[0], readings.at(-1), types[0]];
-  if (!first || !last || !charted) throw new Refusal('There are no readings for these choices.');
-
-  const today = localDay();
-  const logged = { from: dayOf(first.takenAt), to: dayOf(last.takenAt) };
-  const period = {
-    from: filter.from ?? logged.from,
-    to: filter.to ?? (logged.to > today ? logged.to : today),
-  };
-  const bounded = { ...filter, ...logged };
-  const hasSugar = charted.type === 'glucose';
-  return documentHtml({
-    profile,
-    filter,
-    includeNotes,
-    today,
-    period,
-    logged,
+  const printing = await loadPrinting(db, profile, wanted, includeNotes);
+  const { filter } = printing;
+  const figures = await loadAllFigures(db, profile, filter);
+  const numerous = figures.filter(({ type, all }) => !isDaily(type) && all.summary.count > CROWDED);
+  const crowded = (
+    await Promise.all(numerous.map(({ type }) => crowdedDays(db, profile, type, filter)))
+  ).flat();
+  const count = await countReadings(db, profile, filter);
+  const readings = await listedReadings(db, profile, filter, crowded, MAX_PDF_READINGS);
+  if (!readings) {
+    throw new Refusal(
+      `A PDF lists at most ${countOf(MAX_PDF_READINGS, 'reading')}, and you chose ${countOf(count, 'reading')}. Choose shorter dates, or export as CSV.`,
+    );
+  }
+  const hasSugar = figures.some(({ type }) => type === 'glucose');
+  return doctorDocument({
+    ...printing,
+    count,
     readings,
-    types,
-    contexts: hasSugar ? (await loadContextFigures(db, profile, bounded)).contexts : [],
-    chart: { subject: charted, series: await loadSeries(db, profile, charted.type, bounded) },
-    medicines: await loadMedicines(db, profile.id, period),
-    foods: FOODS,
+    crowded,
+    figures,
+    charts: await loadCharts(db, printing, figures),
+    grid: hasSugar ? await loadLogbookGrid(db, profile, filter) : undefined,
+    medicines: await loadMedicines(db, printing),
   });
 }

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { summaryOf } from '@/features/readings/domain/summary';
 
-import { contextSentence, dosesSentence, tagsSentence, typeSentences } from '../domain/report';
+import { dosesSentence, rowSentences, tagsSentence, typeSentences } from '../domain/report';
 import { averageSentence } from '../domain/sentences';
 import { loadReport } from './loadReport';
 
@@ -24,7 +24,7 @@ const sugar = (date, mgdl, context, fields) =>
 async function reportOn(readings, { profile = aProfile(), tags } = {}) {
   const { db } = await testLogbook({ profiles: [profile], readings });
   const report = await loadReport(db, profile, { ...WEEK, tags });
-  return { ...report, sentences: report.types.flatMap((ofType) => typeSentences(ofType, 'week')) };
+  return { ...report, sentences: report.types.flatMap((ofType) => typeSentences(ofType)) };
 }
 
 test.each([
@@ -41,33 +41,45 @@ test.each([
     'Your average blood pressure was 130/80, with mixed results; 2 of 4 readings were Stage 2.',
   ],
   [pressures(3, 110, 70), 'Your average blood pressure was 110/70; all 3 readings were Normal.'],
-  [pressures(1, 135, 85), 'Your average blood pressure was 135/85; the only reading was Stage 1.'],
+  [pressures(1, 135, 85), 'You logged one blood pressure reading: 135/85, which is Stage 1.'],
   [
     [sugar(8, 60), sugar(9, 60), sugar(10, 240), sugar(11, 100)],
     'Your average blood sugar was 115 mg/dL, with mixed results; 1 of 4 readings was High and 2 were Low.',
   ],
   [
     [on(8, 'glucose', { offScale: 'HI' })],
-    'Your blood sugar has no average; the only reading was High.',
+    'You logged one blood sugar reading: HI, which is High.',
   ],
   [
     [on(8, 'water', { ml: 1200 }), on(8, 'water', { ml: 900 }), on(9, 'water', { ml: 900 })],
-    'Your average daily total was 1500 ml; you reached your goal on 1 of 2 days logged.',
+    'You logged water on 2 days, with an average of 1500 ml a day.',
   ],
-  [[on(8, 'steps', { count: 4000 })], 'Your average daily total was 4000 steps, from 1 day.'],
+  [[on(8, 'steps', { count: 4000 })], 'You logged steps on 1 day: 4000 steps.'],
   [
     [on(8, 'weight', { kg: 70 }), on(9, 'weight', { kg: 71 })],
     'Your average weight was 70.5 kg, from 2 readings.',
   ],
   [
     [on(8, 'hba1c', { percent: 6.54304, typedIn: 'mmolMol' })],
-    'Your average HbA1c was 48 mmol/mol; the only reading was High.',
+    'Your HbA1c was 48 mmol/mol on 8 Jun 2026.',
   ],
-  [[on(8, 'meal', {})], 'You logged 1 meal.'],
   [
-    [on(8, 'meal', {}), on(9, 'meal', { carbsG: 40 })],
-    'You logged 2 meals, with an average of 40 g of carbs in the 1 with carbs noted.',
+    [on(8, 'hba1c', { percent: 8.1 }), on(12, 'hba1c', { percent: 6.9 })],
+    'Your HbA1c was 6.9% on 12 Jun 2026, down from 8.1% on 8 Jun 2026.',
   ],
+  [
+    [on(1, 'cholesterol', { total: 180 }), on(12, 'cholesterol', { total: 205 })],
+    'Your total cholesterol was 205 mg/dL on 12 Jun 2026, up from 180 mg/dL on 1 Jun 2026.',
+  ],
+  [
+    [8, 9].flatMap((date) => [
+      on(date, 'insulin', { units: 24, kind: 'Long' }),
+      on(date, 'insulin', { units: 4, kind: 'Meal' }),
+    ]),
+    'You logged insulin on 2 days, with an average of 28 units a day.',
+  ],
+  [[on(8, 'meal', {})], 'You logged meals, but not their carbs.'],
+  [[on(8, 'meal', {}), on(9, 'meal', { carbsG: 40 })], 'You logged carbs on 1 day: 40 g.'],
 ])('the leading sentence, case %#', async (readings, sentence) => {
   expect((await reportOn(readings)).sentences[0]).toBe(sentence);
 });
@@ -80,7 +92,7 @@ test('"mostly" takes more than half, and the worst category is always named', ()
     stage2: 'Stage 2',
     crisis: 'Crisis',
   };
-  const some = fc.array(fc.constantFrom(...Object.keys(stages)), { minLength: 1 });
+  const some = fc.array(fc.constantFrom(...Object.keys(stages)), { minLength: 2 });
   fc.assert(
     fc.property(some, (categories) => {
       const summary = summaryOf(
@@ -99,15 +111,18 @@ test.each([
   [132, 84, 'The average is down from 132/84 the week before.'],
   [120, 80, 'The average is up from 120/80 the week before.'],
   [128, 80, 'The average is the same as the week before.'],
-  [132, 70, 'The week before, the average was 132/70.'],
+  [132, 70, 'The average is partly up and partly down from 132/70 the week before.'],
 ])('128/80 after a week at %i/%i', async (sys, dia, sentence) => {
-  const readings = [...pressures(1, 128, 80, 8), ...pressures(1, sys, dia, 7)];
+  const readings = [...pressures(2, 128, 80, 8), ...pressures(1, sys, dia, 7)];
   expect((await reportOn(readings)).sentences[1]).toBe(sentence);
 });
 
 test('a low pressure is named although its category is Normal', async () => {
   const { sentences } = await reportOn([...pressures(1, 70, 40), ...pressures(1, 115, 75)]);
-  expect(sentences).toContain('1 reading was below 90/60.');
+  expect(sentences.slice(1)).toEqual([
+    '1 of 2 readings was within the default target.',
+    '1 reading was below 90/60.',
+  ]);
 });
 
 test('sugar is told by context, with its lows, in the person’s unit', async () => {
@@ -126,11 +141,9 @@ test('sugar is told by context, with its lows, in the person’s unit', async ()
     '1 reading was very low.',
     'The meter showed LO once. Such readings are counted, but not averaged.',
   ]);
-  expect(contextSentence(types[0].sugar.contexts[0], profile, 'week')).toEqual({
-    title: 'Fasting',
-    sentence:
-      'Your average was 5.0 mmol/L, 1.0 mmol/L lower than the week before. 1 of 2 readings was within your target.',
-  });
+  expect(rowSentences(types[0], types[0].rows[0])).toBe(
+    'Your average was 5.0 mmol/L, down from 6.0 mmol/L the week before. 1 of 2 readings was within the default target.',
+  );
 });
 
 test('very low and very high sugar are told apart', async () => {
@@ -155,7 +168,7 @@ test('tags are counted within the period, and the tag filter narrows the report'
     tags: { match: 'any', names: ['late, heavy'] },
   });
   expect(sentences).toEqual([
-    'Your average blood sugar was 120 mg/dL; the only reading was Normal.',
+    'You logged one blood sugar reading: 120 mg/dL, which is Normal.',
     'No reading was low.',
   ]);
 });

@@ -1,16 +1,14 @@
+import { loadFigures } from '@/features/charts/application/loadFigures';
+import type { Figures } from '@/features/charts/domain/figures';
 import type { Profile } from '@/features/profiles/domain/profile';
-import type { Category } from '@/features/readings/domain/category';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import { stepRange, type DayRange } from '@/features/readings/domain/period';
-import { countReadings } from '@/features/readings/infrastructure/readingQueries';
-import { loadContextFigures } from '@/features/sugar/application/loadContextFigures';
-import { loadLows } from '@/features/sugar/application/loadLows';
-import { onlySugar } from '@/features/sugar/infrastructure/sugarQueries';
+import type { DayRange } from '@/features/readings/domain/period';
+import { latestLows } from '@/features/sugar/infrastructure/sugarQueries';
 import { mostUsedTags } from '@/features/tags/infrastructure/mostUsedTags';
 import type { Db } from '@/shared/db/tables';
 
-import type { SugarDetail, TagCount, TypeReport } from '../domain/report';
-import { loadTypeFigures, summariseType } from './loadTypeFigures';
+import type { TagCount, TypeReport } from '../domain/report';
+import { typesWithReadings } from '../infrastructure/reportQueries';
 
 const TAGS_NAMED = 3;
 
@@ -19,32 +17,26 @@ export interface Report {
   tags: TagCount[];
 }
 
-type ReportFilter = Pick<ReadingFilter, 'tags'> & DayRange;
-
-async function loadSugarDetail(
+/** The figures of each type that has a matching reading. */
+export async function loadAllFigures(
   db: Db,
   profile: Profile,
-  filter: ReportFilter,
-): Promise<SugarDetail> {
-  const countCritical = (end: Category): Promise<number> =>
-    countReadings(db, profile, onlySugar({ ...filter, critical: true, categories: [end] }));
-  return {
-    contexts: (await loadContextFigures(db, profile, filter)).contexts,
-    latestLow: (await loadLows(db, profile, filter, 1))[0],
-    critical: { low: await countCritical('low'), high: await countCritical('high') },
-  };
+  filter: ReadingFilter & DayRange,
+): Promise<Figures[]> {
+  const types = await typesWithReadings(db, profile, filter);
+  return Promise.all(types.map((type) => loadFigures(db, profile, type, filter)));
 }
 
-export async function loadReport(db: Db, profile: Profile, filter: ReportFilter): Promise<Report> {
-  const before = { ...filter, ...stepRange(filter, -1) };
+export async function loadReport(
+  db: Db,
+  profile: Profile,
+  filter: Pick<ReadingFilter, 'tags'> & DayRange,
+): Promise<Report> {
   const types: TypeReport[] = [];
-  for (const figures of await loadTypeFigures(db, profile, filter)) {
-    if (figures.type === 'glucose') {
-      types.push({ ...figures, sugar: await loadSugarDetail(db, profile, filter) });
-    } else {
-      const { numbers } = await summariseType(db, profile, figures.type, before);
-      types.push({ ...figures, previousAverage: numbers?.average });
-    }
+  for (const figures of await loadAllFigures(db, profile, filter)) {
+    const hasLows = figures.type === 'glucose' && figures.all.summary.categories.low;
+    const [latestLow] = hasLows ? await latestLows(db, profile, filter, 1) : [];
+    types.push({ ...figures, latestLow });
   }
   return { types, tags: await mostUsedTags(db, profile, filter, TAGS_NAMED) };
 }

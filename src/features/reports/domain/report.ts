@@ -1,30 +1,33 @@
+import { figureColumns } from '@/features/charts/domain/figureColumns';
+import { comparedRows, type FigureRow, type Figures } from '@/features/charts/domain/figures';
+import {
+  amountsInWords,
+  countFor,
+  describeChange,
+  isDaily,
+  lowPressureSentence,
+  offScaleSentence,
+  wasOrWere,
+  withinSentence,
+} from '@/features/charts/domain/figureWords';
 import type { Adherence } from '@/features/medicines/domain/adherence';
+import { inPeriodBefore } from '@/features/readings/domain/change';
 import { quoted } from '@/features/readings/domain/filterWords';
-import { CONTEXTS, type LoggedReading } from '@/features/readings/domain/reading';
-import type { Units } from '@/features/readings/domain/scale';
-import type { Amounts } from '@/features/readings/domain/summary';
-import { describeValue, mainScale } from '@/features/readings/domain/wording';
-import { describeChange, type ContextFigures } from '@/features/sugar/domain/contextFigures';
+import { KINDS } from '@/features/readings/domain/kinds';
+import type { DayRange } from '@/features/readings/domain/period';
+import type { LoggedReading } from '@/features/readings/domain/reading';
+import { withUnit } from '@/features/readings/domain/scale';
+import { labelTarget } from '@/features/readings/domain/target';
+import { describeValue } from '@/features/readings/domain/wording';
 import { formatDay, nameTimeOf } from '@/shared/utils/dateWords';
 import { dayOf } from '@/shared/utils/days';
 import { countOf } from '@/shared/utils/numbers';
+import { capitalise } from '@/shared/utils/text';
 
-import { amountsInWords, type TypeFigures } from './figures';
-import { averageSentence, changeSentence, offScaleSentence, wasOrWere } from './sentences';
+import { averageSentence, resultSentence } from './sentences';
 
-export type ReportPeriod = 'week' | 'month';
-
-export interface SugarDetail {
-  contexts: ContextFigures[];
+export interface TypeReport extends Figures {
   latestLow?: LoggedReading;
-  /** How many readings called for the critical banner, at either end. */
-  critical: Record<'low' | 'high', number>;
-}
-
-export interface TypeReport extends TypeFigures {
-  previousAverage?: Amounts;
-  /** Sugar is compared with the period before by context, since its mix of contexts may differ. */
-  sugar?: SugarDetail;
 }
 
 export interface TagCount {
@@ -32,46 +35,63 @@ export interface TagCount {
   uses: number;
 }
 
-function lowsSentence({ summary, units }: TypeReport, latest: LoggedReading | undefined): string {
-  if (!latest) return 'No reading was low.';
+function sugarSentences({ all: { summary }, units, latestLow }: TypeReport): string[] {
   const count = summary.categories.low ?? 0;
-  const when = `${formatDay(dayOf(latest.takenAt), 'ddd D MMM')} at ${nameTimeOf(latest.takenAt)}`;
-  return `You had ${countOf(count, 'low')}${count > 1 ? '; the latest was' : ':'} ${describeValue(latest, units)} on ${when}.`;
-}
-
-export function typeSentences(report: TypeReport, period: ReportPeriod): string[] {
-  const { summary, previousAverage, sugar } = report;
+  const when = (low: LoggedReading): string =>
+    `${formatDay(dayOf(low.takenAt), 'ddd D MMM')} at ${nameTimeOf(low.takenAt)}`;
   return [
-    averageSentence(report, summary),
-    changeSentence(report, summary.numbers?.average, previousAverage, period),
-    sugar && lowsSentence(report, sugar.latestLow),
-    ...Object.entries(sugar?.critical ?? {}).map(
-      ([end, count]) =>
-        count > 0 && `${countOf(count, 'reading')} ${wasOrWere(count)} very ${end}.`,
-    ),
-    offScaleSentence(summary),
-    ...report.remarks.map(
-      ({ remark, count }) =>
-        `${countOf(count, 'reading')} ${wasOrWere(count)} ${remark.toLowerCase()}.`,
-    ),
-  ].filter((sentence): sentence is string => Boolean(sentence));
+    latestLow
+      ? `You had ${countOf(count, 'low')}${count > 1 ? '; the latest was' : ':'} ${describeValue(latestLow, units)} on ${when(latestLow)}.`
+      : 'No reading was low.',
+    ...Object.entries(summary.dangers)
+      .filter(([, critical]) => critical > 0)
+      .map(
+        ([end, critical]) => `${countOf(critical, 'reading')} ${wasOrWere(critical)} very ${end}.`,
+      ),
+  ];
 }
 
-export function contextSentence(
-  figures: ContextFigures,
-  units: Units,
-  period: ReportPeriod,
-): { title: string; sentence: string } {
-  const { numbers, count, standings } = figures.summary;
-  const change = describeChange(figures, mainScale('glucose', units), period);
-  const average = numbers && amountsInWords({ type: 'glucose', units }, numbers.average);
-  const opening = average
-    ? `Your average was ${[average, change].filter(Boolean).join(', ')}. `
-    : '';
-  return {
-    title: CONTEXTS[figures.context],
-    sentence: `${opening}${standings.within} of ${countOf(count, 'reading')} ${wasOrWere(count === 1 ? 1 : standings.within)} within your target.`,
-  };
+function allSentences(report: TypeReport): (string | false | undefined)[] {
+  const { type, all } = report;
+  if (KINDS[type].toldAs === 'results')
+    return [resultSentence(report), all.target && `${labelTarget(all.target)}.`];
+  const change = comparedRows(report).includes(all) && describeChange(report, all);
+  return [
+    averageSentence(report, all.summary),
+    change && `${all.summary.count > 1 ? 'The average' : 'That'} is ${change}.`,
+    // Elsewhere the categories have said it already.
+    (type === 'bp' || isDaily(type)) && withinSentence(type, all),
+    ...(type === 'glucose' ? sugarSentences(report) : []),
+    offScaleSentence(all.summary),
+    lowPressureSentence(all),
+  ];
+}
+
+export const typeSentences = (report: TypeReport): string[] =>
+  allSentences(report).filter((sentence): sentence is string => Boolean(sentence));
+
+/** What is said under a sugar context, a time of day or a kind of insulin. */
+export function rowSentences(figures: Figures, row: FigureRow): string {
+  const { type } = figures;
+  const { numbers, count } = row.summary;
+  const { value, unit = '' } = figureColumns(figures).total.of(row);
+  const told =
+    numbers &&
+    [amountsInWords(figures, numbers.average), describeChange(figures, row)]
+      .filter(Boolean)
+      .join(', ');
+  const closing =
+    type === 'glucose'
+      ? withinSentence(type, row)
+      : isDaily(type)
+        ? `That is ${withUnit(value, unit)} in all, on ${countFor(type, count)}.`
+        : count > 1 && `That is from ${countFor(type, count)}.`;
+  return [
+    told && `${count > 1 || isDaily(type) ? 'Your average' : 'Your one reading'} was ${told}.`,
+    closing,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function tagsSentence(tags: readonly TagCount[]): string {
@@ -88,14 +108,10 @@ export function dosesSentence({ taken, skipped, missed, total, percent }: Adhere
   return `You took ${taken} of ${countOf(total, 'dose')} (${percent}%)${untaken && `; ${untaken}`}.`;
 }
 
-export function medicinesSentences(
-  now: Adherence,
-  before: Adherence,
-  period: ReportPeriod,
-): string[] {
+export function medicinesSentences(now: Adherence, before: Adherence, range: DayRange): string[] {
   const comparable = now.percent !== undefined && before.percent !== undefined;
   return [
     dosesSentence(now),
-    ...(comparable ? [`The ${period} before, you took ${before.percent}%.`] : []),
+    ...(comparable ? [`${capitalise(inPeriodBefore(range))}, you took ${before.percent}%.`] : []),
   ];
 }

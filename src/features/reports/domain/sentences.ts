@@ -1,14 +1,22 @@
+import type { Figures } from '@/features/charts/domain/figures';
+import {
+  amountsInWords,
+  countFor,
+  isDaily,
+  wasOrWere,
+  type Subject,
+} from '@/features/charts/domain/figureWords';
+import { factsOf } from '@/features/readings/domain/assess';
 import { CATEGORIES, type Category } from '@/features/readings/domain/category';
+import { describeDirection, directionOf } from '@/features/readings/domain/change';
 import { KINDS } from '@/features/readings/domain/kinds';
-import type { ReadingType } from '@/features/readings/domain/reading';
-import type { Amounts, Summary } from '@/features/readings/domain/summary';
-import { mainScale } from '@/features/readings/domain/wording';
-import { shownChange } from '@/features/sugar/domain/contextFigures';
-import { countOf } from '@/shared/utils/numbers';
-
-import { amountsInWords, countFor, type Subject } from './figures';
-
-export const wasOrWere = (count: number): string => (count === 1 ? 'was' : 'were');
+import type { LoggedReading, ReadingType } from '@/features/readings/domain/reading';
+import type { Summary } from '@/features/readings/domain/summary';
+import { summaryFigures } from '@/features/readings/domain/summaryFigures';
+import { describeValue, mainScale } from '@/features/readings/domain/wording';
+import { formatDay } from '@/shared/utils/dateWords';
+import { dayOf } from '@/shared/utils/days';
+import { withCommas } from '@/shared/utils/numbers';
 
 /** The categories that occur, from the mildest to the worst. */
 export function categoryCounts({ categories }: Summary): { category: Category; count: number }[] {
@@ -25,7 +33,7 @@ function worstClause(type: ReadingType, summary: Summary): string {
   return counts
     .filter(({ category }) => CATEGORIES[category].severity === worst)
     .map(({ category, count }, index) => {
-      const share = index === 0 ? `${count} of ${countFor(type, summary.count)}` : count;
+      const share = withCommas(count) + (index === 0 ? ` of ${countFor(type, summary.count)}` : '');
       return `${share} ${wasOrWere(count)} ${CATEGORIES[category].label}`;
     })
     .join(' and ');
@@ -34,65 +42,57 @@ function worstClause(type: ReadingType, summary: Summary): string {
 /** What follows the average: ", mostly Elevated; 3 of 14 readings were Stage 1". */
 function verdict(type: ReadingType, summary: Summary): string {
   const all = countFor(type, summary.count);
-  if (KINDS[type].perDay && !summary.categories.logged) {
-    return `; you reached your goal on ${summary.standings.within} of ${all} logged`;
-  }
   const usual = categoryCounts(summary).find(({ count }) => count > summary.count / 2);
   if (!usual) return `, with mixed results; ${worstClause(type, summary)}`;
   if (usual.category === 'logged') return `, from ${all}`;
   const { label } = CATEGORIES[usual.category];
   if (usual.count < summary.count) return `, mostly ${label}; ${worstClause(type, summary)}`;
-  return summary.count === 1 ? `; the only reading was ${label}` : `; all ${all} were ${label}`;
+  return `; ${summary.count === 2 ? 'both readings' : `all ${all}`} were ${label}`;
 }
 
-/** Where a type's label does not read well after "Your average". */
-const NOUNS: Partial<Record<ReadingType, string>> = {
-  hba1c: 'HbA1c',
-  cholesterol: 'total cholesterol',
-  insulin: 'insulin entry',
-};
+/** A type as it reads inside a sentence. */
+function nounOf(type: ReadingType): string {
+  const { label } = KINDS[type].fields[0];
+  if (type === 'hba1c') return label;
+  return (type === 'bp' ? KINDS.bp.label : label).toLowerCase();
+}
 
 export function averageSentence(subject: Subject, summary: Summary): string {
-  const { type } = subject;
+  const { type, units } = subject;
+  const noun = nounOf(type);
   const average = summary.numbers && amountsInWords(subject, summary.numbers.average);
-  if (type === 'meal') {
-    const among =
-      summary.measured < summary.count ? ` in the ${summary.measured} with carbs noted` : '';
-    const carbs = average ? `, with an average of ${average} of carbs${among}` : '';
-    return `You logged ${countOf(summary.count, 'meal')}${carbs}.`;
+  if (isDaily(type)) {
+    return average
+      ? `You logged ${noun} on ${countFor(type, summary.count)}${summary.count > 1 ? `, with an average of ${average}` : `: ${average.replace(' a day', '')}`}.`
+      : 'You logged meals, but not their carbs.';
   }
-  const noun = KINDS[type].perDay
-    ? 'daily total'
-    : (NOUNS[type] ?? KINDS[type].label.toLowerCase());
+  if (summary.count === 1) {
+    const [only] = categoryCounts(summary);
+    const value = average ?? summaryFigures(type, units, summary).highest.value;
+    const named =
+      only && only.category !== 'logged' ? `, which is ${CATEGORIES[only.category].label}` : '';
+    return `You logged one ${noun} reading: ${value}${named}.`;
+  }
   const opening = average ? `Your average ${noun} was ${average}` : `Your ${noun} has no average`;
   return `${opening}${verdict(type, summary)}.`;
 }
 
-/** "That is down from 132/84 the week before." */
-export function changeSentence(
-  subject: Subject,
-  now: Amounts | undefined,
-  before: Amounts | undefined,
-  periodName: string,
-): string | undefined {
-  if (!now || !before) return undefined;
-  const scale = mainScale(subject.type, subject.units);
-  const changes = [
-    shownChange(before.amount, now.amount, scale),
-    shownChange(before.secondAmount ?? 0, now.secondAmount ?? 0, scale),
-  ];
-  const up = changes.some((change) => change > 0);
-  const down = changes.some((change) => change < 0);
-  const earlier = amountsInWords(subject, before);
-  if (up && down) return `The ${periodName} before, the average was ${earlier}.`;
-  if (!up && !down) return `The average is the same as the ${periodName} before.`;
-  return `The average is ${up ? 'up' : 'down'} from ${earlier} the ${periodName} before.`;
-}
-
-export function offScaleSentence({ offScale }: Summary): string | undefined {
-  const shown = Object.entries(offScale)
-    .filter(([, count]) => count > 0)
-    .map(([word, count]) => `${word} ${['once', 'twice'][count - 1] ?? countOf(count, 'time')}`);
-  if (shown.length === 0) return undefined;
-  return `The meter showed ${shown.join(' and ')}. Such readings are counted, but not averaged.`;
+/** "Your HbA1c was 6.9% on 3 Jun 2026, down from 8.1% on 1 Mar 2026." Results are never averaged. */
+export function resultSentence({
+  type,
+  units,
+  results,
+  earlierResult,
+}: Figures): string | undefined {
+  const [latest, previous] = [results.at(-1), results.at(-2) ?? earlierResult];
+  if (!latest) return undefined;
+  const amountOf = (result: LoggedReading) => ({ amount: factsOf(result).amount ?? 0 });
+  const on = (result: LoggedReading): string => `on ${formatDay(dayOf(result.takenAt))}`;
+  const change =
+    previous &&
+    describeDirection(
+      directionOf(amountOf(previous), amountOf(latest), mainScale(type, units)),
+      amountsInWords({ type, units }, amountOf(previous)),
+    );
+  return `Your ${nounOf(type)} was ${describeValue(latest, units)} ${on(latest)}${previous ? `, ${change} ${on(previous)}` : ''}.`;
 }

@@ -1,16 +1,18 @@
 import { sql } from 'kysely';
 
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import { KINDS } from '@/features/readings/domain/kinds';
 import {
   READING_TYPES,
+  type LoggedReading,
   type ReadingType,
-  type ReadingValues,
 } from '@/features/readings/domain/reading';
 import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
+import { readingsAt } from '@/features/readings/infrastructure/readingQueries';
+import { CROWDED, subtotalsSql, totalsSql } from '@/features/readings/infrastructure/subtotalsSql';
+import { listOf } from '@/shared/db/bulk';
 import type { Db } from '@/shared/db/tables';
 
-import type { TypeFigures } from '../domain/figures';
+import type { CrowdedDay } from '../domain/doctorPage/contents';
 
 /** The types that have a matching reading, in the order that screens list them. */
 export async function typesWithReadings(
@@ -18,26 +20,59 @@ export async function typesWithReadings(
   owner: Owner,
   filter: ReadingFilter,
 ): Promise<ReadingType[]> {
-  const rows = await matchingReadings(db, owner, filter).select('type').distinct().execute();
-  return READING_TYPES.filter((type) => rows.some((row) => row.type === type));
+  const wanted = READING_TYPES.filter((type) => filter.types?.includes(type) ?? true);
+  const found = wanted.map(
+    (type) =>
+      sql`select ${type} as type where exists ${matchingReadings(db, owner, { ...filter, types: [type] }).select('rowKey')}`,
+  );
+  const { rows } = await sql<{ type: ReadingType }>`${sql.join(found, sql` union all `)}`.execute(
+    db,
+  );
+  return rows.map(({ type }) => type);
 }
 
-/** Remarks are written in code, not as rules, so SQLite hands over each different set of values. */
-export async function countRemarks(
+/** The days on which a type has too many matching readings to list. */
+export async function crowdedDays(
   db: Db,
   owner: Owner,
   type: ReadingType,
   filter: ReadingFilter,
-): Promise<TypeFigures['remarks']> {
-  if (!KINDS[type].remark) return [];
-  const rows = await matchingReadings(db, owner, { ...filter, types: [type] })
-    .select(['valuesJson', sql<number>`count(*)`.as('count')])
-    .groupBy('valuesJson')
-    .execute();
-  const counts = new Map<string, number>();
-  for (const { valuesJson, count } of rows) {
-    const remark = KINDS[type].remark(JSON.parse(valuesJson) as ReadingValues);
-    if (remark) counts.set(remark, (counts.get(remark) ?? 0) + count);
-  }
-  return [...counts].map(([remark, count]) => ({ remark, count }));
+): Promise<CrowdedDay[]> {
+  const query = sql<CrowdedDay>`
+    select ${type} as type, day, ${totalsSql(['count'])}, total(sum) / sum(measured) as amount,
+      sum(secondSum) * 1.0 / sum(measured) as secondAmount
+    from ${subtotalsSql(db, owner, type, filter)} group by day having sum(count) > ${CROWDED}`;
+  return (await query.execute(db)).rows;
+}
+
+// The row key rides in the low bits of the number, so that one pass finds both extremes' rows.
+const RANKED = sql`cast(coalesce(amount, iif(offScale = 'HI', 1e5, 0)) * 1000 as integer) << 32 | rowKey`;
+
+/**
+ * The readings that a document lists, oldest first, or undefined if there are more than `most`.
+ * Of a crowded day those are its lowest, its highest, and some that have a note, a tag or a context.
+ */
+export async function listedReadings(
+  db: Db,
+  owner: Owner,
+  filter: ReadingFilter,
+  crowded: readonly CrowdedDay[],
+  most: number,
+): Promise<LoggedReading[] | undefined> {
+  const matching = matchingReadings(db, owner, filter).selectAll();
+  const isCrowded = sql`type || day in ${listOf(crowded.map(({ type, day }) => type + day))}`;
+  const remarkable = sql`(searchText is not null or context != 'random')`;
+  const ofCrowdedDays = sql`
+    union select rowKey from (
+      select rowKey, row_number() over (partition by type, day order by note is null, amount) as place
+      from ${matching} as readings where ${remarkable} and ${isCrowded}) where place <= ${CROWDED}
+    union select value from (
+      select json_array(min(${RANKED}) & 0xffffffff, max(${RANKED}) & 0xffffffff) as extremes
+      from ${matching} as readings where ${isCrowded} group by day, type), json_each(extremes)`;
+  const { rows } = await sql<{ keys: string }>`
+    select json_group_array(rowKey) as keys from (
+      select rowKey from ${matching} as readings where not ${isCrowded}
+      ${crowded.length > 0 ? ofCrowdedDays : sql``} limit ${most + 1})`.execute(db);
+  const keys = JSON.parse(rows[0]?.keys ?? '[]') as number[];
+  return keys.length > most ? undefined : readingsAt(db, sql`select * from ${listOf(keys)}`, true);
 }

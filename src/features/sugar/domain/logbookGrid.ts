@@ -1,13 +1,22 @@
-import { daysIn, type DayRange } from '@/features/readings/domain/period';
+import type { ReadingFilter } from '@/features/readings/domain/filter';
 import {
   MEALS,
-  timingFor,
+  type LoggedReading,
   type Meal,
-  type ReadingEntry,
+  type SugarContext,
   type SugarTiming,
 } from '@/features/readings/domain/reading';
-import { describeTiming } from '@/features/readings/domain/wording';
-import { addDays, dayOf, type Day } from '@/shared/utils/days';
+import type { Units } from '@/features/readings/domain/scale';
+import type { Selection } from '@/features/readings/domain/selection';
+import { describeTiming, describeValue } from '@/features/readings/domain/wording';
+import { dayOf, type Day } from '@/shared/utils/days';
+
+import { placeBeside, type Anchor } from './mealPlaces';
+
+/** A cell with more readings, such as a sensor's, gives their count and average. */
+export const MOST_IN_A_CELL = 6;
+
+export const STANDING_ARROWS = { below: '↓', within: '', above: '↑' };
 
 export interface GridColumn {
   key: string;
@@ -19,20 +28,34 @@ export interface GridColumn {
   average?: number;
 }
 
-export interface GridRow<Entry> {
-  day: Day;
-  /** One cell for each column; a cell's readings are in time order. */
-  cells: Entry[][];
+export interface GridCell {
+  count: number;
+  average?: number;
+  /** In time order. Empty when there are too many. */
+  readings: LoggedReading[];
+  /** The carbs and insulin that belong here, in time order. */
+  extras: LoggedReading[];
 }
 
-export interface LogbookGrid<Entry> {
+export interface LogbookGrid {
   /** Only the columns in use. */
   columns: GridColumn[];
-  /** Every day of the range, oldest first, also those without readings. */
-  rows: GridRow<Entry>[];
+  /** By day and then by column, where there is anything. */
+  cells: Record<Day, Record<string, GridCell>>;
+  hasOffScale: boolean;
+  hasExtras: boolean;
 }
 
-export const STANDING_ARROWS = { below: '↓', within: '', above: '↑' };
+/** What SQLite adds up for one cell. */
+export interface CellTotal {
+  day: Day;
+  cellContext: SugarContext;
+  cellMeal: Meal | null;
+  count: number;
+  measured: number;
+  offScale: number;
+  sum: number;
+}
 
 // Naming the meal is optional. Those readings get columns of their own, since a guess could be
 // wrong and an average over before and after would hide both.
@@ -46,50 +69,77 @@ const TIMINGS: SugarTiming[] = [
   { context: 'random' },
 ];
 
-function columnKey(timing: SugarTiming): string {
-  const { context = 'random', meal = '' } = timingFor('glucose', timing);
-  return `${context}/${meal}`;
+const columnKey = ({ context = 'random', meal }: SugarTiming): string => `${context}/${meal ?? ''}`;
+
+const keyOfTotal = ({ cellContext, cellMeal }: CellTotal): string =>
+  columnKey({ context: cellContext, meal: cellMeal ?? undefined });
+
+function averageOf(totals: readonly CellTotal[]): number | undefined {
+  const measured = totals.reduce((count, total) => count + total.measured, 0);
+  return measured > 0 ? totals.reduce((sum, total) => sum + total.sum, 0) / measured : undefined;
 }
 
-const columnLabel = (timing: SugarTiming): string =>
-  (timing.context !== 'random' && describeTiming(timing)) || 'Other';
-
-function averageOf(readings: readonly ReadingEntry[]): number | undefined {
-  const numbers = readings.flatMap(({ values }) => values.mgdl ?? []);
-  return numbers.length > 0
-    ? numbers.reduce((sum, mgdl) => sum + mgdl, 0) / numbers.length
-    : undefined;
+interface GridContents {
+  totals: readonly CellTotal[];
+  readings: readonly LoggedReading[];
+  extras: readonly LoggedReading[];
+  /** Set when a filter hides some sugar readings: carbs and insulin then show only beside one. */
+  narrowed: boolean;
 }
 
-/** Lays out the sugar readings of a range, which come oldest first, as days by columns. */
-export function logbookGrid<Entry extends ReadingEntry>(
-  readings: readonly Entry[],
-  range: DayRange,
-): LogbookGrid<Entry> {
-  const filed = new Map<string, Map<Day, Entry[]>>();
+/** Lays out sugar readings as days by columns, with carbs and insulin beside them. */
+export function logbookGrid({ totals, readings, extras, narrowed }: GridContents): LogbookGrid {
+  const cells: LogbookGrid['cells'] = {};
+  const cellAt = (day: Day, key: string): GridCell =>
+    ((cells[day] ??= {})[key] ??= { count: 0, readings: [], extras: [] });
+  const anchors: Record<Day, Anchor[]> = {};
+  const anchor = ({ takenAt }: LoggedReading, timing: SugarTiming): void =>
+    void (anchors[dayOf(takenAt)] ??= []).push({ timing, instant: Date.parse(takenAt) });
+
+  for (const total of totals) {
+    Object.assign(cellAt(total.day, keyOfTotal(total)), {
+      count: total.count,
+      average: averageOf([total]),
+    });
+  }
   for (const reading of readings) {
-    const key = columnKey(reading);
-    const day = dayOf(reading.takenAt);
-    const column = filed.get(key) ?? new Map<Day, Entry[]>();
-    const cell = column.get(day) ?? [];
-    cell.push(reading);
-    filed.set(key, column.set(day, cell));
+    cellAt(dayOf(reading.takenAt), columnKey(reading)).readings.push(reading);
+    anchor(reading, { context: reading.context, meal: reading.meal });
+  }
+  let hasExtras = false;
+  // Meals come first, so that insulin follows its meal also where no sugar was measured.
+  for (const extra of ['meal', 'insulin'].flatMap((type) =>
+    extras.filter((one) => one.type === type),
+  )) {
+    const day = dayOf(extra.takenAt);
+    const beside = placeBeside(extra, anchors[day] ?? []);
+    if (!beside && narrowed) continue;
+    const timing = beside ?? (extra.meal ? { context: 'beforeMeal', meal: extra.meal } : {});
+    cellAt(day, columnKey(timing)).extras.push(extra);
+    hasExtras = true;
+    if (extra.type === 'meal') anchor(extra, timing);
   }
 
-  const columns = TIMINGS.flatMap((timing) => {
-    const key = columnKey(timing);
-    const column = filed.get(key);
-    if (!column) return [];
-    return {
-      key,
-      label: columnLabel(timing),
-      timing,
-      average: averageOf([...column.values()].flat()),
-    };
-  });
-  const rows = Array.from({ length: daysIn(range) }, (_, index) => {
-    const day = addDays(range.from, index);
-    return { day, cells: columns.map(({ key }) => filed.get(key)?.get(day) ?? []) };
-  });
-  return { columns, rows };
+  const inUse = new Set(Object.values(cells).flatMap(Object.keys));
+  const columns = TIMINGS.filter((timing) => inUse.has(columnKey(timing))).map((timing) => ({
+    key: columnKey(timing),
+    label: (timing.context !== 'random' && describeTiming(timing)) || 'Other',
+    timing,
+    average: averageOf(totals.filter((total) => keyOfTotal(total) === columnKey(timing))),
+  }));
+  const hasOffScale = totals.some(({ offScale }) => offScale > 0);
+  return { columns, cells, hasOffScale, hasExtras };
 }
+
+export const selectCell = (
+  day: Day,
+  { context = 'random', meal }: SugarTiming,
+  { tags }: ReadingFilter,
+): Selection => ({
+  filter: { types: ['glucose'], contexts: [context], from: day, to: day, tags },
+  only: { meal: [meal ?? null] },
+});
+
+/** "55 g", "6 units". A meal without carbs is "Meal". */
+export const describeExtras = ({ extras }: GridCell, units: Units): string[] =>
+  extras.map((extra) => describeValue(extra, units));

@@ -1,7 +1,12 @@
+import { shownChange } from '@/features/readings/domain/change';
 import { MEALS, type LoggedReading, type Meal } from '@/features/readings/domain/reading';
-import { formatStored, formatWithUnit, type Scale } from '@/features/readings/domain/scale';
-
-import { formatSize, shownChange } from './contextFigures';
+import {
+  formatInUnit,
+  formatStored,
+  formatWithUnit,
+  withUnit,
+  type Scale,
+} from '@/features/readings/domain/scale';
 
 /** A reading longer than this before an after-meal one belongs to another meal. */
 export const MAX_PAIR_HOURS = 4;
@@ -31,7 +36,7 @@ export const nameMeal = (meal: Meal | null): string => (meal ? MEALS[meal] : 'Me
 /** "rise 48 mg/dL". */
 export function describeRise({ before, after }: Rise, scale: Scale): string {
   const change = shownChange(before, after, scale);
-  return `${change < 0 ? 'fall' : 'rise'} ${formatSize(change, scale)}`;
+  return `${change < 0 ? 'fall' : 'rise'} ${withUnit(formatInUnit(Math.abs(change), scale), scale.unit)}`;
 }
 
 /** "102 to 150 mg/dL". */

@@ -2,13 +2,18 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import type { Meal } from '@/features/readings/domain/reading';
-import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
+import type { Owner } from '@/features/readings/infrastructure/filterSql';
 import { readingFromRow, type ReadingRow } from '@/features/readings/infrastructure/readingTable';
+import {
+  CROWDED,
+  daySpans,
+  readingsWithin,
+  subtotalsSql,
+} from '@/features/readings/infrastructure/subtotalsSql';
 import type { Db } from '@/shared/db/tables';
 import { HOUR_MS } from '@/shared/utils/days';
 
 import { MAX_PAIR_HOURS, MEAL_ORDER, type MealPair, type MealRise } from '../domain/mealRise';
-import { onlySugar } from './sugarQueries';
 
 const EARLIER_MEAL = sql`iif(earlier.context = 'fasting', 'breakfast', earlier.meal)`;
 
@@ -17,7 +22,10 @@ const EARLIER_MEAL = sql`iif(earlier.context = 'fasting', 'breakfast', earlier.m
  * it, unless they name different meals. Of two readings after one meal, the later counts.
  */
 function pairsSql(db: Db, owner: Owner, filter: ReadingFilter): RawBuilder<unknown> {
-  const afterMeals = matchingReadings(db, owner, onlySugar({ ...filter, contexts: ['afterMeal'] }));
+  const wanted: ReadingFilter = { ...filter, contexts: ['afterMeal'] };
+  // That many in a day are a trace that was labelled in bulk, not tests after meals.
+  const spans = sql`${daySpans(subtotalsSql(db, owner, 'glucose', wanted))} having sum(count) <= ${CROWDED}`;
+  const afterMeals = readingsWithin(owner, 'glucose', wanted, spans);
   // Naming the days lets the index go straight to those hours, also across midnight.
   const earlierKey = sql`
     select rowKey from readings as earlier indexed by readingsByType
@@ -30,7 +38,7 @@ function pairsSql(db: Db, owner: Owner, filter: ReadingFilter): RawBuilder<unkno
     select coalesce(last.meal, ${EARLIER_MEAL}) as meal, last.rowKey, earlier.amount as "before", last.amount as "after"
     from (
       select (${earlierKey}) as earlierKey, max(instant), rowKey, meal, amount
-      from ${afterMeals.selectAll()} as later group by 1
+      from ${afterMeals} as later group by 1
     ) as last cross join readings as earlier on earlier.rowKey = last.earlierKey
     where earlier.amount is not null and last.amount is not null)`;
 }

@@ -1,42 +1,61 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
+import type { Targets } from '@/features/profiles/domain/targets';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
-import type { SugarContext, SugarTiming } from '@/features/readings/domain/reading';
-import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
-import { CONTEXT } from '@/features/readings/infrastructure/rulesSql';
+import type { LoggedReading } from '@/features/readings/domain/reading';
+import { ALL, type Breakdown } from '@/features/readings/domain/summary';
+import type { Owner } from '@/features/readings/infrastructure/filterSql';
+import { readingsAt } from '@/features/readings/infrastructure/readingQueries';
+import {
+  daySpans,
+  readingsWithin,
+  subtotalsSql,
+} from '@/features/readings/infrastructure/subtotalsSql';
+import { summariseBy } from '@/features/readings/infrastructure/summaryQueries';
 import type { Db } from '@/shared/db/tables';
 
-export const onlySugar = (filter: ReadingFilter): ReadingFilter => ({
-  ...filter,
-  types: ['glucose'],
-});
+import {
+  hasTwoHourGroup,
+  nameGroup,
+  SUGAR_GROUPS,
+  timingOf,
+  type SugarGroup,
+} from '../domain/sugarGroups';
 
-/** Much cheaper than a whole summary, which has to work out every reading's category. */
-export async function averagesByContext(
+export const SUGAR_CONTEXT = sql<SugarGroup>`coalesce(context, 'random')`;
+
+/** The group of a reading or a subtotal. */
+export const sugarGroupSql = (targets: Targets): RawBuilder<SugarGroup> =>
+  hasTwoHourGroup(targets) ? sql`iif(hoursAfter = 2, 'twoHours', ${SUGAR_CONTEXT})` : SUGAR_CONTEXT;
+
+export async function summariseSugar(
   db: Db,
   owner: Owner,
   filter: ReadingFilter,
-): Promise<Map<SugarContext, number>> {
-  const rows = await matchingReadings(db, owner, onlySugar(filter))
-    .select([CONTEXT.$castTo<SugarContext>().as('name'), sql<number>`avg(amount)`.as('average')])
-    .where('amount', 'is not', null)
-    .groupBy(sql`1`)
-    .execute();
-  return new Map(rows.map(({ name, average }) => [name, average]));
+): Promise<Breakdown> {
+  const group = sugarGroupSql(owner.targets);
+  const { overall, groups } = await summariseBy(db, owner, 'glucose', filter, group);
+  return {
+    all: { ...ALL, summary: overall },
+    parts: SUGAR_GROUPS.flatMap((key) => {
+      const summary = groups.get(key);
+      return summary ? [{ key, label: nameGroup(key), timing: timingOf(key), summary }] : [];
+    }),
+  };
 }
 
-/** Each combination of context and hours after a meal that the readings have. */
-export async function timingsInUse(
+/** The newest lows, LO included. A summary's `categories.low` says how many there are in all. */
+export function latestLows(
   db: Db,
   owner: Owner,
   filter: ReadingFilter,
-): Promise<SugarTiming[]> {
-  const rows = await matchingReadings(db, owner, onlySugar(filter))
-    .select([
-      CONTEXT.$castTo<SugarContext>().as('context'),
-      sql<1 | 2 | null>`hoursAfter`.as('hoursAfter'),
-    ])
-    .distinct()
-    .execute();
-  return rows.map(({ context, hoursAfter }) => ({ context, hoursAfter: hoursAfter ?? undefined }));
+  limit: number,
+): Promise<LoggedReading[]> {
+  const subtotals = subtotalsSql(db, owner, 'glucose', filter, { judged: true });
+  const days = sql`${daySpans(subtotals, sql`category = 'low'`)} order by day desc limit ${limit}`;
+  const lows = readingsWithin(owner, 'glucose', { ...filter, categories: ['low'] }, days);
+  return readingsAt(
+    db,
+    sql`select rowKey from ${lows} order by day desc, instant desc, rowKey desc limit ${limit}`,
+  );
 }

@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import { mainScale } from '@/features/readings/domain/wording';
 import { describeComparison, describeOffScale } from '@/features/tags/domain/comparison';
 import { Panel } from '@/shared/ui/Panel';
+import { Remarks } from '@/shared/ui/Remarks';
 
-import type { ChartView } from '../../application/loadChartView';
-import { Remarks } from './Remarks';
+import type { TagFinding } from '../../application/loadTagFinding';
+import type { Subject } from '../../domain/figureWords';
 
 export function TagPanel({
-  view: { tagFinding, type, units },
+  finding: { tag, comparisons },
+  subject: { type, units },
 }: {
-  view: ChartView;
-}): ReactElement | null {
-  if (!tagFinding) return null;
-  const { tag, comparisons } = tagFinding;
+  finding: TagFinding;
+  subject: Subject;
+}): ReactElement {
   return (
     <Panel title={`With and without a tag, in ${mainScale(type, units).unit}`}>
       {comparisons.map((comparison) => (

@@ -1,44 +1,36 @@
 import type { ReactElement } from 'react';
 
-import { formatStored, formatWithUnit } from '@/features/readings/domain/scale';
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { formatStored } from '@/features/readings/domain/scale';
 import { mainScale } from '@/features/readings/domain/wording';
 import { Figures } from '@/shared/ui/Figures';
 import { Panel } from '@/shared/ui/Panel';
+import { Remarks } from '@/shared/ui/Remarks';
+import { nameHour } from '@/shared/utils/dateWords';
 
-import type { ChartView } from '../../application/loadChartView';
-import { clockTicks } from '../../domain/axes';
-import { dayParts } from '../../domain/dayParts';
-import { PickablePlot } from './PickablePlot';
-import { Remarks } from './Remarks';
+import type { TimeOfDay } from '../../application/loadFindings';
+import { explainChart } from '../../domain/laneWords';
+import { Lanes } from './Lanes';
 
-export function TimeOfDayPanel({ view }: { view: ChartView }): ReactElement | null {
-  const { type, timeOfDay, targets, units } = view;
-  const parts = dayParts(timeOfDay?.averages ?? []);
-  if (!timeOfDay || parts.length < 2) return null;
-  const scale = mainScale(type, units);
-  const figures = parts.map(({ hours, average }) => ({
-    label: `Average\n${hours}`,
-    value: formatStored(average, scale),
-    unit: scale.unit,
-  }));
-  const inWords = parts
-    .map(({ hours, average }) => `${hours}, ${formatWithUnit(average, scale)}`)
-    .join('; ');
-  const sample = timeOfDay.thinned ? ' The dots are a sample that keeps the extremes.' : '';
+export function TimeOfDayPanel({
+  chart,
+  parts,
+  width,
+}: TimeOfDay & { width: number }): ReactElement {
+  const scale = mainScale('glucose', useOpenProfile());
   return (
     <Panel title="Time of day">
-      <PickablePlot
-        label={`All days laid over 24 hours. Averages: ${inWords}.`}
-        series={timeOfDay}
-        line={timeOfDay.averages}
-        ticks={clockTicks()}
-        targets={targets}
-        scale={scale}
-      />
-      <Figures figures={figures} />
+      {width > 0 && <Lanes {...{ chart, width }} titled={false} />}
       <Remarks
         size="caption"
-        lines={[`All days over 24 hours, with each hour’s average as the line.${sample}`]}
+        lines={[`All the days are laid over one another. ${explainChart(chart)}`]}
+      />
+      <Figures
+        figures={parts.map(({ fromHour, toHour, average }) => ({
+          label: `Average\n${nameHour(fromHour)}–${nameHour(toHour)}`,
+          value: formatStored(average, scale),
+          unit: scale.unit,
+        }))}
       />
     </Panel>
   );

@@ -1,49 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
-import { KINDS } from '@/features/readings/domain/kinds';
-import { formatStored, withUnit } from '@/features/readings/domain/scale';
-import { summaryFigures } from '@/features/readings/domain/summaryFigures';
-import { mainScale } from '@/features/readings/domain/wording';
-import { NotedReading } from '@/features/sugar/ui/components/NotedReading';
-import { useClock } from '@/shared/hooks/useClock';
+import { SelectedReadings } from '@/features/readings/ui/components/SelectedReadings';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Figures, type Figure } from '@/shared/ui/Figures';
-import { formatDay, nameDayRange } from '@/shared/utils/dateWords';
+import { Remarks } from '@/shared/ui/Remarks';
+import { formatDay } from '@/shared/utils/dateWords';
 import type { Day } from '@/shared/utils/days';
 
 import type { ChartView } from '../../application/loadChartView';
-import { periodTicks } from '../../domain/axes';
-import { describeOffScale, explainPlot, TOO_FEW_POINTS } from '../../domain/chartWords';
-import { lineOf } from '../../domain/series';
-import { DotKey } from './DotKey';
-import { PickablePlot } from './PickablePlot';
-import { Remarks } from './Remarks';
-
-function figuresOf({ type, units, summary, measure }: ChartView): Figure[] {
-  const { average, lowest, highest } = summaryFigures(type, units, summary);
-  const scale = mainScale(type, units);
-  const total = {
-    label: 'Total',
-    value: formatStored(summary.numbers?.sum ?? 0, scale),
-    unit: scale.unit,
-  };
-  return [
-    ...(measure === 'runningTotal' ? [total] : []),
-    { label: measure === 'dayTotal' ? 'Average day' : 'Average', ...average },
-    { label: 'Lowest', ...lowest },
-    { label: 'Highest', ...highest },
-    { label: measure === 'dayTotal' ? 'Days' : 'Readings', value: String(summary.count) },
-  ];
-}
+import { TOO_FEW_POINTS } from '../../domain/figureWords';
+import { explainChart } from '../../domain/laneWords';
+import { marksOf } from '../../domain/medicineChanges';
+import { Lanes } from './Lanes';
+import { MedicineChanges } from './MedicineChanges';
 
 interface Props {
   view: ChartView;
+  width: number;
   onGoTo: (day: Day) => void;
 }
 
-function TooFew({ view: { type, filter, series, earlierDay }, onGoTo }: Props): ReactElement {
+function TooFew({ view: { type, filter, earlierDay }, onGoTo }: Props): ReactElement {
   const navigation = useNavigation();
   return (
     <>
@@ -60,49 +38,25 @@ function TooFew({ view: { type, filter, series, earlierDay }, onGoTo }: Props): 
           look={earlierDay ? 'link' : 'quiet'}
           compact
           label="Log a reading"
-          onPress={() => navigation.navigate('AddReading', { type, context: filter.contexts?.[0] })}
+          onPress={() => navigation.navigate('AddReading', { type })}
         />
       </EmptyState>
-      {series.points.map(({ reading }) => (
-        <NotedReading key={reading.id} reading={reading} />
-      ))}
+      <SelectedReadings selection={{ filter: { ...filter, types: [type] } }} />
     </>
   );
 }
 
-/** The chart with its figures. */
-export function Trend({ view, onGoTo }: Props): ReactElement {
-  useClock();
-  const { type, filter, series, summary, targets, units, measure, sugar } = view;
-  const drawn = series.points.length >= 2;
-  const mixed = sugar !== undefined && sugar.contexts.length > 1;
-  const figures = figuresOf(view);
-  const inWords = figures.map(({ label, value, unit = '' }) => `${label} ${withUnit(value, unit)}`);
+/** The chart, with the medicine changes that are marked on it. */
+export function Trend(props: Props): ReactElement {
+  const { view, width } = props;
+  const { chart, changes } = view;
+  const marks = useMemo(() => chart && marksOf(changes, chart.axis), [chart, changes]);
+  if (!chart) return <TooFew {...props} />;
   return (
     <>
-      {!drawn ? (
-        <TooFew view={view} onGoTo={onGoTo} />
-      ) : (
-        <PickablePlot
-          label={`${KINDS[type].label} chart, ${nameDayRange(filter.from, filter.to)}. ${inWords.join(', ')}.`}
-          series={series}
-          line={lineOf(series)}
-          ticks={periodTicks(filter)}
-          targets={targets}
-          scale={mainScale(type, units)}
-          faintLine={mixed && !series.thinned}
-        />
-      )}
-      {summary.count > 0 && <Figures figures={figures} />}
-      {drawn && <DotKey points={series.points} targets={targets} />}
-      <Remarks
-        size="caption"
-        lines={[
-          mixed && 'All contexts together. Each is shown apart below.',
-          describeOffScale(summary),
-          drawn && explainPlot(type, measure, series),
-        ]}
-      />
+      {width > 0 && <Lanes {...{ chart, marks, width }} />}
+      <MedicineChanges view={view} />
+      <Remarks size="caption" lines={[explainChart(chart)]} />
     </>
   );
 }

@@ -1,27 +1,29 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { optionsOf } from '@/shared/ui/Choice';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
 
-const SUGAR_VIEWS = { chart: 'Chart', logbook: 'Logbook' };
-export type SugarView = keyof typeof SUGAR_VIEWS;
-
 interface Props {
-  value: SugarView;
-  onChange: (value: SugarView) => void;
+  /** "Logbook" or "Diary". */
+  sheetLabel: string;
+  showsSheet: boolean;
+  onChange: (showsSheet: boolean) => void;
 }
 
-/** The top edge of the sugar card. */
-export function ViewTabs({ value, onChange }: Props): ReactElement {
+/** The top edge of the card, for a type that has a table of days beside its chart. */
+export function ViewTabs({ sheetLabel, showsSheet, onChange }: Props): ReactElement {
+  const options = [
+    { label: 'Chart', value: false },
+    { label: sheetLabel, value: true },
+  ];
   return (
-    <View role="radiogroup" aria-label="View" className="-mt-4 mb-1 flex-row flex-wrap">
-      {optionsOf(SUGAR_VIEWS).map((option) => {
-        const picked = option.value === value;
+    <View role="radiogroup" aria-label="View" className="-mt-4 flex-row flex-wrap">
+      {options.map((option) => {
+        const picked = option.value === showsSheet;
         return (
           <Touchable
-            key={option.value}
+            key={option.label}
             role="radio"
             aria-checked={picked}
             aria-label={option.label}

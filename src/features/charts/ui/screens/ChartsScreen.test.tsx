@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setNow } from '@test/clock';
 import { testLogbook } from '@test/database';
@@ -10,7 +10,13 @@ import { ChartsScreen } from './ChartsScreen';
 async function openCharts() {
   setNow('2026-03-10T12:00:00Z');
   const sugar = (days, mgdl, note) =>
-    aReading({ takenAt: daysAgo(days), values: { mgdl }, context: 'fasting', note });
+    aReading({
+      takenAt: daysAgo(days),
+      values: { mgdl },
+      context: 'fasting',
+      note,
+      tags: note ? ['ate out'] : [],
+    });
   const readings = [
     sugar(6, 90),
     sugar(3, 180, 'Festival sweets'),
@@ -18,29 +24,44 @@ async function openCharts() {
     sugar(0, 95),
   ];
   renderScreen(<ChartsScreen />, await testLogbook({ readings }));
-  await screen.findByLabelText('Readings: 4');
+  await screen.findByLabelText('In target: 3 of 4');
 }
 
 test('on a phone, a touch on a drawn dot picks that reading', async () => {
   await openCharts();
-  fireEvent(screen.getByTestId('plot'), 'layout', { nativeEvent: { layout: { width: 340 } } });
-  for (const [index, note] of [
-    [1, 'Festival sweets'],
-    [2, 'Tested again'],
+  fireEvent(screen.getByTestId('chart'), 'layout', { nativeEvent: { layout: { width: 340 } } });
+  for (const [look, index, note] of [
+    ['above', 0, 'Festival sweets'],
+    ['within', 1, 'Tested again'],
   ]) {
-    const { cx, cy } = screen.getAllByTestId('chart-dot')[index].props;
-    fireEvent.press(screen.getByTestId('plot-taps'), {
-      nativeEvent: { locationX: cx, locationY: cy },
+    const dots = [...screen.getByTestId(`${look}-shapes`).props.d.matchAll(/M(\S+) ([\d.]+)/g)];
+    const [, locationX, locationY] = dots[index].map(Number);
+    fireEvent.press(screen.getByLabelText('Read Fasting point by point'), {
+      nativeEvent: { locationX, locationY },
     });
-    expect(screen.getByText(note)).toBeTruthy();
+    expect(await screen.findByText(note)).toBeTruthy();
   }
+  expect(screen.getByText('ate out')).toBeTruthy();
 });
 
 test('on a phone, the logbook names each reading and each empty cell', async () => {
   await openCharts();
   fireEvent.press(screen.getByLabelText('Logbook'));
   await screen.findByLabelText(
-    'Fasting, Sat 7 Mar, 08:00: 180 mg/dL, High, above your target, has a note',
+    /^Fasting, Sat 7 Mar: 180↑ 08:00 •, 80 08:00 •. High, above target, has a note or tag/,
   );
-  expect(screen.getAllByLabelText(/^Add: Fasting/)).toHaveLength(4);
+  await waitFor(() => expect(screen.getAllByLabelText(/^Add: Fasting/)).toHaveLength(4));
+
+  fireEvent.press(screen.getByLabelText(/^Fasting, Sat 7 Mar/));
+  expect(await screen.findByText('Festival sweets')).toBeTruthy();
+  expect(screen.getAllByText('ate out')).toHaveLength(2);
+});
+
+test('a tap on the dates gives 90 days, and the arrows then step by 90', async () => {
+  await openCharts();
+  fireEvent.press(screen.getByLabelText('4 Mar – 10 Mar. Change the dates'));
+  fireEvent.press(await screen.findByLabelText('Last 90 days'));
+  await screen.findByText('90 days · 11 Dec – 10 Mar');
+  fireEvent.press(screen.getByLabelText('Previous 90 days'));
+  expect(await screen.findByText('90 days · 12 Sep – 10 Dec 2025')).toBeTruthy();
 });

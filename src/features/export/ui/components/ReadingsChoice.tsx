@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Profile } from '@/features/profiles/domain/profile';
-import { OpenProfileContext } from '@/features/profiles/ui/useOpenProfile';
+import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { describeDates } from '@/features/readings/domain/filterWords';
 import { formatWithUnit, SUGAR_SCALES } from '@/features/readings/domain/scale';
-import { DateRangeChoice } from '@/features/readings/ui/filter/DateRangeChoice';
 import { ContextsChoice, TypesChoice } from '@/features/readings/ui/filter/ManyChoice';
+import { PeriodPill } from '@/features/readings/ui/filter/PeriodChoice';
 import { TagFilterChoice } from '@/features/readings/ui/filter/TagFilterChoice';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Notice } from '@/shared/ui/Notice';
@@ -15,26 +14,30 @@ import { Panel } from '@/shared/ui/Panel';
 import { countOf } from '@/shared/utils/numbers';
 
 import type { Extent } from '../../application/loadExtent';
+import { sheetOf, type ExportChoices } from '../../domain/exportChoices';
 
 interface Props {
-  profile: Profile;
-  filter: ReadingFilter;
-  onChange: (filter: ReadingFilter) => void;
+  choices: ExportChoices;
+  onChange: (changes: Partial<ExportChoices>) => void;
   /** What the choices come to. */
   children: ReactElement;
 }
 
-export function ReadingsChoice({ profile, filter, onChange, children }: Props): ReactElement {
-  const change = (part: ReadingFilter): void => onChange({ ...filter, ...part });
+export function ReadingsChoice({ choices, onChange, children }: Props): ReactElement {
   return (
     <Panel title="Which readings">
       <View role="group" aria-label="Filters" className="flex-row flex-wrap gap-2 pb-1">
-        <DateRangeChoice value={filter} onChange={change} />
-        <TypesChoice value={filter.types} onChange={(types) => change({ types })} />
-        <ContextsChoice value={filter.contexts} onChange={(contexts) => change({ contexts })} />
-        <OpenProfileContext value={profile}>
-          <TagFilterChoice value={filter.tags} onChange={(tags) => change({ tags })} />
-        </OpenProfileContext>
+        <PeriodPill value={choices.period} onChange={(period) => onChange({ period })} />
+        {!sheetOf(choices) && (
+          <>
+            <TypesChoice value={choices.types} onChange={(types) => onChange({ types })} />
+            <ContextsChoice
+              value={choices.contexts}
+              onChange={(contexts) => onChange({ contexts })}
+            />
+          </>
+        )}
+        <TagFilterChoice value={choices.tags} onChange={(tags) => onChange({ tags })} />
       </View>
       {children}
     </Panel>
@@ -42,10 +45,11 @@ export function ReadingsChoice({ profile, filter, onChange, children }: Props): 
 }
 
 export function ExtentRow({
-  profile,
   filter,
-  extent: { count, averageSugar },
-}: Pick<Props, 'profile' | 'filter'> & { extent: Extent }): ReactElement {
+  count,
+  averageSugar,
+}: Extent & { filter: ReadingFilter }): ReactElement {
+  const { unitGlucose } = useOpenProfile();
   if (count === 0) {
     return (
       <Notice
@@ -56,7 +60,7 @@ export function ExtentRow({
   }
   const average =
     averageSugar !== undefined &&
-    `Average ${formatWithUnit(averageSugar, SUGAR_SCALES[profile.unitGlucose])}`;
+    `Average ${formatWithUnit(averageSugar, SUGAR_SCALES[unitGlucose])}`;
   return (
     <InsetRow
       icon="list"

@@ -1,55 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { OpenProfileContext } from '@/features/profiles/ui/useOpenProfile';
 import { useHandedFilter } from '@/features/readings/ui/filter/handedFilter';
 import { useAction } from '@/shared/hooks/useAction';
+import { useCurrentDay } from '@/shared/hooks/useClock';
 import { useDb } from '@/shared/hooks/useDb';
 import { useDbQuery } from '@/shared/hooks/useDbQuery';
 import { ActionButton } from '@/shared/ui/ActionButton';
-import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
-import { ToggleRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Problem } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
-import { Panel } from '@/shared/ui/Panel';
-import { ThemedText } from '@/shared/ui/ThemedText';
+import { PrivatePage } from '@/shared/ui/privatePage';
 import { useProgress } from '@/shared/ui/useProgress';
-import { localDay } from '@/shared/utils/days';
 
 import { loadExtent } from '../../application/loadExtent';
-import { shareReadings, type ExportFormat } from '../../application/shareReadings';
-import { startingFilter, type ExportRequest } from '../../domain/startingFilter';
+import { shareReadings } from '../../application/shareReadings';
+import {
+  filterOf,
+  startingChoices,
+  type ExportChoices,
+  type ExportRequest,
+} from '../../domain/exportChoices';
+import { FileChoice } from '../components/FileChoice';
 import { ProfileChoice } from '../components/ProfileChoice';
 import { ExtentRow, ReadingsChoice } from '../components/ReadingsChoice';
-import { useExportedProfile, type ExportedProfile } from '../useExportedProfile';
+import { useExportedProfile } from '../useExportedProfile';
 
-const FORMATS = optionsOf<ExportFormat>({ pdf: 'PDF', csv: 'CSV' });
-const PURPOSES: Record<ExportFormat, string> = {
-  pdf: 'For a doctor: a one-page summary, then the logbook. It prints on A4.',
-  csv: 'One row for each reading, to open in a spreadsheet or import again.',
-};
-
-function ExportForm({
-  request,
-  who,
-}: {
-  request: ExportRequest;
-  who: ExportedProfile;
-}): ReactElement {
+function ExportForm({ request }: { request: ExportRequest }): ReactElement {
   const navigation = useNavigation();
   const db = useDb();
-  const { profile } = who;
-  const [filter, setFilter] = useState(() => startingFilter(request, localDay()));
-  useHandedFilter('Export', (handed) => setFilter((current) => ({ ...current, ...handed })));
-  const [format, setFormat] = useState<ExportFormat>('pdf');
-  const [includeNotes, setIncludeNotes] = useState(true);
-  const progress = useProgress();
-  const extent = useDbQuery([profile.id, 'exportExtent', filter], () =>
-    loadExtent(db, profile, filter),
+  const today = useCurrentDay();
+  const [choices, setChoices] = useState(() => startingChoices(request, today));
+  const change = (changes: Partial<ExportChoices>): void =>
+    setChoices((current) => ({ ...current, ...changes }));
+  useHandedFilter('Export', ({ tags }) => change({ tags }));
+  // Tags belong to one profile. Every other choice stays.
+  const who = useExportedProfile(() => change({ tags: undefined }));
+  const profile = who.lockedOut ? undefined : who.profile;
+
+  const filter = filterOf(choices, today);
+  const extent = useDbQuery(['exportExtent', profile?.id, filter], async () =>
+    profile ? { ...(await loadExtent(db, profile, filter)), filter, profileId: profile.id } : null,
   );
-  const sharing = useAction(() => {
-    const onProgress = progress.begin('Making the file');
-    return shareReadings(db, profile, filter, { format, includeNotes, onProgress });
+  const progress = useProgress();
+  const sharing = useAction(async () => {
+    if (profile)
+      await shareReadings(db, profile, choices, today, progress.begin('Making the file'));
   });
 
   const footer = (
@@ -67,31 +64,23 @@ function ExportForm({
   );
   return (
     <Page title="Export" onBack={navigation.goBack} footer={footer}>
+      {profile?.locked && <PrivatePage />}
       <ProfileChoice {...who} />
-      <ReadingsChoice profile={profile} filter={filter} onChange={setFilter}>
-        <Loaded query={extent}>
-          {(loaded) => <ExtentRow profile={profile} filter={filter} extent={loaded} />}
-        </Loaded>
-      </ReadingsChoice>
-      <Panel title="Kind of file">
-        <ChoiceGroup label="Kind of file" options={FORMATS} value={format} onChange={setFormat} />
-        <ThemedText size="detail" colour="soft" className="pb-1">
-          {PURPOSES[format]}
-        </ThemedText>
-        <ToggleRow
-          title="Include notes"
-          subtitle="Tags always go in"
-          on={includeNotes}
-          onChange={setIncludeNotes}
-        />
-      </Panel>
+      {profile && (
+        <OpenProfileContext key={profile.id} value={profile}>
+          <ReadingsChoice choices={choices} onChange={change}>
+            <Loaded query={extent}>
+              {/* One person's count never stands under another's name, even for a moment. */}
+              {(loaded) => loaded?.profileId === profile.id && <ExtentRow {...loaded} />}
+            </Loaded>
+          </ReadingsChoice>
+        </OpenProfileContext>
+      )}
+      <FileChoice choices={choices} onChange={change} />
     </Page>
   );
 }
 
 export function ExportScreen(request: ExportRequest): ReactElement {
-  const who = useExportedProfile();
-  // Starts afresh for each profile, so that one person's tags and counts never show under another.
-  const key = [who.profile.id, request.period, request.to, request.type].join();
-  return <ExportForm key={key} request={request} who={who} />;
+  return <ExportForm key={JSON.stringify(request)} request={request} />;
 }

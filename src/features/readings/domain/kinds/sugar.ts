@@ -97,7 +97,7 @@ function categoryRules(targets: Targets): Rule<Category>[] {
 }
 
 /** "70–139 mg/dL": the first and the last number that are within target. */
-export function describeSugarTarget(targets: Targets, units: Units, timing: SugarTiming): string {
+function describeSugarTarget(targets: Targets, units: Units, timing: SugarTiming): string {
   const scale = SUGAR_SCALES[units.unitGlucose];
   const low = firstShownFrom(normalFrom(targets), scale);
   const high = lastShownBelow(aboveFrom(targetFor(timing), targets), scale);

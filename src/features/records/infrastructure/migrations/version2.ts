@@ -2,6 +2,7 @@ import { upgradeMedicines } from '@/features/medicines/infrastructure/upgradeMed
 
 import { adoptLocks } from './adoptLocks';
 import type { Migration } from './migration';
+import { readingDays } from './readingDays';
 
 const BACKUP_MARKS = [
   `create table backupMarks (
@@ -37,6 +38,7 @@ export const version2: Migration = {
     ),
     `alter table profiles add column lockFamily text`,
     `alter table profiles add column pinIds text`,
+    ...readingDays,
   ],
   rewrites: [upgradeMedicines, adoptLocks],
 };

@@ -1,66 +1,88 @@
-import { categoryOf, dangerOf } from '@/features/readings/domain/assess';
-import { CATEGORIES } from '@/features/readings/domain/category';
+import { wasOrWere } from '@/features/charts/domain/figureWords';
+import { categoryOf, dangerOf, labelCategory } from '@/features/readings/domain/assess';
 import { KINDS } from '@/features/readings/domain/kinds';
 import type { LoggedReading } from '@/features/readings/domain/reading';
 import { describeTiming, describeValue } from '@/features/readings/domain/wording';
 import { nameMoment } from '@/shared/utils/dateWords';
+import { countOf } from '@/shared/utils/numbers';
 
+import type { DoctorPage } from './contents';
+import type { DateNamer } from './frame';
 import { aside, markup, section, type Content, type Markup } from './markup';
-import type { DateNamer, DoctorPage } from './contents';
+import { noteAndTags } from './remarks';
 
-const ON_PAGE_ONE = 12;
+const ON_PAGE_ONE = 6;
 
-const isLowSugar = (reading: LoggedReading, { profile }: DoctorPage): boolean =>
-  reading.type === 'glucose' && categoryOf(reading, profile.targets) === 'low';
+export const isFlagged = (reading: LoggedReading, { profile }: DoctorPage): boolean =>
+  dangerOf(reading) !== undefined ||
+  (reading.type === 'glucose' && categoryOf(reading, profile.targets) === 'low');
 
-export const isFlagged = (reading: LoggedReading, page: DoctorPage): boolean =>
-  dangerOf(reading) !== undefined || isLowSugar(reading, page);
-
-/** The category, with a mark for a critical reading: sugar of 45 and of 69 are both Low. */
+/** The category, in stronger words for a critical reading: sugar of 45 and of 69 are both Low. */
 export function categoryWords(reading: LoggedReading, { profile }: DoctorPage): string {
   const category = categoryOf(reading, profile.targets);
-  if (category === 'logged') return '';
-  return `${CATEGORIES[category].label}${dangerOf(reading) ? ' (critical)' : ''}`;
+  const danger = dangerOf(reading);
+  if (reading.type === 'glucose' && danger) return `Very ${danger}`;
+  return category === 'logged' ? '' : labelCategory(reading.type, category);
 }
 
 function list(readings: readonly LoggedReading[], page: DoctorPage, nameDate: DateNamer): Markup {
-  return markup`<ul>${readings.map((reading) => {
+  return markup`<ul class="columns">${readings.map((reading) => {
     const when = nameMoment(reading.takenAt, nameDate);
     const value = `${describeValue(reading, page.profile)}, ${categoryWords(reading, page)}`;
     const what = describeTiming(reading) ?? KINDS[reading.type].label;
-    return markup`<li>${when} · <span class="${dangerOf(reading) && 'strong'}">${value}</span> · ${what}</li>`;
+    const said = noteAndTags(reading, page);
+    return markup`<li>${when} · <span class="${dangerOf(reading) && 'strong'}">${value}</span> · ${what}${said && [' · ', said]}</li>`;
   })}</ul>`;
 }
 
-/** The dated lows and critical readings for page one, and the whole list if that is too long. */
+function countsSentence({ figures }: DoctorPage): string {
+  const lows = figures.find(({ type }) => type === 'glucose')?.all.summary.categories;
+  const critical = figures.reduce(
+    (sum, { all }) => sum + all.summary.dangers.low + all.summary.dangers.high,
+    0,
+  );
+  const were = (count: number, noun: string): string =>
+    `${count > 0 ? countOf(count, noun) : `No ${noun}`} ${wasOrWere(count || 1)}`;
+  return [
+    lows && `${were(lows.low ?? 0, 'sugar reading')} low.`,
+    `${were(critical, 'reading')} very low or very high.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The dated lows and critical readings, with their notes, and the whole list if that is too long. */
 export function flaggedSections(
   page: DoctorPage,
   nameDate: DateNamer,
 ): { brief: Content; whole?: Content } {
-  if (!page.types.some(({ type }) => KINDS[type].dangerRules)) return { brief: undefined };
-  const hasSugar = page.contexts.length > 0;
-  const title = hasSugar ? 'Lows and critical readings' : 'Critical readings';
+  if (!page.figures.some(({ type }) => KINDS[type].dangerRules)) return { brief: undefined };
+  const title = 'Low and very high readings';
   const flagged = page.readings.filter((reading) => isFlagged(reading, page));
-  if (flagged.length === 0)
-    return { brief: section(title, markup`<p>None among these readings.</p>`) };
+  const counts = markup`<p>${countsSentence(page)}</p>`;
+  if (flagged.length === 0) return { brief: section(title, counts) };
 
-  const critical = flagged.filter((reading) => dangerOf(reading));
-  const lows = flagged.filter((reading) => isLowSugar(reading, page));
-  const counts = markup`<p>${hasSugar && `Sugar below target: ${lows.length} · `}Critical, low or high: ${critical.length}</p>`;
-  const all = list(flagged, page, nameDate);
+  const partly =
+    page.crowded.length > 0 &&
+    aside(
+      'Of a day with very many readings, the lowest, the highest and those with notes are listed.',
+    );
+  const all = [list(flagged, page, nameDate), partly];
   if (flagged.length <= ON_PAGE_ONE) return { brief: section(title, [counts, all]) };
 
-  const lesser = flagged.filter((reading) => !dangerOf(reading));
-  const chosen = new Set([...lesser, ...critical].slice(-ON_PAGE_ONE));
+  // The sort keeps the order of time among equals, so the latest of each rank are chosen.
+  const rank = (reading: LoggedReading): number =>
+    (dangerOf(reading) ? 2 : 0) + (page.includeNotes && reading.note ? 1 : 0);
+  const chosen = new Set([...flagged].sort((a, b) => rank(a) - rank(b)).slice(-ON_PAGE_ONE));
   const shown = flagged.filter((reading) => chosen.has(reading));
   return {
     brief: section(title, [
       counts,
       list(shown, page, nameDate),
       aside(
-        `${ON_PAGE_ONE} of ${flagged.length}, chosen by critical first and then latest. All are listed after this summary.`,
+        `These are the ${ON_PAGE_ONE} most serious or most recent. The whole list follows this summary.`,
       ),
     ]),
-    whole: section(`${title}, in full`, all),
+    whole: section(`${title}: the whole list`, all),
   };
 }

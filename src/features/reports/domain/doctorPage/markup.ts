@@ -29,18 +29,32 @@ interface Table {
   className: string;
   /** Repeated with the column names on each page that the table runs onto. */
   title?: Content;
+  /** A row of headings that each span several columns. */
+  over?: Content;
   columns: readonly string[];
+  /** The column that has a rule on its left. */
+  ruleBefore?: number;
   rows: readonly Markup[];
 }
 
-export function table({ className, title, columns, rows }: Table): Markup {
-  return markup`<table class="${className}"><thead>
+export function table({ className, title, over, columns, ruleBefore, rows }: Table): Markup {
+  return markup`<table class="${className}">${ruleBefore && markup`<colgroup><col span="${ruleBefore}"><col class="ruled"></colgroup>`}<thead>
     ${title !== undefined && markup`<tr><td class="title" colspan="${columns.length}">${title}</td></tr>`}
-    <tr>${columns.map((column) => markup`<th>${column}</th>`)}</tr>
+    ${over}<tr>${columns.map((column) => markup`<th>${column}</th>`)}</tr>
   </thead><tbody>${rows}</tbody></table>`;
 }
 
 export const section = (title: string, content: Content): Markup =>
   markup`<section><h2>${title}</h2>${content}</section>`;
+
+// Pages come apart, so each says whose it is.
+export const ownedHeading = (title: string, name: string): Markup =>
+  markup`<h2>${title} · ${typed(name)}</h2>`;
+
+/** How many letters it prints. */
+export const textLength = (content: Content): number =>
+  htmlOf(content)
+    .replace(/<[^>]*>/g, '')
+    .replace(/&#\d+;/g, ' ').length;
 
 export const aside = (text: Content): Markup => markup`<p class="aside">${text}</p>`;

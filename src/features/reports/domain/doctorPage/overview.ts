@@ -1,167 +1,186 @@
-import { stateOf } from '@/features/medicines/domain/medicine';
+import { figureColumns, type ColumnName } from '@/features/charts/domain/figureColumns';
+import { tableRows, type FigureRow, type Figures } from '@/features/charts/domain/figures';
 import {
-  describeAmounts,
-  describeDates,
-  describeDose,
-  describeExtraDoses,
-  describePeriod,
-  describeSchedule,
-  joinDetails,
-} from '@/features/medicines/domain/wording';
+  amountsInWords,
+  countFor,
+  isDaily,
+  lowPressureSentence,
+  offScaleSentence,
+} from '@/features/charts/domain/figureWords';
+import { categoryOf } from '@/features/readings/domain/assess';
 import { CATEGORIES } from '@/features/readings/domain/category';
 import { KINDS } from '@/features/readings/domain/kinds';
-import { describeSugarTarget } from '@/features/readings/domain/kinds/sugar';
-import { CONTEXTS, type ReadingType, type SugarContext } from '@/features/readings/domain/reading';
-import type { Summary } from '@/features/readings/domain/summary';
-import { summaryFigures } from '@/features/readings/domain/summaryFigures';
-import { describeValue, mainScale } from '@/features/readings/domain/wording';
+import { nameLength, stepRange } from '@/features/readings/domain/period';
+import type { LoggedReading, ReadingType } from '@/features/readings/domain/reading';
+import type { Part } from '@/features/readings/domain/summary';
+import type { Target } from '@/features/readings/domain/target';
+import { describeValue, detailsOf, mainScale } from '@/features/readings/domain/wording';
+import { formatDay, nameDayRange } from '@/shared/utils/dateWords';
 import { dayOf } from '@/shared/utils/days';
+import { countOf, withCommas } from '@/shared/utils/numbers';
 
-import { amountsInWords, countFor, type Subject, type TypeFigures } from '../figures';
-import { categoryCounts, offScaleSentence } from '../sentences';
-import { aside, markup, row, section, table, typed, type Content } from './markup';
-import type { DateNamer, ListedMedicine, DoctorPage } from './contents';
+import { categoryCounts } from '../sentences';
+import { chartFigure } from './chart';
+import type { DoctorPage } from './contents';
+import { aside, markup, row, section, table, typed, type Content, type Markup } from './markup';
 
-const FIGURE_COLUMNS = ['Target', 'Readings', 'Average', 'Lowest', 'Highest'];
+const figuresOf = ({ figures }: DoctorPage, wanted: ReadingType): Figures | undefined =>
+  figures.find(({ type }) => type === wanted);
 
-const figuresOf = ({ types }: DoctorPage, wanted: ReadingType): TypeFigures | undefined =>
-  types.find(({ type }) => type === wanted);
-
-const titleOf = ({ type, units }: Subject): string =>
+const titleOf = ({ type, units }: Figures): string =>
   `${KINDS[type].label} (${mainScale(type, units).unit})`;
 
-function figureCells({ type, units }: Subject, summary: Summary): Content[] {
-  const { average, lowest, highest } = summaryFigures(type, units, summary);
-  return [summary.count, markup`<b>${average.value}</b>`, lowest.value, highest.value];
-}
+const targetWords = ({ name, range }: Target): string =>
+  name.startsWith('the default') ? `${range} (default)` : range;
 
-function sugarTarget({ profile }: DoctorPage, context: SugarContext): Content {
-  const usual = describeSugarTarget(profile.targets, profile, { context });
-  const atTwoHours = describeSugarTarget(profile.targets, profile, { context, hoursAfter: 2 });
-  return usual === atTwoHours ? usual : markup`${usual}<br>At 2 h: ${atTwoHours}`;
+/** A line for each part: this period, and beside it the one before if that has readings. */
+function figuresTable(
+  figures: Figures,
+  columns: { now: ColumnName[]; before: ColumnName[] },
+  targetOf?: (line: FigureRow) => Content,
+): Markup {
+  const known = figureColumns(figures);
+  const before = figures.all.before ? columns.before : [];
+  const cells = (names: ColumnName[], part?: Part): Content[] =>
+    names.map((name) => {
+      const value = part ? known[name].of(part).value : '–';
+      return name === 'average' ? markup`<b>${value}</b>` : value;
+    });
+  const earlier = stepRange(figures.range, -1);
+  const leading = targetOf ? ['When', 'Target'] : ['When'];
+  return table({
+    className: `figures lead-${leading.length}`,
+    over:
+      before.length > 0 &&
+      markup`<tr><td colspan="${leading.length}"></td><th colspan="${columns.now.length}">This period</th>
+        <th colspan="${before.length}">The ${nameLength(earlier)} before: ${nameDayRange(earlier.from, earlier.to)}</th></tr>`,
+    columns: [...leading, ...[...columns.now, ...before].map((name) => known[name].label)],
+    ruleBefore: before.length > 0 ? leading.length + columns.now.length : undefined,
+    rows: tableRows(figures).map((line) =>
+      row([
+        line.label,
+        ...(targetOf ? [targetOf(line)] : []),
+        ...cells(columns.now, line),
+        ...cells(before, line.before),
+      ]),
+    ),
+  });
 }
 
 export function sugarSection(page: DoctorPage): Content {
   const sugar = figuresOf(page, 'glucose');
   if (!sugar) return undefined;
-  const line = (name: string, target: Content, summary: Summary): Content[] => {
-    const { below, within, above } = summary.standings;
-    return [name, target, ...figureCells(sugar, summary), below, within, above];
-  };
-  const lines = page.contexts.map(({ context, summary }) =>
-    line(CONTEXTS[context], sugarTarget(page, context), summary),
-  );
-  if (lines.length > 1) lines.push(line('All', '', sugar.summary));
-  const offScale = offScaleSentence(sugar.summary);
+  const { unit } = mainScale('glucose', sugar.units);
+  const offScale = offScaleSentence(sugar.all.summary);
   return section(titleOf(sugar), [
-    table({
-      className: 'figures',
-      columns: ['When', ...FIGURE_COLUMNS, 'Below', 'Within', 'Above'],
-      rows: lines.map((cells) => row(cells)),
-    }),
+    figuresTable(
+      sugar,
+      {
+        now: ['average', 'lowest', 'highest', 'below', 'above', 'within'],
+        before: ['average', 'below', 'within'],
+      },
+      ({ target }) => target && targetWords(target).replace(` ${unit}`, ''),
+    ),
     offScale && aside(offScale),
+    chartFigure(page, 'glucose'),
   ]);
 }
 
 export function pressureSection(page: DoctorPage): Content {
   const pressure = figuresOf(page, 'bp');
   if (!pressure) return undefined;
-  const { summary } = pressure;
-  const { sysMax, diaMax } = page.profile.targets;
-  const { within, above } = summary.standings;
-  const pulses = page.readings.flatMap(({ values }) => values.pulse ?? []);
-  const pulse = Math.round(pulses.reduce((sum, beats) => sum + beats, 0) / pulses.length);
-  const counts = [
-    ...categoryCounts(summary).map(
-      ({ category, count }) => `${CATEGORIES[category].label}: ${count}`,
-    ),
-    ...pressure.remarks.map(({ remark, count }) => `${remark}: ${count}`),
-    pulses.length > 0 && `Average pulse: ${pulse} bpm`,
-    'Lowest and highest go by systolic',
+  const { all } = pressure;
+  const stages = categoryCounts(all.summary).map(
+    ({ category, count }) => `${withCommas(count)} ${CATEGORIES[category].label}`,
+  );
+  const remarks = [
+    all.target && `Target: ${targetWords(all.target)}.`,
+    `Readings by stage: ${stages.join(', ')}.`,
+    lowPressureSentence(all),
+    'Lowest and highest go by systolic.',
   ];
-  const cells = [`below ${sysMax}/${diaMax}`, ...figureCells(pressure, summary)];
   return section(titleOf(pressure), [
-    table({
-      className: 'pressure',
-      columns: [...FIGURE_COLUMNS, 'Within', 'Above'],
-      rows: [row([...cells, within, above])],
+    figuresTable(pressure, {
+      now: ['average', 'pulse', 'lowest', 'highest', 'within'],
+      before: ['average', 'pulse', 'within'],
     }),
-    aside(counts.filter(Boolean).join(' · ')),
+    aside(remarks.filter(Boolean).join(' ')),
+    chartFigure(page, 'bp'),
   ]);
 }
 
-/** A line for each strength and amount. The last says how the medicine is taken now. */
-function medicineLines({ medicine, periods }: ListedMedicine, { today }: DoctorPage): Content[][] {
-  const last = periods.at(-1);
-  const amounts = describeAmounts(medicine);
-  const hasChanged = last && (last.strength !== medicine.strength || last.amounts !== amounts);
-  const now = {
-    current: joinDetails(
-      hasChanged && joinDetails(medicine.strength, amounts),
-      describeSchedule(medicine),
-      describeDose({ amount: '', food: medicine.food }),
+function resultLine(result: LoggedReading, { profile, filter }: DoctorPage): Markup {
+  const day = dayOf(result.takenAt);
+  const { fields } = KINDS[result.type];
+  const { label } = CATEGORIES[categoryOf(result, profile.targets)];
+  const parts = detailsOf(result, profile).map((detail) => ` · ${detail}`);
+  return markup`<li>${formatDay(day)}${day < filter.from && ' (before this period)'}: ${fields.length > 1 && 'total '}<b>${describeValue(result, profile)}</b>, ${label}${parts}</li>`;
+}
+
+/** Each result with all its parts, in order. An average would hide the very change that is asked about. */
+export function resultsSection(page: DoctorPage): Content {
+  const lines = page.figures
+    .filter(({ results }) => results.length > 0)
+    .map(({ type, results, earlierResult, all: { summary, target } }) => {
+      const unlisted = summary.count - results.length;
+      const listed = unlisted > 0 || !earlierResult ? results : [earlierResult, ...results];
+      return row([
+        [
+          markup`<b>${KINDS[type].label}</b>`,
+          target?.name === 'your target' && markup`<br>Target: ${target.range}`,
+        ],
+        [
+          markup`<ul class="${KINDS[type].fields.length === 1 && 'columns'}">${listed.map((result) => resultLine(result, page))}</ul>`,
+          unlisted > 0 &&
+            aside(`The log has ${countOf(unlisted, 'earlier result')} from this period.`),
+        ],
+      ]);
+    });
+  if (lines.length === 0) return undefined;
+  const charts = page.figures
+    .filter(({ results }) => results.length > 0)
+    .map(({ type }) => chartFigure(page, type));
+  return section('Laboratory results', [markup`<table class="list">${lines}</table>`, charts]);
+}
+
+function otherLine(figures: Figures, { readings, profile }: DoctorPage): Markup | undefined {
+  const { type, all, rows } = figures;
+  const { total } = figureColumns(figures);
+  const average = (part?: Part): string | undefined =>
+    part?.summary.numbers && amountsInWords(figures, part.summary.numbers.average);
+  const over = ({ summary }: Part): string =>
+    `${isDaily(type) ? 'on' : 'from'} ${countFor(type, summary.measured)}`;
+  if (!average(all)) return undefined;
+  // The latest glass of water says little; the latest weight says much.
+  const latest = isDaily(type) ? undefined : readings.findLast((reading) => reading.type === type);
+  const details = [
+    ...rows.map(
+      (kind) =>
+        markup`<div>${typed(kind.label)}: ${average(kind)} ${over(kind)}, ${total.of(kind).value} in all</div>`,
     ),
-    paused: 'Paused',
-    stopped:
-      medicine.endDate && medicine.endDate <= today
-        ? `Stopped. ${describeDates(medicine)}`
-        : 'Stopped',
-  }[stateOf(medicine, today)];
-  return (last ? periods : [undefined]).map((period) => {
-    const { taken = 0, skipped = 0, missed = 0, percent } = period?.adherence ?? {};
-    const details = period
-      ? joinDetails(describePeriod(period), describeExtraDoses(period))
-      : amounts;
-    const noShare = medicine.whenNeeded ? 'Not counted' : 'No doses yet';
-    return [
-      [
-        typed(medicine.name),
-        ' ',
-        typed((period ?? medicine).strength),
-        details && markup`<br>${typed(details)}`,
-      ],
-      period === last ? typed(now) : 'Changed since',
-      taken,
-      skipped,
-      missed,
-      markup`<b>${percent === undefined ? noShare : `${percent}%`}</b>`,
-    ];
-  });
-}
-
-export function medicinesSection(page: DoctorPage): Content {
-  if (page.medicines.length === 0) return undefined;
-  return section('Medicines', [
-    table({
-      className: 'figures',
-      columns: ['Medicine', 'Schedule now', 'Taken', 'Skipped', 'Missed', 'Adherence'],
-      rows: page.medicines
-        .flatMap((listed) => medicineLines(listed, page))
-        .map((cells) => row(cells)),
-    }),
-    aside('For the whole period. Missed means that the dose was not marked in the app.'),
+    latest &&
+      all.summary.count > 1 &&
+      ` The latest was ${describeValue(latest, profile)} on ${formatDay(dayOf(latest.takenAt))}.`,
+  ];
+  return row([
+    markup`<b>${KINDS[type].fields[0].label}</b>`,
+    markup`<b>${average(all)}</b> ${over(all)}.${details}`,
+    average(all.before) ?? '–',
   ]);
 }
 
-function otherLine(figures: TypeFigures, nameDate: DateNamer): Content {
-  const { type, summary, latest, units } = figures;
-  const { label, perDay } = KINDS[type];
-  const average = summary.numbers && amountsInWords(figures, summary.numbers.average);
-  // The latest glass of water or meal says little; the latest HbA1c or weight says much.
-  const onlyAveraged = perDay !== undefined || type === 'meal';
-  const averaged = perDay ? countFor(type, summary.measured) : summary.measured;
-  const parts = [
-    !onlyAveraged && `${describeValue(latest, units)} on ${nameDate(dayOf(latest.takenAt))}`,
-    average &&
-      (onlyAveraged || summary.count > 1) &&
-      `average of ${averaged}: ${average}${type === 'meal' ? ' carbs' : ''}`,
-  ].filter(Boolean);
-  return markup`<li><b>${label}:</b> ${parts.join('; ') || countFor(type, summary.count)}</li>`;
-}
-
-export function othersSection({ types }: DoctorPage, nameDate: DateNamer): Content {
-  const others = types.filter(({ type }) => type !== 'glucose' && type !== 'bp');
-  if (others.length === 0) return undefined;
-  const lines = others.map((figures) => otherLine(figures, nameDate));
-  return section('Other readings: latest and average', markup`<ul>${lines}</ul>`);
+export function othersSection(page: DoctorPage): Content {
+  const others = page.figures.filter(
+    ({ type }) => type !== 'glucose' && type !== 'bp' && KINDS[type].toldAs !== 'results',
+  );
+  const rows = others.flatMap((figures) => otherLine(figures, page) ?? []);
+  if (rows.length === 0) return undefined;
+  return section('Other readings', [
+    table({
+      className: 'list',
+      columns: ['Type', 'Average', `The ${nameLength(page.filter)} before`],
+      rows,
+    }),
+    others.map(({ type }) => chartFigure(page, type)),
+  ]);
 }

@@ -9,25 +9,20 @@ import { InsetRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Panel } from '@/shared/ui/Panel';
 
-import { dosesSentence, medicinesSentences, type ReportPeriod } from '../../domain/report';
+import { dosesSentence, medicinesSentences } from '../../domain/report';
 import { Sentences } from './Sentences';
 
-interface Props {
-  period: ReportPeriod;
-  range: DayRange;
-}
-
 /** Loads apart from the readings, because a dose becomes missed as time passes. */
-export function MedicinesPanel({ period, range }: Props): ReactElement {
+export function MedicinesPanel({ range }: { range: DayRange }): ReactElement {
   const now = useMinute();
-  const query = useProfileQuery(['reportDoses', period, range, now], async (db, { id }) => ({
-    period,
+  const query = useProfileQuery(['reportDoses', range, now], async (db, { id }) => ({
+    range,
     ...(await adherenceBetween(db, id, range, now)),
     before: (await adherenceBetween(db, id, stepRange(range, -1), now)).overall,
   }));
   return (
     <Loaded query={query}>
-      {({ overall, byMedicine, before, period: loaded }) =>
+      {({ overall, byMedicine, before, range: loaded }) =>
         byMedicine.length > 0 && (
           <Panel title="Medicines">
             <Sentences sentences={medicinesSentences(overall, before, loaded)} />

@@ -7,16 +7,15 @@ import { Panel } from '@/shared/ui/Panel';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
 import type { Report } from '../../application/loadReport';
-import { tagsSentence, type ReportPeriod } from '../../domain/report';
+import { tagsSentence } from '../../domain/report';
 import { TypePanel } from './TypePanel';
 
 interface Props {
   report: Report;
-  period: ReportPeriod;
   filtered: boolean;
 }
 
-export function ReadingPanels({ report, period, filtered }: Props): ReactElement {
+export function ReadingPanels({ report, filtered }: Props): ReactElement {
   const navigation = useNavigation();
   if (report.types.length === 0) {
     return (
@@ -25,8 +24,8 @@ export function ReadingPanels({ report, period, filtered }: Props): ReactElement
           icon="file-text"
           text={
             filtered
-              ? `No readings in this ${period} match the tags. Change the tags or the dates.`
-              : `No readings in this ${period}. Add one, or choose other dates.`
+              ? 'No readings in these dates match the tags. Change the tags or the dates.'
+              : 'No readings in these dates. Add one, or choose other dates.'
           }
         >
           {!filtered && (
@@ -39,7 +38,7 @@ export function ReadingPanels({ report, period, filtered }: Props): ReactElement
   return (
     <>
       {report.types.map((ofType) => (
-        <TypePanel key={ofType.type} report={ofType} period={period} />
+        <TypePanel key={ofType.type} report={ofType} />
       ))}
       {report.tags.length > 0 && (
         <Panel title="Tags">

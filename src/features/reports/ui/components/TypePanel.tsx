@@ -1,54 +1,55 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { figureColumns } from '@/features/charts/domain/figureColumns';
+import { isDaily } from '@/features/charts/domain/figureWords';
 import { CATEGORIES } from '@/features/readings/domain/category';
 import { KINDS } from '@/features/readings/domain/kinds';
-import { summaryFigures } from '@/features/readings/domain/summaryFigures';
+import { NotedReading } from '@/features/readings/ui/components/NotedReading';
 import { Badge } from '@/shared/ui/Badge';
 import { Figures } from '@/shared/ui/Figures';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { Panel } from '@/shared/ui/Panel';
+import { withCommas } from '@/shared/utils/numbers';
 
-import {
-  contextSentence,
-  typeSentences,
-  type ReportPeriod,
-  type TypeReport,
-} from '../../domain/report';
+import { rowSentences, typeSentences, type TypeReport } from '../../domain/report';
 import { categoryCounts } from '../../domain/sentences';
 import { Sentences } from './Sentences';
 
-interface Props {
-  report: TypeReport;
-  period: ReportPeriod;
-}
-
-export function TypePanel({ report, period }: Props): ReactElement {
-  const { type, units, summary, sugar } = report;
-  const { lowest, highest } = summaryFigures(type, units, summary);
-  const counts = categoryCounts(summary);
+function Details({ report }: { report: TypeReport }): ReactElement {
+  const { type, all, rows } = report;
+  const { lowest, highest } = figureColumns(report);
+  const counts = isDaily(type) ? [] : categoryCounts(all.summary);
   return (
-    <Panel title={KINDS[type].label}>
-      <Sentences sentences={typeSentences(report, period)} />
+    <>
       {counts.length > 1 && (
         <View className="flex-row flex-wrap gap-2 py-1">
           {counts.map(({ category, count }) => {
             const { label, tone } = CATEGORIES[category];
-            return <Badge key={category} label={`${label}: ${count}`} tone={tone} />;
+            return <Badge key={category} label={`${label}: ${withCommas(count)}`} tone={tone} />;
           })}
         </View>
       )}
-      {sugar?.contexts.map((figures) => {
-        const { title, sentence } = contextSentence(figures, units, period);
-        return <InsetRow key={title} title={title} subtitle={sentence} />;
-      })}
-      {summary.count > 1 && summary.numbers && (
-        <Figures
-          figures={[
-            { label: 'Lowest', ...lowest },
-            { label: 'Highest', ...highest },
-          ]}
-        />
+      {/* One time of day alone would only repeat the sentence above. */}
+      {(type === 'bp' && rows.length === 1 ? [] : rows).map((row) => (
+        <InsetRow key={row.key} title={row.label} subtitle={rowSentences(report, row)} />
+      ))}
+      {all.summary.count > 1 && all.summary.numbers && (
+        <Figures figures={[lowest, highest].map(({ label, of }) => ({ label, ...of(all) }))} />
+      )}
+    </>
+  );
+}
+
+export function TypePanel({ report }: { report: TypeReport }): ReactElement {
+  const { type, results } = report;
+  return (
+    <Panel title={KINDS[type].label}>
+      <Sentences sentences={typeSentences(report)} />
+      {results.length > 0 ? (
+        results.map((result) => <NotedReading key={result.id} reading={result} />)
+      ) : (
+        <Details report={report} />
       )}
     </Panel>
   );

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import type { LoggedReading } from '@/features/readings/domain/reading';
+import { NotedReading } from '@/features/readings/ui/components/NotedReading';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Panel } from '@/shared/ui/Panel';
 import { countOf } from '@/shared/utils/numbers';
 
-import { loadLows } from '../../application/loadLows';
-import { NotedReading } from './NotedReading';
+import { latestLows } from '../../infrastructure/sugarQueries';
 
 const MORE_LOWS = 20;
 
@@ -26,7 +26,7 @@ function EarlierLows({
   limit: number;
 }): ReactElement {
   const query = useProfileQuery(['lows', filter, limit], (db, profile) =>
-    loadLows(db, profile, filter, limit),
+    latestLows(db, profile, filter, limit),
   );
   return <Loaded query={query}>{(lows) => rowsOf(lows.slice(skip))}</Loaded>;
 }

@@ -4,6 +4,7 @@ import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenP
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import type { Scale } from '@/features/readings/domain/scale';
 import { mainScale } from '@/features/readings/domain/wording';
+import { NoteAndTags } from '@/features/readings/ui/components/NotedReading';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { BottomSheet } from '@/shared/ui/BottomSheet';
 import { InsetRow, LinkRow } from '@/shared/ui/InsetRow';
@@ -15,7 +16,6 @@ import { capitalise } from '@/shared/utils/text';
 
 import { describeEnds, describeRise, nameMeal, type MealRise } from '../../domain/mealRise';
 import { mealPairs } from '../../infrastructure/pairQueries';
-import { NoteAndTags } from './NotedReading';
 
 const PAGE = 30;
 

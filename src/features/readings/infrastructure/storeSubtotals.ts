@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+
+import { listProfiles } from '@/features/profiles/infrastructure/profileTable';
+import { listOf } from '@/shared/db/bulk';
+import type { Db, Trx } from '@/shared/db/tables';
+import { batchesOf } from '@/shared/utils/batches';
+import type { Day } from '@/shared/utils/days';
+
+import { KINDS } from '../domain/kinds';
+import type { ReadingType } from '../domain/reading';
+import type { Owner } from './filterSql';
+import {
+  CROWDED,
+  rulesFingerprint,
+  selectList,
+  subtotalColumns,
+  TOTALS,
+  totalsSql,
+} from './subtotalsSql';
+
+// Few enough that a screen's query does not wait long for its turn.
+const DAYS_AT_A_TIME = 30;
+
+const CROWDED_DAYS = sql`readingDays indexed by crowdedDays where count > ${sql.lit(CROWDED)}`;
+
+async function storeDays(trx: Trx, owner: Owner, type: ReadingType, days: Day[]): Promise<void> {
+  const theseDays = sql`profileId = ${owner.id} and type = ${type} and day in ${listOf(days)}`;
+  // A trigger removes the subtotals that these days had.
+  await sql`update readingDays set rules = ${rulesFingerprint(type, owner.targets)} where ${theseDays}`.execute(
+    trx,
+  );
+
+  const columns = subtotalColumns(owner, type, { judged: true });
+  const totals = Object.keys(TOTALS) as (keyof typeof TOTALS)[];
+  const keys = sql.raw(
+    Object.keys(columns)
+      .filter((name) => name !== 'hour' && !(name in TOTALS))
+      .join(),
+  );
+  await sql`
+    with hours as (
+      select hour, ${keys}, ${totalsSql(totals)}
+      from (select ${selectList(columns)} from readings indexed by readingsByType where ${theseDays})
+      group by hour, ${keys})
+    insert into daySubtotals (profileId, type, hour, ${keys}, ${sql.raw(totals.join())})
+    select ${owner.id}, ${type}, * from (
+      select null, ${keys}, ${totalsSql(totals)} from hours group by ${keys}
+      union all select * from hours)`.execute(trx);
+}
+
+/** Brings the subtotals of crowded days up to date. Figures are right without it, only slower. */
+export async function storeSubtotals(db: Db): Promise<void> {
+  const { rows } = await sql<{ profileId: string; type: ReadingType; rules: string | null }>`
+    select distinct profileId, type, rules from ${CROWDED_DAYS}`.execute(db);
+  const profiles = rows.length > 0 ? await listProfiles(db) : [];
+  for (const { profileId, type, rules } of rows) {
+    const owner = profiles.find(({ id }) => id === profileId);
+    if (!owner || KINDS[type].toldAs || rules === rulesFingerprint(type, owner.targets)) continue;
+    const outdated = await sql<{ day: Day }>`
+      select day from ${CROWDED_DAYS} and profileId = ${profileId} and type = ${type} and rules is ${rules}
+      order by day desc`.execute(db);
+    const days = outdated.rows.map(({ day }) => day);
+    for (const batch of batchesOf(days, DAYS_AT_A_TIME)) {
+      await db.transaction().execute((trx) => storeDays(trx, owner, type, batch));
+    }
+  }
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/shared/ui/ActionButton';
+import { EmptyState } from '@/shared/ui/EmptyState';
+
+import type { ReadingFilter } from '../../domain/filter';
+import type { ReadingType } from '../../domain/reading';
+
+/** Stands in for an empty table of days. */
+export function NoReadings({
+  type,
+  filter: { tags, to },
+}: {
+  type: ReadingType;
+  filter: ReadingFilter;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="grid"
+      text={tags ? 'No readings in these dates match your tags' : 'No readings in these dates'}
+    >
+      <ActionButton
+        look="quiet"
+        compact
+        label="Log a reading"
+        onPress={() => navigation.navigate('AddReading', { type, day: to })}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,37 @@
+import { textLength, type Content } from './markup';
+
+// In points: what an A4 page leaves for a sheet's days, beside the column of dates.
+const ROOM = { height: 670, width: 478 };
+const ROW_PADDING = 2.6;
+const SIZES = [10, 9, 8, 7.5, 7, 6.5];
+
+export const SMALLEST_SIZE = 6.5;
+
+export interface SheetDay {
+  /** Each cell's lines. */
+  cells: Content[][];
+  remarks: Content[];
+}
+
+export const remarksWidth = (columns: number): number => (columns > 5 ? 120 : 170);
+
+/**
+ * The largest type in which these days should fit one page, if there is one. A document cannot
+ * measure itself, so this goes by the length of the text.
+ */
+export function fittingSize(days: readonly SheetDay[], columns: number): number | undefined {
+  const forRemarks = days.some(({ remarks }) => remarks.length > 0) ? remarksWidth(columns) : 0;
+  const cellWidth = (ROOM.width - forRemarks) / columns - 4;
+  function heightAt(size: number): number {
+    const linesOf = (content: Content, width: number): number =>
+      Math.ceil((textLength(content) * size * 0.5) / width);
+    return days.reduce((height, { cells, remarks }) => {
+      const inCells = cells.map((cell) =>
+        cell.reduce((sum: number, line) => sum + linesOf(line, cellWidth), 0),
+      );
+      const lines = Math.max(1, linesOf(remarks, remarksWidth(columns) - 12), ...inCells);
+      return height + lines * size * 1.2 + ROW_PADDING;
+    }, 0);
+  }
+  return SIZES.find((size) => heightAt(size) <= ROOM.height);
+}
