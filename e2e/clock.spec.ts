@@ -15,7 +15,7 @@ test('times follow the phone, then Settings, on screens that are already open', 
     Home: ['9:15 pm', '21:15'],
     History: ['12:05 am', '00:05'],
     Charts: ['12 pm–6 pm', '12:00–18:00'],
-    Medicines: ['Every day · 9:15 pm', 'Every day · 21:15'],
+    Medicines: ['Every day at 9:15 pm', 'Every day at 21:15'],
   };
   async function expectEachTabToShow(style) {
     for (const [tab, words] of Object.entries(TIMES)) {
@@ -34,5 +34,5 @@ test('times follow the phone, then Settings, on screens that are already open', 
 
   await page.goto(`/medicine-form?id=${medicine.id}`);
   await field(page, 'Time').fill('22:45');
-  await expect(shown(page, '22:45')).toBeVisible();
+  await expect(shown(page, '22:45', { exact: true })).toBeVisible();
 });
