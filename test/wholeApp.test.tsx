@@ -169,4 +169,4 @@ test(`the whole app starts, saves a reading and opens every screen on ${Platform
     });
     if (navigationRef.canGoBack()) await act(async () => navigationRef.goBack());
   }
-}, 240_000);
+});
