@@ -12,7 +12,12 @@ export default {
   scheme: APP_ID,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // Without it Focus, Sleep and the Scheduled Summary hold a reminder back.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -43,8 +48,11 @@ export default {
     // The first plugin has the last word, and this one removes what others add.
     './plugins/withLocalRemindersOnly',
     './plugins/withoutAndroidBackup',
-    // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Health Connect needs Android 8. Built with the iOS 27 SDK, an app without scenes cannot start.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     'expo-sqlite',
     'expo-font',
     'expo-sharing',

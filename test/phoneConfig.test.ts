@@ -111,9 +111,19 @@ describe('iOS', () => {
     });
   });
 
-  test('claims HealthKit, and neither push nor work in the background', () => {
-    expect(ios.entitlements).toEqual({ 'com.apple.developer.healthkit': true });
+  test('claims HealthKit and time-sensitive reminders, and neither push nor work in the background', () => {
+    expect(ios.entitlements).toEqual({
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
     expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+  });
+
+  test('starts in a scene, as the iOS 27 SDK demands', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
   });
 
   test('links the module that keeps the database out of iCloud', () => {
