@@ -9,7 +9,7 @@ import { logbook } from '@/features/records/infrastructure/logbook';
 import { reminderScheduler } from '@/features/reminders/application/reminderScheduler';
 
 // Before anything is drawn, so that a reminder that falls due during start-up is shown.
-reminderScheduler.get().showWhileOpen();
+reminderScheduler.get().start();
 
 // The file opens while the fonts load. `DatabaseGate` shows a failure.
 whenReady(logbook).catch(() => undefined);

@@ -4,12 +4,10 @@ import { aMedicine, withMedicines } from '@test/medicines';
 import { enterPin, fillProfile, firstLaunch } from './support/firstLaunch';
 import { openWith } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
+import { clockShows, DAY, markTaken, reminder } from './support/today';
 
 test.use({ timezoneId: 'Asia/Kolkata' });
 
-const DAY = '2026-06-10';
-const clockShows = (page, time, day = DAY) => page.clock.setFixedTime(`${day}T${time}+05:30`);
-const reminder = (page) => page.getByRole('alert', { name: /^Reminder/ });
 const week = (page) => page.getByRole('group', { name: /^Last 7 days/ });
 
 async function openMedicines(page, medicines = [], profiles = [aProfile()]) {
@@ -95,7 +93,10 @@ test('a locked profile’s reminder names no medicine, and opens only after the 
 });
 
 test('a double tap on one reminder does not answer the next', async ({ page }) => {
-  const medicines = ['Amlodipine', 'Metformin'].map((name) => aMedicine({ name, startDate: DAY }));
+  const medicines = [
+    aMedicine({ name: 'Amlodipine', startDate: DAY, times: ['07:59'] }),
+    aMedicine({ startDate: DAY }),
+  ];
   await openMedicines(page, medicines);
   await clockShows(page, '08:00');
   await expect(reminder(page)).toHaveCount(2);
@@ -114,10 +115,10 @@ test('a double tap on one reminder does not answer the next', async ({ page }) =
 test('Home marks a dose as taken in one tap, and can undo it', async ({ page }) => {
   await clockShows(page, '08:30');
   await openWith(page, { also: withMedicines({ medicines: [aMedicine()] }) });
-  await button(page, 'Mark taken').click();
-  await expect(shown(page, 'Taken', { exact: true })).toBeVisible();
+  await markTaken(page).click();
+  await expect(button(page, '08:00 Metformin 500 mg taken')).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(button(page, 'Mark taken')).toBeVisible();
+  await expect(markTaken(page)).toBeVisible();
 });
 
 test('missed days can be put right', async ({ page }) => {
@@ -157,7 +158,7 @@ test('the form names each fault, and asks before losing what was typed', async (
 test('a medicine is moved, paused, resumed, stopped and deleted', async ({ page }) => {
   const confirm = (label) => button(page.getByRole('dialog'), label).click();
   await openMedicines(page, [aMedicine({ startDate: DAY })]);
-  await button(page, 'Mark taken').click();
+  await markTaken(page).click();
   await button(page, 'Dismiss').click();
   await button(page, 'Metformin 500 mg').click();
   await button(page, 'Edit').click();
@@ -244,6 +245,6 @@ test('a reminder leaves the page usable, and its dose card is forgotten on a swi
   await button(page, 'Ravi’s logbook. Switch profile').click();
   await page.getByRole('button', { name: /^Asha/ }).click();
   await enterPin(page, '2468');
-  await expect(shown(page, 'Today’s medicines')).toBeVisible();
+  await expect(shown(page, 'Due now')).toBeVisible();
   await expect(page).toHaveURL('/');
 });

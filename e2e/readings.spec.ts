@@ -247,11 +247,12 @@ test('a before-meal reading can ask for a test reminder, which opens the form on
 }) => {
   await openWith(page);
   await fillReading(page, { numbers: { 'Blood sugar': 95 }, choices: ['Before meal', 'Lunch'] });
-  await tag(page, 'Remind me to test in 2 hours').click();
+  await button(page, 'Remind me to test again. Set').click();
+  await page.getByRole('radio', { name: /^After 2 hours/ }).click();
   await save(page);
   await expect(shown(page, /reminded to test at 16:3/)).toBeVisible();
   await page.clock.fastForward('02:00:05');
-  await expect(shown(page, 'Test: time to test your blood sugar')).toBeVisible();
+  await expect(shown(page, 'Test: time to check your blood sugar')).toBeVisible();
   await page.getByRole('button', { name: /^Open/ }).click();
   await expect(page.getByRole('radio', { checked: true })).toHaveText([
     'Blood sugar',

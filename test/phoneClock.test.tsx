@@ -6,7 +6,7 @@ import { aReading } from '@test/logbooks';
 import { aMedicine, withMedicines } from '@test/medicines';
 import { renderScreen } from '@test/renderScreen';
 import { system as phone } from '@test/stand-ins/expo-localization';
-import { system as notifications } from '@test/stand-ins/expo-notifications';
+import { ringsAt, system as notifications } from '@test/stand-ins/expo-notifications';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -28,15 +28,13 @@ jest.mock('@/features/health/infrastructure/phoneHealth', () => ({ phoneHealth: 
 const NOW = '2026-06-10T12:00:00.000Z';
 let logbook, stopPlanning;
 
-const nextReminder = () =>
-  [...notifications.waiting.values()].sort((a, b) => a.trigger.date - b.trigger.date)[0];
-const expectNextReminder = (at, body) =>
-  waitFor(() =>
-    expect(nextReminder()).toMatchObject({
-      trigger: { date: Date.parse(at) },
-      content: { body },
-    }),
-  );
+const expectNextReminder = (at, words) =>
+  waitFor(() => {
+    const [next] = notifications.armed();
+    expect(next.identifier).toContain(String(Date.parse(at)));
+    expect(ringsAt(next)).toBe(Date.parse(at));
+    expect(next.content.body).toContain(`${words} on `);
+  });
 const returnToApp = () =>
   act(async () => {
     for (const [event, listener] of AppState.addEventListener.mock.calls) {

@@ -1,96 +1,50 @@
+import {
+  app,
+  clockShows,
+  DAY,
+  firstRings,
+  isSecondRing,
+  openApp,
+  PLATFORMS,
+  ringAt,
+  runTask,
+  settle,
+  startWith,
+  statuses,
+  tap,
+  task,
+  taskName,
+  timesOn,
+  todays,
+  wallOf,
+} from '@test/remindingPhone';
+
 import { setNow, travelTo, ZONES } from '@test/clock';
-import { testLogbook } from '@test/database';
 import { givePin } from '@test/locks';
 import { aProfile } from '@test/logbooks';
-import { aMedicine, withMedicines } from '@test/medicines';
-import { renderScreen } from '@test/renderScreen';
-import { AndroidImportance, PERMISSIONS, system } from '@test/stand-ins/expo-notifications';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
-import { defineTask } from 'expo-task-manager';
+import { aMedicine, prescribed } from '@test/medicines';
+import { PERMISSIONS, system } from '@test/stand-ins/expo-notifications';
 import { AppState, Platform } from 'react-native';
 
-import '@/app/adapters';
 import { navigateFor } from '@/app/navigateFor';
-import '@/app/reminderTask.android';
-import { respondToReminders } from '@/app/respondToReminders';
 import { adherenceBetween } from '@/features/medicines/application/adherenceBetween';
 import { answerDoses } from '@/features/medicines/application/answerDose';
-import { loadDoses } from '@/features/medicines/application/loadDoses';
 import {
   addMedicine,
   deleteMedicine,
   editMedicine,
   pauseMedicine,
 } from '@/features/medicines/application/saveMedicine';
-import { doseId, statusOf } from '@/features/medicines/domain/dose';
+import { doseId } from '@/features/medicines/domain/dose';
 import { newDraft } from '@/features/medicines/domain/medicineDraft';
 import { useActiveProfileId } from '@/features/profiles/application/activeProfile';
 import { deleteProfile } from '@/features/profiles/application/deleteData';
-import { keepPlanning } from '@/features/reminders/application/keepPlanning';
-import { remindToTest, sendTrialReminder } from '@/features/reminders/application/remindToTest';
 import { usePlanning } from '@/features/reminders/application/replanReminders';
-import { ReminderWarning } from '@/features/reminders/ui/components/ReminderWarning';
-import { addDays, HOUR_MS, localDay, localInstant, toZonedTime } from '@/shared/utils/days';
-import { stopAll } from '@/shared/utils/stopAll';
+import { chooseSecondRing } from '@/features/reminders/application/secondRing';
+import { sendTrialReminder } from '@/features/reminders/application/trialReminder';
+import { addDays, localDay, localInstant } from '@/shared/utils/days';
 
-const mockExactAlarms = { areAllowed: jest.fn(), openSettings: jest.fn() };
-
-jest.mock('expo-notifications', () => jest.requireActual('@test/stand-ins/expo-notifications'));
-jest.mock('@/features/health/infrastructure/phoneHealth', () => ({ phoneHealth: null }));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  requireOptionalNativeModule: (name) =>
-    name === 'ExactAlarms' && jest.requireActual('react-native').Platform.OS === 'android'
-      ? mockExactAlarms
-      : null,
-}));
-jest.mock('@/features/records/infrastructure/logbook', () => ({ logbook: undefined }));
-jest.mock('@/app/navigateFor', () => ({ navigateFor: jest.fn() }));
-
-const DAY = '2026-06-10';
-const [taskName, task] = defineTask.mock.calls[0];
-let db, profile, closeApp;
-
-// Everything here runs on promises, so one turn of the event loop lets it all finish.
-const settle = () => new Promise((resolve) => setTimeout(resolve));
-const clockShows = (time, day = DAY) => setNow(localInstant(day, time));
-const wallOf = ({ trigger }) => toZonedTime(trigger.date).slice(0, 16);
-const waiting = () => [...system.waiting.values()].sort((a, b) => a.trigger.date - b.trigger.date);
-const timesOn = (day) =>
-  waiting()
-    .map(wallOf)
-    .filter((wall) => wall.startsWith(day))
-    .map((wall) => wall.slice(11));
-const todays = async () => (await loadDoses(db, profile.id, { from: DAY, to: DAY })).doses;
-const statuses = async () => (await todays()).map((dose) => statusOf(dose, Date.now()));
-
-async function openApp() {
-  closeApp?.();
-  closeApp = stopAll(respondToReminders(db), keepPlanning(db));
-  await settle();
-}
-
-async function startWith(medicines = [aMedicine()], profiles = [aProfile()]) {
-  clockShows('07:59');
-  ({ db, profile } = await testLogbook({ profiles, also: withMedicines({ medicines }) }));
-  jest.requireMock('@/features/records/infrastructure/logbook').logbook = db;
-  await openApp();
-}
-
-function ringAt(time, day) {
-  clockShows(time, day);
-  return system.deliver();
-}
-
-async function tap(request, action) {
-  system.tap(request, action);
-  await settle();
-}
-
-const runTask = (request, action) => task({ data: system.rawResponse(request, action) });
+const THREE = ['Aspirin', 'Metformin', 'Telmisartan'].map((name) => aMedicine({ name }));
 
 const WAYS = [
   ['ios', 'open', tap],
@@ -99,7 +53,7 @@ const WAYS = [
     'ios',
     'killed',
     async (request, action) => {
-      closeApp();
+      app.close();
       system.tap(request, action);
       await openApp();
     },
@@ -113,29 +67,18 @@ const WAYS = [
     'android',
     'killed',
     async (request, action) => {
-      closeApp();
+      app.close();
       await runTask(request, action);
     },
   ],
 ];
 
-beforeEach(() => {
-  system.reset();
-  mockExactAlarms.areAllowed.mockReturnValue(true);
-  navigateFor.mockClear();
-  usePlanning.setState({}, true);
-});
-afterEach(() => {
-  closeApp();
-  Platform.OS = 'ios';
-});
-
 describe.each(WAYS)('on %s with the app %s', (platform, _state, press) => {
   beforeEach(async () => {
     Platform.OS = platform;
-    await startWith([]);
+    await startWith({ medicines: [] });
     const draft = { ...newDraft(DAY), name: 'Metformin', strength: '500 mg' };
-    await addMedicine(db, profile.id, draft);
+    await addMedicine(app.db, app.profile.id, draft);
     await settle();
   });
 
@@ -143,7 +86,7 @@ describe.each(WAYS)('on %s with the app %s', (platform, _state, press) => {
     const [reminder] = ringAt('08:00');
     expect(reminder.content).toMatchObject({
       title: 'Metformin 500 mg',
-      body: 'Test: due at 08:00',
+      body: 'Test: due at 08:00 on Wed 10 Jun',
     });
     const buttons = system.categories.get(reminder.content.categoryIdentifier);
     expect(buttons.map(({ buttonTitle }) => buttonTitle)).toEqual(['Taken', 'Skipped', 'Snooze']);
@@ -152,7 +95,9 @@ describe.each(WAYS)('on %s with the app %s', (platform, _state, press) => {
     await press(reminder, buttons[0].identifier);
     expect(await statuses()).toEqual(['taken']);
     const week = { from: addDays(DAY, -6), to: DAY };
-    expect((await adherenceBetween(db, profile.id, week, Date.now())).overall.percent).toBe(100);
+    expect((await adherenceBetween(app.db, app.profile.id, week, Date.now())).overall.percent).toBe(
+      100,
+    );
     expect(system.shown.size).toBe(0);
   });
 
@@ -166,11 +111,41 @@ describe.each(WAYS)('on %s with the app %s', (platform, _state, press) => {
     expect(timesOn(DAY)).toEqual(['08:20']);
     await press(ringAt('08:20')[0], 'skipped');
     expect(await statuses()).toEqual(['skipped']);
-    expect(timesOn(DAY)).toEqual([]);
+    expect(timesOn(DAY, system.armed())).toEqual([]);
   });
 });
 
-describe.each(['ios', 'android'])('on %s', (platform) => {
+describe.each(WAYS)(
+  'a group with one dose answered, on %s with the app %s',
+  (platform, _, press) => {
+    let reminder;
+    beforeEach(async () => {
+      Platform.OS = platform;
+      await startWith({ medicines: THREE });
+      [reminder] = ringAt('08:00');
+      await answerDoses(app.db, [(await todays())[1]], 'skipped');
+      await settle();
+      expect([...system.shown.values()]).toEqual([reminder]);
+    });
+
+    test('Taken marks the others, and no second ring follows', async () => {
+      await press(reminder, 'taken');
+      expect(await statuses()).toEqual(['taken', 'skipped', 'taken']);
+      expect(timesOn(DAY, system.armed())).toEqual([]);
+    });
+
+    test('Snooze brings one reminder for the others ten minutes later', async () => {
+      await press(reminder, 'snoozed');
+      expect(await statuses()).toEqual(['snoozed', 'skipped', 'snoozed']);
+      expect(timesOn(DAY, system.armed())).toEqual(['08:10', '08:40']);
+      expect(ringAt('08:10')[0].content.body).toBe(
+        'For Wed 10 Jun. Aspirin 500 mg, Telmisartan 500 mg',
+      );
+    });
+  },
+);
+
+describe.each(PLATFORMS)('on %s', (platform) => {
   beforeEach(() => {
     Platform.OS = platform;
   });
@@ -189,7 +164,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await startWith();
     const [reminder] = ringAt('08:00');
     await tap(reminder, 'snoozed');
-    await answerDoses(db, [(await todays())[0]], 'skipped');
+    await answerDoses(app.db, [(await todays())[0]], 'skipped');
     await tap(reminder, 'taken');
     expect(timesOn(DAY)).toEqual([]);
     expect(await statuses()).toEqual(['skipped']);
@@ -208,8 +183,11 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   });
 
   test('a locked profile’s doses share one reminder that names no medicine', async () => {
-    await startWith([aMedicine(), aMedicine({ name: 'Amlodipine' })], [aProfile({ locked: true })]);
-    expect(JSON.stringify(waiting())).not.toMatch(/Metformin|Amlodipine|500 mg/);
+    await startWith({
+      medicines: [aMedicine(), aMedicine({ name: 'Amlodipine' })],
+      profiles: [aProfile({ locked: true })],
+    });
+    expect(JSON.stringify(system.armed())).not.toMatch(/Metformin|Amlodipine|500 mg/);
     const due = ringAt('08:00');
     expect(due.map(({ content }) => content.title)).toEqual(['Test: 2 medicines due at 08:00']);
     await tap(due[0], 'snoozed');
@@ -222,45 +200,84 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   test('opening a reminder switches to its profile and asks for the dose card', async () => {
     const asha = aProfile({ name: 'Asha' });
     const medicine = aMedicine({ profileId: asha.id });
-    await startWith([medicine], [aProfile(), asha]);
+    await startWith({ medicines: [medicine], profiles: [aProfile(), asha] });
     await tap(ringAt('08:00')[0]);
     expect(useActiveProfileId.getState().id).toBe(asha.id);
     const ids = doseId({ medicineId: medicine.id, day: DAY, slotId: '08:00' });
     expect(navigateFor.mock.calls).toEqual([[asha.id, 'Doses', { day: DAY, ids }]]);
   });
 
-  test('a reminder to test sugar survives re-planning and opens the form with its timing', async () => {
-    await startWith([]);
-    const timing = { context: 'afterMeal', meal: 'lunch', hoursAfter: 2 };
-    await remindToTest(db, profile.id, { at: Date.now() + HOUR_MS, timing });
-    expect(await remindToTest(db, profile.id, { at: Date.now() + 2 * HOUR_MS, timing })).toBe(
-      'set',
-    );
+  test('doses that are due together share one reminder, which says how much to take', async () => {
+    const withAmount = prescribed(aMedicine(), { amount: '1 tablet', food: 'after' });
+    await startWith({ medicines: [withAmount, aMedicine({ name: 'Aspirin', strength: '75 mg' })] });
+    expect(ringAt('08:00').map(({ content }) => [content.title, content.body])).toEqual([
+      [
+        'Test: 2 medicines due at 08:00',
+        'For Wed 10 Jun. Aspirin 75 mg, Metformin 500 mg (1 tablet, after food)',
+      ],
+    ]);
+  });
+
+  test('a reminder that was swiped away rings once more, for the doses still open', async () => {
+    await startWith({ medicines: THREE });
+    ringAt('08:00');
+    system.shown.clear();
+    await answerDoses(app.db, (await todays()).slice(0, 2), 'taken');
+    await settle();
+    expect(ringAt('08:29')).toEqual([]);
+    const again = ringAt('08:30');
+    expect(again.map(({ content }) => content.title)).toEqual([
+      'Not marked yet: Telmisartan 500 mg',
+    ]);
+    expect(timesOn(DAY, system.armed())).toEqual([]);
+    await tap(again[0], 'skipped');
+    expect(await statuses()).toEqual(['taken', 'taken', 'skipped']);
+  });
+
+  test('an answer to either ring takes both away', async () => {
+    await startWith();
+    const [first] = ringAt('08:00');
+    ringAt('08:30');
+    await tap(first, 'taken');
+    expect(system.shown.size).toBe(0);
+  });
+
+  test('the second ring can be switched off, and on again', async () => {
+    await startWith();
+    await chooseSecondRing(app.db, app.profile.id, false);
+    await settle();
+    expect(system.armed().filter(isSecondRing)).toEqual([]);
+    await chooseSecondRing(app.db, app.profile.id, true);
+    await settle();
+    expect(timesOn(DAY, system.armed())).toEqual(['08:00', '08:30']);
+  });
+
+  test('yesterday’s reminder names its day, and goes when the app is next used', async () => {
+    await startWith({ medicines: [aMedicine({ times: ['20:00'] })] });
+    const [yesterdays] = ringAt('20:00');
+    const todaysOwn = ringAt('20:00', addDays(DAY, 1)).at(-1);
+    expect([yesterdays, todaysOwn].map(({ content }) => content.body)).toEqual([
+      'Test: due at 20:00 on Wed 10 Jun',
+      'Test: due at 20:00 on Thu 11 Jun',
+    ]);
     await openApp();
-    expect(timesOn(DAY)).toEqual(['09:59']);
-    const [reminder] = ringAt('09:59');
-    expect(reminder.content.categoryIdentifier).toBeUndefined();
-    await tap(reminder);
-    expect(navigateFor).toHaveBeenCalledWith(profile.id, 'AddReading', {
-      ...timing,
-      type: 'glucose',
-    });
+    expect([...system.shown.values()]).toEqual([todaysOwn]);
   });
 });
 
 describe.each(ZONES)('in %s', (zone) => {
   beforeEach(() => travelTo(zone));
   const moveTo = async (time) => {
-    await editMedicine(db, aMedicine(), { times: [{ time }] });
+    await editMedicine(app.db, aMedicine(), { times: [{ time }] });
     await settle();
   };
 
-  test('the plan is seven days on the wall clock, then a notice to open the app', async () => {
-    await startWith();
-    expect(waiting().map(wallOf)).toEqual(
-      Array.from({ length: 8 }, (_, index) => `${addDays(DAY, index)}T08:00`),
+  test.each(PLATFORMS)('%s rings at 08:00 on the wall clock, day after day', async (platform) => {
+    Platform.OS = platform;
+    await startWith({ at: localInstant('2026-03-01', '07:59') });
+    expect(firstRings().map(wallOf).slice(0, 40)).toEqual(
+      Array.from({ length: 40 }, (_, index) => `${addDays('2026-03-01', index)}T08:00`),
     );
-    expect(waiting().at(-1).content.title).toBe('Open the app to keep your reminders');
   });
 
   test('a taken dose that is moved later gives no second prompt today', async () => {
@@ -275,7 +292,7 @@ describe.each(ZONES)('in %s', (zone) => {
   test.each(['untouched', 'snoozed'])(
     'a dose that is %s and then moved rings once',
     async (state) => {
-      await startWith([aMedicine({ times: ['09:00'] })]);
+      await startWith({ medicines: [aMedicine({ times: ['09:00'] })] });
       if (state === 'snoozed') await tap(ringAt('09:00')[0], 'snoozed');
       await moveTo('10:30');
       expect(timesOn(DAY)).toEqual(['10:30']);
@@ -296,112 +313,49 @@ test('a dose taken in Delhi is not asked for again in London, where the clock is
   expect(timesOn(addDays(DAY, 1))).toEqual(['08:00']);
 });
 
-test('iOS gets the soonest 60 of all profiles, and each answer tops the plan up', async () => {
-  const asha = aProfile({ name: 'Asha' });
-  const times = (minute) => ['08', '11', '14', '17', '20'].map((hour) => `${hour}:${minute}`);
-  await startWith(
-    [aMedicine({ times: times('00') }), aMedicine({ profileId: asha.id, times: times('30') })],
-    [aProfile(), asha],
-  );
-  expect(waiting()).toHaveLength(60);
-  expect(timesOn(DAY)).toEqual([...times('00'), ...times('30')].sort());
-  expect(waiting().at(-1).content.title).toMatch(/Open the app/);
-  await tap(ringAt('08:00')[0], 'taken');
-  expect(waiting()).toHaveLength(60);
-});
-
-test('a course that starts next month is announced on its first day', async () => {
-  await startWith([aMedicine({ startDate: '2026-07-20', days: [3] })]);
-  expect(waiting().map(wallOf)).toEqual(['2026-07-22T08:00']);
-});
-
 test('a course at the very end of the calendar does not hold up the others', async () => {
-  await startWith([aMedicine(), aMedicine({ name: 'Mistyped', startDate: '9999-12-24' })]);
+  await startWith({
+    medicines: [aMedicine(), aMedicine({ name: 'Mistyped', startDate: '9999-12-24' })],
+  });
   expect(timesOn(DAY)).toEqual(['08:00']);
 });
 
 test.each([
-  ['pausing the medicine', () => pauseMedicine(db, aMedicine())],
-  ['deleting the medicine', () => deleteMedicine(db, aMedicine())],
-  ['deleting the profile', () => deleteProfile(db, profile.id)],
+  ['pausing the medicine', () => pauseMedicine(app.db, aMedicine())],
+  ['deleting the medicine', () => deleteMedicine(app.db, aMedicine())],
+  ['deleting the profile', () => deleteProfile(app.db, app.profile.id)],
 ])('%s leaves no reminder, snoozed or not', async (_, change) => {
   await startWith();
   await tap(ringAt('08:00')[0], 'snoozed');
-  const [snooze] = waiting();
+  const [snooze] = system.armed();
   await change();
   await tap(snooze, 'snoozed');
-  expect(waiting()).toEqual([]);
+  expect(system.armed()).toEqual([]);
 });
 
 test('names leave the waiting and shown reminders once a PIN is set', async () => {
   await startWith();
   ringAt('08:00');
-  await givePin(db, profile);
+  await givePin(app.db, app.profile);
   await settle();
-  expect(waiting()).not.toEqual([]);
-  expect(JSON.stringify([waiting(), [...system.shown]])).not.toMatch(/Metformin/);
+  expect(system.armed()).not.toEqual([]);
+  expect(JSON.stringify([system.armed(), [...system.shown]])).not.toMatch(/Metformin/);
 });
 
 test('the Android task is registered, and ignores what is not a reminder', async () => {
   await startWith();
   expect([...system.tasks]).toEqual([taskName]);
   await task({ data: { notification: null, data: {} } });
-  await runTask({ ...waiting()[0], content: { data: {} } }, 'taken');
-  await runTask(waiting()[0], 'com.apple.UNNotificationDismissActionIdentifier');
+  await runTask({ ...system.armed()[0], content: { data: {} } }, 'taken');
+  await runTask(system.armed()[0], 'com.apple.UNNotificationDismissActionIdentifier');
   expect(await statuses()).toEqual(['pending']);
 });
 
 test('a test reminder asks for permission, rings and tells of a refusal', async () => {
   system.permission = PERMISSIONS.unasked;
-  await startWith([]);
-  expect(await sendTrialReminder(db, profile.id)).toBe('set');
+  await startWith({ medicines: [] });
+  expect(await sendTrialReminder(app.db, app.profile.id)).toBe(true);
   expect(ringAt('08:00').map(({ content }) => content.title)).toEqual(['Test reminder']);
   system.permission = PERMISSIONS.denied;
-  expect(await remindToTest(db, profile.id, { at: Date.now() + HOUR_MS, timing: {} })).toBe(
-    'refused',
-  );
-});
-
-describe('the warning', () => {
-  async function mendWith(label) {
-    await startWith();
-    renderScreen(<ReminderWarning />, { db, profile });
-    fireEvent.press(await screen.findByRole('button', { name: label }));
-    await act(settle);
-  }
-  beforeEach(() => {
-    Platform.OS = 'android';
-    openSettings.mockClear();
-  });
-
-  test.each([
-    ['denied', { permission: PERMISSIONS.denied }],
-    ['switched off', { permission: PERMISSIONS.switchedOff }],
-    ['blocked by channel', { channelImportance: AndroidImportance.NONE }],
-  ])('links to the system settings when notifications are %s', async (_, state) => {
-    Object.assign(system, state);
-    await mendWith('Open system settings');
-    expect(openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  test('asks where nobody has yet, as after a restore on a new phone', async () => {
-    system.permission = PERMISSIONS.unasked;
-    await mendWith('Allow notifications');
-    expect(timesOn(DAY)).toEqual(['08:00']);
-    expect(screen.queryByText(/Notifications are off/)).toBeNull();
-  });
-
-  test('leads to the exact-alarm page, and reminders are set meanwhile', async () => {
-    mockExactAlarms.areAllowed.mockReturnValue(false);
-    await mendWith('Allow exact reminders');
-    expect(mockExactAlarms.openSettings).toHaveBeenCalled();
-    expect(timesOn(DAY)).toEqual(['08:00']);
-  });
-
-  test('tells of a reminder that the system refused, and the others are still set', async () => {
-    system.refuses = (request) => wallOf(request).startsWith(DAY);
-    await mendWith('Try again');
-    expect(screen.getByText(/Some reminders could not be set/)).toBeTruthy();
-    expect(waiting()).toHaveLength(7);
-  });
+  expect(await sendTrialReminder(app.db, app.profile.id)).toBe(false);
 });

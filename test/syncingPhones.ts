@@ -10,8 +10,8 @@ import { asFreshEdit, revise } from '@/shared/records/parts';
 import { markDeleted, RECORD_KINDS } from '@/shared/records/record';
 
 import { testLogbook } from './database';
-import { withMedicines } from './medicines';
 import { memorySyncClient } from './memorySyncClient';
+import { withPlans } from './routines';
 
 export function newCloud() {
   const cloud = memorySyncClient();
@@ -22,8 +22,13 @@ export function newCloud() {
 export const googleAnswers = (proof) => jest.spyOn(google, 'googleSignIn').mockResolvedValue(proof);
 
 /** A logbook with a token store of its own. Use cases act for the phone that was used last. */
-export async function newPhone({ medicines = [], doseEvents = [], ...contents } = {}) {
-  const also = withMedicines({ medicines, doseEvents });
+export async function newPhone({
+  medicines = [],
+  doseEvents = [],
+  routine = [],
+  ...contents
+} = {}) {
+  const also = withPlans({ medicines, doseEvents, routine });
   const { db, profile, file } = await testLogbook({ ...contents, also });
   const phone = {
     db,

@@ -22,8 +22,8 @@ import { criticalReadings } from '@/features/readings/application/criticalReadin
 import { openNewReading, openStoredReading } from '@/features/readings/application/openForm';
 import { addReading, editReading } from '@/features/readings/application/saveReading';
 import { tagKey, tidyTags } from '@/features/readings/domain/tags';
-import { oneOffReminders } from '@/features/reminders/application/remindToTest';
 import { readResponse } from '@/features/reminders/infrastructure/notificationPayload';
+import { measurementReminders } from '@/features/routine/application/measurementReminders';
 import { shouldOfferTargets } from '@/features/settings/application/targetsOffer';
 import { hasUnsent, nextRequest } from '@/features/sync/application/nextRequest';
 import { signedInAccount } from '@/features/sync/infrastructure/accountState';
@@ -244,14 +244,13 @@ describe('the phone', () => {
   test('still reminds of the sugar test, and opens the same form from it', async () => {
     const scheduled = phone.notifications.find(({ identifier }) => identifier.startsWith('once/'));
     const { subject } = responseTo(scheduled, 'open');
-    expect(Object.values(subject)).toEqual([
-      'sugarTest',
-      asha.id,
-      { context: 'afterMeal', meal: 'dinner', hoursAfter: 2 },
-    ]);
-    expect(await oneOffReminders(db, asha, NOW)).toMatchObject([
-      { at: Date.parse('2026-11-01T21:30:00+01:00'), subject },
-    ]);
+    expect(subject).toMatchObject({
+      profileId: asha.id,
+      form: { type: 'glucose', context: 'afterMeal', meal: 'dinner', hoursAfter: 2 },
+    });
+    expect(await measurementReminders(db, asha, { now: NOW, lastDay: '2026-11-08' })).toMatchObject(
+      [{ id: scheduled.identifier, at: Date.parse('2026-11-01T21:30:00+01:00'), subject }],
+    );
   });
 
   test('knows its meters, and the records that they left waiting', async () => {

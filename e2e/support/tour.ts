@@ -1,6 +1,7 @@
 import { aProfile, aReading, randomReadings } from '@test/logbooks';
-import { aMedicine, counted, prescribed, randomMedicines, withMedicines } from '@test/medicines';
-import { addDays, localDay } from '@/shared/utils/days';
+import { aMedicine, counted, prescribed, randomMedicines } from '@test/medicines';
+import { aRoutineTest, withPlans } from '@test/routines';
+import { addDays, clockOf, localDay, MINUTE_MS, toZonedTime } from '@/shared/utils/days';
 
 import { atRest } from './activity';
 import { chooseCsv } from './files';
@@ -18,6 +19,10 @@ const inhaler = prescribed(aMedicine({ name: 'Salbutamol', strength: '100 mcg' }
   amount: '2 puffs',
 });
 doses.medicines.push(counted(inhaler, 4));
+// Something is due whenever the tour runs, and both of its rings have passed.
+const times = [clockOf(toZonedTime(Date.now() - 35 * MINUTE_MS))];
+doses.medicines.push(...['Aspirin', 'Ramipril'].map((name) => aMedicine({ name, times })));
+const routine = [aRoutineTest({ type: 'weight', times }), aRoutineTest({ context: 'afterMeal' })];
 
 export const FULL_LOGBOOK = {
   profiles: [
@@ -25,7 +30,7 @@ export const FULL_LOGBOOK = {
     aProfile({ name: 'Lakshmi Venkataraghavan', createdAt: '2021-01-01T00:00:00.000Z' }),
   ],
   readings,
-  also: withMedicines(doses),
+  also: withPlans({ ...doses, routine }),
 };
 
 const tap = (name) => (page) => page.getByRole('button', { name }).first().click();
@@ -126,6 +131,18 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
   'extra dose': [`/medicine?id=${medicineId}`, tap('Record an extra dose')],
   doses: [`/doses?day=${localDay()}`],
   'past doses': [`/doses?day=${addDays(localDay(), -1)}&medicineId=${medicineId}`],
+  routine: ['/routine'],
+  'routine test': [`/routine-test?id=${routine[1].id}`],
+  'test again': [
+    '/',
+    async (page) => {
+      await fillReading(page, { numbers: { 'Blood sugar': 62 }, choices: ['Random'] });
+      await tap(/^Remind me/)(page);
+      await page.getByRole('radio', { name: /^After 15/ }).click();
+      await button(page, 'Save').click();
+      await tap(/Test sugar again/)(page);
+    },
+  ],
   reports: ['/reports'],
   export: ['/export'],
   learn: ['/learn'],

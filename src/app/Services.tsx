@@ -8,7 +8,7 @@ import { PinRequestHost } from '@/features/profiles/ui/components/PinRequestHost
 import { keepSubtotals } from '@/features/readings/application/keepSubtotals';
 import { keepPlanning } from '@/features/reminders/application/keepPlanning';
 import { PageReminders } from '@/features/reminders/ui/components/PageReminders';
-import { setChosenTestReminders } from '@/features/reminders/ui/setChosenTestReminders';
+import { announceTimers } from '@/features/routine/ui/announceTimers';
 import { syncAutomatically } from '@/features/sync/application/syncAutomatically';
 import { SYNC_CONFIGURED } from '@/features/sync/infrastructure/settings';
 import type { Db } from '@/shared/db/tables';
@@ -25,7 +25,7 @@ function startServices(db: Db): () => void {
     keepHealingMedicines(db, showFailure),
     keepPlanning(db),
     keepSubtotals(db),
-    setChosenTestReminders(db),
+    announceTimers(db),
     clearLeftovers(db, showFailure),
     SYNC_CONFIGURED ? syncAutomatically(db) : undefined,
     health ? keepHealthLinked(db, health) : undefined,

@@ -5,6 +5,8 @@ import { reminderScheduler } from '@/features/reminders/application/reminderSche
 import type { ReminderResponse, Subject } from '@/features/reminders/domain/reminder';
 import type { Db } from '@/shared/db/tables';
 import { showFailure, showMessage } from '@/shared/ui/snackbar';
+import { weekdayAndDate } from '@/shared/utils/dateWords';
+import { localDay } from '@/shared/utils/days';
 
 import { navigateFor } from './navigateFor';
 
@@ -15,7 +17,7 @@ function open(subject: Subject): void {
   if (subject.kind === 'doses') {
     navigateFor(profileId, 'Doses', { day: subject.day, ids: subject.ids.join(',') });
   } else {
-    navigateFor(profileId, 'AddReading', { ...subject.slot, type: 'glucose' });
+    navigateFor(profileId, 'AddReading', subject.form);
   }
 }
 
@@ -23,7 +25,9 @@ async function respond(db: Db, response: ReminderResponse): Promise<void> {
   const { action, subject } = response;
   if (action === 'open') open(subject);
   const answered = await actOnReminder(db, response);
-  if (action !== 'open' && answered > 0) showMessage(ANSWER_MESSAGES[action]);
+  if (action === 'open' || subject.kind !== 'doses' || answered === 0) return;
+  const itsDay = subject.day === localDay() ? '' : `, for ${weekdayAndDate(subject.day)}`;
+  showMessage(`${ANSWER_MESSAGES[action]}${itsDay}`);
 }
 
 /** Acts on each tap on a reminder. Returns the function that stops. */

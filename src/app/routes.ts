@@ -27,6 +27,8 @@ export const PAGE_PATHS = {
   Medicine: path<{ id: string }>('medicine'),
   /** The dose card; `ids` are dose ids, joined by commas. */
   Doses: path<{ day: Day; ids?: string; medicineId?: string }>('doses'),
+  Routine: path('routine'),
+  RoutineTest: path<{ id?: string } | undefined>('routine-test'),
   Tags: path('tags'),
   Reports: path('reports'),
   Export: path<

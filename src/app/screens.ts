@@ -21,6 +21,8 @@ import {
   EditReadingScreen,
 } from '@/features/readings/ui/screens/ReadingFormScreens';
 import { ReportsScreen } from '@/features/reports/ui/screens/ReportsScreen';
+import { RoutineScreen } from '@/features/routine/ui/screens/RoutineScreen';
+import { RoutineTestScreen } from '@/features/routine/ui/screens/RoutineTestScreen';
 import { DisclaimerScreen } from '@/features/settings/ui/screens/DisclaimerScreen';
 import { SettingsScreen } from '@/features/settings/ui/screens/SettingsScreen';
 import { TargetsScreen } from '@/features/settings/ui/screens/TargetsScreen';
@@ -46,6 +48,8 @@ const SCREENS: { [Name in keyof Routes]: () => ComponentType<Props[Name]> } = {
   MedicineForm: () => MedicineFormScreen,
   Medicine: () => MedicineScreen,
   Doses: () => DosesScreen,
+  Routine: () => RoutineScreen,
+  RoutineTest: () => RoutineTestScreen,
   Tags: () => TagsScreen,
   Reports: () => ReportsScreen,
   Export: () => ExportScreen,

@@ -95,6 +95,18 @@ interface DoseEvents extends RecordColumns {
   notedAt: string | null;
 }
 
+interface RoutineTests extends RecordColumns {
+  profileId: string;
+  type: string;
+  context: string | null;
+  meal: string | null;
+  hoursAfter: number | null;
+  times: Json;
+  days: Json;
+  endDate: string | null;
+  setAt: string;
+}
+
 interface Deletions extends Omit<RecordColumns, 'stamps'> {
   kind: RecordKind;
   profileId: string;
@@ -123,6 +135,7 @@ export interface Tables {
   tagCounts: TagCounts;
   medicines: Medicines;
   doseEvents: DoseEvents;
+  routineTests: RoutineTests;
   deletions: Deletions;
   localState: LocalState;
   backupMarks: BackupMarks;

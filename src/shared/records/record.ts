@@ -2,7 +2,13 @@
 export type Stamp = string;
 
 /** The lists that a backup holds and sync carries, parents first. */
-export const RECORD_KINDS = ['profiles', 'readings', 'medicines', 'doseEvents'] as const;
+export const RECORD_KINDS = [
+  'profiles',
+  'readings',
+  'medicines',
+  'doseEvents',
+  'routineTests',
+] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export interface LiveRecord {

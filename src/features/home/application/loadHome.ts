@@ -1,60 +1,53 @@
 import { backupDueSince } from '@/features/backup/application/backupDue';
-import { loadDoses, type MedicinesAndDoses } from '@/features/medicines/application/loadDoses';
+import { loadDoses } from '@/features/medicines/application/loadDoses';
 import { loadLowSupplies } from '@/features/medicines/application/loadSupplies';
+import { stateOf } from '@/features/medicines/domain/medicine';
 import type { Supply } from '@/features/medicines/domain/supply';
 import type { Profile } from '@/features/profiles/domain/profile';
 import type { KeptDraft } from '@/features/readings/domain/keptDraft';
-import { periodEnding } from '@/features/readings/domain/period';
 import type { LoggedReading } from '@/features/readings/domain/reading';
-import type { Summary } from '@/features/readings/domain/summary';
 import { listNewDrafts } from '@/features/readings/infrastructure/draftStore';
 import { futureReading, latestReadings } from '@/features/readings/infrastructure/readingQueries';
-import { summarise } from '@/features/readings/infrastructure/summaryQueries';
+import { loadMeasurements } from '@/features/routine/application/loadMeasurements';
 import { shouldOfferTargets } from '@/features/settings/application/targetsOffer';
 import { syncNewsFor, type SyncNews } from '@/features/sync/application/notices';
 import type { Db } from '@/shared/db/tables';
 import { addDays, type Day } from '@/shared/utils/days';
 
-interface Hero {
-  reading: LoggedReading;
-  /** The week's readings of the same type and context. */
-  week: Summary;
-}
+import type { Tasks } from '../domain/agenda';
+import { loadTiles, type Tile } from './loadTiles';
 
 export interface HomeContents {
-  /** The latest sugar, or for someone who logs none the latest of the next type that they do log. */
-  hero?: Hero;
+  tiles: Tile[];
   /** The latest reading of each other type. */
   others: LoggedReading[];
   unfinished?: KeptDraft;
   inFuture?: LoggedReading;
-  medicinesAndDoses: MedicinesAndDoses;
+  tasks: Tasks;
+  /** Whether anything of this profile is meant to ring. */
+  hasReminders: boolean;
   lowSupplies: Supply[];
   offersTargets: boolean;
   syncNews: SyncNews | null;
   unbackedSince: Day | null;
 }
 
-async function withWeek(
-  db: Db,
-  profile: Profile,
-  reading: LoggedReading,
-  today: Day,
-): Promise<Hero> {
-  const contexts = reading.type === 'glucose' ? [reading.context ?? 'random'] : [];
-  const filter = { ...periodEnding('week', today), contexts };
-  return { reading, week: await summarise(db, profile, reading.type, filter) };
-}
-
 async function readHome(db: Db, profile: Profile, today: Day): Promise<HomeContents> {
-  const [first, ...others] = await latestReadings(db, profile.id);
+  const latest = await latestReadings(db, profile.id);
+  const tiles = await loadTiles(db, profile, latest, today);
+  // Last night's dose can still be due.
+  const sinceYesterday = { from: addDays(today, -1), to: today };
+  const { medicines, doses } = await loadDoses(db, profile.id, sinceYesterday);
+  const measurements = await loadMeasurements(db, profile.id, Date.now());
   return {
-    hero: first && (await withWeek(db, profile, first, today)),
-    others,
+    tiles,
+    others: latest.filter((reading) => !tiles.some((tile) => tile.reading === reading)),
     unfinished: (await listNewDrafts(db, profile.id))[0],
     inFuture: await futureReading(db, profile.id),
-    // Last night's dose can still be due.
-    medicinesAndDoses: await loadDoses(db, profile.id, { from: addDays(today, -1), to: today }),
+    tasks: { doses, measurements },
+    hasReminders:
+      measurements.length > 0 ||
+      medicines.some((each) => !each.whenNeeded && stateOf(each, today) === 'current'),
     lowSupplies: await loadLowSupplies(db, profile.id, Date.now()),
     offersTargets: await shouldOfferTargets(db, profile),
     syncNews: await syncNewsFor(db, profile),

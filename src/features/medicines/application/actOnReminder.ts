@@ -19,7 +19,7 @@ export async function actOnReminder(
     subject.kind === 'doses' && action !== 'open'
       ? await answerReminder(db, reminderId, subject, action)
       : 0;
-  await reminderScheduler.get().cancel(reminderId);
+  await reminderScheduler.get().dismiss(reminderId);
   await replanReminders(db);
   return answered;
 }

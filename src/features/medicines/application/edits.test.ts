@@ -130,11 +130,12 @@ describe('a new strength or amount', () => {
       { time: '08:00', amount: '14 units' },
     ];
     await person.edit(medicine, { strength: '', food: 'before', times });
-    const reminders = await doseReminders(db, { ...profile, locked: false }, Date.now());
-    const ahead = reminders.filter((reminder) => reminder.at > Date.now());
+    const span = { now: Date.now(), lastDay: addDays(DAY, 7) };
+    const reminders = await doseReminders(db, { ...profile, locked: false }, span);
+    const ahead = reminders.filter(({ purpose, at }) => purpose === 'dose' && at > span.now);
     expect(ahead.slice(0, 2).map(({ body }) => body)).toEqual([
-      'Test: due at 21:00 · 8 units, before food',
-      'Test: due at 08:00 · 14 units, before food',
+      expect.stringMatching(/^Test: due at 21:00 on .* · 8 units, before food$/),
+      expect.stringMatching(/^Test: due at 08:00 on .* · 14 units, before food$/),
     ]);
     const doubled = [...times, { time: '08:00', amount: '2 units' }];
     await expect(person.edit(medicine, { times: doubled })).rejects.toThrow('listed twice');

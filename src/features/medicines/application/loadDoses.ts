@@ -16,7 +16,7 @@ export interface MedicinesAndDoses {
 }
 
 /** The answers on these days, and those near enough to leave one of their doses out. */
-async function loadEvents(
+export async function loadEvents(
   db: Db,
   medicines: readonly Medicine[],
   { from, to }: DayRange,

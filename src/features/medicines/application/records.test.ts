@@ -1,7 +1,7 @@
 import { testLogbook } from '@test/database';
 import { at, clockShows, DAY, day, personUsing } from '@test/medicineDays';
 
-import { localInstant, toZonedTime } from '@/shared/utils/days';
+import { localDay, localInstant, toZonedTime } from '@/shared/utils/days';
 
 import { isEarly, isSnoozing } from '../domain/dose';
 import { currentOf } from '../domain/history';
@@ -90,7 +90,8 @@ test('a medicine taken when needed never rings, is never missed and is outside a
   await recordExtraDose(db, medicine, { takenAt: moment('23:00'), amount: '1 puff' });
   expect(await loadLastTaken(db, medicine)).toBe(moment('10:00', 1));
   expect(await person.dosings(0, 9)).toEqual(['1 puff', '2 puffs']);
-  expect(await doseReminders(db, { ...profile, locked: false }, Date.now())).toEqual([]);
+  const span = { now: Date.now(), lastDay: localDay() };
+  expect(await doseReminders(db, { ...profile, locked: false }, span)).toEqual([]);
   expect(
     await adherenceBetween(db, profile.id, { from: DAY, to: day(9) }, Date.now()),
   ).toMatchObject({

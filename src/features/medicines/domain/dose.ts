@@ -73,8 +73,9 @@ export const isExtra = ({ slotId }: DoseKey): boolean => slotId.startsWith(EXTRA
 export const isSettled = ({ event }: Dose): boolean =>
   event !== undefined && event.status !== 'snoozed';
 
-const isOver = ({ dueAt }: Dose, now: number): boolean =>
-  now >= dueAt + MISSED_AFTER_MINUTES * MINUTE_MS;
+export const missedAt = ({ dueAt }: Dose): number => dueAt + MISSED_AFTER_MINUTES * MINUTE_MS;
+
+const isOver = (dose: Dose, now: number): boolean => now >= missedAt(dose);
 
 export function statusOf(dose: Dose, now: number): DoseStatus {
   if (dose.event && isSettled(dose)) return dose.event.status;

@@ -9,6 +9,7 @@ import {
   toZonedTime,
   type Day,
 } from '@/shared/utils/days';
+import { groupBy } from '@/shared/utils/groupBy';
 
 import { isExtra, willRing, type Dose, type DoseEvent } from './dose';
 import { oncePerHistory, presentSchedule, schedulesOf, type Schedule } from './history';
@@ -108,16 +109,6 @@ function makeRoom(
     .slice(0, Math.max(0, roomOn(timeline, open[0].day) - answeredThatDay));
   // The days of format 1 stay as its rules had them.
   return open.filter((dose) => dose.schedule.change.firstDay || kept.includes(dose));
-}
-
-function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
 }
 
 function dosesOf(stored: Source, events: readonly DoseEvent[], days: readonly Day[]): Dose[] {

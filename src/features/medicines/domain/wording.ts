@@ -47,7 +47,7 @@ export function describeInterval(everyDays: number): string {
   return everyDays === 7 ? 'Every week' : `Every ${everyDays / 7} weeks`;
 }
 
-function describeFrequency({ days, everyDays, whenNeeded }: Frequency): string {
+export function describeFrequency({ days, everyDays, whenNeeded }: Frequency): string {
   if (whenNeeded) return 'When needed';
   if (everyDays) return describeInterval(everyDays);
   if (days.length === EVERY_DAY.length) return 'Every day';

@@ -105,3 +105,9 @@ export function timingFor(
     hoursAfter: context === 'afterMeal' ? hoursAfter : undefined,
   };
 }
+
+/** Whether two timings have one context, and differ in no meal or hour that both name. */
+export function timingsAgree(a: SugarTiming, b: SugarTiming): boolean {
+  const agree = (key: 'meal' | 'hoursAfter'): boolean => !a[key] || !b[key] || a[key] === b[key];
+  return a.context === b.context && agree('meal') && agree('hoursAfter');
+}

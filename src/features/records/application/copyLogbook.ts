@@ -4,6 +4,7 @@ import { historyFields } from '@/features/medicines/domain/history';
 import { MEDICINE_PARTS } from '@/features/medicines/domain/medicineParts';
 import { listMedicines } from '@/features/medicines/infrastructure/medicineTable';
 import { tagSpeller } from '@/features/readings/application/storeReadings';
+import { listRoutine } from '@/features/routine/infrastructure/routineTable';
 import type { Trx } from '@/shared/db/tables';
 import { derivedId } from '@/shared/records/derivedId';
 import { revise } from '@/shared/records/parts';
@@ -62,4 +63,9 @@ export async function copyLogbook(trx: Trx, fromId: string, profileId: string): 
     const moved = { ...event, medicineId: copyId(event.medicineId) };
     return { ...moved, id: doseId(moved) };
   });
+
+  // Two routines would ask for each test twice.
+  if ((await listRoutine(trx, profileId)).length === 0) {
+    await copy('routineTests', (test) => ({ ...test, id: copyId(test.id) }));
+  }
 }

@@ -12,6 +12,8 @@ import { settleLock } from '@/features/profiles/domain/travellingLock';
 import type { Reading } from '@/features/readings/domain/reading';
 import { READING_PARTS } from '@/features/readings/domain/readingParts';
 import { storedReadingSchema } from '@/features/readings/domain/readingSchema';
+import type { RoutineTest } from '@/features/routine/domain/routineTest';
+import { storedRoutineTestSchema } from '@/features/routine/domain/routineTestSchema';
 import { mergeParts, type Parts } from '@/shared/records/parts';
 import { isLive, RECORD_KINDS, type RecordKind, type Stored } from '@/shared/records/record';
 
@@ -30,6 +32,7 @@ export interface LiveOfKind {
   readings: Reading;
   medicines: Medicine;
   doseEvents: DoseEvent;
+  routineTests: RoutineTest;
 }
 
 /** A record or its deletion marker; without a kind, any record. */
@@ -90,6 +93,12 @@ export const STORED_KINDS: { [Kind in RecordKind]: StoredKind<Kind> } = {
     schema: storedDoseEventSchema,
     parents: [PROFILE, { kind: 'medicines', field: 'medicineId' }],
     parts: DOSE_PARTS,
+  },
+  routineTests: {
+    noun: 'Routine test',
+    schema: storedRoutineTestSchema,
+    parents: [PROFILE],
+    parts: {},
   },
 };
 

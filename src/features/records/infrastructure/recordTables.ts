@@ -2,6 +2,7 @@ import { doseEventTable } from '@/features/medicines/infrastructure/doseEventTab
 import { medicineTable } from '@/features/medicines/infrastructure/medicineTable';
 import { profileTable } from '@/features/profiles/infrastructure/profileTable';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
+import { routineTable } from '@/features/routine/infrastructure/routineTable';
 import type { RecordTable } from '@/shared/db/recordTable';
 import type { RecordKind } from '@/shared/records/record';
 
@@ -12,4 +13,5 @@ export const RECORD_TABLES: { [Kind in RecordKind]: RecordTable<LiveOfKind[Kind]
   readings: readingTable,
   medicines: medicineTable,
   doseEvents: doseEventTable,
+  routineTests: routineTable,
 };

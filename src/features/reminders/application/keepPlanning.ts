@@ -6,19 +6,23 @@ import { HOUR_MS } from '@/shared/utils/days';
 import { stopAll } from '@/shared/utils/stopAll';
 
 import { replanReminders } from './replanReminders';
-
-const PLANNED_FROM = ['profiles', 'medicines', 'doseEvents'] as const;
+import { secondRingChosen } from './secondRing';
 
 /** Plans now, and again whenever the plan may be out of date. Returns the function that stops. */
 export function keepPlanning(db: Db): () => void {
   const replan = (): void => void replanReminders(db);
   const stopCommits = committed.listen((kinds) => {
-    if (PLANNED_FROM.some((kind) => kinds.has(kind))) replan();
+    // Every kind of record has a say: a reading can tick off a measurement.
+    if (kinds.size > 0) replan();
   });
   // A page can stay open for longer than the plan lasts.
   const timer = setInterval(replan, HOUR_MS);
   replan();
-  return stopAll(stopCommits, clockChanged.listen(replan), onForeground(replan), () =>
-    clearInterval(timer),
+  return stopAll(
+    stopCommits,
+    secondRingChosen.listen(replan),
+    clockChanged.listen(replan),
+    onForeground(replan),
+    () => clearInterval(timer),
   );
 }

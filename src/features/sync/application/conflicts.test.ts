@@ -1,6 +1,7 @@
 import { setNow } from '@test/clock';
 import { aProfile, aReading, randomReadings } from '@test/logbooks';
 import { aDoseEvent, aMedicine } from '@test/medicines';
+import { aRoutineTest } from '@test/routines';
 import { phonesInStep, syncInTurn } from '@test/syncingPhones';
 
 import { renameTag } from '@/features/tags/application/changeTags';
@@ -36,10 +37,15 @@ function withClockIn2030(work) {
 test('a second phone receives every kind of record, over several pages, and sends none back', async () => {
   const medicine = aMedicine();
   const readings = randomReadings({ count: 1200 });
-  await start({ readings, medicines: [medicine], doseEvents: [aDoseEvent(medicine)] });
+  await start({
+    readings,
+    medicines: [medicine],
+    doseEvents: [aDoseEvent(medicine)],
+    routine: [aRoutineTest()],
+  });
   const contents = await b.contents();
   expect(contents).toEqual(await a.contents());
-  expect(Object.values(contents).map((list) => list.length)).toEqual([1, 1200, 1, 1]);
+  expect(Object.values(contents).map((list) => list.length)).toEqual([1, 1200, 1, 1, 1]);
   expect(cloud.requests.map(({ readings }) => readings.length)).toEqual([0, 1000, 200, 0, 0]);
 });
 

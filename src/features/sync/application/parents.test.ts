@@ -1,6 +1,7 @@
 import { setNow } from '@test/clock';
 import { aProfile, aReading, randomReadings } from '@test/logbooks';
 import { aDoseEvent, aMedicine } from '@test/medicines';
+import { aRoutineTest } from '@test/routines';
 import { newPhone, phonesInStep, syncInTurn } from '@test/syncingPhones';
 
 import { doseReminders } from '@/features/medicines/application/doseReminders';
@@ -16,8 +17,13 @@ jest.mock('expo-secure-store', () => jest.requireActual('@test/stand-ins/expo-se
 
 const [profile, reading, medicine] = [aProfile(), aReading(), aMedicine()];
 const dose = aDoseEvent(medicine, { day: '2026-03-05' });
-const logbook = { readings: [reading], medicines: [medicine], doseEvents: [dose] };
-const NOTHING = { profiles: [], readings: [], medicines: [], doseEvents: [] };
+const logbook = {
+  readings: [reading],
+  medicines: [medicine],
+  doseEvents: [dose],
+  routine: [aRoutineTest()],
+};
+const NOTHING = { profiles: [], readings: [], medicines: [], doseEvents: [], routineTests: [] };
 let cloud, a, b;
 
 beforeEach(
@@ -43,7 +49,7 @@ describe.each([
     let plan = [];
     reminderSources.provide([doseReminders]);
     reminderScheduler.provide({
-      limit: 60,
+      capacity: { slots: 60, days: 7, doseDays: 7 },
       access: async () => 'allowed',
       replanAll: async (wanted) => void (plan = wanted),
     });
@@ -62,7 +68,7 @@ describe.each([
     await a.remove('medicines', medicine);
     await b.put('doseEvents', aDoseEvent(medicine));
     await syncInTurn(...order());
-    await expectBothToHold([1, 1, 0, 0]);
+    await expectBothToHold([1, 1, 0, 0, 1]);
     expect(cloud.held('doseEvents')).toEqual([]);
   });
 
@@ -74,7 +80,7 @@ describe.each([
     later();
     await b.edit(kind, parent, { name: 'Renamed' });
     await syncInTurn(...order());
-    await expectBothToHold([1, 1, 1, 1]);
+    await expectBothToHold([1, 1, 1, 1, 1]);
     expect(await a.find(kind, parent)).toMatchObject({ name: 'Renamed' });
   });
 });
@@ -87,7 +93,7 @@ test('children that stand pages before their parents are not lost', async () => 
   await a.sync();
   b = await newPhone({ profiles: [] });
   await b.signIn();
-  await expectBothToHold([1, 1101, 1, 1]);
+  await expectBothToHold([1, 1101, 1, 1, 1]);
 });
 
 test('children that arrive just after their parent was deleted here are dropped', async () => {
@@ -96,15 +102,15 @@ test('children that arrive just after their parent was deleted here are dropped'
   await b.sync();
   cloud.beforeReply = () => deleteProfile(a.db, profile.id);
   await syncInTurn(a, b);
-  await expectBothToHold([0, 0, 0, 0]);
+  await expectBothToHold([0, 0, 0, 0, 0]);
 });
 
 test('a profile kept with sync off outlives its deletion elsewhere, also once turned on', async () => {
   await chooseProfile(b.db, profile, false);
   await deleteProfile(a.db, profile.id);
   await syncInTurn(a, b);
-  expect(await counts(b)).toEqual([1, 1, 1, 1]);
+  expect(await counts(b)).toEqual([1, 1, 1, 1, 1]);
   await chooseProfile(b.db, profile, true);
   await syncInTurn(b, a);
-  await expectBothToHold([1, 1, 1, 1]);
+  await expectBothToHold([1, 1, 1, 1, 1]);
 });

@@ -2,6 +2,7 @@ import { readBackupText } from '@test/backups';
 import { setNow } from '@test/clock';
 import { aProfile, aReading } from '@test/logbooks';
 import { aDoseEvent, aMedicine } from '@test/medicines';
+import { aRoutineTest } from '@test/routines';
 import { phonesInStep, syncInTurn } from '@test/syncingPhones';
 
 import { prepareRestore, restoreBackup } from '@/features/backup/application/restoreBackup';
@@ -14,7 +15,12 @@ const dose = aDoseEvent(medicine, { day: '2026-03-05' });
 let a, b, backup;
 
 beforeEach(async () => {
-  const logbook = { readings: [reading, other], medicines: [medicine], doseEvents: [dose] };
+  const logbook = {
+    readings: [reading, other],
+    medicines: [medicine],
+    doseEvents: [dose],
+    routine: [aRoutineTest()],
+  };
   [a, b] = (await phonesInStep(logbook)).phones;
   const file = { version: 1, exportedAt: new Date(), ...(await a.contents()) };
   backup = await readBackupText(JSON.stringify(file));
@@ -43,7 +49,7 @@ test.each([
     expect((await b.find(kind, record)).deleted).toBe(true);
     await replace();
     await syncInTurn(a, b);
-    await expectBothToHold([1, 2, 1, 1]);
+    await expectBothToHold([1, 2, 1, 1, 1]);
   },
 );
 
@@ -64,7 +70,7 @@ test.each([true, false])(
     if (sent) await a.sync();
     await replace();
     await syncInTurn(a, b, a);
-    await expectBothToHold([1, 3, 1, 1]);
+    await expectBothToHold([1, 3, 1, 1, 1]);
   },
 );
 
@@ -74,5 +80,5 @@ test('a medicine deleted and restored between syncs gets its newer answers back'
   await a.remove('medicines', medicine);
   await replace();
   await syncInTurn(a, b);
-  await expectBothToHold([1, 2, 1, 2]);
+  await expectBothToHold([1, 2, 1, 2, 1]);
 });

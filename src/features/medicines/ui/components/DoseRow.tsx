@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useAction } from '@/shared/hooks/useAction';
-import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { Badge } from '@/shared/ui/Badge';
 import { InsetRow } from '@/shared/ui/InsetRow';
@@ -11,14 +9,13 @@ import { localDay } from '@/shared/utils/days';
 
 import { doseId, isDue, isSettled, statusOf, type Dose } from '../../domain/dose';
 import { describeDose, describeDoseTime, joinDetails } from '../../domain/wording';
-import { answerWithUndo } from '../answerWithUndo';
 import { describeAnswer, lookOf } from '../statusLooks';
+import { nameMarkTaken, useMarkTaken } from '../useMarkTaken';
 
 /** Opens the dose card. Until the dose is answered, one tap marks it as taken. */
 export function DoseRow({ dose, now }: { dose: Dose; now: number }): ReactElement {
   const navigation = useNavigation();
-  const db = useDb();
-  const take = useAction(() => answerWithUndo(db, [dose], 'taken'));
+  const take = useMarkTaken([dose]);
   const { medicine, day, strength } = dose;
   const { label, icon, tone } = lookOf(dose, now);
   return (
@@ -42,6 +39,7 @@ export function DoseRow({ dose, now }: { dose: Dose; now: number }): ReactElemen
             compact
             look={isDue(dose, now) ? 'main' : 'quiet'}
             label="Mark taken"
+            spokenLabel={nameMarkTaken(dose, now)}
             onPress={take.run}
           />
         )

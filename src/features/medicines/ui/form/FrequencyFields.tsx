@@ -2,15 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useCurrentDay } from '@/shared/hooks/useClock';
-import { Choice, ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
+import { ChoiceGroup, optionsOf } from '@/shared/ui/Choice';
 import { RoundButton } from '@/shared/ui/RoundButton';
 import { FieldError, FieldLabel } from '@/shared/ui/TextField';
 import { ThemedText } from '@/shared/ui/ThemedText';
 
-import { EVERY_DAY, LONGEST_INTERVAL } from '../../domain/medicine';
+import { LONGEST_INTERVAL } from '../../domain/medicine';
 import { chooseHowOften, howOftenOf, type HowOften } from '../../domain/medicineDraft';
-import { dayInSentence, describeInterval, WEEKDAYS } from '../../domain/wording';
+import { dayInSentence, describeInterval } from '../../domain/wording';
 import type { FieldProps } from './fieldProps';
+import { WeekdayChoice } from './WeekdayChoice';
 
 const HOW_OFTEN = optionsOf<HowOften>({
   daily: 'Every day',
@@ -22,26 +23,6 @@ const STEPS = [
   { value: 1, label: 'Days' },
   { value: 7, label: 'Weeks' },
 ];
-
-function Weekdays({ draft: { days }, onChange }: FieldProps): ReactElement {
-  const toggle = (day: number): void =>
-    onChange({ days: EVERY_DAY.filter((each) => days.includes(each) !== (each === day)) });
-  return (
-    <View role="group" aria-label="Days of the week" className="flex-row flex-wrap gap-2">
-      {WEEKDAYS.map(({ day, name, short }) => (
-        <Choice
-          key={day}
-          role="checkbox"
-          label={short}
-          spokenLabel={name}
-          icon={days.includes(day) ? 'check-square' : 'square'}
-          picked={days.includes(day)}
-          onPress={() => toggle(day)}
-        />
-      ))}
-    </View>
-  );
-}
 
 function Interval({ draft: { everyDays = 2, startDate }, onChange }: FieldProps): ReactElement {
   const today = useCurrentDay();
@@ -89,7 +70,9 @@ export function FrequencyFields(props: FieldProps): ReactElement {
         value={howOften}
         onChange={(wanted) => wanted !== howOften && onChange(chooseHowOften(draft, wanted, today))}
       />
-      {howOften === 'weekdays' && <Weekdays {...props} />}
+      {howOften === 'weekdays' && (
+        <WeekdayChoice days={draft.days} onChange={(days) => onChange({ days })} />
+      )}
       {howOften === 'interval' && <Interval {...props} />}
       <FieldError text={faults.days} />
     </View>

@@ -13,9 +13,10 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 import { nameDay } from '@/shared/utils/dateWords';
 import { addDays, localDay, type Day } from '@/shared/utils/days';
 
-import { doseId, doseName } from '../../domain/dose';
+import { doseId, doseName, isSettled } from '../../domain/dose';
 import { DoseCard } from '../components/DoseCard';
 import { ExtraDoseButton } from '../components/ExtraDoseButton';
+import { MarkTakenButton } from '../components/MarkTakenButton';
 import { useDoses } from '../useDoses';
 
 interface StepperProps {
@@ -68,8 +69,10 @@ function Doses({
         {({ doses, medicines: [medicine] }) => {
           const shown = ids ? doses.filter((dose) => ids.includes(doseId(dose))) : doses;
           const text = ids ? 'This dose is no longer in the schedule.' : 'No doses on this day.';
+          const open = ids ? shown.filter((dose) => !isSettled(dose)) : [];
           return (
             <>
+              {open.length > 1 && <MarkTakenButton doses={open} now={now} />}
               {shown.map((dose) => (
                 <DoseCard key={doseName(dose)} dose={dose} now={now} />
               ))}

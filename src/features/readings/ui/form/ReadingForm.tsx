@@ -59,7 +59,7 @@ function Fields({ start, form, leave }: Props): ReactElement {
   const [showsAllFaults, setShowsAllFaults] = useState(false);
   const { label, fields, extras = [] } = KINDS[draft.type];
   const takenAt = timeOf(draft, now);
-  const testAgain = useTestAgain(draft, takenAt, now);
+  const testAgain = useTestAgain(draft, takenAt, now, stored);
 
   function pointOut({ faults, otherFaults }: Omit<CheckedDraft, 'entries'>): void {
     setShowsAllFaults(true);

@@ -2,15 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DateTimeField } from '@/shared/ui/DateTimeField';
-import { Icon } from '@/shared/ui/Icon';
 import { FieldError } from '@/shared/ui/TextField';
-import { ThemedText } from '@/shared/ui/ThemedText';
-import { Touchable } from '@/shared/ui/Touchable';
 import { nameMoment } from '@/shared/utils/dateWords';
 import { clockOf, dayOf, type ZonedTime } from '@/shared/utils/days';
 
 import { latestPossible } from '../../domain/entryChecks';
 import { retime } from '../../domain/retime';
+import { SettingRow } from './SettingRow';
 
 interface Props {
   takenAt: ZonedTime;
@@ -23,7 +21,6 @@ export function WhenField({ takenAt, now, onChange, error }: Props): ReactElemen
   // A reading that is dated in the future was opened to have its date corrected.
   const [open, setOpen] = useState(Date.parse(takenAt) > latestPossible(now));
   const [day, clock] = [dayOf(takenAt), clockOf(takenAt)];
-  const words = nameMoment(takenAt);
   return (
     <View className="gap-1">
       {open ? (
@@ -42,17 +39,7 @@ export function WhenField({ takenAt, now, onChange, error }: Props): ReactElemen
           />
         </View>
       ) : (
-        <Touchable
-          aria-label={`${words}. Change`}
-          onPress={() => setOpen(true)}
-          className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 rounded-card bg-inset px-3"
-        >
-          <Icon name="calendar" colour="link" />
-          <ThemedText className="shrink grow">{words}</ThemedText>
-          <ThemedText size="detail" weight="strong" colour="link">
-            Change
-          </ThemedText>
-        </Touchable>
+        <SettingRow icon="calendar" words={nameMoment(takenAt)} onPress={() => setOpen(true)} />
       )}
       <FieldError text={error} />
     </View>

@@ -19,6 +19,15 @@ const BACKUP_MARKS = [
     from localState where key = 'lastBackup/' || profileId`,
 ];
 
+const ROUTINE = [
+  `create table routineTests (id text not null unique, updatedAt text not null, stamps text,
+    unsent integer not null default 1,
+    profileId text not null references profiles (id) on delete cascade,
+    type text not null, context text, meal text, hoursAfter integer,
+    times text not null, days text not null, endDate text, setAt text not null) strict`,
+  `create index routineTestsByProfile on routineTests (profileId)`,
+];
+
 export const version2: Migration = {
   statements: [
     ...['profiles', 'readings', 'medicines', 'doseEvents'].map(
@@ -32,6 +41,7 @@ export const version2: Migration = {
     `alter table readings drop column tagsUpdatedAt`,
     `delete from localState where key like 'lastTypeUsed/%'`,
     ...BACKUP_MARKS,
+    ...ROUTINE,
     `alter table medicines rename column schedules to history`,
     ...['takenAt', 'dosingId', 'amount', 'note', 'notedAt'].map(
       (column) => `alter table doseEvents add column ${column} text`,

@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { requestAccessById } from '@/features/profiles/application/access';
 import { useDb } from '@/shared/hooks/useDb';
@@ -13,20 +14,12 @@ import type { DoseAction, Reminder, ReminderResponse } from '../../domain/remind
 import { pageResponse, pageScheduler, useRinging } from '../../infrastructure/pageScheduler';
 import { DoseButtons } from './DoseButtons';
 
-const DOUBLE_TAP_MS = 600;
-
-interface CardProps {
-  reminder: Reminder;
-  onTap: () => void;
-}
-
-function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardProps): ReactElement {
+function ReminderCard({ id, title, body, subject }: Reminder): ReactElement {
   const db = useDb();
   const respond = (action: ReminderResponse['action']): void =>
     pageResponse.emit({ reminderId: id, subject, action });
   // The card shows over any profile, so a housemate can reach its buttons.
   const answer = (profileId: string, action: DoseAction): void => {
-    onTap();
     requestAccessById(db, profileId).then((granted) => granted && respond(action), showFailure);
   };
   return (
@@ -38,10 +31,7 @@ function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardPro
       <View className="flex-row items-start">
         <Touchable
           aria-label={`Open: ${title}. ${body}`}
-          onPress={() => {
-            onTap();
-            respond('open');
-          }}
+          onPress={() => respond('open')}
           className="min-h-12 flex-1 flex-row flex-wrap items-center gap-x-3"
         >
           <IconTile name="bell" />
@@ -56,10 +46,7 @@ function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardPro
           on="card"
           icon="x"
           label="Close reminder"
-          onPress={() => {
-            onTap();
-            return pageScheduler.cancel(id);
-          }}
+          onPress={() => pageScheduler.dismiss(id)}
         />
       </View>
       {subject.kind === 'doses' && (
@@ -72,18 +59,16 @@ function ReminderCard({ reminder: { id, title, body, subject }, onTap }: CardPro
 /** Stands in for the phone's notifications in a browser, above the screen and covering none of it. */
 export function PageReminders(): ReactElement | null {
   const { ringing } = useRinging();
-  // The next card slides under the finger, so a double tap would answer another medicine.
-  const [settling, setSettling] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [settling, ringing]);
+  const { top, left, right } = useSafeAreaInsets();
   if (ringing.length === 0) return null;
   return (
-    <ScrollView className="max-h-[45%] shrink-0 grow-0 bg-page">
-      <View className={`gap-2 p-3 ${settling ? 'pointer-events-none' : ''}`}>
+    <ScrollView
+      className="max-h-[45%] shrink-0 grow-0 bg-page"
+      style={{ marginTop: top, marginLeft: left, marginRight: right }}
+    >
+      <View className="gap-2 p-3">
         {ringing.map((reminder) => (
-          <ReminderCard key={reminder.id} reminder={reminder} onTap={() => setSettling(true)} />
+          <ReminderCard key={reminder.id} {...reminder} />
         ))}
       </View>
     </ScrollView>

@@ -1,35 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
+import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDb } from '@/shared/hooks/useDb';
 import { ActionButton } from '@/shared/ui/ActionButton';
+import { LinkRow, ToggleRow } from '@/shared/ui/InsetRow';
 import { Problem } from '@/shared/ui/Notice';
 import { Panel } from '@/shared/ui/Panel';
-import { showMessage } from '@/shared/ui/snackbar';
-import { ThemedText } from '@/shared/ui/ThemedText';
+import { showFailure, showMessage } from '@/shared/ui/snackbar';
 
-import { reminderScheduler } from '../../application/reminderScheduler';
-import { sendTrialReminder, TRIAL_SECONDS } from '../../application/remindToTest';
+import {
+  chooseSecondRing,
+  SECOND_RING_MINUTES,
+  wantsSecondRing,
+} from '../../application/secondRing';
+import { sendTrialReminder, TRIAL_SECONDS } from '../../application/trialReminder';
+import { ReminderLimits } from './ReminderLimits';
 
-const OUTCOMES = {
-  set: `A test reminder will arrive in ${TRIAL_SECONDS} seconds.`,
-  refused: 'Notifications are off. Turn them on in the system settings.',
-};
+function SecondRingSwitch(): ReactElement {
+  const db = useDb();
+  const { id } = useOpenProfile();
+  const { data: on } = useProfileQuery(['secondRing'], (from) => wantsSecondRing(from, id));
+  return (
+    <ToggleRow
+      title="Ring a second time"
+      subtitle={`After ${SECOND_RING_MINUTES} minutes, if a medicine is not marked yet`}
+      on={on ?? true}
+      disabled={on === undefined}
+      onChange={(wanted) => chooseSecondRing(db, id, wanted).catch(showFailure)}
+    />
+  );
+}
 
 export function ReminderPanel(): ReactElement {
+  const { navigate } = useNavigation();
   const db = useDb();
   const profile = useOpenProfile();
   const trial = useAction(async () =>
-    showMessage(OUTCOMES[await sendTrialReminder(db, profile.id)]),
+    showMessage(
+      (await sendTrialReminder(db, profile.id))
+        ? `A test reminder will arrive in ${TRIAL_SECONDS} seconds.`
+        : 'Notifications are off. Turn them on in the system settings.',
+    ),
   );
   return (
     <Panel title="Reminders">
-      <ThemedText size="detail" colour="soft">
-        {reminderScheduler.get().needsOpenPage
-          ? 'In a browser, reminders appear only while this page is open.'
-          : 'Reminders are set up to a week ahead, each time you answer one or open the app. Open it after you change time zone.'}
-      </ThemedText>
+      <SecondRingSwitch />
+      <LinkRow
+        title="Testing routine"
+        subtitle="Reminders for sugar, pressure and weight"
+        onPress={() => navigate('Routine')}
+      />
+      <ReminderLimits />
       <ActionButton
         compact
         look="quiet"

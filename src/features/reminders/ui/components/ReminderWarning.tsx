@@ -29,7 +29,7 @@ export function ReminderWarning(): ReactElement | null {
   );
   const warning = problem
     ? { text: `Some reminders could not be set. ${problem}`, remedy: 'Try again' }
-    : access !== 'allowed' && WARNINGS[access];
+    : access !== 'allowed' && access !== 'silent' && WARNINGS[access];
   if (!warning) return null;
   return (
     <Notice tone="orange" icon="bell-off" text={warning.text}>

@@ -22,6 +22,12 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigate('Targets')}
         />
         <LinkRow
+          icon="bell"
+          title="Testing routine"
+          subtitle="Reminders for sugar, pressure and weight"
+          onPress={() => navigate('Routine')}
+        />
+        <LinkRow
           icon="tag"
           title="Tags"
           subtitle="Rename, merge and compare"
