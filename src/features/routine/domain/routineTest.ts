@@ -14,8 +14,6 @@ import {
 export const TESTED_TYPES = ['glucose', 'bp', 'weight'] as const;
 export type TestedType = (typeof TESTED_TYPES)[number];
 
-export const MOST_TIMES = 12;
-
 /** What is measured. Only sugar has a timing. */
 export interface Tested extends SugarTiming {
   type: TestedType;

@@ -13,7 +13,9 @@ import {
   zonedTimeSchema,
 } from '@/shared/records/schemas';
 
-import { MOST_TIMES, TESTED_TYPES, type RoutineTest } from './routineTest';
+import { TESTED_TYPES, type RoutineTest } from './routineTest';
+
+const MOST_TIMES = 48;
 
 const setOf = <Item>(item: z.ZodType<Item>, most: number): z.ZodType<Item[]> =>
   listSchema(item, most).transform((list) => [...new Set(list)].sort());

@@ -12,6 +12,7 @@ import type { Measurement } from '@/features/routine/domain/measurement';
 import { nameMeasurement } from '@/features/routine/domain/wording';
 import { Icon } from '@/shared/ui/Icon';
 import { Problem } from '@/shared/ui/Notice';
+import { useTextScale } from '@/shared/ui/theme/useTextScale';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { TapArea, Touchable } from '@/shared/ui/Touchable';
 import { nameTimeFrom } from '@/shared/utils/dateWords';
@@ -20,11 +21,14 @@ import { stateOfMeasurement } from '../../domain/agenda';
 import { StateMark } from './StateMark';
 
 const MARK_BOX = 'h-12 w-12 items-center justify-center';
+// Larger than this, the arrow would break a medicine's name in two.
+const LARGEST_TEXT_WITH_ARROW = 1.5;
 
 function Words({ title, detail }: { title: string; detail?: string }): ReactElement {
+  const hasRoom = useTextScale() <= LARGEST_TEXT_WITH_ARROW;
   return (
     <>
-      <View className="flex-1">
+      <View className="flex-1 py-0.5">
         <ThemedText>{title}</ThemedText>
         {detail ? (
           <ThemedText size="detail" colour="soft">
@@ -32,7 +36,7 @@ function Words({ title, detail }: { title: string; detail?: string }): ReactElem
           </ThemedText>
         ) : null}
       </View>
-      <Icon name="chevron-right" />
+      {hasRoom && <Icon name="chevron-right" />}
     </>
   );
 }

@@ -1,25 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { suggestTime } from '@/features/medicines/domain/medicineDraft';
+import { TimeRows } from '@/features/medicines/ui/form/TimeRows';
 import { WeekdayChoice } from '@/features/medicines/ui/form/WeekdayChoice';
 import { KINDS } from '@/features/readings/domain/kinds';
 import { CONTEXTS, MEALS, timingFor } from '@/features/readings/domain/reading';
 import { useCurrentDay } from '@/shared/hooks/useClock';
-import { Choice, ChoiceGroup, optionsOf, type Option } from '@/shared/ui/Choice';
+import { ChoiceGroup, optionsOf, type Option } from '@/shared/ui/Choice';
 import { DateTimeField } from '@/shared/ui/DateTimeField';
 import { ToggleRow } from '@/shared/ui/InsetRow';
-import { RoundButton } from '@/shared/ui/RoundButton';
 import { FieldError, FieldLabel } from '@/shared/ui/TextField';
 import { addDays } from '@/shared/utils/days';
 
-import {
-  MOST_TIMES,
-  TESTED_TYPES,
-  type faultsOf,
-  type Tested,
-  type TestPlan,
-} from '../../domain/routineTest';
+import { TESTED_TYPES, type faultsOf, type Tested, type TestPlan } from '../../domain/routineTest';
 
 interface Props {
   plan: TestPlan;
@@ -87,55 +80,18 @@ export function TestedFields({
   );
 }
 
-function Times({ plan: { times }, onChange }: Props): ReactElement {
-  const several = times.length > 1;
-  const another = (): string => suggestTime(times.map((time) => ({ time })));
-  return (
-    <View className="gap-2">
-      {times.map((time, row) => (
-        <View key={row} className="flex-row items-end gap-x-2">
-          <DateTimeField
-            label={several ? `Time ${row + 1}` : 'Time'}
-            mode="time"
-            value={time}
-            onChange={(picked) =>
-              onChange({ times: times.map((each, index) => (index === row ? picked : each)) })
-            }
-          />
-          {several && (
-            <RoundButton
-              on="card"
-              icon="x"
-              label={`Remove time ${row + 1}`}
-              onPress={() => onChange({ times: times.filter((_, index) => index !== row) })}
-            />
-          )}
-        </View>
-      ))}
-      {times.length < MOST_TIMES && (
-        <View className="flex-row">
-          <Choice
-            role="button"
-            icon="plus"
-            label="Add a time"
-            picked={false}
-            onPress={() => onChange({ times: [...times, another()] })}
-          />
-        </View>
-      )}
-    </View>
-  );
-}
-
 export function WhenFields({
+  plan,
   faults,
-  ...props
+  onChange,
 }: Props & { faults: ReturnType<typeof faultsOf> }): ReactElement {
-  const { plan, onChange } = props;
   const today = useCurrentDay();
   return (
     <>
-      <Times {...props} />
+      <TimeRows
+        times={plan.times.map((time) => ({ time }))}
+        onChange={(rows) => onChange({ times: rows.map(({ time }) => time) })}
+      />
       <View className="gap-2">
         <FieldLabel text="Days" />
         <WeekdayChoice days={plan.days} onChange={(days) => onChange({ days })} />
