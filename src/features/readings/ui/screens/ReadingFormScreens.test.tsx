@@ -1,70 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import { setNow } from '@test/clock';
 import { testLogbook } from '@test/database';
 import { aProfile, aReading, daysAgo } from '@test/logbooks';
-import { renderScreen } from '@test/renderScreen';
+import {
+  box,
+  currentRequest,
+  drawn,
+  find,
+  isSaving,
+  lit,
+  nameOf,
+  open,
+  press,
+  rest,
+  startApp,
+  type,
+  until,
+  words,
+} from '@test/readingForm';
 import { storedReadings } from '@test/storedReadings';
 import { nameMoment } from '@/shared/utils/dateWords';
 
 import { CONTEXTS } from '../../domain/reading';
 import { listNewDrafts } from '../../infrastructure/draftStore';
-import { AddReadingScreen } from './ReadingFormScreens';
-
-const Stack = createNativeStackNavigator();
-let navigation;
-
-function Home() {
-  // eslint-disable-next-line react-hooks/globals -- the test opens the form as a reminder would
-  navigation = useNavigation();
-  return null;
-}
-const Add = ({ route }) => <AddReadingScreen {...route.params} />;
-
-function startApp(logbook) {
-  renderScreen(
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Home" component={Home} />
-      <Stack.Screen name="AddReading" component={Add} />
-    </Stack.Navigator>,
-    logbook,
-  );
-}
-
-// Read from the tree as it is drawn, which is much quicker than the library's queries.
-const flatten = (node) =>
-  typeof node === 'string' ? [] : [node, ...(node.children ?? []).flatMap(flatten)];
-const drawn = () => [screen.toJSON() ?? []].flat().flatMap(flatten);
-const nameOf = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
-const find = (name) => drawn().find((node) => nameOf(node) === name);
-const box = (name) => drawn().find((node) => node.type === 'TextInput' && nameOf(node) === name);
-const lit = (role) =>
-  drawn()
-    .filter(({ props }) => props.role === role && props.accessibilityState?.checked)
-    .map(nameOf);
-const wordsIn = (node) =>
-  typeof node === 'string' ? node : (node.children ?? []).map(wordsIn).join('');
-const words = () => [screen.toJSON() ?? []].flat().map(wordsIn).join(' ');
-
-const rest = () => act(() => new Promise((resolve) => setTimeout(resolve, 5)));
-const until = (condition) =>
-  waitFor(() => expect(condition()).toBeTruthy(), { timeout: 30_000, interval: 5 });
-const isSaving = () => find('Save')?.props.accessibilityState.busy;
-
-async function press(name) {
-  const [control] = screen.queryAllByLabelText(name).filter(({ type }) => type !== 'TextInput');
-  if (control) await act(async () => void fireEvent.press(control));
-}
-const type = (name, text) => act(async () => box(name)?.props.onChangeText(text));
-
-async function open(request?) {
-  await act(async () => navigation.navigate('AddReading', request));
-  await until(() => find('Save'));
-  await rest();
-}
 
 const BOXES = {
   mgdl: 'Blood sugar',
@@ -231,7 +191,7 @@ function person(logbook) {
       const resumes = (await drafts()).some(
         (kept) => kept.request.type === request.type && kept.request.context === request.context,
       );
-      const wasOpen = navigation.getState().routes.at(-1).params === request;
+      const wasOpen = currentRequest() === request;
       await open(request);
       if (resumes || wasOpen) return;
       expect(onScreen()).toEqual({ readings: [], note: '' });
