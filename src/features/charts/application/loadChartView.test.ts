@@ -123,7 +123,7 @@ describe('sugar', () => {
 
   test('of a sensor is ranges, beside finger-sticks that stay dots', async () => {
     const sensor = sensorReadings({ days: 7, lastDay: TODAY });
-    const { chart, behind } = await viewOf([
+    const { chart, behind, findings } = await viewOf([
       ...sensor,
       sugar(90, 'fasting'),
       sugar(99, 'fasting', {}, '06T07:00'),
@@ -143,6 +143,17 @@ describe('sugar', () => {
       value: expect.closeTo(own.reduce((sum, mgdl) => sum + mgdl) / 288),
     });
     expect((await behind(lane, lane.points[1])).map(({ values }) => values.mgdl)).toEqual(own);
+
+    const noonToTwo = sensor
+      .filter(({ takenAt }) => /T1[23]/.test(takenAt))
+      .map(({ values }) => values.mgdl);
+    const {
+      axis,
+      lanes: [byTime],
+    } = findings.sugar.timeOfDay.chart;
+    expect(describePoint(byTime, axis, byTime.points[6])).toBe(
+      `12:00 to 14:00: 168 readings from ${Math.min(...noonToTwo)} mg/dL to ${Math.max(...noonToTwo)} mg/dL, average ${Math.round(noonToTwo.reduce((sum, mgdl) => sum + mgdl) / 168)} mg/dL`,
+    );
   });
 
   test.each([

@@ -6,7 +6,7 @@ export interface DayPart {
   average: number;
 }
 
-/** Gathers hourly totals into the quarters of the day that have a number. */
+/** Gathers the totals of a few hours each into the quarters of the day that have a number. */
 export function dayParts(
   hours: readonly { minute: number | null; measured: number; sum: number }[],
 ): DayPart[] {

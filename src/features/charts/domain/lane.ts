@@ -11,7 +11,7 @@ export interface TimeAxis {
   /** Unset, all days are laid over the same 24 hours. */
   firstDay?: Day;
   span: number;
-  /** The hour, day or weeks by which readings are averaged. */
+  /** The hours, day or weeks by which readings are averaged. */
   stretch: number;
 }
 

@@ -70,7 +70,10 @@ function stretchAt(axis: TimeAxis, { minute }: Point) {
   const { firstDay, stretch } = axis;
   return {
     days: firstDay ? { from: dayAt(firstDay, start), to: dayAt(firstDay, end - 1) } : undefined,
-    hour: stretch < DAY_MINUTES ? start / 60 : undefined,
+    hours:
+      stretch < DAY_MINUTES
+        ? Array.from({ length: stretch / 60 }, (_, index) => start / 60 + index)
+        : undefined,
   };
 }
 
@@ -81,13 +84,13 @@ export function selectPoint(
   point: Point,
 ): Selection | undefined {
   if (!selection) return undefined;
-  const { days, hour } = stretchAt(axis, point);
+  const { days, hours } = stretchAt(axis, point);
   const { rowKey } = point;
   return {
     filter: { ...selection.filter, ...days },
     only: {
       ...selection.only,
-      ...(hour !== undefined && { hour: [hour] }),
+      ...(hours && { hour: hours }),
       ...(rowKey !== undefined && { rowKey: [rowKey] }),
     },
   };
@@ -104,10 +107,10 @@ export function describePoint(lane: Lane, axis: TimeAxis, point: Point): string 
       : shown;
     return `${when}: ${value === undefined ? offScale?.join() : inWords(lane, value)}`;
   }
-  const { days, hour } = stretchAt(axis, point);
+  const { days, hours } = stretchAt(axis, point);
   const when =
-    hour !== undefined || !days
-      ? `${nameHour(hour ?? 0)} to ${nameHour((hour ?? 0) + 1)}`
+    hours || !days
+      ? `${nameHour(hours?.[0] ?? 0)} to ${nameHour((hours?.at(-1) ?? 0) + 1)}`
       : days.from === days.to
         ? weekdayAndDate(days.to)
         : nameDayRange(days.from, days.to);

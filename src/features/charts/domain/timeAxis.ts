@@ -17,7 +17,7 @@ const WEEK = 7 * DAY_MINUTES;
 // A quarter of a year is still drawn day by day.
 const MOST_STRETCHES = 92;
 
-export const TIME_OF_DAY_AXIS: TimeAxis = { span: DAY_MINUTES, stretch: HOUR };
+export const TIME_OF_DAY_AXIS: TimeAxis = { span: DAY_MINUTES, stretch: 2 * HOUR };
 
 export function periodAxis(range: DayRange): TimeAxis {
   const span = daysIn(range) * DAY_MINUTES;
@@ -57,7 +57,8 @@ export const noonOf = (firstDay: Day, day: Day): number =>
 /** "hour", "day", "week" or "3 weeks", as in "the average of each…". */
 export function nameStretch({ stretch }: TimeAxis): string {
   if (stretch > WEEK) return `${stretch / WEEK} weeks`;
-  return stretch === WEEK ? 'week' : stretch === HOUR ? 'hour' : 'day';
+  if (stretch < DAY_MINUTES) return stretch > HOUR ? `${stretch / HOUR} hours` : 'hour';
+  return stretch === WEEK ? 'week' : 'day';
 }
 
 interface Tick {

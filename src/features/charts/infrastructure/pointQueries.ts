@@ -11,7 +11,6 @@ import type {
 import type { Owner } from '@/features/readings/infrastructure/filterSql';
 import { standingSql } from '@/features/readings/infrastructure/rulesSql';
 import {
-  daySpans,
   MINUTE_OF_DAY,
   numberSql,
   readingsWithin,
@@ -69,14 +68,14 @@ const dayStartSql = ({ firstDay }: TimeAxis): RawBuilder<number> =>
 /** In time order. */
 export async function readStretches(db: Db, owner: Owner, source: Source): Promise<Stretch[]> {
   const { type, filter, axis, of, lane = ONE_LANE } = source;
-  const hourly = axis.stretch < DAY_MINUTES;
-  const start = sql`(${dayStartSql(axis)}${sql.raw(hourly ? ' + hour * 60' : '')})`;
+  const hours = axis.stretch < DAY_MINUTES ? axis.stretch / 60 : undefined;
+  const start = sql`(${dayStartSql(axis)}${sql.raw(hours ? ' + hour * 60' : '')})`;
   const query = sql<Stretch>`
     select ${lane} as lane, (${sql.lit(axis.span - 1)} - ${start}) / ${sql.lit(axis.stretch)} as "index",
       ${totalsSql(['count', 'measured', 'sum', 'lowest', 'highest'])},
       total(${dayStartSql(axis)} * measured + minutes) / sum(measured) as minute,
       max(offScale is 'HI') as HI, max(offScale is 'LO') as LO
-    from ${subtotalsSql(db, owner, type, filter, { hourly, of })}
+    from ${subtotalsSql(db, owner, type, filter, { hours, of })}
     where measured or offScale is not null group by 2, 1 order by 2 desc`;
   return (await query.execute(db)).rows;
 }
@@ -91,7 +90,7 @@ export async function readDots(
   if (lanes.length === 0) return [];
   const { type, filter, axis, of, lane = ONE_LANE } = source;
   const wanted = sql`${lane} in ${listOf(lanes)}`;
-  const spans = daySpans(subtotalsSql(db, owner, type, filter), wanted);
+  const spans = sql`select day, firstInstant, lastInstant from ${subtotalsSql(db, owner, type, filter)} where ${wanted}`;
   const amount = numberSql(type, of);
   const { rows } = await sql<{ dots: string }>`
     select json_group_array(json_array(

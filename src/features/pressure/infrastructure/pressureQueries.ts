@@ -43,7 +43,7 @@ export async function summarisePressure(
   filter: ReadingFilter,
 ): Promise<Breakdown> {
   const { overall, groups } = await summariseBy(db, owner, 'bp', filter, timeOfDaySql(sql`hour`), {
-    hourly: true,
+    hours: 1,
   });
   const pulse = numberSql('bp', 'pulse');
   const { rows } = await sql<Further>`

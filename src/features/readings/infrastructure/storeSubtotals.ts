@@ -13,6 +13,7 @@ import {
   CROWDED,
   rulesFingerprint,
   selectList,
+  STORED_HOURS,
   subtotalColumns,
   TOTALS,
   totalsSql,
@@ -32,20 +33,20 @@ async function storeDays(trx: Trx, owner: Owner, type: ReadingType, days: Day[])
 
   const columns = subtotalColumns(owner, type, { judged: true });
   const totals = Object.keys(TOTALS) as (keyof typeof TOTALS)[];
-  const keys = sql.raw(
-    Object.keys(columns)
-      .filter((name) => name !== 'hour' && !(name in TOTALS))
-      .join(),
-  );
+  const timing = sql`day, context, meal, hoursAfter, offScale`;
+  const judgement = sql`category, standing, danger`;
   await sql`
-    with hours as (
-      select hour, ${keys}, ${totalsSql(totals)}
+    with finest as (
+      select hour - hour % ${sql.lit(STORED_HOURS)} as part, ${timing}, ${judgement}, ${totalsSql(totals)}
       from (select ${selectList(columns)} from readings indexed by readingsByType where ${theseDays})
-      group by hour, ${keys})
-    insert into daySubtotals (profileId, type, hour, ${keys}, ${sql.raw(totals.join())})
+      group by part, ${timing}, ${judgement})
+    insert into daySubtotals (profileId, type, hour, ${timing}, ${judgement}, ${sql.raw(totals.join())})
     select ${owner.id}, ${type}, * from (
-      select null, ${keys}, ${totalsSql(totals)} from hours group by ${keys}
-      union all select * from hours)`.execute(trx);
+      select null, ${timing}, ${judgement}, ${totalsSql(totals)} from finest group by ${timing}, ${judgement}
+      union all
+      select part, ${timing}, null, null, null, ${totalsSql(totals)} from finest group by ${timing}, part)`.execute(
+    trx,
+  );
 }
 
 /** Brings the subtotals of crowded days up to date. Figures are right without it, only slower. */

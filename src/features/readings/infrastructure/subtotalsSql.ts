@@ -21,6 +21,9 @@ type Sql = RawBuilder<unknown>;
 /** A day with more readings of one type than this is crowded. The index `crowdedDays` repeats it. */
 export const CROWDED = 48;
 
+/** A crowded day is stored twice: whole with its categories, and in parts of this many hours without. */
+export const STORED_HOURS = 2;
+
 export const HOUR = sql<number>`cast(substr(readings.takenAt, 12, 2) as integer)`;
 export const MINUTE_OF_DAY = sql<number>`(${HOUR} * 60 + substr(readings.takenAt, 15, 2))`;
 
@@ -63,8 +66,8 @@ export const totalsSql = (names: readonly Total[]): Sql =>
   sql.raw(names.map((name) => `${TOTALS[name]}(${name}) as ${name}`).join());
 
 interface Wanted {
-  /** Gives every row its `hour`. */
-  hourly?: boolean;
+  /** The most hours that a row may span, from its `hour`. Unset, it may span its day. */
+  hours?: number;
   /** Adds `category`, `standing` and `danger`, which make the query much longer. */
   judged?: boolean;
   /** Adds up this number alone, in place of the main one and its pair. */
@@ -121,7 +124,9 @@ export function subtotalsSql(
 ): Sql {
   const columns = subtotalColumns(owner, type, wanted);
   const { types: _, contexts, from, to, ...finer } = filter;
-  if (wanted.of || Object.values(finer).some((part) => part !== undefined)) {
+  const { hours, judged, of } = wanted;
+  const isStored = !of && (hours === undefined || (hours === STORED_HOURS && !judged));
+  if (!isStored || Object.values(finer).some((part) => part !== undefined)) {
     const matching = matchingReadings(db, owner, { ...filter, types: [type] });
     return sql`(select ${selectList(columns)} from ${matching.selectAll()} as readings)`;
   }
@@ -135,7 +140,7 @@ export function subtotalsSql(
   const stored = Object.keys(columns).map((name) => `readings.${name} as ${name}`);
   return sql`(
     select ${sql.raw(stored.join())} from readingDays as days cross join daySubtotals as readings
-    where ${matches} and days.rules = ${rules} and hour ${sql.raw(wanted.hourly ? '>= 0' : 'is null')}
+    where ${matches} and days.rules = ${rules} and hour ${sql.raw(hours ? '>= 0' : 'is null')}
     union all
     select ${selectList(columns)} from readingDays as days cross join readings indexed by readingsByType
     where ${matches} and days.rules is not ${rules})`;
@@ -143,8 +148,7 @@ export function subtotalsSql(
 
 /**
  * The matching readings in the hours that some subtotals span. It finds a few readings among a
- * sensor's without reading the rest. `spans` has `day`, `firstInstant` and `lastInstant`, and its
- * rows must not overlap.
+ * sensor's without reading the rest. `spans` has `day`, `firstInstant` and `lastInstant`.
  */
 export function readingsWithin(
   owner: Owner,
@@ -153,10 +157,10 @@ export function readingsWithin(
   spans: Sql,
   also: Sql = sql`true`,
 ): Sql {
-  return sql`(
-    select readings.* from (${spans}) as spans cross join readings indexed by readingsByType
+  return sql`(select * from readings where rowKey in (
+    select rowKey from (${spans}) as spans cross join readings indexed by readingsByType
     where ${filterSql(owner, { ...filter, types: [type], from: undefined, to: undefined })}
-      and readings.day = spans.day and instant between firstInstant and lastInstant and ${also})`;
+      and readings.day = spans.day and instant between firstInstant and lastInstant and ${also}))`;
 }
 
 /** For `readingsWithin`: on each day, the span of the subtotals that meet a condition. */

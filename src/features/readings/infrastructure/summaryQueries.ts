@@ -21,12 +21,12 @@ export async function summariseBy<Group>(
   type: ReadingType,
   filter: ReadingFilter,
   group: RawBuilder<Group>,
-  { hourly }: { hourly?: boolean } = {},
+  { hours }: { hours?: number } = {},
 ): Promise<Summaries<Group>> {
   const { rows } = await sql<Subtotal & { grouping: Group }>`
     select ${group} as grouping, category, standing, danger, offScale,
       ${totalsSql(['count', 'measured', 'sum', 'squares', 'secondSum', 'lowest', 'highest'])}
-    from ${subtotalsSql(db, owner, type, filter, { judged: true, hourly })}
+    from ${subtotalsSql(db, owner, type, filter, { judged: true, hours })}
     group by 1, 2, 3, 4, 5`.execute(db);
 
   const grouped = new Map<Group, Subtotal[]>();

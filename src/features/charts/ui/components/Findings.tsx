@@ -4,6 +4,7 @@ import { NotedReading } from '@/features/readings/ui/components/NotedReading';
 import { LowsPanel } from '@/features/sugar/ui/components/LowsPanel';
 import { MealRisesPanel } from '@/features/sugar/ui/components/MealRisesPanel';
 import { useClock } from '@/shared/hooks/useClock';
+import { Gradually } from '@/shared/ui/Gradually';
 import { Panel } from '@/shared/ui/Panel';
 
 import type { ChartView } from '../../application/loadChartView';
@@ -19,25 +20,23 @@ export function Findings({ view, width }: { view: ChartView; width: number }): R
     findings: { tagFinding, sugar },
   } = view;
   return (
-    <>
+    <Gradually>
       {tagFinding && <TagPanel finding={tagFinding} subject={figures} />}
       {sugar && (
-        <>
-          <LowsPanel
-            key={JSON.stringify(filter)}
-            filter={filter}
-            latest={sugar.lows}
-            count={figures.all.summary.categories.low ?? 0}
-          />
-          {sugar.timeOfDay && <TimeOfDayPanel {...sugar.timeOfDay} width={width} />}
-          <MealRisesPanel filter={filter} rises={sugar.rises} />
-          {sugar.hba1c && (
-            <Panel title="Latest HbA1c">
-              <NotedReading reading={sugar.hba1c} />
-            </Panel>
-          )}
-        </>
+        <LowsPanel
+          key={JSON.stringify(filter)}
+          filter={filter}
+          latest={sugar.lows}
+          count={figures.all.summary.categories.low ?? 0}
+        />
       )}
-    </>
+      {sugar?.timeOfDay && <TimeOfDayPanel {...sugar.timeOfDay} width={width} />}
+      {sugar && <MealRisesPanel filter={filter} rises={sugar.rises} />}
+      {sugar?.hba1c && (
+        <Panel title="Latest HbA1c">
+          <NotedReading reading={sugar.hba1c} />
+        </Panel>
+      )}
+    </Gradually>
   );
 }

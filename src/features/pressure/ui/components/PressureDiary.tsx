@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
@@ -13,7 +13,6 @@ import { useMonthPages } from '@/features/readings/ui/components/useMonthPages';
 import { BottomSheet } from '@/shared/ui/BottomSheet';
 import { ToggleRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
-import { Panel } from '@/shared/ui/Panel';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
 import type { Day } from '@/shared/utils/days';
@@ -84,7 +83,7 @@ const Sheet = memo(function Sheet({ diary, filter, onOpen }: SheetProps): ReactE
 function Average({ diary: { figures }, units }: { diary: Diary; units: Units }): ReactElement {
   const { summary } = figures.all;
   return (
-    <ThemedText size="headline">
+    <ThemedText size="headline" className="text-center">
       {summaryFigures('bp', units, summary).average.value}{' '}
       <ThemedText size="detail" colour="soft">
         average of {countOf(summary.count, 'reading')}
@@ -97,8 +96,6 @@ interface Props {
   filter: Filter;
   leaveOutFirstDay: boolean;
   onLeaveOutChange: (leaveOut: boolean) => void;
-  /** The top of the diary's card. */
-  children: ReactNode;
 }
 
 /** The home sheet that doctors ask for: readings each morning and evening, the first day left out. */
@@ -106,7 +103,6 @@ export function PressureDiary({
   filter: { tags, ...range },
   leaveOutFirstDay,
   onLeaveOutChange,
-  children,
 }: Props): ReactElement {
   const profile = useOpenProfile();
   const { page, stepper } = useMonthPages(range);
@@ -123,24 +119,17 @@ export function PressureDiary({
   const diary = data?.diary;
   return (
     <>
-      <Panel>
-        {children}
-        {stepper}
-        <Loaded query={{ data, error: query.error, refetch: query.refetch }}>
-          {(shown) => <Sheet {...shown} onOpen={setOpen} />}
-        </Loaded>
-      </Panel>
-      {diary && diary.figures.all.summary.count > 0 && (
-        <Panel>
-          <Average diary={diary} units={profile} />
-          {diary.firstDay && !stepper && (
-            <ToggleRow
-              title="Leave out the first day"
-              on={leaveOutFirstDay}
-              onChange={onLeaveOutChange}
-            />
-          )}
-        </Panel>
+      {stepper}
+      <Loaded query={{ data, error: query.error, refetch: query.refetch }}>
+        {(shown) => <Sheet {...shown} onOpen={setOpen} />}
+      </Loaded>
+      {diary && diary.figures.all.summary.count > 0 && <Average diary={diary} units={profile} />}
+      {diary?.firstDay && !stepper && (
+        <ToggleRow
+          title="Leave out the first day"
+          on={leaveOutFirstDay}
+          onChange={onLeaveOutChange}
+        />
       )}
       {open && (
         <BottomSheet title={open.title} onClose={close}>

@@ -11,7 +11,7 @@ import type { Day } from '@/shared/utils/days';
 import { eachDayOf, type DayRange } from '../../domain/period';
 
 const DAY_WIDTH = 58;
-const ROWS_AT_A_TIME = 3;
+const ROWS_AT_A_TIME = 2;
 // What the header, the tabs, the dates and the tab bar take of the screen's height.
 const AROUND_THE_ROWS = 440;
 const LEAST_ROWS_HEIGHT = 260;

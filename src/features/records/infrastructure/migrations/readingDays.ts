@@ -25,7 +25,7 @@ export const readingDays: readonly string[] = [
 
   `create table daySubtotals (profileId text not null, type text not null, day text not null,
     hour integer, context text, meal text, hoursAfter integer, offScale text,
-    category text not null, standing text, danger text,
+    category text, standing text, danger text,
     count integer not null, measured integer not null, sum real not null, squares real not null,
     secondSum real, lowest real, highest real, minutes real not null,
     firstInstant integer not null, lastInstant integer not null) strict`,
