@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { idSchema } from '@/shared/records/schemas';
 
 import { FOODS } from '../infrastructure/foods';
-import { GI_BANDS, searchFoods, servingsOf, totalCarbs, withoutPortion } from './food';
+import { everydayName, GI_BANDS, servingsOf, totalCarbs, withoutPortion } from './food';
+import { searchFoods } from './searchFoods';
 
 const found = (query) => searchFoods(FOODS, query).map(({ id }) => id);
 
@@ -30,8 +31,50 @@ test.each([
   ['okra', 'bhindi'],
   ['brown rice', 'brown-rice'],
   ['dal', 'dal'],
+  ['eggs', 'egg'],
+  ['rotis', 'chapati'],
+  ['idlis', 'idli'],
+  ['chapathi', 'chapati'],
+  ['chappathis', 'chapati'],
+  ['biriyani', 'chicken-biryani'],
+  ['veg briyani', 'vegetable-biryani'],
+  ['masala chai', 'chai'],
+  ['ladies finger', 'bhindi'],
+  ['ladyfingers', 'bhindi'],
+  ['oats', 'oats-milk'],
+  ['coffee', 'black-coffee'],
+  ['salad', 'salad'],
+  ['mangoes', 'mango'],
+  ['pooris', 'puri'],
+  ['dosas', 'dosa'],
+  ['wada', 'vada'],
+  ['सब्जी', 'vegetable-curry'],
+  ['गुड', 'jaggery'],
 ])('searching for "%s" finds %s first', (query, id) => {
   expect(found(query)[0]).toBe(id);
+});
+
+test('each name of each food finds it, at every letter typed', () => {
+  for (const food of FOODS) {
+    for (const name of [food.name, ...food.otherNames]) {
+      for (const typed of [name.slice(0, 3), name.slice(0, -1), name]) {
+        expect(found(typed)).toContain(food.id);
+      }
+    }
+  }
+});
+
+test('another spelling finds little besides what was meant', () => {
+  expect(found('idlis')).toEqual(['idli']);
+  expect(found('biriyani')).toHaveLength(3);
+  expect(found('zucchini')).toEqual([]);
+});
+
+test('each food has an everyday name of its own that fits a tag', () => {
+  const names = FOODS.map(everydayName);
+  expect(names).toEqual(expect.arrayContaining(['white rice', 'chicken biryani', 'chapati']));
+  expect(new Set(names).size).toBe(FOODS.length);
+  expect(names.filter((name) => name.length > 40)).toEqual([]);
 });
 
 test('an empty search keeps the whole list in order, and symbols are only text', () => {

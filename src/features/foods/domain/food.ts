@@ -1,11 +1,11 @@
 import { roundTo } from '@/shared/utils/numbers';
-import { foldForSearch, searchWords } from '@/shared/utils/text';
 
 export const GI_BANDS = { low: 'Low GI', medium: 'Medium GI', high: 'High GI' };
 
 export interface Food {
   /** Meals store it, so it never changes. */
   id: string;
+  /** Meals store the names for searching, so a change needs a migration; see `refoldReadings`. */
   name: string;
   otherNames: string[];
   region: string;
@@ -26,21 +26,12 @@ export const describeCarbs = ({ carbsG, estimatedFrom }: Food): string =>
 export const describeGi = ({ giBand, giEstimated }: Food): string =>
   `${GI_BANDS[giBand]}${giEstimated ? ' (estimate)' : ''}`;
 
-/** The foods that hold every word. One that is called exactly that comes first. */
-export function searchFoods(foods: readonly Food[], query: string): Food[] {
-  const words = searchWords(query);
-  const phrase = words.join(' ');
-  return foods
-    .flatMap((food) => {
-      const names = [food.name, ...food.otherNames].map(foldForSearch);
-      const text = [...names, foldForSearch(food.region)].join('\n');
-      if (!words.every((word) => text.includes(word))) return [];
-      const rank = names.includes(phrase) ? 0 : names[0]?.startsWith(phrase) ? 1 : 2;
-      return [{ food, rank }];
-    })
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ food }) => food);
-}
+/** "Rice, white" as it is said, and as it becomes a tag: "white rice". */
+export const everydayName = ({ name }: Food): string =>
+  name.toLowerCase().split(', ').reverse().join(' ');
+
+/** Whatever the food is called, its everyday name first. */
+export const namesOf = (food: Food): string[] => [everydayName(food), ...food.otherNames];
 
 /** As many as a stored meal can hold. */
 export const MAX_PORTIONS = 200;

@@ -8,7 +8,8 @@ import { ListCell } from '@/shared/ui/ListCell';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
-import { searchFoods, type Food } from '../../domain/food';
+import type { Food } from '../../domain/food';
+import { searchFoods } from '../../domain/searchFoods';
 import { FOODS } from '../../infrastructure/foods';
 import { FoodCard } from './FoodCard';
 

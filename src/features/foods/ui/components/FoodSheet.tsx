@@ -8,7 +8,8 @@ import { SearchBox } from '@/shared/ui/SearchBox';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { countOf } from '@/shared/utils/numbers';
 
-import { searchFoods, totalCarbs } from '../../domain/food';
+import { totalCarbs } from '../../domain/food';
+import { searchFoods } from '../../domain/searchFoods';
 import { FOODS } from '../../infrastructure/foods';
 import { PortionRow, type MealEditing } from './PortionRow';
 
