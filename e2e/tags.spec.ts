@@ -1,13 +1,15 @@
 import { aProfile, aReading, daysAgo } from '@test/logbooks';
 
 import { axeViolations } from './support/access';
-import { logReading } from './support/readings';
+import { fillReading, logReading } from './support/readings';
 import { openWith } from './support/seed';
+import { tagRow } from './support/tags';
 import { button, choice, expect, field, shown, test } from './support/test';
 
 const afterMeal = (days, mgdl, tags = [], note = undefined) =>
   aReading({ takenAt: daysAgo(days), context: 'afterMeal', values: { mgdl }, tags, note });
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const EXACT = { exact: true };
 const COMPARISON = 'After meal, tagged ate out: 173 (3 readings); others: 131 (6)';
 
 test('tagging, merging and comparing, all still there after a reload', async ({ page }) => {
@@ -23,20 +25,20 @@ test('tagging, merging and comparing, all still there after a reload', async ({ 
   await expect(button(page, 'Filter by ate out')).toHaveCount(2);
 
   await button(page, 'Tags').click();
-  await button(page, 'ate out').click();
+  await tagRow(page, 'ate out').click();
   await expect(shown(page, 'ate out: 2 readings; others: 7. Comparing needs 3')).toBeVisible();
   await button(page, 'Close').click();
-  await button(page, 'ресторан').click();
+  await tagRow(page, 'ресторан').click();
   await button(page, 'Merge').click();
   await tick(page, 'ate out').click();
   await expect(shown(page, 'This changes 1 reading.')).toBeVisible();
   await button(page, 'Merge').click();
-  await expect(shown(page, 'Merged “ресторан” into “ate out” on 1 reading')).toBeVisible();
+  await expect(shown(page, 'Merged “ресторан” into “ate out” on 1 reading', EXACT)).toBeVisible();
 
   await page.reload();
   await expect(shown(page, '3 readings · last used')).toBeVisible();
-  await expect(button(page, 'ресторан')).toHaveCount(0);
-  await button(page, 'ate out').click();
+  await expect(tagRow(page, 'ресторан')).toHaveCount(0);
+  await tagRow(page, 'ate out').click();
   await expect(shown(page, COMPARISON)).toBeVisible();
 
   await button(page, 'Show in History').click();
@@ -57,7 +59,7 @@ test('tagging, merging and comparing, all still there after a reload', async ({ 
 test('rename and delete say what they touch, and can be undone', async ({ page }) => {
   const readings = [afterMeal(1, 101, ['walk'], 'in the park'), afterMeal(2, 102, ['walk', 'Gym'])];
   await openWith(page, { readings }, '/tags');
-  await button(page, 'walk').click();
+  await tagRow(page, 'walk').click();
   await button(page, 'Rename').click();
   await field(page, 'New name').fill('x'.repeat(41));
   await expect(shown(page, 'A tag can have at most 40 characters')).toBeVisible();
@@ -68,14 +70,14 @@ test('rename and delete say what they touch, and can be undone', async ({ page }
   await expect(shown(page, 'This changes 2 readings.')).toBeVisible();
   await button(page, 'Rename').click();
 
-  await button(page, 'सैर').click();
+  await tagRow(page, 'सैर').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'This takes the tag off 2 readings.')).toBeVisible();
   await button(page, 'Delete').click();
-  await expect(shown(page, 'Removed “सैर” from 2 readings')).toBeVisible();
-  await expect(button(page, 'सैर')).toHaveCount(0);
+  await expect(shown(page, 'Removed “सैर” from 2 readings', EXACT)).toBeVisible();
+  await expect(tagRow(page, 'सैर')).toHaveCount(0);
   await button(page, 'Undo').click();
-  await expect(button(page, 'सैर')).toBeVisible();
+  await expect(tagRow(page, 'सैर')).toBeVisible();
 
   await page.goto('/history');
   await expect(button(page, 'Filter by सैर')).toHaveCount(2);
@@ -91,7 +93,7 @@ test('tags, suggestions, Undo and the filter stay with their profile', async ({ 
   await openWith(page, { profiles: [aProfile(), ravi], readings }, '/history');
   await field(page, 'Search notes and tags').fill('secret');
   await button(page, 'Tags').click();
-  await button(page, 'old').click();
+  await tagRow(page, 'old').click();
   await button(page, 'Delete').click();
   await button(page, 'Delete').click();
   await expect(button(page, 'Undo')).toBeVisible();
@@ -113,7 +115,9 @@ test('the sheets and the selection pass the accessibility checks', async ({ page
   await openWith(page, { readings }, '/history');
   async function passes(sign) {
     await expect(sign).toBeVisible();
-    expect(await axeViolations(page, { runOnly: ['wcag2a', 'wcag2aa', 'wcag22aa'] })).toEqual([]);
+    const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag22aa'];
+    const rules = { 'label-content-name-mismatch': { enabled: true } };
+    expect(await axeViolations(page, { runOnly, rules })).toEqual([]);
   }
 
   await field(page, 'Search notes and tags').fill('no');
@@ -126,8 +130,13 @@ test('the sheets and the selection pass the accessibility checks', async ({ page
   await passes(shown(page, '6 selected'));
   await button(page, 'Add tag').click();
   await passes(button(page, 'exercise'));
-  await page.goto('/tags');
-  await button(page, 'a').click();
+  await page.goto('/tags?compare=glucose');
+  await passes(
+    page.getByRole('button', { name: /^a 0 of 3 above target average 120 mg.dL 120 to 120$/ }),
+  );
+  await choice(page, 'All tags').click();
+  await passes(page.getByRole('button', { name: /^a 3 readings · last used/ }));
+  await tagRow(page, 'a').click();
   await passes(shown(page, 'others: 120 (3)'));
 });
 
@@ -135,11 +144,11 @@ test('a filter follows its tag through a rename and its Undo', async ({ page }) 
   await openWith(page, { readings: [afterMeal(1, 152, ['walk']), afterMeal(2, 204)] }, '/history');
   await button(page, 'Filter by walk').click();
   await button(page, 'Tags').click();
-  await button(page, 'walk').click();
+  await tagRow(page, 'walk').click();
   await button(page, 'Rename').click();
   await field(page, 'New name').fill('stroll');
   await button(page, 'Rename').click();
-  await expect(shown(page, 'Renamed to “stroll”')).toBeVisible();
+  await expect(shown(page, 'Renamed “walk” to “stroll” on 1 reading', EXACT)).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Tags: stroll')).toBeVisible();
   await expect(shown(page, '152')).toBeVisible();
@@ -147,4 +156,82 @@ test('a filter follows its tag through a rename and its Undo', async ({ page }) 
   await expect(button(page, 'Tags: walk')).toBeVisible();
   await expect(button(page, 'Filter by walk')).toBeVisible();
   await expect(shown(page, '204')).toHaveCount(0);
+});
+
+test('a meal’s foods reach the reading after it, and are compared two taps from Home', async ({
+  page,
+}) => {
+  const meal = (takenAt) =>
+    aReading({ type: 'meal', takenAt, values: { foodIds: ['white-rice', 'dal'] } });
+  const readings = [
+    ...[1, 2].flatMap((days) => [
+      meal(daysAgo(days, '06:30')),
+      afterMeal(days, 180, [], `day ${days}`),
+    ]),
+    ...[3, 4, 5].map((days) => afterMeal(days, 110, ['walk'])),
+    meal(new Date(Date.now() - 60_000).toISOString()),
+  ];
+  await openWith(page, { readings });
+  await fillReading(page, { numbers: { 'Blood sugar': 210 }, choices: ['After meal'] });
+  await expect(tick(page, 'white rice')).toBeChecked();
+  await expect(tick(page, 'white rice')).toBeInViewport();
+  await tick(page, 'dal').click();
+  await button(page, 'Save').click();
+
+  await button(page, 'Charts').click();
+  await button(page, 'Compare tags').click();
+  await expect(shown(page, 'All 6 readings: 150 mg/dL')).toBeVisible();
+  const rows = page.getByRole('button', { name: /above target/ });
+  await expect(rows).toHaveText([/^white rice3 of 3 above target190180 to 210$/, /^walk0 of 3/]);
+  await expect(shown(page, '1 more tag has fewer than three readings')).toBeVisible();
+
+  await rows.first().click();
+  await expect(page.getByRole('dialog').getByText(/^day/)).toHaveText(['day 1', 'day 2']);
+  await page.getByRole('dialog').getByRole('button', { name: /^210/ }).click();
+  await field(page, 'Blood sugar').fill('240');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'with an average of 200 mg/dL')).toBeVisible();
+});
+
+test('a merge can be undone after a look at a reading, and its filter goes back', async ({
+  page,
+}) => {
+  const readings = [afterMeal(1, 152, ['stroll']), afterMeal(2, 204, ['walk'])];
+  await openWith(page, { readings }, '/history');
+  await button(page, 'Filter by stroll').click();
+  async function merge() {
+    await tagRow(page, 'stroll').click();
+    await button(page, 'Merge').click();
+    await tick(page, 'walk').click();
+    await button(page, 'Merge').click();
+    await expect(button(page, 'Undo')).toBeVisible();
+  }
+  async function undo() {
+    await button(page, 'Undo the last change').click();
+    await button(page, 'Yes, undo it').click();
+    await expect(tagRow(page, 'stroll')).toBeVisible();
+    await expect(button(page, 'Undo the last change')).toBeHidden();
+  }
+
+  await button(page, 'Tags').click();
+  await merge();
+  await button(page, 'Back').click();
+  await shown(page, '204 mg/dL').click();
+  await button(page, 'Close').click();
+  await button(page, 'Tags').click();
+  await undo();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Tags: stroll')).toBeVisible();
+
+  await button(page, 'Tags').click();
+  await merge();
+  await page.reload();
+  await undo();
+});
+
+test('a long tag leaves Close on its sheet', async ({ page }) => {
+  const long = 'W'.repeat(40);
+  await openWith(page, { readings: [afterMeal(1, 120, [long])] }, '/tags');
+  await tagRow(page, long).click();
+  await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 });
 });

@@ -1,6 +1,7 @@
 import { profileTable } from '@/features/profiles/infrastructure/profileTable';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { storeSubtotals } from '@/features/readings/infrastructure/storeSubtotals';
+import { storeYearWords } from '@/features/readings/infrastructure/yearWords';
 import { commit } from '@/shared/db/commit';
 import { connect } from '@/features/records/infrastructure/connect';
 
@@ -21,5 +22,6 @@ export async function testLogbook({
     await also(trx);
   });
   await storeSubtotals(db);
+  await storeYearWords(db);
   return { db, profile: profiles[0], file };
 }

@@ -99,6 +99,8 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
   'history tag filter': ['/history', tap(/^Tags: /)],
   'history dates': ['/history', tap(/^Dates: /)],
   tags: ['/tags'],
+  'tags compared': ['/tags?compare=glucose'],
+  'readings behind a tag': ['/tags?compare=bp', tap(/^ate out/)],
   'one tag': ['/tags', tap(/^ate out/)],
   'sugar chart': ['/charts'],
   'sugar year': ['/charts', (page) => choice(page, 'Year').click()],

@@ -5,7 +5,7 @@ import { keepHealthLinked } from '@/features/health/application/importAndSend';
 import { keepHealingMedicines } from '@/features/medicines/application/healDates';
 import { clearLeftovers } from '@/features/profiles/application/clearLeftovers';
 import { PinRequestHost } from '@/features/profiles/ui/components/PinRequestHost';
-import { keepSubtotals } from '@/features/readings/application/keepSubtotals';
+import { keepDigests } from '@/features/readings/application/keepDigests';
 import { keepPlanning } from '@/features/reminders/application/keepPlanning';
 import { PageReminders } from '@/features/reminders/ui/components/PageReminders';
 import { announceTimers } from '@/features/routine/ui/announceTimers';
@@ -24,7 +24,7 @@ function startServices(db: Db): () => void {
     respondToReminders(db),
     keepHealingMedicines(db, showFailure),
     keepPlanning(db),
-    keepSubtotals(db),
+    keepDigests(db),
     announceTimers(db),
     clearLeftovers(db, showFailure),
     SYNC_CONFIGURED ? syncAutomatically(db) : undefined,

@@ -29,7 +29,7 @@ export const PAGE_PATHS = {
   Doses: path<{ day: Day; ids?: string; medicineId?: string }>('doses'),
   Routine: path('routine'),
   RoutineTest: path<{ id?: string } | undefined>('routine-test'),
-  Tags: path('tags'),
+  Tags: path<{ compare?: 'glucose' | 'bp' } | undefined>('tags'),
   Reports: path('reports'),
   Export: path<
     | {

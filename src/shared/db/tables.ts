@@ -36,6 +36,7 @@ interface Readings extends RecordColumns {
   hoursAfter: number | null;
   note: string | null;
   tags: Json;
+  foodsOffered: 1 | null;
   source: string;
   sourceId: string | null;
   // The rest derive from the columns above, so that SQLite can filter, sort and aggregate.

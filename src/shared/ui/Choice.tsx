@@ -17,6 +17,8 @@ interface ChoiceProps {
   oneLine?: boolean;
   /** A circle, for a label of two letters. */
   round?: boolean;
+  /** Ends with a chevron, for a button that shows one choice out of a list. */
+  opensList?: boolean;
 }
 
 /** An outlined pill that tints when picked. */
@@ -29,6 +31,7 @@ export function Choice({
   spokenLabel,
   oneLine,
   round,
+  opensList,
 }: ChoiceProps): ReactElement {
   const colour = picked ? 'link' : 'ink';
   return (
@@ -49,6 +52,7 @@ export function Choice({
       >
         {label}
       </ThemedText>
+      {opensList && <Icon name="chevron-down" size={16} colour={colour} />}
     </Touchable>
   );
 }

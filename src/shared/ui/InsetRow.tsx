@@ -70,15 +70,19 @@ export function InsetRow({
   );
 }
 
-/** A row that leads somewhere. Its title is its accessible name. */
-export function LinkRow({
-  onPress,
-  ...text
-}: RowText & { title: string; subtitle?: string; onPress: () => void }): ReactElement {
+interface LinkRowProps extends RowText {
+  title: string;
+  subtitle?: string;
+  onPress: () => void;
+  /** Puts the subtitle in the accessible name. Otherwise it is only a hint, which can go unspoken. */
+  speaksSubtitle?: boolean;
+}
+
+/** A row that leads somewhere. */
+export function LinkRow({ onPress, speaksSubtitle, ...text }: LinkRowProps): ReactElement {
   return (
     <Touchable
-      aria-label={text.title}
-      accessibilityHint={text.subtitle}
+      {...(!speaksSubtitle && { 'aria-label': text.title, accessibilityHint: text.subtitle })}
       onPress={() => onPress()}
       className={BOX}
     >

@@ -40,7 +40,7 @@ export function Overlay({ title, onClose, footer, children }: OverlayProps): Rea
                     aria-level={2}
                     size="lead"
                     weight="strong"
-                    className="flex-1"
+                    className="min-w-0 flex-1"
                   >
                     {title}
                   </ThemedText>

@@ -1,6 +1,6 @@
 import { foldForSearch, searchWords } from '@/shared/utils/text';
 
-import type { Food } from './food';
+import { everydayName, type Food } from './food';
 
 /** In this order, these undo a plural and the ways of writing one Indian sound in Latin letters. */
 const RESPELLINGS: [RegExp, string][] = [
@@ -63,4 +63,14 @@ export function searchFoods(foods: readonly Food[], query: string): Food[] {
     .filter(({ rank }) => rank >= 0)
     .sort((a, b) => a.rank - b.rank)
     .map(({ food }) => food);
+}
+
+/** The food's everyday name, and any other by which a search's folded words found it: "chapati (roti)". */
+export function nameFound(food: Food, words: readonly string[]): string {
+  const name = everydayName(food);
+  const sought = words.filter((word) => !name.includes(word));
+  const other = food.otherNames.find((one) =>
+    sought.some((word) => foldForSearch(one).includes(word)),
+  );
+  return other ? `${name} (${other})` : name;
 }

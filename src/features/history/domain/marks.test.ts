@@ -22,6 +22,10 @@ test.each([
   ['🏃', 'a 🏃🏽‍♀️ b', 'a [🏃🏽‍♀️] b'],
   ['🇮🇳', '🇬🇧🇮🇳', '🇬🇧[🇮🇳]'],
   ['혈당', '혈당'.normalize('NFD'), `[${'혈당'.normalize('NFD')}]`],
+  ['еще', 'ещё раз', '[ещё] раз'],
+  ['الافطار', 'قبل الإفـطار', 'قبل [الإفـطار]'],
+  ['ميروم', 'می\u200cروم', '[می\u200cروم]'],
+  ['थोडा', 'थोड़ा चक्कर', '[थोड़ा] चक्कर'],
   ['', 'plain', 'plain'],
 ])('%s in %j', (query, text, expected) => {
   expect(bracketed(text, query)).toBe(expected);
@@ -29,7 +33,7 @@ test.each([
 
 test('marking keeps the text whole, and marks something whenever the search finds it', () => {
   const signs = fc.oneof(
-    fc.constantFrom(...'aéßİΣςй ़्कि\n%’🍰🏽', '\u0301', '\u200d', '\ufe0f'),
+    fc.constantFrom(...'aéßİıёΣςй ़्कि\n%’🍰🏽', '\u0301', '\u200d', '\ufe0f'),
     fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
   );
   const parts = fc.string({ unit: signs, maxLength: 6 });

@@ -8,7 +8,7 @@ interface Stretch {
 // What is drawn as one sign and must not be cut: a flag, or a character with its marks, skin tone
 // or Hangul parts, and whatever a joiner or an Indic virama ties to it.
 const SIGN =
-  /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\u200d\u094d\u09cd\u0a4d\u0acd\u0b4d\u0c4d\u0ccd\u0d4d]+\S|[\p{M}\u{1f3fb}-\u{1f3ff}\u1160-\u11ff])*/gu;
+  /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\u200d\u094d\u09cd\u0a4d\u0acd\u0b4d\u0c4d\u0ccd\u0d4d]+\S|[\p{M}\u0640\u200c\u{e0020}-\u{e007f}\u{1f3fb}-\u{1f3ff}\u1160-\u11ff])*/gu;
 
 /** Cuts a text into the stretches that do and do not match the folded words of a search. */
 export function markMatches(text: string, words: readonly string[]): Stretch[] {

@@ -1,4 +1,6 @@
 import { createSignal } from '@/shared/utils/signal';
 
-/** Fires after a person renames or merges a tag, so that a filter on it can follow. */
-export const tagRenamed = createSignal<{ from: string; to: string }>();
+import type { Renaming } from '../domain/tagFilter';
+
+/** Fires after a person renames or merges a tag, or undoes that, so that a filter can follow. */
+export const tagRenamed = createSignal<Renaming>();

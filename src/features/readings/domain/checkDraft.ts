@@ -126,6 +126,7 @@ export function checkDraft(draft: ReadingDraft, now: number, stored?: ReadingEnt
     ...timingFor(type, draft),
     note: (place === parts.length - 1 && note) || undefined,
     tags,
+    ...(type === 'glucose' && draft.offer?.hasFoods && { foodsOffered: true as const }),
   }));
   return { entries, faults, otherFaults };
 }

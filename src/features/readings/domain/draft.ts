@@ -12,6 +12,7 @@ import {
   type SugarTiming,
 } from './reading';
 import { formatStored, type Units } from './scale';
+import type { OfferedTags } from './tagOffer';
 import { hasTag, tidyTags } from './tags';
 import { unitsOf } from './wording';
 
@@ -25,7 +26,7 @@ export interface DraftPart {
 }
 
 /** A form's contents: one reading, and any others of the same moment. */
-export interface ReadingDraft extends DraftPart, SugarTiming {
+export interface ReadingDraft extends DraftPart, SugarTiming, OfferedTags {
   /** What is added to a sugar reading, or the earlier readings of a pressure sitting. */
   others: DraftPart[];
   units: Units;
@@ -34,7 +35,6 @@ export interface ReadingDraft extends DraftPart, SugarTiming {
   /** When the first value was typed, which is the time unless another is set. */
   typedAt?: ZonedTime;
   note: string;
-  tags: string[];
   /** Typed but not yet confirmed; it is saved all the same. */
   typedTag: string;
 }
@@ -66,7 +66,7 @@ export const hasValue = (draft: ReadingDraft): boolean => [draft, ...draft.other
 export const hasContent = (opened: ReadingDraft, draft: ReadingDraft): boolean =>
   hasValue(draft) ||
   `${draft.note}${draft.typedTag}`.trim() !== '' ||
-  draft.tags.some((tag) => !hasTag(opened.tags, tag));
+  draft.tags.some((tag) => !hasTag([...opened.tags, ...(draft.preTicked ?? [])], tag));
 
 /** The time that the form shows and Save stores. */
 export const timeOf = ({ takenAt, typedAt }: ReadingDraft, now: number): ZonedTime =>

@@ -8,6 +8,10 @@ export const TAG_MATCHES = { any: 'Any of', all: 'All of', without: 'Without' };
 export interface TagFilter {
   match: keyof typeof TAG_MATCHES;
   names: readonly string[];
+  /** Tags that a reading must have as well. */
+  also?: readonly string[];
+  /** What the filter was before it followed a merge of this tag. */
+  beforeMerge?: { tag: string; filter: TagFilter };
 }
 
 /** Narrows one profile's readings. A part that is unset or empty lets everything through. */
@@ -17,7 +21,7 @@ export interface ReadingFilter {
   contexts?: readonly SugarContext[];
   categories?: readonly Category[];
   tags?: TagFilter;
-  /** Every word must occur in the note or the tags. */
+  /** Every word must occur in the note, the tags or a meal's foods. */
   text?: string;
   hasNote?: boolean;
   /** Only readings that call for the critical banner. */

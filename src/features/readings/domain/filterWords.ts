@@ -37,6 +37,7 @@ export function describeFilter(filter: ReadingFilter): string[] {
   ];
   return [
     ...picked.map((labels) => listWith('or', labels)),
+    tags?.also && describeTags({ match: 'all', names: tags.also }),
     tags && describeTags(tags),
     text && `Containing ${quoted(text)}`,
     hasNote && 'Has a note',

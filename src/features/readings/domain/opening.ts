@@ -18,6 +18,7 @@ import {
 import { isLongPast, suggestTiming, usualClock, type PastTiming } from './habit';
 import { timingFor, type ReadingType, type SugarTiming } from './reading';
 import type { Units } from './scale';
+import { withOffer } from './tagOffer';
 import { usualCompanions, usualInsulinKind, usualType, type PastReading } from './typeHabit';
 
 /** What a grid cell, a chart or a reminder already knows about the reading. The + asks nothing. */
@@ -103,6 +104,7 @@ export function freshDraft(opening: Opening, type: ReadingType = opening.type): 
 
 /** A value that is given up takes its time, note and tags with it. Without one, they stay. */
 export function withType(draft: ReadingDraft, fresh: ReadingDraft): ReadingDraft {
-  const { takenAt, note, tags, typedTag } = draft;
+  const { takenAt, note, typedTag } = draft;
+  const { tags } = withOffer(draft, undefined);
   return hasValue(draft) ? fresh : { ...fresh, takenAt, note, tags, typedTag };
 }

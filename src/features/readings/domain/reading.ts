@@ -74,6 +74,8 @@ export interface ReadingEntry extends SugarTiming {
   values: ReadingValues;
   note?: string;
   tags: string[];
+  /** The foods of the meal before it were offered as tags, so its tags say which of them count. */
+  foodsOffered?: true;
 }
 
 export const SOURCES = ['manual', 'health', 'ble', 'import'] as const;
@@ -88,6 +90,9 @@ export interface Reading extends ReadingEntry, LiveRecord {
 export interface LoggedReading extends Reading {
   dayTotal?: number;
 }
+
+/** What lies longer than this before an after-meal reading belongs to another meal. */
+export const MAX_HOURS_AFTER_MEAL = 4;
 
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_KIND_LENGTH = 200;

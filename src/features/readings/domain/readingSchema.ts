@@ -91,6 +91,7 @@ const common = z.object({
   hoursAfter: optional(z.literal([1, 2])),
   note: optional(textSchema(10_000)),
   tags: optional(listSchema(textSchema(LONGEST_TAG), 100)),
+  foodsOffered: optional(z.literal(true)),
   source: z.enum(SOURCES).default('manual'),
   sourceId: optional(textSchema(500)),
   updatedAt: stampSchema,

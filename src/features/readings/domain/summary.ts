@@ -69,6 +69,11 @@ export interface Subtotal {
 /** A pair travels through min and max as amount × PAIR_BASE + second, which keeps it together. */
 export const PAIR_BASE = 1000;
 
+export const unpackAmounts = (packed: number, paired: boolean): Amounts =>
+  paired
+    ? { amount: Math.floor(packed / PAIR_BASE), secondAmount: packed % PAIR_BASE }
+    : { amount: packed };
+
 export function summaryOf(subtotals: readonly Subtotal[]): Summary {
   const total = (of: (subtotal: Subtotal) => number | null): number =>
     subtotals.reduce((sum, subtotal) => sum + (of(subtotal) ?? 0), 0);
@@ -94,10 +99,7 @@ export function summaryOf(subtotals: readonly Subtotal[]): Summary {
   if (measured === 0) return summary;
 
   const paired = subtotals.some(({ secondSum }) => secondSum !== null);
-  const unpack = (packed: number): Amounts =>
-    paired
-      ? { amount: Math.floor(packed / PAIR_BASE), secondAmount: packed % PAIR_BASE }
-      : { amount: packed };
+  const unpack = (packed: number): Amounts => unpackAmounts(packed, paired);
   const sum = total((subtotal) => subtotal.sum);
   const spread = Math.max(0, total(({ squares }) => squares) - sum ** 2 / measured);
   summary.numbers = {

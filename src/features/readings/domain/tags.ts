@@ -3,14 +3,14 @@ import { characterCount, foldCase } from '@/shared/utils/text';
 export const MAX_TAG_LENGTH = 40;
 export const MAX_TAGS_PER_READING = 20;
 
-export const cleanTag = (typed: string): string =>
-  typed
-    .replace(/[\s\0-\x1f]+/g, ' ')
-    .trim()
-    .normalize('NFC');
+const tidySpaces = (text: string): string => text.replace(/[\s\0-\x1f]+/g, ' ').trim();
+const tidySpelling = (typed: string): string => tidySpaces(typed).normalize('NFC');
 
 /** Two spellings are the same tag when their keys are equal. */
-export const tagKey = (tag: string): string => foldCase(cleanTag(tag));
+export const tagKey = (tag: string): string => tidySpaces(foldCase(tag));
+
+/** Empty when nothing of it can be seen. */
+export const cleanTag = (typed: string): string => tagKey(typed) && tidySpelling(typed);
 
 export const hasTag = (tags: readonly string[], tag: string): boolean =>
   tags.some((other) => tagKey(other) === tagKey(tag));
@@ -18,12 +18,15 @@ export const hasTag = (tags: readonly string[], tag: string): boolean =>
 export const withoutTag = (tags: readonly string[], tag: string): string[] =>
   tags.filter((other) => tagKey(other) !== tagKey(tag));
 
+export const toggleTag = (tags: readonly string[], tag: string): string[] =>
+  hasTag(tags, tag) ? withoutTag(tags, tag) : [...tags, tag];
+
 /** Cleans each tag and drops blanks and repeats; the first spelling stays. */
 export function tidyTags(tags: readonly string[]): string[] {
   const byKey = new Map<string, string>();
-  for (const tag of tags.map(cleanTag)) {
-    const key = foldCase(tag);
-    if (tag && !byKey.has(key)) byKey.set(key, tag);
+  for (const tag of tags) {
+    const key = tagKey(tag);
+    if (key && !byKey.has(key)) byKey.set(key, tidySpelling(tag));
   }
   return [...byKey.values()];
 }

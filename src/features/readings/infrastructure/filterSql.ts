@@ -43,6 +43,7 @@ export function filterSql(owner: Owner, filter: ReadingFilter): RawBuilder<SqlBo
       { any: anyOf(carried), all: allOf(carried), without: sql`not ${anyOf(carried)}` }[tags.match],
     );
   }
+  parts.push(...(tags?.also ?? []).map(carriesTag));
   if (categories?.length) parts.push(isIn(categorySql(owner.targets, types), categories));
   if (critical) parts.push(sql`${dangerSql(types)} is not null`);
   return allOf(parts);
@@ -50,6 +51,7 @@ export function filterSql(owner: Owner, filter: ReadingFilter): RawBuilder<SqlBo
 
 /** The keys of tags of which every matching reading has at least one. */
 export function leadingTagKeys({ tags }: ReadingFilter): string[] {
+  if (tags?.also?.[0]) return [tagKey(tags.also[0])];
   if (!tags || tags.match === 'without') return [];
   return (tags.match === 'all' ? tags.names.slice(0, 1) : tags.names).map(tagKey);
 }

@@ -51,6 +51,7 @@ const filters = fc.record(
     tags: fc.record({
       match: fc.constantFrom('any', 'all', 'without'),
       names: fc.subarray(['ATE OUT', 'exercise', 'त्योहार']),
+      also: maybe(['stress'], ['Exercise', 'ate out']),
     }),
     text: maybe('cafe', 'WALK dal', '50%', 'ate'),
     hasNote: fc.boolean(),
@@ -75,6 +76,7 @@ function passes(reading, { types, contexts, categories, tags, text, hasNote, cri
         all: !carried.includes(false),
         without: !carried.includes(true),
       }[tags.match]) &&
+    (tags?.also ?? []).every((name) => hasTag(reading.tags, name)) &&
     (!text ||
       foldForSearch(text)
         .split(' ')

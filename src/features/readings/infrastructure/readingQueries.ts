@@ -12,6 +12,7 @@ import { READING_TYPES, type LoggedReading, type ReadingType } from '../domain/r
 import { filterSql, leadingTagKeys, matchingReadings, taggedSql, type Owner } from './filterSql';
 import { readingFromRow, type ReadingRow } from './readingTable';
 import { DAY_TOTAL } from './rulesSql';
+import { searchedYears } from './yearWords';
 
 /** Where a page ended. */
 export type Cursor = Pick<ReadingRow, 'day' | 'instant' | 'rowKey'>;
@@ -62,6 +63,18 @@ function orderOf(table: string, oldestFirst?: boolean): RawBuilder<unknown> {
   return sql`order by ${sql.join(columns)}`;
 }
 
+/** A search is split into the runs of years that can match, and anything else by type. */
+async function partsInTimeOrder(
+  db: Db,
+  owner: Owner,
+  filter: ReadingFilter,
+): Promise<ReadingFilter[]> {
+  if (filter.text) return searchedYears(db, owner.id, filter);
+  return filter.types?.length
+    ? filter.types.map((type) => ({ ...filter, types: [type] }))
+    : [filter];
+}
+
 /** One page in time order. Its cost depends on the page, not on the size of the logbook. */
 export async function pageOfReadings(
   db: Db,
@@ -78,20 +91,16 @@ export async function pageOfReadings(
   const firstOf = (table: string): RawBuilder<unknown> =>
     sql`${orderOf(table, oldestFirst)} limit ${limit + 1}`;
 
-  // Each tag, or else each type, has an index in time order: take a page from each, then merge.
+  // Each tag, or else each part, has an index in time order: take a page from each, then merge.
   const byTag = leadingTagKeys(filter).map(
     (key) => sql`
       select readings.rowKey from readingTags as tagged cross join readings on readings.rowKey = tagged.rowKey
       where ${taggedSql(owner, [key], filter)} and ${filterSql(owner, filter)} and ${pastCursor} ${firstOf('tagged')}`,
   );
-  const perType =
-    filter.types?.length && !filter.text
-      ? filter.types.map((type) => ({ ...filter, types: [type] }))
-      : [filter];
   const legs =
     byTag.length > 0
       ? byTag
-      : perType.map(
+      : (await partsInTimeOrder(db, owner, filter)).map(
           (part) =>
             sql`select rowKey from ${matchingReadings(db, owner, part).selectAll()} as readings where ${pastCursor} ${firstOf('readings')}`,
         );

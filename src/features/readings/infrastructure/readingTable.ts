@@ -1,5 +1,7 @@
 import type { Selectable } from 'kysely';
 
+import { namesOf } from '@/features/foods/domain/food';
+import { foodsIn } from '@/features/foods/infrastructure/foods';
 import { recordFromRow, recordTable } from '@/shared/db/recordTable';
 import type { Tables } from '@/shared/db/tables';
 import { dayOf } from '@/shared/utils/days';
@@ -22,15 +24,28 @@ export const readingFromRow = (row: ReadingRow): Reading => ({
   hoursAfter: (row.hoursAfter ?? undefined) as Reading['hoursAfter'],
   note: row.note ?? undefined,
   tags: JSON.parse(row.tags) as string[],
+  foodsOffered: row.foodsOffered ? true : undefined,
   source: row.source as Reading['source'],
   sourceId: row.sourceId ?? undefined,
 });
+
+/** What the tag filter and the search read. */
+export function foldedColumns({
+  note = '',
+  tags,
+  values,
+}: Pick<Reading, 'note' | 'tags' | 'values'>): Pick<ReadingRow, 'tagKeys' | 'searchText'> {
+  const words = [note, ...tags, ...foodsIn(values.foodIds).flatMap(namesOf)].join('\n');
+  return {
+    tagKeys: JSON.stringify(tags.map(tagKey)),
+    searchText: words ? foldForSearch(words) : null,
+  };
+}
 
 export const readingTable = recordTable<Reading, 'readings'>('readings', {
   fromRow: readingFromRow,
   toRow(reading) {
     const { amount, secondAmount, offScale } = factsOf(reading);
-    const words = [reading.note ?? '', ...reading.tags].join('\n');
     return {
       profileId: reading.profileId,
       type: reading.type,
@@ -41,6 +56,7 @@ export const readingTable = recordTable<Reading, 'readings'>('readings', {
       hoursAfter: reading.hoursAfter ?? null,
       note: reading.note ?? null,
       tags: JSON.stringify(reading.tags),
+      foodsOffered: reading.foodsOffered ? 1 : null,
       source: reading.source,
       sourceId: reading.sourceId ?? null,
       day: dayOf(reading.takenAt),
@@ -48,8 +64,7 @@ export const readingTable = recordTable<Reading, 'readings'>('readings', {
       amount: amount ?? null,
       secondAmount: secondAmount ?? null,
       offScale: offScale ?? null,
-      tagKeys: JSON.stringify(reading.tags.map(tagKey)),
-      searchText: words ? foldForSearch(words) : null,
+      ...foldedColumns(reading),
     };
   },
 });

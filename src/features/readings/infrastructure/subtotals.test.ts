@@ -7,7 +7,7 @@ import { profileTable } from '@/features/profiles/infrastructure/profileTable';
 import { commit } from '@/shared/db/commit';
 import { markDeleted } from '@/shared/records/record';
 
-import { keepSubtotals } from '../application/keepSubtotals';
+import { keepDigests } from '../application/keepDigests';
 import { categoryOf } from '../domain/assess';
 import { readingTable } from './readingTable';
 import { storeSubtotals } from './storeSubtotals';
@@ -81,7 +81,7 @@ test('figures are right after any writes and targets, whenever the subtotals wer
 
 test('a crowded day is read from its subtotals, which follow a commit by themselves', async () => {
   const { db, profile, file } = await testLogbook();
-  const stop = keepSubtotals(db);
+  const stop = keepDigests(db);
   await commit(db, (trx) => readingTable.put(trx, SENSOR));
   while ((await db.connection().execute(() => countOf(file, 'daySubtotals'))) === 0);
   stop();

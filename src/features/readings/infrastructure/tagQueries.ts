@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { listOf } from '@/shared/db/bulk';
 import type { Db } from '@/shared/db/tables';
@@ -15,13 +15,18 @@ export interface TagUse {
   lastInstant: number;
 }
 
-const SAME_TAG = sql`from readingTags where profileId = tagCounts.profileId and tagKey = tagCounts.tagKey`;
-const LAST = sql`${SAME_TAG} order by day desc, instant desc limit 1`;
+const LAST = sql`from readingTags where profileId = tagCounts.profileId and tagKey = tagCounts.tagKey
+  order by day desc, instant desc limit 1`;
+
+/** How the tag with this key is shown. */
+export const firstSpellingSql = (profileId: string, key: RawBuilder<unknown>): RawBuilder<string> =>
+  sql`(select name from readingTags where profileId = ${profileId} and tagKey = ${key}
+    order by day, instant limit 1)`;
 
 /** A profile's tags, the most used first. */
 export async function listTags(db: Db, profileId: string): Promise<TagUse[]> {
   const query = sql<TagUse>`
-    select tagKey as key, uses, (select name ${SAME_TAG} order by day, instant limit 1) as name,
+    select tagKey as key, uses, ${firstSpellingSql(profileId, sql`tagCounts.tagKey`)} as name,
       (select day ${LAST}) as lastDay, (select instant ${LAST}) as lastInstant
     from tagCounts where profileId = ${profileId} order by uses desc, tagKey`;
   return (await query.execute(db)).rows;

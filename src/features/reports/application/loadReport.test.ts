@@ -3,6 +3,7 @@ import { aProfile, aReading } from '@test/logbooks';
 import fc from 'fast-check';
 
 import { summaryOf } from '@/features/readings/domain/summary';
+import { describeExtremes } from '@/features/tags/domain/rankingWords';
 
 import { dosesSentence, rowSentences, tagsSentence, typeSentences } from '../domain/report';
 import { averageSentence } from '../domain/sentences';
@@ -151,6 +152,30 @@ test('very low and very high sugar are told apart', async () => {
   expect((await reportOn(readings)).sentences.slice(-2)).toEqual([
     '1 reading was very low.',
     '2 readings were very high.',
+  ]);
+});
+
+test('the tags with the highest and lowest after-meal average are named, with their counts', async () => {
+  const afterMeals = (tag, ...values) =>
+    values.map((mgdl, index) => sugar(index + 8, mgdl, 'afterMeal', { tags: [tag] }));
+  const sentences = async (...readings) =>
+    describeExtremes((await reportOn(readings.flat())).afterMeal, aProfile());
+  const rice = afterMeals('rice', 180, 190, 200, 210);
+  const twice = afterMeals('cake', 300, 300);
+  expect(await sentences(twice)).toEqual([]);
+  expect(await sentences(rice, twice)).toEqual([
+    'Only one tag has enough after-meal readings for an average, “rice”: 195 mg/dL from 4 readings.',
+  ]);
+  expect(
+    await sentences(
+      rice,
+      twice,
+      afterMeals('dal', 150, 150, 150),
+      afterMeals('eggs', 100, 110, 120),
+    ),
+  ).toEqual([
+    'The tag with the highest after-meal average was “rice”: 195 mg/dL from 4 readings.',
+    'The one with the lowest was “eggs”: 110 mg/dL from 3 readings.',
   ]);
 });
 

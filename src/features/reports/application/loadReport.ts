@@ -4,6 +4,8 @@ import type { Profile } from '@/features/profiles/domain/profile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import type { DayRange } from '@/features/readings/domain/period';
 import { latestLows } from '@/features/sugar/infrastructure/sugarQueries';
+import { rankTags } from '@/features/tags/application/rankTags';
+import type { Ranking } from '@/features/tags/domain/ranking';
 import { mostUsedTags } from '@/features/tags/infrastructure/mostUsedTags';
 import type { Db } from '@/shared/db/tables';
 
@@ -15,6 +17,7 @@ const TAGS_NAMED = 3;
 export interface Report {
   types: TypeReport[];
   tags: TagCount[];
+  afterMeal: Ranking;
 }
 
 /** The figures of each type that has a matching reading. */
@@ -38,5 +41,9 @@ export async function loadReport(
     const [latestLow] = hasLows ? await latestLows(db, profile, filter, 1) : [];
     types.push({ ...figures, latestLow });
   }
-  return { types, tags: await mostUsedTags(db, profile, filter, TAGS_NAMED) };
+  return {
+    types,
+    tags: await mostUsedTags(db, profile, filter, TAGS_NAMED),
+    afterMeal: await rankTags(db, profile, { measure: 'afterMeal', filter }),
+  };
 }

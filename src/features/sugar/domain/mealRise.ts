@@ -8,9 +8,6 @@ import {
   type Scale,
 } from '@/features/readings/domain/scale';
 
-/** A reading longer than this before an after-meal one belongs to another meal. */
-export const MAX_PAIR_HOURS = 4;
-
 /** Sugar before and after a meal, in mg/dL. */
 interface Rise {
   before: number;

@@ -5,6 +5,7 @@ import { aRoutineTest } from '@test/routines';
 import { phonesInStep, syncInTurn } from '@test/syncingPhones';
 
 import { renameTag } from '@/features/tags/application/changeTags';
+import { undoTagChange } from '@/features/tags/application/undoTagChange';
 import { DAY_MS } from '@/shared/utils/days';
 
 import { hasUnsent } from './nextRequest';
@@ -221,3 +222,23 @@ test.each([
     for (const phone of [a, b]) expect((await phone.contents())[kind]).toEqual([]);
   },
 );
+
+test.each([
+  ['has arrived', true, ['walk', 'rain']],
+  ['arrives after it', false, ['stroll', 'rain']],
+])('the Undo of a rename keeps another phone’s edit that %s', async (_, arrived, tags) => {
+  const unedited = aReading({ tags: ['walk'] });
+  await start({ readings: [reading, unedited] });
+  at('09:00');
+  await renameTag(a.db, aProfile(), 'walk', 'stroll');
+  await syncInTurn(a, b);
+  at('10:00');
+  await b.edit('readings', reading, { tags: ['stroll', 'rain'] });
+  await b.edit('readings', unedited, { note: 'later' });
+  if (arrived) await syncInTurn(b, a);
+  at('11:00');
+  await undoTagChange(a.db, aProfile().id);
+  await syncInTurn(a, b, a);
+  await expectOnBoth({ tags });
+  expect(await b.find('readings', unedited)).toMatchObject({ tags: ['walk'], note: 'later' });
+});

@@ -2,17 +2,22 @@ import fc from 'fast-check';
 
 import { testLogbook } from '@test/database';
 import { aProfile, aReading, daysAgo } from '@test/logbooks';
+import { openInMemory } from '@test/stand-ins/expo-sqlite';
 import { storeNewReadings } from '@/features/readings/application/storeReadings';
 import { READING_PARTS } from '@/features/readings/domain/readingParts';
 import { tagKey } from '@/features/readings/domain/tags';
 import { countReadings } from '@/features/readings/infrastructure/readingQueries';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { listTags, tagsOnReadings } from '@/features/readings/infrastructure/tagQueries';
+import { connect } from '@/features/records/infrastructure/connect';
 import { commit } from '@/shared/db/commit';
 import { mergeParts, revise, stampsOf } from '@/shared/records/parts';
 import { markDeleted } from '@/shared/records/record';
 
+import { describeEdit, describeUndo } from '../domain/tagChange';
+import { revertEdit } from '../domain/tagEdits';
 import { addTag, deleteTag, removeTag, renameTag } from './changeTags';
+import { lastTagChange, undoTagChange } from './undoTagChange';
 
 const other = aProfile({ name: 'Other' });
 const manyTags = (count) => Array.from({ length: count }, (_, index) => `t${index}`);
@@ -38,6 +43,7 @@ async function logbookTagged(...tagLists) {
     foreign,
     ids,
     stored,
+    undo: () => undoTagChange(db, profile.id),
     tags: async () => (await stored()).map((reading) => reading.tags),
     listed: async () => (await listTags(db, profile.id)).map(({ name, uses }) => [name, uses]),
     put: (...records) => commit(db, (trx) => readingTable.put(trx, records)),
@@ -89,23 +95,24 @@ test('adding skips a reading with 20 tags and counts it', async () => {
 });
 
 test('Undo keeps to the limit too, yet gives a restored reading all its tags back', async () => {
-  const { db, profile, ids, tags } = await logbookTagged(manyTags(20), manyTags(25));
-  const deletion = await deleteTag(db, profile, 't0');
-  await addTag(db, profile, [ids[0]], 'new');
-  expect(await deletion.undo()).toMatchObject({ changed: 1, full: 1 });
+  const { db, profile, tags, stored, put, undo } = await logbookTagged(manyTags(20), manyTags(25));
+  await deleteTag(db, profile, 't0');
+  const [first] = await stored();
+  await put(revise(READING_PARTS, first, { tags: [...first.tags, 'new'] }));
+  expect(await undo()).toMatchObject({ changed: 1, full: 1 });
   expect(await tags()).toEqual([[...manyTags(20).slice(1), 'new'], manyTags(25)]);
 });
 
 test('renaming onto an existing tag merges the two, and Undo parts them', async () => {
   const before = [['stroll'], ['Walk'], ['stroll', 'x', 'Walk']];
-  const { db, profile, tags, listed } = await logbookTagged(...before);
+  const { db, profile, tags, listed, undo } = await logbookTagged(...before);
   const merge = await renameTag(db, profile, 'stroll', 'WALK');
   expect(merge.changed).toBe(2);
   expect(await listed()).toEqual([
     ['Walk', 3],
     ['x', 1],
   ]);
-  await merge.undo();
+  await undo();
   expect(await tags()).toEqual(before);
 });
 
@@ -126,12 +133,53 @@ test('tags never cross profiles', async () => {
 });
 
 test('Undo keeps later edits and revives no deleted reading', async () => {
-  const { db, profile, stored, put } = await logbookTagged(['a'], ['a']);
-  const rename = await renameTag(db, profile, 'a', 'b');
-  const [first, second] = await stored();
-  await put(revise(READING_PARTS, first, { note: 'later', tags: ['b', 'c'] }), markDeleted(second));
-  expect((await rename.undo()).changed).toBe(1);
-  expect(await stored()).toMatchObject([{ note: 'later', tags: ['c', 'a'] }, { deleted: true }]);
+  const { db, profile, stored, put, undo } = await logbookTagged(['a'], ['a'], ['a']);
+  await renameTag(db, profile, 'a', 'b');
+  const [first, second, third] = await stored();
+  await put(
+    revise(READING_PARTS, first, { note: 'later', tags: ['b', 'c'] }),
+    markDeleted(second),
+    revise(READING_PARTS, third, { tags: [] }),
+  );
+  expect(describeUndo(await undo())).toBe(
+    'Undone on 1 reading. Skipped 2 readings changed or deleted since.',
+  );
+  expect(await stored()).toMatchObject([
+    { note: 'later', tags: ['a', 'c'] },
+    { deleted: true },
+    { tags: [] },
+  ]);
+});
+
+test.each([
+  ['add', 'x', 'x a y', 'x y'],
+  ['remove', 'A x', 'y', 'y A'],
+  ['rename', 'A', 'c', 'c'],
+  ['rename', 'A', 'B', 'B'],
+  ['merge', 'a b', 'b y', 'b y a'],
+  ['merge', 'a b', 'y', 'y'],
+  ['merge', 'a', 'y b', 'y a'],
+])('undoing “%s a” on a reading that had “%s” and has “%s” leaves “%s”', (does, ...lists) => {
+  const [before, now, left] = lists.map((list) => list.split(' '));
+  const edit = /add|remove/.test(does) ? { does, tag: 'a' } : { does, tag: 'a', to: 'b' };
+  expect(revertEdit(edit, before, now)).toEqual(left);
+});
+
+test('the latest change can be undone once, in its own profile, after a restart', async () => {
+  const { db, profile, file, tags } = await logbookTagged(['a', 'x'], ['a']);
+  await deleteTag(db, profile, 'x');
+  await renameTag(db, profile, 'a', 'b');
+  await deleteTag(db, profile, 'on no reading');
+
+  const reopened = connect(() => openInMemory(file.sqlite.export()));
+  expect(describeEdit(await lastTagChange.read(reopened, profile.id))).toBe(
+    'Renamed “a” to “b” on 2 readings',
+  );
+  await expect(undoTagChange(reopened, other.id)).rejects.toThrow('undone already');
+  await undoTagChange(reopened, profile.id);
+  expect(await listTags(reopened, profile.id)).toMatchObject([{ name: 'a', uses: 2 }]);
+  await expect(undoTagChange(reopened, profile.id)).rejects.toThrow('undone already');
+  expect(await tags()).toEqual([['b'], ['b']]);
 });
 
 test('a rename waits for sync, where it neither undoes a correction nor revives a deletion', async () => {
@@ -170,7 +218,7 @@ const step = fc.oneof(
   fc.record({ does: fc.constant('rename'), name, to: name }),
   fc.record({ does: fc.constant('delete'), name }),
   fc.record({ does: fc.constantFrom('add', 'remove'), name, rows }),
-  fc.record({ does: fc.constant('undo'), back: fc.constantFrom(0, 0, 0, 1, 2) }),
+  fc.constant({ does: 'undo' }),
 );
 const keysOf = (tags) => [...new Set(tags.map(tagKey))].sort();
 const expectedTags = ({ does, name: tag, to, rows: picked }, tags, row) => {
@@ -186,7 +234,7 @@ test('any run of rename, merge, delete and undo loses no reading or note and rep
     start,
     fc.array(step, { maxLength: 12, size: 'max' }),
     async (tagLists, steps) => {
-      const { db, profile, readings, foreign, ids, stored, tags } = await logbookTagged(
+      const { db, profile, readings, foreign, ids, stored, tags, undo } = await logbookTagged(
         ...tagLists,
       );
       const withoutTags = (all) =>
@@ -196,16 +244,15 @@ test('any run of rename, merge, delete and undo loses no reading or note and rep
           updatedAt: '',
           stamps: { ...stampsOf(READING_PARTS, reading), tags: '' },
         }));
-      const done = [];
-      let inOrder = true;
+      let beforeLastChange;
 
       for (const next of steps) {
         const before = await tags();
         if (next.does === 'undo') {
-          const [undone] = done.splice(Math.max(0, done.length - 1 - next.back), 1);
-          inOrder &&= next.back === 0;
-          await undone?.change.undo();
-          if (undone && inOrder) expect(await tags()).toEqual(undone.before);
+          if (!beforeLastChange) continue;
+          await undo();
+          expect(await tags()).toEqual(beforeLastChange);
+          beforeLastChange = undefined;
         } else {
           const picked = next.rows?.map((row) => ids[row]);
           const change = await {
@@ -214,7 +261,7 @@ test('any run of rename, merge, delete and undo loses no reading or note and rep
             add: () => addTag(db, profile, picked, next.name),
             remove: () => removeTag(db, profile, picked, next.name),
           }[next.does]();
-          done.push({ change, before });
+          if (change.changed > 0) beforeLastChange = before;
           expect((await tags()).map(keysOf)).toEqual(
             before.map((own, row) => keysOf(expectedTags(next, own, row))),
           );

@@ -1,86 +1,49 @@
 import { tagSpeller } from '@/features/readings/application/storeReadings';
 import { tagRenamed } from '@/features/readings/application/tagRenamed';
-import type { Reading } from '@/features/readings/domain/reading';
 import { READING_PARTS } from '@/features/readings/domain/readingParts';
 import { cleanTag, tagKey } from '@/features/readings/domain/tags';
 import type { Owner } from '@/features/readings/infrastructure/filterSql';
 import { idsOfReadings } from '@/features/readings/infrastructure/readingQueries';
-import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { listTags } from '@/features/readings/infrastructure/tagQueries';
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
 import { revise } from '@/shared/records/parts';
-import { isLive } from '@/shared/records/record';
 import { checked, textSchema } from '@/shared/records/schemas';
-import { batchesOf, type OnProgress } from '@/shared/utils/batches';
-import { sameData } from '@/shared/utils/canonicalJson';
+import type { OnProgress } from '@/shared/utils/batches';
 import { Refusal } from '@/shared/utils/errors';
 
-import {
-  adding,
-  nameProblem,
-  overfills,
-  removing,
-  replacing,
-  undoing,
-  type TagEdit,
-} from '../domain/tagEdits';
+import type { TagChange } from '../domain/tagChange';
+import { applyEdit, nameProblem, type TagEdit } from '../domain/tagEdits';
+import { retag } from './retag';
+import { keepForUndo } from './undoTagChange';
 
-// Small enough that the screen gets its turns on a slow phone.
-const READINGS_AT_ONCE = 500;
-
-export interface TagChange {
-  changed: number;
-  /** Readings left as they were, because they have no room for another tag. */
-  full: number;
-  undo(onProgress?: OnProgress): Promise<TagChange>;
-}
-
-interface Step {
-  id: string;
-  edit: TagEdit;
-  /** How many tags the reading had before the change that this step undoes. */
-  held?: number;
-}
-
-const stepsFor = (ids: readonly string[], edit: TagEdit): Step[] =>
-  [...new Set(ids)].map((id) => ({ id, edit }));
-
-/** Plans and applies the steps in one transaction. Only the tags and their stamp are touched. */
-function retag(
+/**
+ * Edits the chosen readings, or else every one with the tag, in one transaction with its Undo.
+ * Only the tags and their stamp are touched.
+ */
+function change(
   db: Db,
   owner: Owner,
-  plan: (trx: Trx) => Promise<Step[]> | Step[],
-  onProgress?: OnProgress,
+  plan: (trx: Trx) => Promise<TagEdit> | TagEdit,
+  { chosen, onProgress }: { chosen?: readonly string[]; onProgress?: OnProgress },
 ): Promise<TagChange> {
   return commit(db, async (trx) => {
-    const steps = await plan(trx);
-    const waysBack: Step[] = [];
-    let full = 0;
-    for (const [index, batch] of batchesOf(steps, READINGS_AT_ONCE).entries()) {
-      onProgress?.(index * READINGS_AT_ONCE, steps.length);
-      const stored = await readingTable.find(
-        trx,
-        batch.map(({ id }) => id),
-      );
-      const revised: Reading[] = [];
-      for (const { id, edit, held = 0 } of batch) {
-        const reading = stored.get(id);
-        if (!isLive(reading) || reading.profileId !== owner.id) continue;
-        const tags = edit(reading.tags);
-        if (overfills(Math.max(held, reading.tags.length), tags)) full++;
-        else if (!sameData(tags, reading.tags)) {
-          revised.push(revise(READING_PARTS, reading, { tags }));
-          waysBack.push({ id, edit: undoing(reading.tags, tags), held: reading.tags.length });
-        }
-      }
-      await readingTable.put(trx, revised);
-    }
-    return {
-      changed: waysBack.length,
-      full,
-      undo: (onUndoProgress) => retag(db, owner, () => waysBack, onUndoProgress),
-    };
+    const edit = await plan(trx);
+    const tagged = { tags: { match: 'any', names: [edit.tag] } } as const;
+    const before: [string, string[]][] = [];
+    const counts = await retag(trx, {
+      profileId: owner.id,
+      ids: chosen ? [...new Set(chosen)] : await idsOfReadings(trx, owner, tagged),
+      tagsFor: ({ tags }) => applyEdit(edit, tags),
+      revised(reading, tags) {
+        before.push([reading.id, reading.tags]);
+        return revise(READING_PARTS, reading, { tags });
+      },
+      onProgress,
+    });
+    const made = { edit, ...counts };
+    if (made.changed > 0) await keepForUndo(trx, owner.id, made, before);
+    return made;
   });
 }
 
@@ -91,31 +54,28 @@ function nameFrom(typed: string): string {
   return name;
 }
 
-const everyTagged = async (trx: Trx, owner: Owner, tag: string, edit: TagEdit): Promise<Step[]> =>
-  stepsFor(await idsOfReadings(trx, owner, { tags: { match: 'any', names: [tag] } }), edit);
-
 export function addTag(
   db: Db,
   owner: Owner,
-  ids: readonly string[],
+  chosen: readonly string[],
   typed: string,
   onProgress?: OnProgress,
 ): Promise<TagChange> {
-  const plan = async (trx: Trx): Promise<Step[]> => {
+  const plan = async (trx: Trx): Promise<TagEdit> => {
     const spell = await tagSpeller(trx, owner.id);
-    return stepsFor(ids, adding(spell(nameFrom(typed))));
+    return { does: 'add', tag: spell(nameFrom(typed)) };
   };
-  return retag(db, owner, plan, onProgress);
+  return change(db, owner, plan, { chosen, onProgress });
 }
 
 export function removeTag(
   db: Db,
   owner: Owner,
-  ids: readonly string[],
+  chosen: readonly string[],
   tag: string,
   onProgress?: OnProgress,
 ): Promise<TagChange> {
-  return retag(db, owner, () => stepsFor(ids, removing(tag)), onProgress);
+  return change(db, owner, () => ({ does: 'remove', tag }), { chosen, onProgress });
 }
 
 /** Renaming onto another tag merges the two, under that tag's spelling. */
@@ -127,26 +87,15 @@ export async function renameTag(
   onProgress?: OnProgress,
 ): Promise<TagChange> {
   const name = nameFrom(typed);
-  const other = (await listTags(db, owner.id)).find(
-    ({ key }) => key === tagKey(name) && key !== tagKey(tag),
-  );
-  const to = other?.name ?? name;
-  const change = await retag(
-    db,
-    owner,
-    (trx) => everyTagged(trx, owner, tag, replacing(tag, to)),
-    onProgress,
-  );
-  tagRenamed.emit({ from: tag, to });
-  return {
-    ...change,
-    async undo(onUndoProgress) {
-      const undone = await change.undo(onUndoProgress);
-      // After a merge is undone, both tags exist.
-      if (!other) tagRenamed.emit({ from: to, to: tag });
-      return undone;
-    },
-  };
+  const wanted = tagKey(name);
+  const other =
+    wanted === tagKey(tag)
+      ? undefined
+      : (await listTags(db, owner.id)).find(({ key }) => key === wanted);
+  const edit = { does: other ? 'merge' : 'rename', tag, to: other?.name ?? name } as const;
+  const made = await change(db, owner, () => edit, { onProgress });
+  tagRenamed.emit(edit);
+  return made;
 }
 
 /** Takes the tag off every reading. The readings stay. */
@@ -156,5 +105,5 @@ export function deleteTag(
   tag: string,
   onProgress?: OnProgress,
 ): Promise<TagChange> {
-  return retag(db, owner, (trx) => everyTagged(trx, owner, tag, removing(tag)), onProgress);
+  return change(db, owner, () => ({ does: 'remove', tag }), { onProgress });
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
+import { firstSpellingSql } from '@/features/readings/infrastructure/tagQueries';
 import type { Db } from '@/shared/db/tables';
 
 /** The tags that the matching readings carry most, each in its first spelling. */
@@ -12,9 +13,7 @@ export async function mostUsedTags(
   limit: number,
 ): Promise<{ name: string; uses: number }[]> {
   const query = sql<{ name: string; uses: number }>`
-    select uses, (
-        select name from readingTags where profileId = ${owner.id} and tagKey = used.key
-        order by day, instant limit 1) as name
+    select uses, ${firstSpellingSql(owner.id, sql`used.key`)} as name
     from (
       select tag.value as key, count(*) as uses
       from ${matchingReadings(db, owner, filter).selectAll()} as readings, json_each(readings.tagKeys) as tag

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { TagFilterChoice } from '@/features/readings/ui/filter/TagFilterChoice';
 import { Logbook } from '@/features/sugar/ui/components/Logbook';
 import { useCurrentDay } from '@/shared/hooks/useClock';
 import { useWidth } from '@/shared/hooks/useWidth';
+import { ActionButton } from '@/shared/ui/ActionButton';
 import { ToggleRow } from '@/shared/ui/InsetRow';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Panel } from '@/shared/ui/Panel';
@@ -40,6 +42,7 @@ interface Props {
 /** One type's chart or table of days, its figures, and whatever else its readings show. */
 export function ChartSections({ type, choices, onChange }: Props): ReactElement {
   const { period, tags, leaveOutFirstDay } = choices;
+  const navigation = useNavigation();
   const today = useCurrentDay();
   const [width, onLayout] = useWidth();
   const [withPulse, setWithPulse] = useState(false);
@@ -109,6 +112,15 @@ export function ChartSections({ type, choices, onChange }: Props): ReactElement 
       )}
       <FilterBar>
         <TagFilterChoice value={tags} onChange={(next) => onChange({ tags: next })} />
+        {(type === 'glucose' || type === 'bp') && (
+          <ActionButton
+            compact
+            look="quiet"
+            icon="tag"
+            label="Compare tags"
+            onPress={() => navigation.navigate('Tags', { compare: type })}
+          />
+        )}
       </FilterBar>
       {view && <KeptFindings {...{ view, width }} />}
     </>

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { nameFound } from '@/features/foods/domain/searchFoods';
+import { foodsIn } from '@/features/foods/infrastructure/foods';
 import type { Reading } from '@/features/readings/domain/reading';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { TapArea, Touchable } from '@/shared/ui/Touchable';
@@ -29,7 +31,7 @@ function marked(text: string, words: readonly string[]): ReactNode {
 }
 
 interface Props {
-  reading: Pick<Reading, 'note' | 'tags'>;
+  reading: Pick<Reading, 'note' | 'tags' | 'values'>;
   /** The folded words of the search. */
   words: readonly string[];
   onPress: () => void;
@@ -37,12 +39,14 @@ interface Props {
   onTagPress?: (tag: string) => void;
 }
 
-/** A row's note and tags. */
+/** A row's foods, note and tags. */
 export function Annotations({ reading, words, onPress, onTagPress }: Props): ReactElement {
   const Tag = onTagPress ? Touchable : View;
+  const foods = foodsIn(reading.values.foodIds).map((food) => nameFound(food, words));
   return (
     // The row's own button serves screen readers and keyboards; this only widens it for a finger.
     <TapArea onPress={onPress}>
+      {foods.length > 0 && <ThemedText size="detail">{marked(foods.join(', '), words)}</ThemedText>}
       {reading.note ? (
         // A search shows the whole note, since the match may be at its end.
         <ThemedText size="detail" numberOfLines={words.length > 0 ? undefined : NOTE_LINES}>

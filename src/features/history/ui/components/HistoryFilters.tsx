@@ -1,43 +1,39 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import type { ReadingFilter } from '@/features/readings/domain/filter';
-import { DateRangeChoice } from '@/features/readings/ui/filter/DateRangeChoice';
 import { FilterBar } from '@/features/readings/ui/filter/FilterPill';
 import {
   CategoriesChoice,
   ContextsChoice,
   TypesChoice,
 } from '@/features/readings/ui/filter/ManyChoice';
+import { PeriodPill } from '@/features/readings/ui/filter/PeriodChoice';
 import { TagFilterChoice } from '@/features/readings/ui/filter/TagFilterChoice';
 import { Choice } from '@/shared/ui/Choice';
 
-import type { SetFilter } from '../useHistoryFilter';
+import type { Chosen, HistoryFilter } from '../useHistoryFilter';
 
-export function HistoryFilters({
-  filter,
-  setFilter,
-}: {
-  filter: ReadingFilter;
-  setFilter: SetFilter;
-}): ReactElement {
-  const change = (part: ReadingFilter): void => setFilter((current) => ({ ...current, ...part }));
+export const HistoryFilters = memo(function HistoryFilters({
+  chosen,
+  choose,
+}: Omit<HistoryFilter, 'filter'>): ReactElement {
+  const change = (part: Chosen): void => choose((current) => ({ ...current, ...part }));
   return (
     <FilterBar>
-      <TypesChoice value={filter.types} onChange={(types) => change({ types })} />
-      <TagFilterChoice value={filter.tags} onChange={(tags) => change({ tags })} />
-      <DateRangeChoice value={filter} onChange={change} />
-      <ContextsChoice value={filter.contexts} onChange={(contexts) => change({ contexts })} />
+      <TypesChoice value={chosen.types} onChange={(types) => change({ types })} />
+      <TagFilterChoice value={chosen.tags} onChange={(tags) => change({ tags })} />
+      <PeriodPill value={chosen.period} onChange={(period) => change({ period })} />
+      <ContextsChoice value={chosen.contexts} onChange={(contexts) => change({ contexts })} />
       <CategoriesChoice
-        value={filter.categories}
+        value={chosen.categories}
         onChange={(categories) => change({ categories })}
       />
       <Choice
         role="checkbox"
         label="Has a note"
-        icon={filter.hasNote ? 'check' : undefined}
-        picked={Boolean(filter.hasNote)}
-        onPress={() => change({ hasNote: filter.hasNote ? undefined : true })}
+        icon={chosen.hasNote ? 'check' : undefined}
+        picked={Boolean(chosen.hasNote)}
+        onPress={() => change({ hasNote: chosen.hasNote ? undefined : true })}
       />
     </FilterBar>
   );
-}
+});

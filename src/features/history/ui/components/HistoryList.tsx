@@ -3,15 +3,16 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { describeFilter } from '@/features/readings/domain/filterWords';
+import { narrowedToTag } from '@/features/readings/domain/tagFilter';
 import { useCurrentDay } from '@/shared/hooks/useClock';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListCell } from '@/shared/ui/ListCell';
 import { Loaded, Waiting } from '@/shared/ui/Loaded';
 
-import { narrowedToTag, type Entry } from '../../domain/entries';
-import type { SetFilter } from '../useHistoryFilter';
+import type { Entry } from '../../domain/entries';
+import { useFirstRows } from '../useFirstRows';
+import type { HistoryFilter } from '../useHistoryFilter';
 import { useResults, type Results } from '../useResults';
 import type { Selection } from '../useSelection';
 import { HistoryFilters } from './HistoryFilters';
@@ -37,33 +38,32 @@ function ListEnd({ results }: { results: Results }): ReactElement {
   );
 }
 
-interface Props {
-  filter: ReadingFilter;
-  setFilter: SetFilter;
+interface Props extends HistoryFilter {
   selected: Selection['ids'];
   onToggle: Selection['toggle'];
 }
 
-export function HistoryList({ filter, setFilter, selected, onToggle }: Props): ReactElement {
+export function HistoryList({ filter, chosen, choose, selected, onToggle }: Props): ReactElement {
   const navigation = useNavigation();
   const today = useCurrentDay();
   const results = useResults(filter);
+  const { entries, complete } = useFirstRows(results.data);
   const list = useRef<FlashListRef<Entry>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [chosen]);
 
   const open = useCallback(
     (id: string) => navigation.navigate('EditReading', { id }),
     [navigation],
   );
   const filterByTag = useCallback(
-    (tag: string) => setFilter((current) => narrowedToTag(current, tag)),
-    [setFilter],
+    (tag: string) => choose((current) => ({ ...current, tags: narrowedToTag(current.tags, tag) })),
+    [choose],
   );
 
   return (
     <FlashList
       ref={list}
-      data={results.data}
+      data={entries}
       CellRendererComponent={ListCell}
       keyExtractor={({ reading }) => reading.id}
       renderItem={({ item }) => (
@@ -77,15 +77,15 @@ export function HistoryList({ filter, setFilter, selected, onToggle }: Props): R
           onTagPress={filterByTag}
         />
       )}
-      onEndReached={results.loadMore}
+      onEndReached={complete ? results.loadMore : undefined}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={
         <View className="gap-2 px-5 pb-2 pt-3">
-          <HistoryFilters filter={filter} setFilter={setFilter} />
-          <ResultSummary results={results} onClear={() => setFilter({})} />
+          <HistoryFilters chosen={chosen} choose={choose} />
+          <ResultSummary results={results} onClear={() => choose({})} />
         </View>
       }
       ListFooterComponent={<ListEnd results={results} />}

@@ -26,6 +26,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
   const { reading, first, last, today, search, selected, onOpen, onToggle, onTagPress } = props;
   const { joinsAbove, joinsBelow, showsTags } = props;
   const tags = showsTags ? reading.tags : [];
+  const hasFoods = Boolean(reading.values.foodIds?.length);
   useClock();
   const selecting = selected !== undefined;
   const press = (): void => (selecting ? onToggle : onOpen)(reading.id);
@@ -51,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
           onPress={press}
           onLongPress={() => onToggle(reading.id)}
         >
-          {(reading.note !== undefined || tags.length > 0) && (
+          {(reading.note !== undefined || tags.length > 0 || hasFoods) && (
             <Annotations
               reading={{ ...reading, tags }}
               words={searchWords(search)}

@@ -1,11 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { setNow } from '@test/clock';
 import { testLogbook } from '@test/database';
 import { aReading, daysAgo } from '@test/logbooks';
 import { renderScreen } from '@test/renderScreen';
+import { readingTable } from '@/features/readings/infrastructure/readingTable';
 import { listTags } from '@/features/readings/infrastructure/tagQueries';
 import { handFilterTo } from '@/features/readings/ui/filter/handedFilter';
+import { commit } from '@/shared/db/commit';
 import { hideMessage, SnackbarHost } from '@/shared/ui/snackbar';
 
 import { HistoryScreen } from './HistoryScreen';
@@ -32,7 +35,7 @@ async function find(text) {
 }
 
 async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  fireEvent.press(await screen.findByRole('button', { name }));
   await settle();
 }
 
@@ -101,4 +104,58 @@ test('a filter from another screen applies once, and only to its own profile', a
   act(() => handFilterTo('History', 'another', filter));
   await find(/^102/);
   expect(screen.getByRole('button', { name: 'Tags: Any tag' })).toBeTruthy();
+});
+
+test('“Last 7 days” moves on at midnight', async () => {
+  setNow('2027-01-06T23:58:00Z');
+  const logbook = await testLogbook({
+    readings: [aReading({ values: { mgdl: 101 }, takenAt: daysAgo(6) })],
+  });
+  renderScreen(<HistoryScreen />, logbook);
+  await press('Dates: All dates');
+  fireEvent.press(screen.getByRole('radio', { name: 'Last 7 days' }));
+  await press('Done');
+  await find(/^101/);
+
+  setNow('2027-01-07T00:01:00Z');
+  const reading = aReading({ values: { mgdl: 102 } });
+  await act(() => commit(logbook.db, (trx) => readingTable.put(trx, [reading])));
+  await find(/^102/);
+  expect(screen.queryByText(/^101/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Dates: Last 7 days' })).toBeTruthy();
+});
+
+test('a tap on a row’s tag keeps a Without filter, and either can be taken off', async () => {
+  const readings = [['walk'], ['walk', 'rain'], []].map((tags, index) =>
+    aReading({ tags, takenAt: daysAgo(index + 1) }),
+  );
+  const logbook = await testLogbook({ readings });
+  handFilterTo('History', logbook.profile.id, { tags: { match: 'without', names: ['rain'] } });
+  renderScreen(<HistoryScreen />, logbook);
+  await find('2 readings');
+  await press('Filter by walk');
+  await find('Tagged “walk” · Not tagged “rain”');
+  await find('1 reading');
+
+  await press('Tags: Without rain, with walk');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'rain' }));
+  expect(await find('Tagged “walk”')).toBeTruthy();
+});
+
+test('while selecting, a tap on the category ticks the row', async () => {
+  await startSelecting();
+  fireEvent.press(screen.getAllByText('Normal')[0]);
+  expect(await find('2 selected')).toBeTruthy();
+});
+
+test('a meal names its foods, with the name by which a search found one', async () => {
+  const meal = aReading({
+    type: 'meal',
+    values: { foodIds: ['white-rice', 'chapati', 'chapati'] },
+  });
+  renderScreen(<HistoryScreen />, await testLogbook({ readings: [meal] }));
+  await find('white rice, chapati');
+  fireEvent.changeText(screen.getByLabelText('Search notes and tags'), 'roti');
+  await find('white rice, chapati (roti)');
+  expect(screen.getByTestId('match')).toHaveTextContent('roti');
 });

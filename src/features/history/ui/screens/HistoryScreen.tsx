@@ -8,6 +8,7 @@ import { SearchBox } from '@/shared/ui/SearchBox';
 
 import { HistoryList } from '../components/HistoryList';
 import { SelectionHeader } from '../components/SelectionHeader';
+import { useFrames } from '../useFirstRows';
 import { useHistoryFilter } from '../useHistoryFilter';
 import { useSelection } from '../useSelection';
 
@@ -15,8 +16,10 @@ export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   // Not to be deferred: FlashList changes its own state while rendering, and crashes after a
   // render that React throws away.
-  const [filter, setFilter] = useHistoryFilter();
+  const narrowing = useHistoryFilter();
+  const { filter, choose } = narrowing;
   const selection = useSelection(filter);
+  const headerDrawn = useFrames(1) === 1;
 
   const actions = (
     <>
@@ -37,16 +40,13 @@ export function HistoryScreen(): ReactElement {
           <SearchBox
             label="Search notes and tags"
             value={filter.text ?? ''}
-            onChange={(text) => setFilter((current) => ({ ...current, text: text || undefined }))}
+            onChange={(text) => choose((current) => ({ ...current, text: text || undefined }))}
           />
         </PageHeader>
       )}
-      <HistoryList
-        filter={filter}
-        setFilter={setFilter}
-        selected={selection.ids}
-        onToggle={selection.toggle}
-      />
+      {headerDrawn && (
+        <HistoryList {...narrowing} selected={selection.ids} onToggle={selection.toggle} />
+      )}
     </View>
   );
 }

@@ -59,6 +59,11 @@ function BandsSheet({
   );
 }
 
+export function CategoryBadge({ reading }: { reading: Assessable }): ReactElement {
+  const category = categoryOf(reading, useOpenProfile().targets);
+  return <Badge label={labelCategory(reading.type, category)} tone={CATEGORIES[category].tone} />;
+}
+
 /** A reading's category. A tap explains the ranges in use. */
 export function CategoryChip({ reading }: { reading: Assessable }): ReactElement {
   const category = categoryOf(reading, useOpenProfile().targets);
@@ -71,7 +76,7 @@ export function CategoryChip({ reading }: { reading: Assessable }): ReactElement
         onPress={() => setExplaining(true)}
         className="min-h-12 max-w-full justify-center"
       >
-        <Badge label={label} tone={CATEGORIES[category].tone} />
+        <CategoryBadge reading={reading} />
       </Touchable>
       {explaining && <BandsSheet reading={reading} onClose={() => setExplaining(false)} />}
     </>

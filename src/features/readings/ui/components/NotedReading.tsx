@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ThemedText } from '@/shared/ui/ThemedText';
@@ -35,9 +35,11 @@ export function NoteAndTags({
 export function NotedReading({
   reading,
   onLeave,
+  children,
 }: {
   reading: LoggedReading;
   onLeave?: () => void;
+  children?: ReactNode;
 }): ReactElement {
   const navigation = useNavigation();
   return (
@@ -50,6 +52,7 @@ export function NotedReading({
       }}
     >
       <NoteAndTags reading={reading} />
+      {children}
     </ReadingRow>
   );
 }

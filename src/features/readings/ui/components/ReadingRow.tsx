@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 import { InsetRow } from '@/shared/ui/InsetRow';
 import { ThemedText } from '@/shared/ui/ThemedText';
+import { TapArea } from '@/shared/ui/Touchable';
 import { nameMoment, nameTimeOf } from '@/shared/utils/dateWords';
 
 import { categoryOf } from '../../domain/assess';
@@ -10,7 +11,7 @@ import { CATEGORIES } from '../../domain/category';
 import { KINDS } from '../../domain/kinds';
 import type { LoggedReading } from '../../domain/reading';
 import { detailsOf, hasFigure, headlineOf } from '../../domain/wording';
-import { CategoryChip } from './CategoryChip';
+import { CategoryBadge, CategoryChip } from './CategoryChip';
 
 interface Props {
   reading: LoggedReading;
@@ -61,7 +62,15 @@ export function ReadingRow({
       }
       subtitle={subtitle}
       onPress={onPress}
-      trailing={<CategoryChip reading={reading} />}
+      trailing={
+        selected === undefined ? (
+          <CategoryChip reading={reading} />
+        ) : (
+          <TapArea onPress={onPress} className="min-h-12 max-w-full justify-center">
+            <CategoryBadge reading={reading} />
+          </TapArea>
+        )
+      }
     >
       {children}
     </InsetRow>

@@ -7,6 +7,7 @@ import { Choice } from '@/shared/ui/Choice';
 import { DateTimeField } from '@/shared/ui/DateTimeField';
 import { sameData } from '@/shared/utils/canonicalJson';
 import { nameDayRange } from '@/shared/utils/dateWords';
+import type { Day } from '@/shared/utils/days';
 
 import { lastPdfDay } from '../../application/lastPdf';
 import { PERIOD_DAYS, rangeOf, type DayRange, type Period } from '../../domain/period';
@@ -98,16 +99,21 @@ export function PeriodChoices({
   );
 }
 
+/** "Last 7 days", "All dates", or the dates themselves. */
+export function namePeriod(value: Period | undefined, today: Day): string {
+  if (!value) return ALL_DATES;
+  const { from, to } = rangeOf(value, today);
+  return RECENT.find(({ period }) => sameData(period, value))?.label ?? nameDayRange(from, to);
+}
+
 /** A filter pill that chooses a period, or all dates. */
 export function PeriodPill({ value, onChange }: Props): ReactElement {
   const today = useCurrentDay();
-  const range = value && rangeOf(value, today);
-  const preset = RECENT.find(({ period }) => sameData(period, value));
   return (
     <FilterPill
       title="Dates"
       unset={ALL_DATES}
-      chosen={preset?.label ?? (range && nameDayRange(range.from, range.to))}
+      chosen={value && namePeriod(value, today)}
       onClear={() => onChange(undefined)}
     >
       <PeriodChoices offersAll value={value} onChange={onChange} />

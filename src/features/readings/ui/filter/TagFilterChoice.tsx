@@ -9,7 +9,8 @@ import { matcherFor } from '@/shared/utils/text';
 
 import { tagRenamed } from '../../application/tagRenamed';
 import { TAG_MATCHES, type TagFilter } from '../../domain/filter';
-import { hasTag, tidyTags, withoutTag, withTagReplaced } from '../../domain/tags';
+import { followRenaming, requiring } from '../../domain/tagFilter';
+import { tidyTags, toggleTag, withoutTag } from '../../domain/tags';
 import { FilterPill, firstAndMore } from './FilterPill';
 import { TagPills } from './TagPills';
 import { useTags } from './useTags';
@@ -20,6 +21,8 @@ const MEANINGS: Record<TagFilter['match'], string> = {
   without: 'Readings with none of the tags you pick',
 };
 
+const ALSO = 'They must also have';
+
 interface Props {
   value: TagFilter | undefined;
   onChange: (value: TagFilter | undefined) => void;
@@ -29,12 +32,15 @@ function TagChoices({ value, onChange, known }: Props & { known: string[] }): Re
   const [search, setSearch] = useState('');
   // The way to match can be chosen before any tag is.
   const [match, setMatch] = useState(value?.match ?? 'any');
-  const picked = value?.names ?? [];
+  const { names: picked = [], also = [] } = value ?? {};
   // A tag that was deleted since it was picked must still be there to unpick.
   const all = tidyTags([...known, ...picked]);
   const found = all.filter(matcherFor(search));
 
-  function change(next: TagFilter): void {
+  function change(part: Partial<TagFilter>): void {
+    const wanted = { match, names: picked, also, ...part };
+    const onlyAlso = wanted.names.length === 0 && wanted.also.length > 0;
+    const next = onlyAlso ? requiring(wanted.also) : wanted;
     setMatch(next.match);
     onChange(next.names.length > 0 ? next : undefined);
   }
@@ -48,7 +54,7 @@ function TagChoices({ value, onChange, known }: Props & { known: string[] }): Re
         label="Match"
         options={optionsOf(TAG_MATCHES)}
         value={match}
-        onChange={(next) => change({ match: next, names: picked })}
+        onChange={(next) => change({ match: next })}
       />
       <SearchBox label="Search tags" value={search} onChange={setSearch} />
       <FieldLabel text={found.length > 0 ? MEANINGS[match] : 'No tag matches your search'} />
@@ -56,13 +62,19 @@ function TagChoices({ value, onChange, known }: Props & { known: string[] }): Re
         label="Your tags"
         names={found}
         picked={picked}
-        onPress={(name) =>
-          change({
-            match,
-            names: hasTag(picked, name) ? withoutTag(picked, name) : [...picked, name],
-          })
-        }
+        onPress={(name) => change({ names: toggleTag(picked, name) })}
       />
+      {also.length > 0 && (
+        <>
+          <FieldLabel text={ALSO} />
+          <TagPills
+            label={ALSO}
+            names={also}
+            picked={also}
+            onPress={(name) => change({ also: withoutTag(also, name) })}
+          />
+        </>
+      )}
     </>
   );
 }
@@ -75,18 +87,20 @@ function LoadedChoices(props: Props): ReactElement {
   );
 }
 
-function pillLabel({ match, names }: TagFilter): string | undefined {
+function pillLabel({ match, names, also = [] }: TagFilter): string {
   const tags = firstAndMore(names);
   const needsNoWord = match !== 'without' && names.length === 1;
-  return !tags || needsNoWord ? tags : `${TAG_MATCHES[match]} ${tags}`;
+  return [needsNoWord ? tags : `${TAG_MATCHES[match]} ${tags}`, firstAndMore(also)]
+    .filter(Boolean)
+    .join(', with ');
 }
 
 export function TagFilterChoice({ value, onChange }: Props): ReactElement {
   useEffect(
     () =>
-      tagRenamed.listen(({ from, to }) => {
-        if (!value || !hasTag(value.names, from)) return;
-        onChange({ ...value, names: withTagReplaced(value.names, from, to) });
+      tagRenamed.listen((renaming) => {
+        const followed = value && followRenaming(value, renaming);
+        if (followed !== value) onChange(followed);
       }),
     [value, onChange],
   );

@@ -5,7 +5,7 @@ import { useOpenProfile } from '@/features/profiles/ui/useOpenProfile';
 
 import type { ReadingFilter } from '../../domain/filter';
 
-type Receiver = 'History' | 'Export';
+type Receiver = 'History' | 'Export' | 'Tags';
 
 // Route parameters would put the person's words in the browser's history.
 const useWaiting = create<Partial<Record<Receiver, { profileId: string; filter: ReadingFilter }>>>(

@@ -30,6 +30,7 @@ import { DeleteReadingButton } from './DeleteReadingButton';
 import { InsulinKind } from './InsulinKind';
 import { LabUnitChoice } from './LabUnitChoice';
 import { MealFoods } from './MealFoods';
+import { MealTags } from './MealTags';
 import { NoteField } from './NoteField';
 import { createNumberBoxes, type PartProps } from './partProps';
 import { AddAnother, EarlierInSitting } from './Sitting';
@@ -144,6 +145,7 @@ function Fields({ start, form, leave }: Props): ReactElement {
       <Warnings {...moment} parts={[[draft, faults], ...(isSitting ? others : [])]} />
       <LabUnitChoice {...main} />
       <TimingChoices {...main} />
+      {opening && <MealTags {...main} takenAt={takenAt} />}
       {extras.includes('kind') && <InsulinKind {...main} />}
       {extras.includes('foodIds') && <MealFoods {...main} />}
       {isSitting && <AddAnother {...main} refuses={refusesAnother} />}

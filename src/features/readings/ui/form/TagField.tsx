@@ -5,7 +5,7 @@ import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { Choice } from '@/shared/ui/Choice';
 import { TextField } from '@/shared/ui/TextField';
 
-import { cleanTag, hasTag, tagKey, tagsProblem, tidyTags, withoutTag } from '../../domain/tags';
+import { cleanTag, hasTag, tagKey, tagsProblem, tidyTags, toggleTag } from '../../domain/tags';
 import { completeTag, suggestTags } from '../../domain/tagSuggestions';
 import { listTags } from '../../infrastructure/tagQueries';
 import type { FieldProps } from './useReadingForm';
@@ -20,17 +20,19 @@ interface Props extends FieldProps {
 }
 
 export function TagField({
-  draft: { tags, typedTag },
+  draft: { tags, typedTag, preTicked = [] },
   change,
   error,
   children,
 }: Props): ReactElement {
   const { data: used } = useProfileQuery(['tagsForForm'], (db, { id }) => listTags(db, id));
   const [offersAll, setOffersAll] = useState(false);
+  // The meal's tags have their pills higher up.
+  const notOffered = (tag: string): boolean => !hasTag(preTicked, tag);
+  const own = tags.filter(notOffered);
   // A tag that is unticked keeps its pill, so that a slip can be taken back.
-  const [everTicked, setEverTicked] = useState(tags);
-  if (tags.some((tag) => !hasTag(everTicked, tag)))
-    setEverTicked(tidyTags([...everTicked, ...tags]));
+  const [everTicked, setEverTicked] = useState(own);
+  if (own.some((tag) => !hasTag(everTicked, tag))) setEverTicked(tidyTags([...everTicked, ...own]));
 
   const typed = cleanTag(typedTag);
   const known = [...(used ?? []), ...everTicked.map((name) => ({ name, uses: 0, lastInstant: 0 }))];
@@ -38,12 +40,14 @@ export function TagField({
   const suggestions = used
     ? suggestTags(used).slice(0, offersAll ? undefined : OFFERED_AT_FIRST)
     : [];
-  const shown = tidyTags(typed ? [...completions, ...tags] : [...suggestions, ...everTicked]);
+  const shown = tidyTags(
+    typed ? [...completions, ...own] : [...suggestions, ...everTicked].filter(notOffered),
+  );
 
   const complete = (tag: string): void => change({ tags: tidyTags([...tags, tag]), typedTag: '' });
   function press(tag: string): void {
     if (hasTag(completions, tag)) complete(tag);
-    else change({ tags: hasTag(tags, tag) ? withoutTag(tags, tag) : [...tags, tag] });
+    else change({ tags: toggleTag(tags, tag) });
   }
   function confirmTyped(): void {
     // A tag that cannot be added stays in the box, beside the reason.

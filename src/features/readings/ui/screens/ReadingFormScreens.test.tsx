@@ -296,6 +296,56 @@ describe('the form', () => {
     expect(lit('checkbox')).toEqual(['Walk', 'wedding']);
   });
 
+  describe('after a meal', () => {
+    const afterBreakfast = () => ({
+      readings: [
+        aReading({ takenAt: daysAgo(0, '05:00'), context: 'fasting', tags: ['slept badly'] }),
+        aReading({
+          takenAt: daysAgo(0, '05:10'),
+          type: 'meal',
+          meal: 'breakfast',
+          values: { foodIds: ['white-rice', 'dal', 'dal'] },
+          tags: ['ate out'],
+        }),
+      ],
+    });
+    const OFFERED = ['white rice', 'dal', 'slept badly', 'ate out'];
+    const ticked = () => lit('checkbox').filter((name) => !name.startsWith('Remind'));
+
+    test('ticks its foods and tags, and saves those that stay ticked', async () => {
+      const logbook = await openForm(afterBreakfast, { context: 'afterMeal' });
+      await until(() => words().includes('Tags from your meal at 05:10'));
+      expect(ticked()).toEqual(OFFERED);
+      expect(await listNewDrafts(logbook.db, logbook.profile.id)).toEqual([]);
+      await press('dal');
+      await press('Breakfast');
+      await type('Blood sugar', '160');
+      await rest();
+      await press('Save');
+      await until(() => !find('Save'));
+      expect((await storedReadings(logbook)).at(-1)).toMatchObject({
+        tags: ['white rice', 'slept badly', 'ate out'],
+        foodsOffered: true,
+      });
+    });
+
+    test('follows the context, the meal and the type, and keeps the person’s own tags', async () => {
+      await openForm(afterBreakfast, { context: 'random' });
+      await until(() => find('ate out'));
+      await press('ate out');
+      for (const leave of ['Bedtime', 'Dinner', 'Blood pressure']) {
+        await press('Random');
+        await press('After meal');
+        await press('Breakfast');
+        await until(() => ticked().length === OFFERED.length);
+        await press(leave);
+        await until(() => ticked().length === 1);
+        expect([ticked(), find('white rice')]).toEqual([['ate out'], undefined]);
+        if (leave === 'Dinner') await press('Dinner');
+      }
+    });
+  });
+
   test('keeps nothing of a reading that is discarded for another type', async () => {
     await openForm();
     await type('Blood sugar', '143');

@@ -1,8 +1,10 @@
 import { upgradeMedicines } from '@/features/medicines/infrastructure/upgradeMedicines';
+import { refoldReadings } from '@/features/readings/infrastructure/refoldReadings';
 
 import { adoptLocks } from './adoptLocks';
 import type { Migration } from './migration';
 import { readingDays } from './readingDays';
+import { yearWords } from './yearWords';
 
 const BACKUP_MARKS = [
   `create table backupMarks (
@@ -49,6 +51,8 @@ export const version2: Migration = {
     `alter table profiles add column lockFamily text`,
     `alter table profiles add column pinIds text`,
     ...readingDays,
+    `alter table readings add column foodsOffered integer`,
+    ...yearWords,
   ],
-  rewrites: [upgradeMedicines, adoptLocks],
+  rewrites: [upgradeMedicines, adoptLocks, refoldReadings],
 };

@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { DayRange } from '@/features/readings/domain/period';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Panel } from '@/shared/ui/Panel';
-import { ThemedText } from '@/shared/ui/ThemedText';
 
 import type { Report } from '../../application/loadReport';
-import { tagsSentence } from '../../domain/report';
+import { TagsPanel } from './TagsPanel';
 import { TypePanel } from './TypePanel';
 
 interface Props {
   report: Report;
+  range: DayRange;
   filtered: boolean;
 }
 
-export function ReadingPanels({ report, filtered }: Props): ReactElement {
+export function ReadingPanels({ report, range, filtered }: Props): ReactElement {
   const navigation = useNavigation();
   if (report.types.length === 0) {
     return (
@@ -40,11 +41,7 @@ export function ReadingPanels({ report, filtered }: Props): ReactElement {
       {report.types.map((ofType) => (
         <TypePanel key={ofType.type} report={ofType} />
       ))}
-      {report.tags.length > 0 && (
-        <Panel title="Tags">
-          <ThemedText>{tagsSentence(report.tags)}</ThemedText>
-        </Panel>
-      )}
+      <TagsPanel report={report} range={range} />
     </>
   );
 }

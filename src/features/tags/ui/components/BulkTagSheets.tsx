@@ -1,8 +1,7 @@
 import { useId, useState, type ReactElement } from 'react';
 
 import { useOpenProfile, useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
-import { quoted } from '@/features/readings/domain/filterWords';
-import { cleanTag, tagKey, tidyTags } from '@/features/readings/domain/tags';
+import { cleanTag, tidyTags } from '@/features/readings/domain/tags';
 import { completeTag, suggestTags } from '@/features/readings/domain/tagSuggestions';
 import { tagsOnReadings } from '@/features/readings/infrastructure/tagQueries';
 import { TagPills } from '@/features/readings/ui/filter/TagPills';
@@ -36,14 +35,11 @@ export function AddTagSheet({ ids, onClose, onDone }: Props): ReactElement {
     ...used.map(({ name }) => name),
     ...completeTag(used, typed),
   ]);
-  const name = known.find((tag) => tagKey(tag) === tagKey(typed)) ?? cleanTag(typed);
+  const name = cleanTag(typed);
   const ready = !nameProblem(name);
 
   const add = (tag: string): void =>
-    changer.run(
-      (onProgress) => addTag(db, profile, ids, tag, onProgress),
-      (readings) => `Added ${quoted(tag)} to ${readings}`,
-    );
+    changer.run((onProgress) => addTag(db, profile, ids, tag, onProgress));
 
   return (
     <ChangeSheet
@@ -71,10 +67,7 @@ export function RemoveTagSheet({ ids, onClose, onDone }: Props): ReactElement {
   const tags = useProfileQuery(['tagsOn', useId()], () => tagsOnReadings(db, profile.id, ids));
 
   const remove = (tag: string): void =>
-    changer.run(
-      (onProgress) => removeTag(db, profile, ids, tag, onProgress),
-      (readings) => `Removed ${quoted(tag)} from ${readings}`,
-    );
+    changer.run((onProgress) => removeTag(db, profile, ids, tag, onProgress));
 
   return (
     <ChangeSheet

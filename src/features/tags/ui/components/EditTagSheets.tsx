@@ -38,12 +38,7 @@ function useRename({ tag, others, onDone }: EditTagProps, typed: string) {
   const [from, to] = [quoted(tag.name), quoted(name)];
 
   function submit(): void {
-    if (!ready) return;
-    changer.run(
-      (onProgress) => renameTag(db, profile, tag.name, name, onProgress),
-      (readings) =>
-        target ? `Merged ${from} into ${to} on ${readings}` : `Renamed to ${to} on ${readings}`,
-    );
+    if (ready) changer.run((onProgress) => renameTag(db, profile, tag.name, name, onProgress));
   }
 
   const readings = countOf(tag.uses, 'reading');
@@ -113,10 +108,7 @@ export function DeleteTagSheet({ tag, onClose, onDone }: EditTagProps): ReactEle
   const profile = useOpenProfile();
   const changer = useTagChange(onDone);
   const remove = (): void =>
-    changer.run(
-      (onProgress) => deleteTag(db, profile, tag.name, onProgress),
-      (readings) => `Removed ${quoted(tag.name)} from ${readings}`,
-    );
+    changer.run((onProgress) => deleteTag(db, profile, tag.name, onProgress));
   return (
     <ChangeSheet
       title={`Delete ${quoted(tag.name)}?`}

@@ -19,6 +19,7 @@ import {
   groupName,
   type Comparison,
 } from '../../domain/comparison';
+import { NO_CAUSE } from '../../domain/rankingWords';
 
 const SPANS: Option<PeriodName | undefined>[] = [
   { value: undefined, label: 'All dates' },
@@ -101,7 +102,7 @@ function ComparisonList({ all, tag }: { all: Comparison[]; tag: string }): React
         <ComparisonRow key={one.context ?? one.type} comparison={one} tag={tag} />
       ))}
       <ThemedText size="detail" colour="soft">
-        Many things move a reading. A difference here does not show its cause.
+        {NO_CAUSE}
       </ThemedText>
     </>
   );
