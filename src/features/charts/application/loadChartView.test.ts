@@ -288,7 +288,7 @@ test.each([
     { hba1cMax: 7 },
     '1 of 2 readings was within your target.',
   ],
-  ['cholesterol', [{ total: 250 }], {}, 'The reading was above the Normal range.'],
+  ['cholesterol', [{ total: 250 }], {}, 'That reading was above the Normal range.'],
   [
     'bp',
     [

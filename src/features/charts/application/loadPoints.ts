@@ -1,6 +1,7 @@
 import type { Scale } from '@/features/readings/domain/scale';
 import type { Owner } from '@/features/readings/infrastructure/filterSql';
 import type { Db } from '@/shared/db/tables';
+import { DAY_MINUTES } from '@/shared/utils/days';
 
 import type { Lane, LinePoint, Point, TimeAxis } from '../domain/lane';
 import { stretchMiddle } from '../domain/timeAxis';
@@ -55,7 +56,7 @@ function asRanges(stretches: Stretch[], axis: TimeAxis, scale: Scale): Plotted {
 function asDots(
   dots: Dot[],
   stretches: Stretch[],
-  { span }: TimeAxis,
+  { span, stretch }: TimeAxis,
   { scale, prefers }: Manner,
 ): Plotted {
   const points = dots.map(
@@ -73,7 +74,9 @@ function asDots(
   const averages = stretches.flatMap(({ minute, sum, measured }) =>
     minute === null ? [] : [{ minute, value: scale.fromStored(sum / measured) }],
   );
-  const line = numbered ? joinUp(lineThrough(points), span) : smooth(joinUp(averages, span), span);
+  const joined = joinUp(numbered ? lineThrough(points) : averages, span);
+  // The ups and downs within a day are its pattern, not noise.
+  const line = numbered || stretch < DAY_MINUTES ? joined : smooth(joined, span);
   return { stretches, drawn: { style: 'dots', scale, points, line, numbered } };
 }
 

@@ -47,7 +47,7 @@ export function withinSentence(
   if (isDaily(type)) return `You reached ${name} on ${share}.`;
   if (count === 1) {
     const where = (['below', 'within', 'above'] as const).find((side) => standings[side] > 0);
-    return `The reading was ${where} ${name}.`;
+    return `That reading was ${where} ${name}.`;
   }
   return `${share} ${wasOrWere(standings.within)} within ${name}.`;
 }

@@ -29,7 +29,9 @@ export function laneLayout(lane: Lane, { span }: TimeAxis, frame: Frame): LaneLa
   const { width, plotHeight, fontSize, dated, namesMarks } = frame;
   const { bottom, top } = valueAxis(lane);
   const letterWidth = fontSize * 0.62;
-  const above = fontSize * (0.6 + (namesMarks ? 1.1 : 0) + (lane.numbered ? 0.9 : 0));
+  const above =
+    fontSize *
+    (0.6 + (namesMarks ? 1.1 : 0) + (lane.numbered ? (lane.style === 'bars' ? 1.5 : 0.9) : 0));
   const plot = {
     left: 4.2 * letterWidth,
     right: width - fontSize / 2,

@@ -80,7 +80,7 @@ export function FigureTable(props: Props): ReactElement {
                   aria-label={name}
                   size="detail"
                   weight={column.strong ? 'strong' : 'regular'}
-                  className="text-right"
+                  className="pl-1 text-right"
                 >
                   {value}
                 </ThemedText>

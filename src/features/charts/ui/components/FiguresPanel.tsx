@@ -31,7 +31,7 @@ const WIDTHS = {
   average: 54,
   lowest: 50,
   highest: 52,
-  within: 72,
+  within: 76,
   count: 60,
   pulse: 44,
   total: 50,

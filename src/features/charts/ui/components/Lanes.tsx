@@ -13,7 +13,7 @@ import { PickedPoint } from './PickedPoint';
 
 // Any larger, and the labels would leave a narrow phone little room for the readings.
 const MOST_LABEL_SCALE = 1.5;
-const PLOT_HEIGHTS = { alone: 168, stacked: 92, sparse: 48, entries: 32, events: 22 };
+const PLOT_HEIGHTS = { alone: 168, stacked: 92, sparse: 48, entries: 32, events: 28 };
 const RING = 22;
 const NO_MARKS: Mark[] = [];
 

@@ -28,7 +28,7 @@ function nameDates(range: DayRange, today: Day): string {
   const { from, to } = range;
   const recent = from !== to && to.slice(0, 4) === today.slice(0, 4) && daysIn(range) <= 90;
   return recent
-    ? `${formatDay(from, 'D MMM')} – ${formatDay(to, 'D MMM')}`
+    ? `${formatDay(from, 'D\u00a0MMM')} – ${formatDay(to, 'D\u00a0MMM')}`
     : nameDayRange(from, to);
 }
 

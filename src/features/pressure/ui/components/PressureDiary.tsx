@@ -83,12 +83,12 @@ const Sheet = memo(function Sheet({ diary, filter, onOpen }: SheetProps): ReactE
 function Average({ diary: { figures }, units }: { diary: Diary; units: Units }): ReactElement {
   const { summary } = figures.all;
   return (
-    <ThemedText size="headline" className="text-center">
-      {summaryFigures('bp', units, summary).average.value}{' '}
-      <ThemedText size="detail" colour="soft">
+    <View accessible className="flex-row flex-wrap items-baseline justify-center">
+      <ThemedText size="headline">{summaryFigures('bp', units, summary).average.value} </ThemedText>
+      <ThemedText size="detail" colour="soft" className="shrink text-center">
         average of {countOf(summary.count, 'reading')}
       </ThemedText>
-    </ThemedText>
+    </View>
   );
 }
 

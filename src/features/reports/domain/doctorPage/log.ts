@@ -36,7 +36,7 @@ function crowdRow(
   const average =
     amount !== null &&
     `, average ${amountsInWords({ type, units: page.profile }, { amount, secondAmount: secondAmount ?? undefined })}`;
-  return markup`<tr class="new-day"><td>${nameDate(day)}</td><td class="crowd" colspan="5">${KINDS[type].label}: ${countOf(count, 'reading')}${average}. Only some are listed, among them the lowest and the highest. A CSV export has them all.</td></tr>`;
+  return markup`<tr class="new-day"><td>${nameDate(day)}</td><td class="crowd" colspan="5">${KINDS[type].label}: ${countOf(count, 'reading')}${average}. The lowest and the highest are among those listed.</td></tr>`;
 }
 
 export function logSection(page: DoctorPage, nameDate: DateNamer): Markup {

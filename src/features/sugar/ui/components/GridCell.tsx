@@ -80,7 +80,7 @@ export function GridCell({ cell, profile, place, onPress }: Props): ReactElement
           key={index}
           size="caption"
           colour={`${tone}-ink`}
-          className="py-1.5 text-center"
+          className="grow py-1.5 text-center"
           style={{ backgroundColor: palette[`${tone}-fill`] }}
         >
           <ThemedText size="detail" weight="strong" colour={`${tone}-ink`}>
