@@ -119,7 +119,7 @@ test('whatever the points, period and size, labels stay inside and apart, and no
         expect(JSON.stringify(drawing)).not.toMatch(/NaN|null|undefined|Infinity|Invalid/);
         const boxes = drawing.labels.map(({ x, y, text, anchor }) => {
           const length = text.length * layout.letterWidth;
-          const left = x - length * { middle: 0.5, end: 1 }[anchor];
+          const left = x - length * { start: 0, middle: 0.5, end: 1 }[anchor];
           return { left, right: left + length, y };
         });
         for (const box of boxes) {

@@ -21,7 +21,7 @@ export interface Label {
   x: number;
   y: number;
   text: string;
-  anchor: 'middle' | 'end';
+  anchor: 'start' | 'middle' | 'end';
   strong?: boolean;
 }
 
@@ -61,7 +61,7 @@ function withRoom(
   const kept: { label: Label; left: number; right: number }[] = [];
   for (const { otherY, ...label } of wanted) {
     const length = label.text.length * letterWidth;
-    const start = label.x - length * { middle: 0.5, end: 1 }[label.anchor];
+    const start = label.x - length * { start: 0, middle: 0.5, end: 1 }[label.anchor];
     const left = Math.max(0, Math.min(start, width - length));
     const right = left + length;
     const beside = kept.filter((other) => left < other.right + 2 && other.left < right + 2);
@@ -97,7 +97,7 @@ function drawLevels(lane: Lane, layout: LaneLayout): Drawing {
   const label = (level: number): Label => ({
     x: plot.left - fontSize / 2,
     y: y(level) + fontSize / 3,
-    text: level >= 1000 ? `${Math.round(level / 100) / 10}k` : formatInUnit(level, scale),
+    text: level >= 10_000 ? `${level / 1000}k` : formatInUnit(level, scale),
     anchor: 'end',
     strong: limits.includes(level),
   });
@@ -124,21 +124,17 @@ function drawBeyond({ points, scale }: Lane, layout: LaneLayout): Drawing {
       return text ? [{ at: x(point.minute), text }] : [];
     });
     const path = found.map(({ at }) => arrow(at, edge, fontSize / 3, side === 'above' ? -1 : 1));
-    // A number is written only where it would hide no other arrow.
-    const named = found.filter(
-      ({ at, text }, index) =>
-        at - (found[index - 1]?.at ?? plot.left - fontSize) >
-        text.length * layout.letterWidth + fontSize,
-    );
-    return {
-      shape: { look: side, path: path.join('') },
-      labels: named.map(({ at, text }): Label => ({
-        x: at - fontSize / 2,
-        y: edge + fontSize / 3,
-        text,
-        anchor: 'end',
-      })),
-    };
+    // A number is written on a side where it would hide no other arrow.
+    const labels = found.flatMap(({ at, text }, index): Label[] => {
+      const room = text.length * layout.letterWidth + fontSize;
+      const y = edge + fontSize / 3;
+      if (at - (found[index - 1]?.at ?? plot.left - fontSize) > room)
+        return [{ x: at - fontSize / 2, y, text, anchor: 'end' }];
+      return (found[index + 1]?.at ?? plot.right) - at > room
+        ? [{ x: at + fontSize / 2, y, text, anchor: 'start' }]
+        : [];
+    });
+    return { shape: { look: side, path: path.join('') }, labels };
   });
   return { shapes: sides.map(({ shape }) => shape), labels: sides.flatMap(({ labels }) => labels) };
 }

@@ -10,13 +10,13 @@ export const limitsOf = ({ bands }: Pick<Lane, 'bands'>): number[] => [
 ];
 
 /** Leaves out the few values that lie so far off that they would flatten all the others. */
-function withoutOutliers(values: number[], limits: number[]): number[] {
+function withoutOutliers(values: number[], limits: number[], { style }: Lane): number[] {
   if (values.length < 5) return values;
   const sorted = [...values].sort((a, b) => a - b);
   const tail = Math.ceil(sorted.length / 25);
   const core = [...sorted.slice(tail, -tail), ...limits];
   const [lowest, highest] = [Math.min(...core), Math.max(...core)];
-  const reach = Math.max((highest - lowest) * 0.75, highest / 5);
+  const reach = style === 'bars' ? 2 * highest : Math.max((highest - lowest) * 0.75, highest / 5);
   return values.filter((value) => value >= lowest - reach && value <= highest + reach);
 }
 
@@ -26,7 +26,7 @@ export function valueAxis(lane: Lane): ValueAxis {
   const all = lane.points.flatMap(({ value, low, high }) =>
     [low ?? value ?? [], high ?? []].flat(),
   );
-  const values = [...(lane.numbered ? all : withoutOutliers(all, limits)), ...limits];
+  const values = [...(lane.numbered ? all : withoutOutliers(all, limits, lane)), ...limits];
   if (values.length === 0) return { bottom: 0, top: 1 };
   // Ranges that all reach far up must not flatten the line of their averages.
   const ceiling =

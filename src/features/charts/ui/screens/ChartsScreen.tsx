@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useProfileQuery } from '@/features/profiles/ui/useOpenProfile';
 import { READING_TYPES, type ReadingType } from '@/features/readings/domain/reading';
@@ -28,11 +29,14 @@ export function ChartsScreen({ type: wanted }: { type?: ReadingType }): ReactEle
     async (db, { id }) => (await latestReadings(db, id))[0]?.type ?? READING_TYPES[0],
   );
   const type = useDeferredValue(READING_TYPES.find((known) => known === wanted) ?? usual.data);
+  // Nothing more is drawn in the turn that changes tabs, which is long enough by itself.
   if (!type) {
     return (
-      <Page title="Charts">
-        <Loaded query={usual}>{() => null}</Loaded>
-      </Page>
+      <View className="flex-1 justify-center px-5">
+        <Loaded query={{ data: undefined, error: usual.error, refetch: usual.refetch }}>
+          {() => null}
+        </Loaded>
+      </View>
     );
   }
 
