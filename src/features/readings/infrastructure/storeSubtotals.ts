@@ -10,7 +10,7 @@ import { KINDS } from '../domain/kinds';
 import type { ReadingType } from '../domain/reading';
 import type { Owner } from './filterSql';
 import {
-  CROWDED,
+  CROWDED_DAYS,
   rulesFingerprint,
   selectList,
   STORED_HOURS,
@@ -21,8 +21,6 @@ import {
 
 // Few enough that a screen's query does not wait long for its turn.
 const DAYS_AT_A_TIME = 30;
-
-const CROWDED_DAYS = sql`readingDays indexed by crowdedDays where count > ${sql.lit(CROWDED)}`;
 
 async function storeDays(trx: Trx, owner: Owner, type: ReadingType, days: Day[]): Promise<void> {
   const theseDays = sql`profileId = ${owner.id} and type = ${type} and day in ${listOf(days)}`;

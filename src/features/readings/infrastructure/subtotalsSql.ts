@@ -21,6 +21,9 @@ type Sql = RawBuilder<unknown>;
 /** A day with more readings of one type than this is crowded. The index `crowdedDays` repeats it. */
 export const CROWDED = 48;
 
+/** Follows `from`, and takes further conditions after `and`. */
+export const CROWDED_DAYS = sql`readingDays indexed by crowdedDays where count > ${sql.lit(CROWDED)}`;
+
 /** A crowded day is stored twice: whole with its categories, and in parts of this many hours without. */
 export const STORED_HOURS = 2;
 

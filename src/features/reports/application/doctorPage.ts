@@ -1,6 +1,5 @@
 import { loadChart } from '@/features/charts/application/loadChart';
 import type { Figures } from '@/features/charts/domain/figures';
-import { isDaily } from '@/features/charts/domain/figureWords';
 import type { Chart } from '@/features/charts/domain/lane';
 import { adherenceBetween } from '@/features/medicines/application/adherenceBetween';
 import { loadChanges } from '@/features/medicines/application/loadChanges';
@@ -12,7 +11,6 @@ import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { EARLIEST_DAY } from '@/features/readings/domain/period';
 import type { ReadingType } from '@/features/readings/domain/reading';
 import { countReadings } from '@/features/readings/infrastructure/readingQueries';
-import { CROWDED } from '@/features/readings/infrastructure/subtotalsSql';
 import { loadLogbookGrid } from '@/features/sugar/application/loadLogbookGrid';
 import type { Db } from '@/shared/db/tables';
 import { Refusal } from '@/shared/utils/errors';
@@ -73,11 +71,7 @@ export async function doctorPageHtml(
 ): Promise<string> {
   const printing = await loadPrinting(db, profile, wanted, includeNotes);
   const { filter } = printing;
-  const figures = await loadAllFigures(db, profile, filter);
-  const numerous = figures.filter(({ type, all }) => !isDaily(type) && all.summary.count > CROWDED);
-  const crowded = (
-    await Promise.all(numerous.map(({ type }) => crowdedDays(db, profile, type, filter)))
-  ).flat();
+  const crowded = await crowdedDays(db, profile, filter);
   const count = await countReadings(db, profile, filter);
   const readings = await listedReadings(db, profile, filter, crowded, MAX_PDF_READINGS);
   if (!readings) {
@@ -85,6 +79,7 @@ export async function doctorPageHtml(
       `A PDF lists at most ${countOf(MAX_PDF_READINGS, 'reading')}, and you chose ${countOf(count, 'reading')}. Choose shorter dates, or export as CSV.`,
     );
   }
+  const figures = await loadAllFigures(db, profile, filter);
   const hasSugar = figures.some(({ type }) => type === 'glucose');
   return doctorDocument({
     ...printing,

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 
+import { isDaily } from '@/features/charts/domain/figureWords';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
+import type { DayRange } from '@/features/readings/domain/period';
 import {
   READING_TYPES,
   type LoggedReading,
@@ -8,7 +10,12 @@ import {
 } from '@/features/readings/domain/reading';
 import { matchingReadings, type Owner } from '@/features/readings/infrastructure/filterSql';
 import { readingsAt } from '@/features/readings/infrastructure/readingQueries';
-import { CROWDED, subtotalsSql, totalsSql } from '@/features/readings/infrastructure/subtotalsSql';
+import {
+  CROWDED,
+  CROWDED_DAYS,
+  subtotalsSql,
+  totalsSql,
+} from '@/features/readings/infrastructure/subtotalsSql';
 import { listOf } from '@/shared/db/bulk';
 import type { Db } from '@/shared/db/tables';
 
@@ -31,18 +38,28 @@ export async function typesWithReadings(
   return rows.map(({ type }) => type);
 }
 
-/** The days on which a type has too many matching readings to list. */
+/** The days on which a type has too many matching readings to list. Daily totals need every entry. */
 export async function crowdedDays(
   db: Db,
   owner: Owner,
-  type: ReadingType,
-  filter: ReadingFilter,
+  filter: ReadingFilter & DayRange,
 ): Promise<CrowdedDay[]> {
-  const query = sql<CrowdedDay>`
-    select ${type} as type, day, ${totalsSql(['count'])}, total(sum) / sum(measured) as amount,
-      sum(secondSum) * 1.0 / sum(measured) as secondAmount
-    from ${subtotalsSql(db, owner, type, filter)} group by day having sum(count) > ${CROWDED}`;
-  return (await query.execute(db)).rows;
+  const candidates = await sql<{ type: ReadingType }>`
+    select distinct type from ${CROWDED_DAYS} and profileId = ${owner.id} and day between ${filter.from} and ${filter.to}`.execute(
+    db,
+  );
+  const days: CrowdedDay[] = [];
+  for (const { type } of candidates.rows) {
+    if (isDaily(type) || filter.types?.includes(type) === false) continue;
+    const { rows } = await sql<CrowdedDay>`
+      select ${type} as type, day, ${totalsSql(['count'])}, total(sum) / sum(measured) as amount,
+        sum(secondSum) * 1.0 / sum(measured) as secondAmount
+      from ${subtotalsSql(db, owner, type, filter)} group by day having sum(count) > ${CROWDED}`.execute(
+      db,
+    );
+    days.push(...rows);
+  }
+  return days;
 }
 
 // The row key rides in the low bits of the number, so that one pass finds both extremes' rows.

@@ -8,24 +8,22 @@ import type { Db } from '@/shared/db/tables';
 import { logbookGrid, type LogbookGrid } from '../domain/logbookGrid';
 import { cellTotals, listedReadings } from '../infrastructure/gridQueries';
 
-/** Carbs and insulin are included unless the filter's types leave them out. */
+/** Carbs and insulin are included as far as the filter lets them through. */
 export async function loadLogbookGrid(
   db: Db,
   owner: Owner,
   filter: ReadingFilter & DayRange,
 ): Promise<LogbookGrid> {
-  const { from, to, tags, contexts } = filter;
   const types = (['meal', 'insulin'] as const).filter(
     (type) => filter.types?.includes(type) ?? true,
   );
   const extras: LoggedReading[] = [];
   if (types.length > 0) {
-    await eachReadingBatch(db, owner, { from, to, types }, (batch) => void extras.push(...batch));
+    await eachReadingBatch(db, owner, { ...filter, types }, (batch) => void extras.push(...batch));
   }
   return logbookGrid({
     totals: await cellTotals(db, owner, filter),
     readings: await listedReadings(db, owner, filter),
     extras,
-    narrowed: tags !== undefined || contexts !== undefined,
   });
 }

@@ -83,12 +83,10 @@ interface GridContents {
   totals: readonly CellTotal[];
   readings: readonly LoggedReading[];
   extras: readonly LoggedReading[];
-  /** Set when a filter hides some sugar readings: carbs and insulin then show only beside one. */
-  narrowed: boolean;
 }
 
 /** Lays out sugar readings as days by columns, with carbs and insulin beside them. */
-export function logbookGrid({ totals, readings, extras, narrowed }: GridContents): LogbookGrid {
+export function logbookGrid({ totals, readings, extras }: GridContents): LogbookGrid {
   const cells: LogbookGrid['cells'] = {};
   const cellAt = (day: Day, key: string): GridCell =>
     ((cells[day] ??= {})[key] ??= { count: 0, readings: [], extras: [] });
@@ -106,17 +104,14 @@ export function logbookGrid({ totals, readings, extras, narrowed }: GridContents
     cellAt(dayOf(reading.takenAt), columnKey(reading)).readings.push(reading);
     anchor(reading, { context: reading.context, meal: reading.meal });
   }
-  let hasExtras = false;
   // Meals come first, so that insulin follows its meal also where no sugar was measured.
   for (const extra of ['meal', 'insulin'].flatMap((type) =>
     extras.filter((one) => one.type === type),
   )) {
     const day = dayOf(extra.takenAt);
     const beside = placeBeside(extra, anchors[day] ?? []);
-    if (!beside && narrowed) continue;
     const timing = beside ?? (extra.meal ? { context: 'beforeMeal', meal: extra.meal } : {});
     cellAt(day, columnKey(timing)).extras.push(extra);
-    hasExtras = true;
     if (extra.type === 'meal') anchor(extra, timing);
   }
 
@@ -128,7 +123,7 @@ export function logbookGrid({ totals, readings, extras, narrowed }: GridContents
     average: averageOf(totals.filter((total) => keyOfTotal(total) === columnKey(timing))),
   }));
   const hasOffScale = totals.some(({ offScale }) => offScale > 0);
-  return { columns, cells, hasOffScale, hasExtras };
+  return { columns, cells, hasOffScale, hasExtras: extras.length > 0 };
 }
 
 export const selectCell = (

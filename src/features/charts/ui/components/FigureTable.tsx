@@ -29,8 +29,8 @@ interface Props {
 
 /** Where the columns do not fit, as with large text, each row becomes a block of its own. */
 function Blocks({ columns, rows }: Props): ReactElement[] {
-  return rows.map(({ label, cells }) => (
-    <View key={label} role="group" aria-label={`${label} figures`} className="gap-1 pb-2">
+  return rows.map(({ label, cells }, place) => (
+    <View key={place} role="group" aria-label={`${label} figures`} className="gap-1 pb-2">
       <ThemedText weight="strong">{label}</ThemedText>
       <Figures
         figures={cells.map((cell, index) => ({ ...cell, label: columns[index]?.label ?? '' }))}
@@ -60,12 +60,8 @@ export function FigureTable(props: Props): ReactElement {
           </ThemedText>
         ))}
       </View>
-      {rows.map((row) => (
-        <View
-          key={row.label}
-          role="row"
-          className="flex-row items-center border-t border-line py-2"
-        >
+      {rows.map((row, place) => (
+        <View key={place} role="row" className="flex-row items-center border-t border-line py-2">
           <ThemedText role="rowheader" size="detail" style={share(LABEL_WIDTH)}>
             {row.label}
           </ThemedText>

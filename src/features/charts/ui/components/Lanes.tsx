@@ -5,6 +5,7 @@ import { TEXT_SIZES } from '@/shared/ui/theme/tokens';
 import { useTextScale } from '@/shared/ui/theme/useTextScale';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
+import { DAY_MINUTES } from '@/shared/utils/days';
 
 import type { Chart, Lane, Mark, Point, TimeAxis } from '../../domain/lane';
 import { laneLayout, nearestPoint } from '../../domain/laneLayout';
@@ -25,6 +26,10 @@ function plotHeightOf(lane: Lane, lanes: readonly Lane[]): number {
   if (lanes.filter((other) => !isStrip(other)).length < 2) return PLOT_HEIGHTS.alone;
   return lanes.length > 2 && lane.points.length < 3 ? PLOT_HEIGHTS.sparse : PLOT_HEIGHTS.stacked;
 }
+
+/** The last lane has the time axis. In a tall stack of full lanes, so has every second one above it. */
+const isDated = (fromEnd: number, { span }: TimeAxis): boolean =>
+  fromEnd === 0 || (fromEnd % 2 === 0 && span > DAY_MINUTES);
 
 // A point keeps its place in the lane's list only until the next change, so it is known by this.
 const idOf = ({ rowKey, minute }: Point): string => `${rowKey}/${minute}`;
@@ -147,11 +152,7 @@ export function Lanes({
       key={lane.key}
       {...{ lane, axis, marks, width, titled }}
       plotHeight={plotHeightOf(lane, lanes)}
-      // Dates are never more than a lane away.
-      dated={
-        index === lanes.length - 1 ||
-        (lanes.length > 2 && index % 2 === (lanes.length - 1) % 2 && axis.stretch > 60)
-      }
+      dated={isDated(lanes.length - 1 - index, axis)}
       namesMarks={index === 0 && marks.length > 0}
     />
   ));

@@ -4,6 +4,7 @@ import { setNow } from '@test/clock';
 import { testLogbook } from '@test/database';
 import { aReading, daysAgo } from '@test/logbooks';
 import { renderScreen } from '@test/renderScreen';
+import { notePdfMade } from '@/features/readings/application/lastPdf';
 
 import { ChartsScreen } from './ChartsScreen';
 
@@ -23,7 +24,9 @@ async function openCharts() {
     sugar(3, 80, 'Tested again'),
     sugar(0, 95),
   ];
-  renderScreen(<ChartsScreen />, await testLogbook({ readings }));
+  const logbook = await testLogbook({ readings });
+  await notePdfMade(logbook.db, logbook.profile.id, '2026-03-06');
+  renderScreen(<ChartsScreen />, logbook);
   await screen.findByLabelText('In target: 3 of 4');
 }
 
@@ -64,4 +67,12 @@ test('a tap on the dates gives 90 days, and the arrows then step by 90', async (
   await screen.findByText('90 days · 11 Dec – 10 Mar');
   fireEvent.press(screen.getByLabelText('Previous 90 days'));
   expect(await screen.findByText('90 days · 12 Sep – 10 Dec 2025')).toBeTruthy();
+});
+
+test('the dates can run from the last PDF', async () => {
+  await openCharts();
+  fireEvent.press(screen.getByLabelText(/Change the dates$/));
+  fireEvent.press(await screen.findByLabelText('Since the last PDF'));
+  await screen.findByLabelText('In target: 2 of 3');
+  expect(screen.getByText('5 days · 6 Mar – 10 Mar')).toBeTruthy();
 });
