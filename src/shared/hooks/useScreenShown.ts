@@ -8,8 +8,7 @@ export function useScreenShown(): boolean {
     (notify: () => void) => {
       const stops = [
         navigation?.addListener('focus', notify),
-        // The screen that is left draws again in a turn of its own, so the new one comes first.
-        navigation?.addListener('blur', () => setTimeout(notify)),
+        navigation?.addListener('blur', notify),
       ];
       return () => stops.forEach((stop) => stop?.());
     },

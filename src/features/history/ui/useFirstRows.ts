@@ -13,8 +13,13 @@ export function useFrames(total: number): number {
   const [count, setCount] = useState(0);
   useEffect(() => {
     if (count >= total) return undefined;
-    const frame = requestAnimationFrame(() => setCount(count + 1));
-    return () => cancelAnimationFrame(frame);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // The frame's callback runs before the drawing, and the timer after it.
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setCount(count + 1))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [count, total]);
   return count;
 }

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { memo, type ReactElement } from 'react';
 
 import { BackupNudge } from '@/features/backup/ui/components/BackupNudge';
 import { LowSupplies } from '@/features/medicines/ui/components/LowSupplies';
@@ -8,8 +9,9 @@ import { UnfinishedReading } from '@/features/readings/ui/components/UnfinishedR
 import { ReminderWarning } from '@/features/reminders/ui/components/ReminderWarning';
 import { TargetsOffer } from '@/features/settings/ui/components/TargetsOffer';
 import { SyncNotice } from '@/features/sync/ui/components/SyncNotice';
-import { useCurrentDay } from '@/shared/hooks/useClock';
+import { useClock, useCurrentDay } from '@/shared/hooks/useClock';
 import { Loaded } from '@/shared/ui/Loaded';
+import type { Day } from '@/shared/utils/days';
 
 import { loadHome, type HomeContents } from '../../application/loadHome';
 import { Greeting } from '../components/Greeting';
@@ -35,9 +37,13 @@ function Cards({ home }: { home: HomeContents }): ReactElement {
   );
 }
 
-export function HomeScreen(): ReactElement {
-  const today = useCurrentDay();
-  const query = useProfileQuery(['home', today], (db, profile) => loadHome(db, profile, today));
+type Props = Pick<UseQueryResult<HomeContents>, 'data' | 'error' | 'isPending' | 'refetch'> & {
+  today: Day;
+};
+
+// The screen runs again as it is left. Drawing all of Home then would hold up the next screen.
+const Contents = memo(function Contents({ today, ...query }: Props): ReactElement {
+  useClock();
   return (
     <HomeFrame
       header={
@@ -51,4 +57,11 @@ export function HomeScreen(): ReactElement {
       {!query.isPending && <HomeLinks />}
     </HomeFrame>
   );
+});
+
+export function HomeScreen(): ReactElement {
+  const today = useCurrentDay();
+  const query = useProfileQuery(['home', today], (db, profile) => loadHome(db, profile, today));
+  const { data, error, isPending, refetch } = query;
+  return <Contents {...{ data, error, isPending, refetch, today }} />;
 }
