@@ -24,16 +24,17 @@ export function foldCase(text: string): string {
   );
 }
 
-/** Marks that people leave out when typing. Any other, as in й or का, makes another word. */
+/** A letter, and the marks on it that people leave out. Others, as in й or का, make another word. */
 const OPTIONAL_MARKS = [
   // Accents on Latin and Greek letters.
   /([a-zøæıα-ω])[\u0300-\u036f]+/g,
   // The dots of ё, and the stress on a Cyrillic vowel.
   /(е)[\u0300\u0301\u0308]+/g,
   /([аиоуыэюяіє])[\u0300\u0301]+/g,
-  // Hebrew points; Arabic vowel signs, hamza and tatweel; the nukta of Indian scripts.
-  /()[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0640\u064b-\u065f\u0670\u093c\u09bc\u0a3c\u0abc\u0b3c\u0cbc]/g,
 ];
+// Hebrew points; Arabic vowel signs, hamza and tatweel; the nukta of Indian scripts.
+const ALWAYS_OPTIONAL =
+  /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0640\u064b-\u065f\u0670\u093c\u09bc\u0a3c\u0abc\u0b3c\u0cbc]/g;
 
 /** Signs for which people type another. */
 const TYPED_AS: Record<string, string> = {
@@ -63,6 +64,7 @@ export function foldForSearch(text: string): string {
     (rest, marks) => rest.replace(marks, '$1'),
     foldCase(text).normalize('NFD'),
   )
+    .replace(ALWAYS_OPTIONAL, '')
     .replace(TYPED_OTHERWISE, (sign) => TYPED_AS[sign] ?? sign)
     .normalize('NFC');
 }

@@ -1,5 +1,7 @@
+import { backUp, restore } from '@test/backups';
 import { testLogbook } from '@test/database';
 import { aProfile, aReading } from '@test/logbooks';
+import { storedReadings } from '@test/storedReadings';
 
 import { withOffer } from '../domain/tagOffer';
 import { findTagOffer } from './findTagOffer';
@@ -55,4 +57,12 @@ test('nothing comes from another meal, another person or a tag that the form wou
 test('an offer never takes a reading past 20 tags', () => {
   const tags = Array.from({ length: 19 }, (_, index) => `t${index}`);
   expect(withOffer({ tags }, { tags: ['T0', 'a', 'b'] }).tags).toEqual(['a', ...tags]);
+});
+
+test('a backup remembers that the foods were offered, so that an unticked one stays out', async () => {
+  const readings = [sugar('05 14:00', 'afterMeal', 'dal', { foodsOffered: true })];
+  const text = await backUp((await testLogbook({ readings })).db);
+  const { db } = await testLogbook({ profiles: [] });
+  await restore(db, text, 'merge');
+  expect(await storedReadings({ db, profile: aProfile() })).toMatchObject([{ foodsOffered: true }]);
 });
