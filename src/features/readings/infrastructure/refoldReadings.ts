@@ -35,10 +35,10 @@ export async function refoldReadings(trx: Trx): Promise<void> {
     const last = rows.at(-1);
     if (!last) return;
     after = last.rowKey;
-    await sql`
-      update readings set tags = value ->> 1, tagKeys = value ->> 2, searchText = value ->> 3
-      from json_each(${JSON.stringify(rows.flatMap(refolded))}) where rowKey = value ->> 0`.execute(
-      trx,
-    );
+    const changes = sql`json_each(${JSON.stringify(rows.flatMap(refolded))}) where rowKey = value ->> 0`;
+    await sql`update readings set searchText = value ->> 3 from ${changes}`.execute(trx);
+    // Writing the tags indexes them anew, which few readings need.
+    await sql`update readings set tags = value ->> 1, tagKeys = value ->> 2
+      from ${changes} and tagKeys != value ->> 2`.execute(trx);
   }
 }
