@@ -24,8 +24,8 @@ test('the doctor’s page gives past doses the strength and amount of their own 
     return html.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
   }
   expect(await printedUntil(3)).toMatch(
-    /Metformin 500 mg 2 tablets · 10 Jun – 11 Jun.*Metformin 1000 mg 1 tablet · 12 Jun – 13 Jun/,
+    /Metformin 500 mg · 2 tablets · 10 Jun – 11 Jun.*Metformin 1000 mg · 1 tablet · 12 Jun – 13 Jun/,
   );
-  expect(await printedUntil(1)).toContain('Metformin 500 mg 2 tablets');
-  expect(await printedUntil(1)).not.toContain('Metformin 1000 mg 1 tablet');
+  expect(await printedUntil(1)).toContain('Metformin 500 mg · 2 tablets');
+  expect(await printedUntil(1)).not.toContain('Metformin 1000 mg');
 });

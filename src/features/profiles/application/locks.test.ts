@@ -14,8 +14,9 @@ import {
   RECOVERY_CODE,
   resetLocks,
 } from '@test/locks';
-import { aProfile, aReading } from '@test/logbooks';
+import { aProfile, aReading, daysAgo } from '@test/logbooks';
 import { aDoseEvent, aMedicine, withMedicines } from '@test/medicines';
+import { storeSubtotals } from '@/features/readings/infrastructure/storeSubtotals';
 import { keychain, setItemAsync } from '@test/stand-ins/expo-secure-store';
 
 import { listProfiles } from '../infrastructure/profileTable';
@@ -246,6 +247,8 @@ describe('deleting', () => {
       profiles: [asha, ravi],
       readings: [
         aReading({ profileId: asha.id, note: 'a secret', tags: ['private'] }),
+        // Enough in one day for its subtotals to be stored.
+        ...Array.from({ length: 49 }, () => aReading({ profileId: asha.id, takenAt: daysAgo(1) })),
         aReading({ profileId: ravi.id }),
       ],
       also: withMedicines({ medicines: [medicine], doseEvents: [aDoseEvent(medicine)] }),
@@ -263,8 +266,18 @@ describe('deleting', () => {
 
   it('a profile leaves only its marker', async () => {
     const { db, file } = await household();
+    await storeSubtotals(db);
+    expect(await rowCounts(file)).toHaveProperty('daySubtotals');
     await deleteProfile(db, asha.id);
-    expect(await rowCounts(file)).toEqual({ profiles: 1, readings: 1, deletions: 1 });
+    expect(await rowCounts(file)).toEqual({
+      profiles: 1,
+      readings: 1,
+      readingDays: 1,
+      deletions: 1,
+    });
+    expect(await file.getAllAsync('select profileId from readingDays')).toEqual([
+      { profileId: ravi.id },
+    ]);
     expect(keychain.size).toBe(0);
     expect(Buffer.from(file.sqlite.export()).toString('latin1')).not.toMatch(
       /a secret|private|Metformin/,
