@@ -126,7 +126,7 @@ for (const gap of [50, 200, 400]) {
     await button(page, 'Home').click();
     await doubleTap(button(page, 'Settings'));
     await doubleTap(button(page, 'Target ranges'));
-    await field(page, 'Fasting, up to').fill('110');
+    await field(page, 'Fasting target is up to').fill('110');
     await doubleTap(button(page, 'Save'));
     await expect(heading(page, 'Settings')).toBeVisible();
     await doubleTap(button(page, 'Backup and restore'));

@@ -64,7 +64,7 @@ test('the context and tag filters narrow the file, and an empty choice says so',
   page,
 }) => {
   await openWith(page, { readings: THREE }, '/export');
-  await pickFilter(page, 'Sugar context', 'Fasting');
+  await pickFilter(page, 'Sugar timing', 'Fasting');
   await expect(shown(page, /Average 95 mg\/dL/)).toBeVisible();
   expect(rowsOf(await downloadCsv(page)).map(({ value }) => value)).toEqual(['90', '100']);
 

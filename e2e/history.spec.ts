@@ -100,7 +100,7 @@ test('filters combine, are named and counted, and one tap clears them', async ({
     ['Tags', ['Without'], '1 reading'],
     ['Tags', ['All of'], '6 readings'],
     ['Types', ['Blood sugar'], '5 readings'],
-    ['Sugar context', ['Fasting'], '4 readings'],
+    ['Sugar timing', ['Fasting'], '4 readings'],
     ['Categories', ['High'], '3 readings'],
     ['Dates', ['Last 30 days'], '2 readings'],
   ]) {
@@ -186,7 +186,7 @@ test('a long press starts selecting, and a full reading is skipped aloud', async
   await field(page, 'Type a tag, or tap one').fill('fest');
   await button(page, 'festival').click();
   await expect(
-    shown(page, 'Added “festival” to 1 reading. Skipped 1 reading with 20 tags already.'),
+    shown(page, 'Added “festival” to 1 reading. Skipped 1 reading that already had 20 tags.'),
   ).toBeVisible();
   await expect(button(page, 'Filter by festival')).toHaveCount(1);
 });

@@ -163,7 +163,7 @@ test('a timer says its time, shows on Home, and can be changed and cancelled', a
   await choice(page, 'After 1 hour, at 08:10').click();
   await expect(button(page, 'Test again at 08:10. Change')).toBeVisible();
   await save(page);
-  await expect(button(page, '08:10 Sugar 1 h after breakfast')).toBeVisible();
+  await expect(button(page, '08:10 Sugar 1 hour after breakfast')).toBeVisible();
 
   await button(page, 'Blood sugar 95 mg/dL. Edit').click();
   await button(page, 'Test again at 08:10. Change').click();

@@ -181,9 +181,9 @@ test('a medicine is moved, paused, resumed, stopped and deleted', async ({ page 
   await expect(shown(page, 'No medicines yet')).toBeVisible();
 });
 
-test('a test reminder arrives', async ({ page }) => {
+test('a sample reminder arrives', async ({ page }) => {
   await openMedicines(page);
-  await button(page, 'Send a test reminder').click();
+  await button(page, 'Send a sample reminder').click();
   await expect(shown(page, 'will arrive in 5 seconds')).toBeVisible();
   await clockShows(page, '07:59:05');
   await button(reminder(page), 'Close reminder').click();

@@ -54,7 +54,7 @@ test('insulin with two amounts, a weekly tablet and an inhaler can all be entere
   await field(page, 'Each time').fill('2 puffs');
   await choice(page, 'When needed').click();
   await openDates(page);
-  await field(page, 'In hand now').fill('7');
+  await field(page, 'How many you have now').fill('7');
   await button(page, 'Save').click();
   await clockShows(page, '11:05');
   await button(page, 'Took one now: Inhaler').click();
@@ -65,7 +65,7 @@ test('insulin with two amounts, a weekly tablet and an inhaler can all be entere
   await expect(button(page, 'Inhaler is running low')).toContainText('5 left');
   await button(page, 'Inhaler is running low').click();
   await button(page, 'Count again').click();
-  await field(page, 'In hand now').fill('200');
+  await field(page, 'How many you have now').fill('200');
   await inDialog(page, 'Save');
   await expect(shown(page, '200 left')).toBeVisible();
 });

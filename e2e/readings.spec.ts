@@ -170,11 +170,11 @@ test('a week in mmol/L with decimal commas and the clinic’s tight targets', as
     });
   }
   await button(page, 'Enter targets').click();
-  await field(page, 'Fasting, up to').fill('5,3');
-  await field(page, '2 hours after, below').fill('64');
+  await field(page, 'Fasting target is up to').fill('5,3');
+  await field(page, 'Target 2 hours after a meal is below').fill('64');
   await button(page, 'Save').click();
   await expect(shown(page, 'The target must be between 3.0 and 13.9 mmol/L')).toBeVisible();
-  await field(page, '2 hours after, below').fill('6,4');
+  await field(page, 'Target 2 hours after a meal is below').fill('6,4');
   await expect(shown(page, '3.9–6.3 mmol/L')).toBeVisible();
   await button(page, 'Save').click();
   await logReading(page, {
@@ -348,12 +348,12 @@ test('targets: Reset keeps the weight goal, and a refusal goes once it is correc
 }) => {
   await openWith(page, {}, '/targets');
   await field(page, 'Weight goal').fill('70');
-  await field(page, 'Fasting, up to').fill('990');
+  await field(page, 'Fasting target is up to').fill('990');
   await button(page, 'Save').click();
   await expect(shown(page, /^Not saved/)).toBeVisible();
-  await field(page, 'Fasting, up to').fill('110');
+  await field(page, 'Fasting target is up to').fill('110');
   await expect(shown(page, /^Not saved/)).toHaveCount(0);
   await button(page, 'Reset to defaults').click();
-  await expect(field(page, 'Fasting, up to')).toHaveValue('99');
+  await expect(field(page, 'Fasting target is up to')).toHaveValue('99');
   await expect(field(page, 'Weight goal')).toHaveValue('70');
 });

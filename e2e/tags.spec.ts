@@ -10,7 +10,7 @@ const afterMeal = (days, mgdl, tags = [], note = undefined) =>
   aReading({ takenAt: daysAgo(days), context: 'afterMeal', values: { mgdl }, tags, note });
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const EXACT = { exact: true };
-const COMPARISON = 'After meal, tagged ate out: 173 (3 readings); others: 131 (6)';
+const COMPARISON = 'After meal: 3 readings with “ate out” averaged 173 mg/dL, and 6 readings without it averaged 131 mg/dL.';
 
 test('tagging, merging and comparing, all still there after a reload', async ({ page }) => {
   const others = [128, 118, 137, 146, 124, 131].map((mgdl, index) => afterMeal(index + 3, mgdl));
@@ -26,7 +26,7 @@ test('tagging, merging and comparing, all still there after a reload', async ({ 
 
   await button(page, 'Tags').click();
   await tagRow(page, 'ate out').click();
-  await expect(shown(page, 'ate out: 2 readings; others: 7. Comparing needs 3')).toBeVisible();
+  await expect(shown(page, '2 readings with “ate out” and 7 readings without it')).toBeVisible();
   await button(page, 'Close').click();
   await tagRow(page, 'ресторан').click();
   await button(page, 'Merge').click();
@@ -137,7 +137,7 @@ test('the sheets and the selection pass the accessibility checks', async ({ page
   await choice(page, 'All tags').click();
   await passes(page.getByRole('button', { name: /^a 3 readings · last used/ }));
   await tagRow(page, 'a').click();
-  await passes(shown(page, 'others: 120 (3)'));
+  await passes(shown(page, '3 readings without it averaged 120'));
 });
 
 test('a filter follows its tag through a rename and its Undo', async ({ page }) => {
@@ -180,7 +180,7 @@ test('a meal’s foods reach the reading after it, and are compared two taps fro
 
   await button(page, 'Charts').click();
   await button(page, 'Compare tags').click();
-  await expect(shown(page, 'All 6 readings: 150 mg/dL')).toBeVisible();
+  await expect(shown(page, 'Average of all 6 readings: 150 mg/dL')).toBeVisible();
   const rows = page.getByRole('button', { name: /above target/ });
   await expect(rows).toHaveText([/^white rice3 of 3 above target190180 to 210$/, /^walk0 of 3/]);
   await expect(shown(page, '1 more tag has fewer than three readings')).toBeVisible();

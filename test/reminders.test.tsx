@@ -351,11 +351,11 @@ test('the Android task is registered, and ignores what is not a reminder', async
   expect(await statuses()).toEqual(['pending']);
 });
 
-test('a test reminder asks for permission, rings and tells of a refusal', async () => {
+test('a sample reminder asks for permission, rings and tells of a refusal', async () => {
   system.permission = PERMISSIONS.unasked;
   await startWith({ medicines: [] });
   expect(await sendTrialReminder(app.db, app.profile.id)).toBe(true);
-  expect(ringAt('08:00').map(({ content }) => content.title)).toEqual(['Test reminder']);
+  expect(ringAt('08:00').map(({ content }) => content.title)).toEqual(['Sample reminder']);
   system.permission = PERMISSIONS.denied;
   expect(await sendTrialReminder(app.db, app.profile.id)).toBe(false);
 });

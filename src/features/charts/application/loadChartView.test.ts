@@ -218,7 +218,7 @@ describe('sugar', () => {
       profile,
     } = await viewOf(readings, { tags: { match: 'any', names: ['Ate out'] } });
     expect(describeComparison(tagFinding.comparisons[0], tagFinding.tag, profile)).toBe(
-      'After meal, tagged Ate out: 170 (3 readings); others: 130 (3)',
+      'After meal: 3 readings with “Ate out” averaged 170 mg/dL, and 3 readings without it averaged 130 mg/dL.',
     );
   });
 });

@@ -71,7 +71,7 @@ test.each([
     { 'unit/weight/undefined': 'kg' },
     [
       '2026-05-18 07:00 104 | Fasting | Rice and dal',
-      '2026-05-18 14:30 171 | 2 h after lunch | Rice and dal',
+      '2026-05-18 14:30 171 | 2 hours after lunch | Rice and dal',
       '2026-05-18 12:00 weight 71.5 | Rice and dal',
       '2026-05-19 07:00 98 | Fasting',
       '2026-05-19 22:30 132 | Bedtime',
@@ -151,7 +151,7 @@ test.each([
     [
       `${MORNING} 104 | Fasting`,
       '2026-05-19 13:45 171 | After lunch | Gâteau',
-      '2026-07-01 09:30 140 | 2 h after breakfast',
+      '2026-07-01 09:30 140 | 2 hours after breakfast',
     ],
     {},
   ],
@@ -166,7 +166,7 @@ test.each([
     {},
     [
       `${MORNING} 104.4 | Fasting`,
-      `${AFTERNOON} 171 | 2 h after lunch | торт`,
+      `${AFTERNOON} 171 | 2 hours after lunch | торт`,
       '2026-05-18 22:15 131.4 | Bedtime',
     ],
     {},
@@ -180,7 +180,7 @@ test.each([
   [
     'chinese.csv',
     {},
-    [`${MORNING} 104.4 | Fasting`, `${AFTERNOON} 171 | 2 h after lunch | 米饭`],
+    [`${MORNING} 104.4 | Fasting`, `${AFTERNOON} 171 | 2 hours after lunch | 米饭`],
     {},
   ],
   [

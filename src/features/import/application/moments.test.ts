@@ -27,14 +27,14 @@ describe('a length of time', () => {
   });
 
   test.each([
-    ['Time after food', '2 hrs', {}, '2 h after meal'],
-    ['Time since last meal', '60 min', {}, '1 h after meal'],
-    ['Hours after meal', '2h', { 'Hours after meal': 'when' }, '2 h after meal'],
+    ['Time after food', '2 hrs', {}, '2 hours after meal'],
+    ['Time since last meal', '60 min', {}, '1 hour after meal'],
+    ['Hours after meal', '2h', { 'Hours after meal': 'when' }, '2 hours after meal'],
     [
       'Hours after meal',
       '2',
       { 'Hours after meal': 'when', word: 'afterMeal,2' },
-      '2 h after meal',
+      '2 hours after meal',
     ],
   ])('under %p, %p gives the hours after the meal', async (heading, cell, answers, timing) => {
     expect(await onTheDay(sheet(heading, cell), answers)).toEqual([

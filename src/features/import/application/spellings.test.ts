@@ -152,7 +152,7 @@ test.each([
     '2026-03-04 07:30 99 | Fasting | #Pre-meal',
   ],
   ['Date,Sugar,Weight\n,-,kg\n2026-03-04 07:30,102,', '2026-03-04 07:30 102'],
-  ['Date,2 hr PP\n2026-03-04 13:30,102', '2026-03-04 13:30 102 | 2 h after meal'],
+  ['Date,2 hr PP\n2026-03-04 13:30,102', '2026-03-04 13:30 102 | 2 hours after meal'],
   ['Date,Sugar,Ketones,Signs\n2026-03-04 07:30,320,Yes,ketones present', '2026-03-04 07:30 320'],
   [
     'Date, Sugar, Meal, Note\n2026-03-04 07:30, 104,,"Rice, dal"',

@@ -129,7 +129,7 @@ export function undoAnswers(db: Db, given: readonly GivenAnswer[]): Promise<void
       return [{ ...restored, updatedAt: justAfter(current.updatedAt) }];
     });
     if (undone.length === 0)
-      throw new Refusal('This has been changed since, so it was left as it is.');
+      throw new Refusal('This was not undone, because the dose has been changed since.');
     await doseEventTable.put(trx, undone);
   });
 }

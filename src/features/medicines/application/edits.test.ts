@@ -217,7 +217,7 @@ test.each([
   [{ endDate: DAY }, 'Next: today 20:00'],
   [{ days: [1], endDate: day(1) }, 'No more doses fall within these dates.'],
   [{ days: [] }, 'Choose at least one day'],
-  [{ whenNeeded: true }, 'No reminders. You record a dose when you take one.'],
+  [{ whenNeeded: true }, 'You will get no reminders. Record each dose when you take it.'],
 ])('the form says what %j would do', async (edit, words) => {
   const { id } = await person.add({ times: at('08:00', '20:00') });
   clockShows('15:00');

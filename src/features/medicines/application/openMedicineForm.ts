@@ -63,12 +63,12 @@ export function previewOf(
   const { days, times, endDate } = faultsOf(draft);
   if (days ?? times ?? endDate) return days ?? times ?? endDate ?? '';
   const state = stateOf(draft, today);
-  if (state === 'paused') return 'No reminders while it is paused.';
+  if (state === 'paused') return 'You will get no reminders while this medicine is paused.';
   if (state === 'stopped')
     return medicine
-      ? 'No reminders, as it is stopped.'
-      : 'No reminders, as its end date has passed.';
-  if (draft.whenNeeded) return 'No reminders. You record a dose when you take one.';
+      ? 'You will get no reminders, because this medicine is stopped.'
+      : 'You will get no reminders, because the end date has passed.';
+  if (draft.whenNeeded) return 'You will get no reminders. Record each dose when you take it.';
   const history = historyWith(medicine?.history ?? [], draft, now);
   const saved = { id: '', profileId: '', name: draft.name, ...medicine, ...historyFields(history) };
   return describeNextDoses(dosesAfter(saved, answers, now, SHOWN_DOSES), today);

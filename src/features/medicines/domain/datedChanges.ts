@@ -103,7 +103,7 @@ export function datedChanges({ id, name, history }: Medicine, today: Day): Dated
     }
     const count = change.supply?.count;
     if (count !== undefined)
-      told.push({ day, kind: 'supply', text: `Counted ${count} in hand`, mark: '' });
+      told.push({ day, kind: 'supply', text: `You counted ${count} left`, mark: '' });
     if (state === 'current' && day < startDate && startDate <= until)
       start(schedule, startDate, false);
     if (taking && endDate && endDate < until) {

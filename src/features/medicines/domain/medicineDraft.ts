@@ -163,10 +163,10 @@ export const textFault = (text: string): string | undefined =>
 function timesFault(draft: MedicineDraft): string | undefined {
   const { times } = draft;
   if (times.length === 0) return 'Add at least one time';
-  if (times.length > MAX_TIMES) return `Use at most ${MAX_TIMES} times a day`;
+  if (times.length > MAX_TIMES) return `You can enter up to ${MAX_TIMES} reminder times`;
   const amountOf = (at: DoseTime): string => amountAt(draft, at).trim();
   if (times.some((a) => times.some((b) => a.time === b.time && amountOf(a) !== amountOf(b)))) {
-    return 'The same time is listed twice, with different amounts';
+    return 'The same time is listed twice with different amounts';
   }
   return times.map(amountOf).map(textFault).find(Boolean);
 }
@@ -174,7 +174,7 @@ function timesFault(draft: MedicineDraft): string | undefined {
 function daysFault({ days, everyDays }: MedicineDraft): string | undefined {
   if (everyDays === undefined) return days.length === 0 ? 'Choose at least one day' : undefined;
   const fits = Number.isInteger(everyDays) && everyDays >= 2 && everyDays <= LONGEST_INTERVAL;
-  return fits ? undefined : `Choose from 2 to ${LONGEST_INTERVAL} days between doses`;
+  return fits ? undefined : `The gap between reminders must be from 2 to ${LONGEST_INTERVAL} days`;
 }
 
 export function faultsOf(draft: MedicineDraft): DraftFaults {

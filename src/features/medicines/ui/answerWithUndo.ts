@@ -26,7 +26,7 @@ export async function confirmIfEarly(doses: readonly Dose[], answer: Answer): Pr
     others.length > 0 ? `${others.length + 1} of these medicines are` : `${nameDose(first)} is`;
   return confirm({
     title: 'This is not due yet',
-    message: `${subject} not due until ${nameTimeFrom(localDay(), `${first.day}T${first.time}`)}. If you go on, there will be no reminder then.`,
+    message: `${subject} not due until ${nameTimeFrom(localDay(), `${first.day}T${first.time}`)}. If you mark it now, you will not be reminded at that time.`,
     action: `Mark ${answer} now`,
   });
 }

@@ -94,7 +94,7 @@ export const latestPossible = (now: number): number => now + 5 * MINUTE_MS;
 
 export function timeProblem(takenAt: ZonedTime, now: number): string | undefined {
   return Date.parse(takenAt) > latestPossible(now)
-    ? 'The time may not be more than 5 minutes in the future'
+    ? 'The time cannot be more than 5 minutes in the future'
     : undefined;
 }
 

@@ -77,11 +77,11 @@ export function describeValue(reading: Assessable, units: Units): string {
   return withUnit(figure, unit);
 }
 
-/** "Fasting", "Before dinner", "2 h after lunch", or for a meal "Lunch". */
+/** "Fasting", "Before dinner", "2 hours after lunch", or for a meal "Lunch". */
 export function describeTiming({ context, meal, hoursAfter }: SugarTiming): string | undefined {
   if (context === 'beforeMeal') return `Before ${meal ?? 'meal'}`;
   if (context === 'afterMeal')
-    return `${hoursAfter ? `${hoursAfter} h after` : 'After'} ${meal ?? 'meal'}`;
+    return `${hoursAfter ? `${countOf(hoursAfter, 'hour')} after` : 'After'} ${meal ?? 'meal'}`;
   return context ? CONTEXTS[context] : meal && MEALS[meal];
 }
 

@@ -16,7 +16,7 @@ export const trialReminder: ReminderSource = async (_db, { id }) =>
           purpose: 'timer',
           at: trial.at,
           until: trial.at + SHOWN_MS,
-          title: 'Test reminder',
+          title: 'Sample reminder',
           body: 'Your reminders will arrive like this.',
           subject: { kind: 'notice' },
         },

@@ -35,7 +35,7 @@ const MOST_NOTICES = 20;
 // A mistyped year must not reach the system's calendar.
 const FURTHEST_DAYS = 3650;
 
-const LAST_MEASUREMENT = 'This is the last reminder to test until you open the app.';
+const LAST_MEASUREMENT = 'This is your last reminder to test. Open the app to get more.';
 
 /** The lower the rank, the sooner it gets a slot. Without a rank it gets none. */
 function rankOf({ purpose, at }: Reminder, now: number, doseDays: number): number | undefined {

@@ -63,7 +63,7 @@ export function startingPoints(now: ZonedTime): StartingPoint[] {
   const endDate = addDays(dayOf(now), clockOf(now) <= morning ? 6 : 7);
   return [
     { name: 'Fasting sugar each morning', tests: [fasting] },
-    { name: 'Fasting and after each meal', tests: [fasting, ...afterMeals] },
+    { name: 'Fasting sugar and sugar after each meal', tests: [fasting, ...afterMeals] },
     {
       name: 'Pressure morning and evening for 7 days',
       tests: [{ type: 'bp', times: [morning, evening], days: EVERY_DAY, endDate }],
@@ -85,6 +85,6 @@ export const missingFrom = (
 export function faultsOf(plan: TestPlan, today: Day): { days?: string; endDate?: string } {
   return {
     ...(plan.days.length === 0 && { days: 'Choose at least one day' }),
-    ...(hasEnded(plan, today) && { endDate: 'The last day has already passed' }),
+    ...(hasEnded(plan, today) && { endDate: 'The end date has already passed' }),
   };
 }

@@ -20,7 +20,10 @@ export type TargetKey = keyof Targets;
 export type TypedTargets = Record<TargetKey, string>;
 
 interface TargetField {
+  /** Where the label is the start of a sentence, the number in the box ends it. */
   label: string;
+  /** What a message calls it. */
+  name: string;
   scale(units: Units): Scale;
   /** The readings whose ranges a sugar maximum moves. */
   timing?: SugarTiming;
@@ -33,29 +36,29 @@ function sugarScale({ unitGlucose }: Units): Scale {
 }
 
 export const TARGET_FIELDS: Record<TargetKey, TargetField> = {
-  glucoseFastingMin: { label: 'Low below', scale: sugarScale },
-  glucoseFastingMax: { label: 'Fasting, up to', scale: sugarScale, timing: { context: 'fasting' } },
+  glucoseFastingMin: { label: 'Sugar is low when it is below', name: 'limit for low sugar', scale: sugarScale },
+  glucoseFastingMax: { label: 'Fasting target is up to', name: 'fasting target', scale: sugarScale, timing: { context: 'fasting' } },
   glucosePostMax: {
-    label: 'After meal, below',
+    label: 'After-meal target is below', name: 'after-meal target',
     scale: sugarScale,
     timing: { context: 'afterMeal' },
   },
   glucoseBeforeMealMax: {
-    label: 'Before meal, up to',
+    label: 'Before-meal target is up to', name: 'before-meal target',
     scale: sugarScale,
     timing: { context: 'beforeMeal' },
   },
   glucoseTwoHourMax: {
-    label: '2 hours after, below',
+    label: 'Target 2 hours after a meal is below', name: 'target for 2 hours after a meal',
     scale: sugarScale,
     timing: { context: 'afterMeal', hoursAfter: 2 },
   },
-  glucoseBedtimeMax: { label: 'Bedtime, below', scale: sugarScale, timing: { context: 'bedtime' } },
-  sysMax: { label: 'Systolic, below', scale: () => plainScale('mmHg', 90, 180) },
-  diaMax: { label: 'Diastolic, below', scale: () => plainScale('mmHg', 50, 120) },
-  hba1cMax: { label: 'HbA1c, below', scale: (units) => HBA1C_SCALES[units.unitHba1c ?? 'percent'] },
-  weightGoal: { label: 'Weight goal', scale: (units) => WEIGHT_SCALES[units.unitWeight] },
-  waterGoalMl: { label: 'Water goal for a day', scale: () => plainScale('ml', 100, 10_000) },
+  glucoseBedtimeMax: { label: 'Bedtime target is below', name: 'bedtime target', scale: sugarScale, timing: { context: 'bedtime' } },
+  sysMax: { label: 'Systolic (upper) target is below', name: 'systolic target', scale: () => plainScale('mmHg', 90, 180) },
+  diaMax: { label: 'Diastolic (lower) target is below', name: 'diastolic target', scale: () => plainScale('mmHg', 50, 120) },
+  hba1cMax: { label: 'HbA1c target is below', name: 'HbA1c target', scale: (units) => HBA1C_SCALES[units.unitHba1c ?? 'percent'] },
+  weightGoal: { label: 'Weight goal', name: 'weight goal', scale: (units) => WEIGHT_SCALES[units.unitWeight] },
+  waterGoalMl: { label: 'Water goal for a day', name: 'water goal', scale: () => plainScale('ml', 100, 10_000) },
 };
 
 const TARGET_KEYS = Object.keys(TARGET_FIELDS) as TargetKey[];
@@ -91,7 +94,7 @@ export function readTargets(
   }
   const targets = { ...base, ...changes };
   for (const key of Object.keys(sugarTargetFaults(targets)) as TargetKey[]) {
-    problems[key] ??= `The target must be higher than “${TARGET_FIELDS.glucoseFastingMin.label}”`;
+    problems[key] ??= `The target must be higher than the ${TARGET_FIELDS.glucoseFastingMin.name}`;
   }
   if (targets.sysMax <= targets.diaMax)
     problems.sysMax ??= 'Systolic must be higher than diastolic';

@@ -142,7 +142,7 @@ test('Undo keeps later edits and revives no deleted reading', async () => {
     revise(READING_PARTS, third, { tags: [] }),
   );
   expect(describeUndo(await undo())).toBe(
-    'Undone on 1 reading. Skipped 2 readings changed or deleted since.',
+    'Undone on 1 reading. Skipped 2 readings that had been changed or deleted since.',
   );
   expect(await stored()).toMatchObject([
     { note: 'later', tags: ['a', 'c'] },

@@ -29,13 +29,13 @@ test('sugar is compared within one context and one profile', async () => {
     tags: TAGGED,
   });
   expect(await sentences([...afterMeals, ...sugars('fasting', [], 80, 85, 90), foreign])).toEqual([
-    'After meal, tagged ate out: 173 (3 readings); others: 131 (6)',
+    'After meal: 3 readings with “ate out” averaged 173 mg/dL, and 6 readings without it averaged 131 mg/dL.',
   ]);
 });
 
 test('averages are in the person’s unit', async () => {
   expect(await sentences(afterMeals, aProfile({ unitGlucose: 'mmol' }))).toEqual([
-    'After meal, tagged ate out: 9.6 (3 readings); others: 7.3 (6)',
+    'After meal: 3 readings with “ate out” averaged 9.6 mmol/L, and 6 readings without it averaged 7.3 mmol/L.',
   ]);
 });
 
@@ -45,7 +45,7 @@ test('both numbers of a pressure are averaged', async () => {
     ...pressures(['other'], [120, 80], [122, 78], [124, 76]),
   ];
   expect(await sentences(readings)).toEqual([
-    'Blood pressure, tagged ate out: 145/90 (3 readings); others: 122/78 (3)',
+    'Blood pressure: 3 readings with “ate out” averaged 145/90 mmHg, and 3 readings without it averaged 122/78 mmHg.',
   ]);
 });
 
@@ -57,16 +57,16 @@ test('with fewer than three on either side only the counts are given', async () 
     ...sugars(undefined, TAGGED, 120),
   ];
   expect(await sentences(readings)).toEqual([
-    'Fasting, tagged ate out: 2 readings; others: 3. Comparing needs 3 on each side.',
-    'Random, tagged ate out: 3 readings; others: 0. Comparing needs 3 on each side.',
+    'Fasting: you have 2 readings with “ate out” and 3 readings without it. A comparison needs 3 of each.',
+    'Random: you have 3 readings with “ate out” and 0 readings without it. A comparison needs 3 of each.',
   ]);
 });
 
 test('HI and LO are named and never averaged', async () => {
   const high = aReading({ context: 'afterMeal', tags: TAGGED, values: { offScale: 'HI' } });
   expect(await sentences([...afterMeals, high])).toEqual([
-    'After meal, tagged ate out: 173 (3 readings); others: 131 (6)',
-    'Leaves out 1 tagged reading of HI or LO.',
+    'After meal: 3 readings with “ate out” averaged 173 mg/dL, and 6 readings without it averaged 131 mg/dL.',
+    'HI and LO readings are left out: 1 with the tag.',
   ]);
 });
 

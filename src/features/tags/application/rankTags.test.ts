@@ -185,7 +185,7 @@ test('HI and LO are counted and end a range, but are never averaged', async () =
     ['run', '4.8', 'LO to 6.0', '0 of 4 above target, 2 below', 'The average leaves out 1 LO.'],
   ]);
   expect([describeAll(ranking, profile), ranking.unranked]).toEqual([
-    'All 12 readings: 7.1 mmol/L',
+    'Average of all 12 readings: 7.1 mmol/L',
     1,
   ]);
   expect(describeExtremes(ranking, profile)).toEqual([

@@ -1,7 +1,8 @@
+import { quoted } from '@/features/readings/domain/filterWords';
 import { CONTEXTS, type SugarContext } from '@/features/readings/domain/reading';
-import type { Units } from '@/features/readings/domain/scale';
+import { withUnit, type Units } from '@/features/readings/domain/scale';
 import type { Amounts } from '@/features/readings/domain/summary';
-import { formatAmounts } from '@/features/readings/domain/wording';
+import { formatAmounts, mainScale } from '@/features/readings/domain/wording';
 import { countOf } from '@/shared/utils/numbers';
 
 /** Fewer readings than this on either side are counted but not averaged. */
@@ -34,25 +35,27 @@ export function averagesOf({ tagged, others }: Comparison): [Amounts, Amounts] |
   return tagged.average && others.average && [tagged.average, others.average];
 }
 
-/** "After meal, tagged ate out: 173 (3 readings); others: 131 (6)". It never names a cause. */
+/** Gives both averages, or says why there are none yet. It never names a cause. */
 export function describeComparison(comparison: Comparison, tag: string, units: Units): string {
   const { type, tagged, others } = comparison;
-  const start = `${groupName(comparison)}, tagged ${tag}:`;
-  const count = countOf(tagged.count, 'reading');
-  const otherCount = countOf(others.count, '', '').trim();
+  const group = groupName(comparison);
+  const withTag = `${countOf(tagged.count, 'reading')} with ${quoted(tag)}`;
+  const without = `${countOf(others.count, 'reading')} without it`;
   const figures = averagesOf(comparison)?.map(({ amount, secondAmount }) =>
-    formatAmounts(type, units, amount, secondAmount),
+    withUnit(formatAmounts(type, units, amount, secondAmount), mainScale(type, units).unit),
   );
   return figures
-    ? `${start} ${figures[0]} (${count}); others: ${figures[1]} (${otherCount})`
-    : `${start} ${count}; others: ${otherCount}. Comparing needs ${MIN_COMPARED} on each side.`;
+    ? `${group}: ${withTag} averaged ${figures[0]}, and ${without} averaged ${figures[1]}.`
+    : `${group}: you have ${withTag} and ${without}. A comparison needs ${MIN_COMPARED} of each.`;
 }
 
 /** Says what the averages leave out, if anything. */
 export function describeOffScale({ tagged, others }: Comparison): string | undefined {
   const leftOut = [
-    tagged.offScale > 0 && countOf(tagged.offScale, 'tagged reading'),
-    others.offScale > 0 && countOf(others.offScale, 'other reading'),
+    tagged.offScale > 0 && `${tagged.offScale} with the tag`,
+    others.offScale > 0 && `${others.offScale} without the tag`,
   ].filter(Boolean);
-  return leftOut.length > 0 ? `Leaves out ${leftOut.join(' and ')} of HI or LO.` : undefined;
+  return leftOut.length > 0
+    ? `HI and LO readings are left out: ${leftOut.join(' and ')}.`
+    : undefined;
 }

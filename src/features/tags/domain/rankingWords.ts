@@ -8,7 +8,7 @@ import { countOf } from '@/shared/utils/numbers';
 
 import { subjectOf, type Measure, type RankedTag, type Ranking, type Spread } from './ranking';
 
-export const NO_CAUSE = 'Many things move a reading. A difference here does not show its cause.';
+export const NO_CAUSE = 'Many things affect a reading. A difference here does not show what caused it.';
 
 export const HEADINGS: Record<Measure, string> = {
   afterMeal: 'Average after meal, by tag',
@@ -67,10 +67,10 @@ export function wordsFor(spread: Spread, measure: Measure, units: Units): Spread
   };
 }
 
-/** "All 214 readings: 6.9 mmol/L". */
+/** "Average of all 214 readings: 6.9 mmol/L". */
 export function describeAll({ all, measure }: Ranking, units: Units): string {
   const { count, averageWithUnit } = wordsFor(all, measure, units);
-  return `${all.count > 1 ? 'All ' : ''}${count}: ${averageWithUnit}`;
+  return `${all.count > 1 ? 'Average of all ' : ''}${count}: ${averageWithUnit}`;
 }
 
 /** How to read the rows. */
@@ -82,9 +82,9 @@ export function explainRanking(
   const target = targetOf(type, person.targets, person, timing);
   const lines = [
     'The dot is the average, and the line runs from the lowest to the highest.',
-    measure === 'bp' && 'Both show the upper number.',
+    measure === 'bp' && 'They show the systolic (upper) number.',
     measure === 'rise'
-      ? 'A rise is the reading after a meal less the one before it, so HI and LO have none. The upright mark is zero.'
+      ? 'A rise is the reading after a meal minus the one before it. HI and LO readings are left out. The upright line marks no change.'
       : target && `The shaded part is ${target.name}, ${target.range}.`,
     timing.context === 'afterMeal' &&
       person.targets.glucoseTwoHourMax !== undefined &&

@@ -31,7 +31,7 @@ export function describeEdit({ edit, changed }: Pick<TagChange, 'edit' | 'change
 
 function report({ changed, full }: TagChange, done: string, alsoSkipped?: string): string {
   const skipped = [
-    full > 0 && `Skipped ${countOf(full, 'reading')} with ${MAX_TAGS_PER_READING} tags already.`,
+    full > 0 && `Skipped ${countOf(full, 'reading')} that already had ${MAX_TAGS_PER_READING} tags.`,
     alsoSkipped,
   ].filter(Boolean);
   const start = changed > 0 ? done : 'Nothing changed';
@@ -45,6 +45,6 @@ export const describeUndo = (undone: TagChange): string =>
     undone,
     `Undone on ${countOf(undone.changed, 'reading')}`,
     undone.untouched > 0
-      ? `Skipped ${countOf(undone.untouched, 'reading')} changed or deleted since.`
+      ? `Skipped ${countOf(undone.untouched, 'reading')} that had been changed or deleted since.`
       : undefined,
   );

@@ -63,7 +63,7 @@ export function AdherencePanel({
         </View>
       ) : (
         <ThemedText colour="soft">
-          No doses to count yet. The share that you take will show here.
+          No doses to count yet. The percentage of your doses that you take will show here.
         </ThemedText>
       )}
     </Panel>

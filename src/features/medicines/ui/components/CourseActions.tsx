@@ -32,7 +32,7 @@ interface CourseAction {
 
 const PAUSE: CourseAction = {
   title: 'Pause',
-  subtitle: 'Quiet until you resume',
+  subtitle: 'Turn its reminders off for a while',
   icon: 'pause-circle',
   warning: 'You will get no reminders for it until you resume it.',
   apply: pauseMedicine,
@@ -40,7 +40,7 @@ const PAUSE: CourseAction = {
 };
 const RESUME: CourseAction = {
   title: 'Resume',
-  subtitle: 'From the next dose',
+  subtitle: 'Reminders start with the next dose',
   icon: 'play-circle',
   apply: resumeMedicine,
   done: 'resumed',
@@ -48,7 +48,7 @@ const RESUME: CourseAction = {
 const START_AGAIN: CourseAction = { ...RESUME, title: 'Start again', done: 'started again' };
 const STOP: CourseAction = {
   title: 'Stop',
-  subtitle: 'End it, keep its history',
+  subtitle: 'End its reminders and keep its past doses',
   icon: 'stop-circle',
   warning: 'Its reminders end now. Its past doses stay in your logbook.',
   apply: stopMedicine,
@@ -56,9 +56,9 @@ const STOP: CourseAction = {
 };
 const DELETE: CourseAction = {
   title: 'Delete',
-  subtitle: 'Remove it with its history',
+  subtitle: 'Remove it and all of its past doses',
   icon: 'trash-2',
-  warning: 'Its reminders and all of its past doses go too. This cannot be undone.',
+  warning: 'Its reminders and all of its past doses are deleted too. This cannot be undone.',
   apply: deleteMedicine,
   done: 'deleted',
 };

@@ -17,8 +17,8 @@ export function LowSupplies({ supplies }: { supplies: readonly Supply[] }): Reac
           key={supply.medicine.id}
           icon="package"
           tone="yellow"
-          title={`${supply.medicine.name} is running low`}
-          subtitle={describeSupply(supply)}
+          title={`${supply.medicine.name} ${supply.left > 0 ? 'is running low' : 'may have run out'}`}
+          subtitle={supply.left > 0 ? describeSupply(supply) : 'If you have more, tap here to count again'}
           onPress={() => navigation.navigate('Medicine', { id: supply.medicine.id })}
         />
       ))}

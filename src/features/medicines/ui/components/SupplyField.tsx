@@ -18,9 +18,9 @@ export function SupplyField({ prescription, ...field }: Props): ReactElement {
   const uses = new Set(times.map((at) => roundTo(quantityOf(amountAt(prescription, at)), 2)));
   return (
     <View className="gap-1">
-      <TextField label="In hand now" inputMode="decimal" {...field} />
+      <TextField label="How many you have now" inputMode="decimal" {...field} />
       <ThemedText size="detail" colour="soft">
-        Each dose takes {[...uses].join(' or ')} off this count. Home tells you when it runs low.
+        Each dose takes {[...uses].join(' or ')} off this count. The Home screen tells you when it runs low.
       </ThemedText>
     </View>
   );

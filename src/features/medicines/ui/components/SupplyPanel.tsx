@@ -60,7 +60,7 @@ export function SupplyPanel({ supply }: { supply: Supply }): ReactElement {
         icon="package"
         tone={supply.low ? 'yellow' : undefined}
         title={describeSupply(supply)}
-        subtitle="Your last count, less the doses marked as taken since"
+        subtitle="This is your last count, minus the doses marked as taken since then"
       />
       {counting && <CountSheet supply={supply} onClose={() => setCounting(false)} />}
     </Panel>

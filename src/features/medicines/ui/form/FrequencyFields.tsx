@@ -52,7 +52,7 @@ function Interval({ draft: { everyDays = 2, startDate }, onChange }: FieldProps)
           onPress={() => onChange({ everyDays: everyDays + step })}
         />
       </View>
-      <ChoiceGroup label="Count in" options={STEPS} value={step} onChange={changeStep} />
+      <ChoiceGroup label="Days or weeks" options={STEPS} value={step} onChange={changeStep} />
     </View>
   );
 }

@@ -27,13 +27,13 @@ const STAGES: { category: Category; when: Condition; range: string }[] = [
   {
     category: 'stage2',
     when: either('>=', 140, 90),
-    range: 'systolic from 140 or diastolic from 90',
+    range: 'systolic 140 or more, or diastolic 90 or more',
   },
   { category: 'stage1', when: either('>=', 130, 80), range: 'systolic 130–139 or diastolic 80–89' },
   {
     category: 'elevated',
     when: ['amount', '>=', 120],
-    range: 'systolic 120–129, diastolic below 80',
+    range: 'systolic 120–129 and diastolic below 80',
   },
   { category: 'normal', when: ALWAYS, range: 'below 120/80 mmHg' },
 ];

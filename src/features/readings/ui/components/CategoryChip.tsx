@@ -52,7 +52,7 @@ function BandsSheet({
       {rounding ? <Notice text={rounding} /> : null}
       <ThemedText size="detail" colour="soft">
         {bands.length > 0
-          ? 'These are names of ranges, not a diagnosis. Your clinic’s own targets go in Settings, under Target ranges.'
+          ? 'These names describe ranges. They are not a diagnosis. You can enter your clinic’s targets in Settings, under Target ranges.'
           : 'This reading has no target to compare with, so it is only logged.'}
       </ThemedText>
     </BottomSheet>

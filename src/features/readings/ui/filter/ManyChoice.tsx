@@ -58,7 +58,7 @@ export function TypesChoice(props: Props<ReadingType>): ReactElement {
 
 export function ContextsChoice(props: Props<SugarContext>): ReactElement {
   return (
-    <ManyChoice title="Sugar context" unset="Any context" options={CONTEXT_OPTIONS} {...props} />
+    <ManyChoice title="Sugar timing" unset="Any timing" options={CONTEXT_OPTIONS} {...props} />
   );
 }
 

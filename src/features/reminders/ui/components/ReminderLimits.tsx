@@ -12,18 +12,18 @@ import { usePlanning } from '../../application/replanReminders';
 export function ReminderLimits(): ReactElement {
   const { access, endsAt, crowded } = usePlanning();
   const { needsOpenPage, capacity } = reminderScheduler.get();
-  const reach = endsAt ? `They are set until ${weekdayAndDate(localDay(endsAt))} at present. ` : '';
+  const reach = endsAt ? `Your reminders are set until ${weekdayAndDate(localDay(endsAt))}. ` : '';
   return (
     <>
       <ThemedText size="detail" colour="soft">
         {needsOpenPage
           ? 'In a browser, reminders appear only while this page is open.'
-          : `Reminders are set again each time you answer one or open the app. ${reach}Open the app after you change time zone.`}
+          : `${reach}More reminders are set each time you answer one or open the app. Open the app when you arrive in another time zone.`}
       </ThemedText>
       {crowded && (
         <Notice
           tone="yellow"
-          text={`This phone can hold only ${capacity.slots} reminders, and a week of medicines comes first. Some second rings or reminders to test will not ring. Medicines that are due at the same time share one reminder.`}
+          text={`This phone can hold only ${capacity.slots} reminders, and the next 7 days of medicines come first. Some reminders to test will not ring, and some medicines will not ring a second time. Medicines that are due at the same time share one reminder.`}
         />
       )}
       {access === 'silent' && (

@@ -40,8 +40,8 @@ export function ReminderPanel(): ReactElement {
   const trial = useAction(async () =>
     showMessage(
       (await sendTrialReminder(db, profile.id))
-        ? `A test reminder will arrive in ${TRIAL_SECONDS} seconds.`
-        : 'Notifications are off. Turn them on in the system settings.',
+        ? `A sample reminder will arrive in ${TRIAL_SECONDS} seconds.`
+        : 'Notifications are off. Turn them on in your phone’s settings.',
     ),
   );
   return (
@@ -57,7 +57,7 @@ export function ReminderPanel(): ReactElement {
         compact
         look="quiet"
         icon="bell"
-        label="Send a test reminder"
+        label="Send a sample reminder"
         busy={trial.busy}
         onPress={trial.run}
       />

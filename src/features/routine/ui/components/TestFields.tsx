@@ -70,7 +70,7 @@ export function TestedFields({
       )}
       {context === 'afterMeal' && (
         <Question
-          label="How long after it"
+          label="How long after the meal"
           options={HOURS}
           value={hoursAfter}
           onChange={(value) => choose({ hoursAfter: value })}
@@ -104,7 +104,7 @@ export function WhenFields({
       />
       {plan.endDate !== undefined && (
         <DateTimeField
-          label="Last day"
+          label="End date"
           mode="date"
           value={plan.endDate}
           error={faults.endDate}

@@ -43,8 +43,7 @@ function Tests({ routine, now }: Props): ReactElement {
     <Panel title="Your tests">
       {routine.length === 0 && (
         <ThemedText size="detail" colour="soft">
-          Be reminded to test your sugar, pressure or weight. Home shows each test when it is due,
-          and a reading ticks it off.
+          Be reminded to test your sugar, pressure or weight. The Home screen shows each test when it is due, and ticks it off when you add the reading.
         </ThemedText>
       )}
       {routine.map((test) => (
@@ -80,7 +79,7 @@ function StartingPoints({ routine, now }: Props): ReactElement | null {
   );
   if (offered.length === 0) return null;
   return (
-    <Panel title="Starting points">
+    <Panel title="Ready-made routines">
       {offered.map(({ name, tests }) => (
         <InsetRow
           key={name}

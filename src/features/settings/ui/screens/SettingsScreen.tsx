@@ -90,7 +90,7 @@ export function SettingsScreen(): ReactElement {
         <LinkRow
           icon="info"
           title="Disclaimer"
-          subtitle="What this app is, and is not"
+          subtitle="This app is a logbook, not a medical device"
           onPress={() => navigate('Disclaimer')}
         />
         <LinkRow

@@ -32,27 +32,27 @@ import {
 const SECTIONS: { title: string; about: string; keys: TargetKey[] }[] = [
   {
     title: 'Blood sugar',
-    about: 'The low limit applies at every time of day.',
+    about: 'The limit for low sugar is the same at every time of day.',
     keys: ['glucoseFastingMin', 'glucoseFastingMax', 'glucosePostMax'],
   },
   {
     title: 'More sugar targets',
-    about: 'Left empty, before meal follows fasting, and the other two follow after meal.',
+    about: 'If you leave these empty, the fasting target is used before a meal, and the after-meal target is used for the other two.',
     keys: ['glucoseBeforeMealMax', 'glucoseTwoHourMax', 'glucoseBedtimeMax'],
   },
   {
     title: 'Blood pressure',
-    about: 'These set the band on charts. Names such as Stage 1 stay as they are.',
+    about: 'Charts shade this target and count the readings within it. It does not change category names such as Stage 1.',
     keys: ['sysMax', 'diaMax'],
   },
   {
     title: 'HbA1c',
-    about: 'Left empty, results are compared with the Normal range.',
+    about: 'If you leave this empty, results are compared with the Normal range.',
     keys: ['hba1cMax'],
   },
   {
     title: 'Goals',
-    about: 'Weight and water are compared with these.',
+    about: 'Your weight and the water that you drink are compared with these goals.',
     keys: ['weightGoal', 'waterGoalMl'],
   },
 ];
@@ -135,14 +135,14 @@ export function TargetsScreen(): ReactElement {
         <>
           <Problem
             text={
-              toCorrect ? `Not saved. Check “${TARGET_FIELDS[toCorrect].label}”.` : save.problem
+              toCorrect ? `Not saved. Check the ${TARGET_FIELDS[toCorrect].name}.` : save.problem
             }
           />
           <ActionButton label="Save" busy={save.busy} onPress={save.run} />
         </>
       }
     >
-      <Notice text="Enter the targets that your clinic gave you; the app recommends none. Category names are names of ranges, not a diagnosis." />
+      <Notice text="Enter the targets that your clinic gave you. The app does not recommend any. Category names describe ranges and are not a diagnosis." />
       {SECTIONS.map(({ title, about, keys }) => (
         <Panel key={title} title={title}>
           <ThemedText size="detail" colour="soft">

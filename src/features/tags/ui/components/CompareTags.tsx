@@ -20,9 +20,9 @@ import { RankedTagRow } from './RankedTagRow';
 import { RankedTagSheet } from './RankedTagSheet';
 import { RankingChoices } from './RankingChoices';
 
-const NO_READINGS = 'There are no such readings in these dates. Choose other readings or dates.';
+const NO_READINGS = 'You have no readings of this kind in these dates. Choose another kind or other dates.';
 const TOO_FEW =
-  'No tag is on three of these readings yet. Add a tag such as “ate out” to a reading, or log the foods of a meal.';
+  'A tag is compared once three of these readings have it. Add a tag such as “ate out” to a reading, or log the foods of a meal.';
 
 function CardTop({ ranking }: { ranking: Ranking }): ReactElement {
   const profile = useOpenProfile();

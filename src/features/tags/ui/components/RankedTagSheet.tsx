@@ -51,7 +51,7 @@ export function RankedTagSheet({ tag, question, onClose }: Props): ReactElement 
     <BottomSheet title={tag.name} onClose={onClose}>
       <Remarks
         lines={[
-          `${MEASURES[question.measure]}: ${words.count}, with an average of ${words.averageWithUnit}, from ${words.range}.`,
+          `${MEASURES[question.measure]}: the average of ${words.count} was ${words.averageWithUnit}, and they ranged from ${words.range}.`,
           words.leftOut,
         ]}
       />

@@ -23,13 +23,13 @@ import { NO_CAUSE } from '../../domain/rankingWords';
 
 const SPANS: Option<PeriodName | undefined>[] = [
   { value: undefined, label: 'All dates' },
-  { value: 'year', label: '365 days' },
-  { value: 'month', label: '30 days' },
+  { value: 'year', label: 'Last 365 days' },
+  { value: 'month', label: 'Last 30 days' },
 ];
 
 const SIDES = [
-  { label: 'Tagged', fill: 'bg-link' },
-  { label: 'Others', fill: 'bg-outline' },
+  { label: 'With the tag', fill: 'bg-link' },
+  { label: 'Without it', fill: 'bg-outline' },
 ];
 
 /** Two bars from zero, which repeat the sentence for the eye. */
@@ -68,7 +68,7 @@ function ComparisonRow({ comparison, tag }: { comparison: Comparison; tag: strin
           <ThemedText weight="strong">
             {groupName(comparison)}{' '}
             <ThemedText size="detail" colour="soft">
-              · average {mainScale(type, profile).unit}
+              · average in {mainScale(type, profile).unit}
             </ThemedText>
           </ThemedText>
           <Bars type={type} averages={averages} />
