@@ -162,6 +162,13 @@ describe('suggestions', () => {
     );
   });
 
+  test('someone who logs only fasting sugar keeps Fasting on a late morning', () => {
+    const five = Array.from({ length: 5 }, () => past('07:10', 'fasting'));
+    expect(suggestTiming(five, '09:30').context).toBe('fasting');
+    expect(suggestTiming(five, '15:00').context).toBe('random');
+    expect(suggestTiming([past('14:00', 'afterMeal'), ...five], '09:30').context).toBe('random');
+  });
+
   test('tags: the most used, the most recent, then the starters', () => {
     const used = [
       ['Exercise', 9, 1],

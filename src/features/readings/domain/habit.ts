@@ -11,13 +11,15 @@ import {
 export type PastTiming = SugarTiming & Pick<ReadingEntry, 'takenAt'>;
 
 const NEAR_MINUTES = 60;
+const LATE_MINUTES = 3 * 60;
+const READINGS_IN_A_RUN = 5;
 const FEWEST_FOR_A_HABIT = 2;
 const LONG_PAST_MINUTES = 4 * 60;
 
-/** Whether a reading was taken within an hour of this time of day. */
-export function isNear({ takenAt }: Pick<ReadingEntry, 'takenAt'>, clock: ClockTime): boolean {
+/** Whether a reading was taken at about this time of day. */
+export function isNear({ takenAt }: Pick<ReadingEntry, 'takenAt'>, clock: ClockTime, minutes = NEAR_MINUTES): boolean {
   const gap = Math.abs(minuteOfDay(clockOf(takenAt)) - minuteOfDay(clock));
-  return Math.min(gap, DAY_MINUTES - gap) <= NEAR_MINUTES;
+  return Math.min(gap, DAY_MINUTES - gap) <= minutes;
 }
 
 export const isHabit = (times: number, outOf: number): boolean =>
@@ -29,9 +31,18 @@ function usual<Value>(values: readonly Value[]): Value | undefined {
   );
 }
 
-/** What the person usually logs within an hour of this time, otherwise Random. */
+/** Someone who logs only one context keeps it on a day when they get up or eat late. */
+function unbrokenRun(past: readonly PastTiming[], clock: ClockTime): PastTiming[] {
+  const run = past.slice(0, READINGS_IN_A_RUN);
+  const isUnbroken =
+    run.length === READINGS_IN_A_RUN && run.every(({ context }) => context === run[0]?.context);
+  return isUnbroken && run.some((timing) => isNear(timing, clock, LATE_MINUTES)) ? run : [];
+}
+
+/** What the person usually logs at about this time, otherwise Random; `past` is newest first. */
 export function suggestTiming(past: readonly PastTiming[], clock: ClockTime): SugarTiming {
-  const near = past.filter((timing) => timing.context && isNear(timing, clock));
+  const withinHour = past.filter((timing) => timing.context && isNear(timing, clock));
+  const near = withinHour.length >= FEWEST_FOR_A_HABIT ? withinHour : unbrokenRun(past, clock);
   const context = usual(near.map((timing) => timing.context)) ?? 'random';
   const alike = near.filter((timing) => timing.context === context);
   return timingFor('glucose', {

@@ -10,6 +10,7 @@ import type { Measurement } from '@/features/routine/domain/measurement';
 import { SHORT_NAMES } from '@/features/routine/domain/wording';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { Icon } from '@/shared/ui/Icon';
+import { useTextScale } from '@/shared/ui/theme/useTextScale';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
 import { nameMomentFrom } from '@/shared/utils/dateWords';
@@ -19,6 +20,9 @@ import { stateOfDose, statesOf, type Appointment, type Tasks } from '../../domai
 import { describeTasks } from '../../domain/wording';
 import { StateMark, type Mark } from './StateMark';
 import { DoseTask, MeasurementTask } from './TaskRows';
+
+// A longer list would push its button off the screen, so the button then comes first.
+const MOST_ROWS_ABOVE_BUTTON = 4;
 
 /** Red is kept for a missed medicine. A test that was left out is only noted. */
 function markOf(tasks: Tasks, now: number): Mark {
@@ -85,6 +89,7 @@ export function AppointmentCard({ appointment, now, onTimer }: Props): ReactElem
   const title = nameMomentFrom(localDay(now), `${day}T${time}`);
   const isDue = state === 'due';
   const open = doses.filter((dose) => !isSettled(dose));
+  const isLong = (doses.length + measurements.length) * useTextScale() > MOST_ROWS_ABOVE_BUTTON;
   const toTest = measurements.find(({ reading }) => !reading);
 
   function goTo({ reading, timer, tested }: Measurement): void {
@@ -93,23 +98,27 @@ export function AppointmentCard({ appointment, now, onTimer }: Props): ReactElem
     else navigate('AddReading', tested);
   }
 
+  const action = (
+    <View className={isLong ? 'py-1' : 'pt-1'}>
+      <MarkTakenButton doses={open} now={now} look={isDue ? 'main' : 'quiet'} />
+      {isDue && toTest && open.length === 0 && (
+        <ActionButton
+          label={`Add ${SHORT_NAMES[toTest.tested.type].toLowerCase()} reading`}
+          onPress={() => navigate('AddReading', toTest.tested)}
+        />
+      )}
+    </View>
+  );
   const rows = (
     <>
+      {isLong && action}
       {measurements.map((each) => (
         <MeasurementTask key={each.id} measurement={each} now={now} onPress={() => goTo(each)} />
       ))}
       {doses.map((dose) => (
         <DoseTask key={doseName(dose)} dose={dose} now={now} isAlone={open.length === 1} />
       ))}
-      <View className="pt-1">
-        <MarkTakenButton doses={open} now={now} look={isDue ? 'main' : 'quiet'} />
-        {isDue && toTest && open.length === 0 && (
-          <ActionButton
-            label={`Add ${SHORT_NAMES[toTest.tested.type].toLowerCase()} reading`}
-            onPress={() => navigate('AddReading', toTest.tested)}
-          />
-        )}
-      </View>
+      {!isLong && action}
     </>
   );
   if (isDue) {

@@ -10,10 +10,11 @@ import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
 import { RoundButton } from '@/shared/ui/RoundButton';
 import { ThemedText } from '@/shared/ui/ThemedText';
-import { nameDay } from '@/shared/utils/dateWords';
-import { addDays, localDay, type Day } from '@/shared/utils/days';
+import { groupBy } from '@/shared/utils/groupBy';
+import { nameDay, nameTime } from '@/shared/utils/dateWords';
+import { addDays, localDay, type ClockTime, type Day } from '@/shared/utils/days';
 
-import { doseId, doseName, isSettled } from '../../domain/dose';
+import { doseId, doseName, isSettled, type Dose } from '../../domain/dose';
 import { DoseCard } from '../components/DoseCard';
 import { ExtraDoseButton } from '../components/ExtraDoseButton';
 import { MarkTakenButton } from '../components/MarkTakenButton';
@@ -46,6 +47,24 @@ function DayStepper({ day, today, onChange }: StepperProps): ReactElement {
   );
 }
 
+/** The cards of one time of day. Several get a heading, and one tap for those that are open. */
+function DosesAt({ time, doses, now }: { time: ClockTime; doses: readonly Dose[]; now: number }): ReactElement {
+  const open = doses.filter((dose) => !isSettled(dose));
+  return (
+    <>
+      {doses.length > 1 && (
+        <ThemedText role="heading" aria-level={2} size="lead" weight="strong">
+          {nameTime(time)}
+        </ThemedText>
+      )}
+      {open.length > 1 && <MarkTakenButton doses={open} now={now} />}
+      {doses.map((dose) => (
+        <DoseCard key={doseName(dose)} dose={dose} now={now} />
+      ))}
+    </>
+  );
+}
+
 function Doses({
   day,
   ids,
@@ -69,12 +88,10 @@ function Doses({
         {({ doses, medicines: [medicine] }) => {
           const shown = ids ? doses.filter((dose) => ids.includes(doseId(dose))) : doses;
           const text = ids ? 'This dose is no longer in the schedule.' : 'No doses on this day.';
-          const open = ids ? shown.filter((dose) => !isSettled(dose)) : [];
           return (
             <>
-              {open.length > 1 && <MarkTakenButton doses={open} now={now} />}
-              {shown.map((dose) => (
-                <DoseCard key={doseName(dose)} dose={dose} now={now} />
+              {[...groupBy(shown, ({ time }) => time)].map(([time, together]) => (
+                <DosesAt key={time} time={time} doses={together} now={now} />
               ))}
               {shown.length === 0 && (
                 <Panel>
