@@ -23,9 +23,10 @@ export function watchActivity() {
   };
 
   const { setTimeout, clearTimeout } = window;
-  window.setTimeout = (work, delay = 0, ...rest) => {
+  window.setTimeout = function watched(work, delay = 0, ...rest) {
     const timer = setTimeout(() => (activity.timers.delete(timer), work(...rest)), delay);
-    if (delay <= SHORT_TIMER_MS) activity.timers.add(timer);
+    // Playwright's clock replaces this function, and then calls it without end to keep itself going.
+    if (delay <= SHORT_TIMER_MS && window.setTimeout === watched) activity.timers.add(timer);
     return timer;
   };
   window.clearTimeout = (timer) => (activity.timers.delete(timer), clearTimeout(timer));
