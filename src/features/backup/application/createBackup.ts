@@ -1,5 +1,6 @@
 import type { Profile } from '@/features/profiles/domain/profile';
 import { forEachKind, FORMAT, type RecordOf } from '@/features/records/domain/kinds';
+import { countStored } from '@/features/records/infrastructure/logbookSize';
 import { RECORD_TABLES } from '@/features/records/infrastructure/recordTables';
 import { commit } from '@/shared/db/commit';
 import type { Db, Trx } from '@/shared/db/tables';
@@ -10,12 +11,7 @@ import { localDay } from '@/shared/utils/days';
 import { explainError, Refusal } from '@/shared/utils/errors';
 
 import { sizeFault, totalOf } from '../domain/limits';
-import {
-  countRecords,
-  lastBackupDay,
-  markBackedUp,
-  newestReadingRow,
-} from '../infrastructure/backupQueries';
+import { lastBackupDay, markBackedUp, newestReadingRow } from '../infrastructure/backupQueries';
 import { permittedOf } from './permitted';
 
 /** Writes one record a line. */
@@ -25,7 +21,8 @@ async function writeBackup(
   append: (piece: string) => void,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const total = await countRecords(trx, profileIds);
+  const total = await countStored(trx, profileIds);
+  const advice = profileIds.length > 1 ? ' Back up one profile at a time.' : '';
   const sizes = forEachKind(() => ({ count: 0, bytes: 0 }));
   append(`{"version":${FORMAT},"exportedAt":"${new Date().toISOString()}"`);
   for (const kind of RECORD_KINDS) {
@@ -39,7 +36,7 @@ async function writeBackup(
         size.bytes += new TextEncoder().encode(piece).length;
         // A backup that could not be restored would be worse than none.
         const fault = sizeFault(sizes);
-        if (fault) throw new Refusal(fault);
+        if (fault) throw new Refusal(fault + advice);
         append(piece);
         onProgress?.(totalOf(Object.values(sizes)).count, total);
       });

@@ -1,3 +1,4 @@
+import { BACKUP_CAPACITY, type Size } from '@/features/records/domain/capacity';
 import { isParentKind } from '@/features/records/domain/kinds';
 import { RECORD_KINDS, type RecordKind } from '@/shared/records/record';
 
@@ -5,9 +6,8 @@ export const MB = 1024 * 1024;
 
 /** They keep the memory that a restore needs within a phone's. Writing a backup obeys them too. */
 export const LIMITS = {
-  bytes: 1024 * MB,
-  /** Every id is kept in memory. */
-  records: 2_000_000,
+  bytes: BACKUP_CAPACITY.bytes,
+  records: BACKUP_CAPACITY.count,
   profiles: 200,
   /** Profiles and medicines are kept in memory whole. */
   parentBytes: 16 * MB,
@@ -16,11 +16,6 @@ export const LIMITS = {
   recordBytes: 4 * MB,
   depth: 20,
 };
-
-export interface Size {
-  count: number;
-  bytes: number;
-}
 
 export const totalOf = (sizes: readonly Size[]): Size => ({
   count: sizes.reduce((sum, { count }) => sum + count, 0),

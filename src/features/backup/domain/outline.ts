@@ -1,8 +1,9 @@
+import type { Size } from '@/features/records/domain/capacity';
 import { BATCH_SIZE, letScreenDraw, type OnProgress } from '@/shared/utils/batches';
 import type { FileBytes } from '@/shared/utils/fileBytes';
 
 import { InvalidBackup } from './backup';
-import { FILE_TOO_LARGE, LIMITS, MB, type Size } from './limits';
+import { FILE_TOO_LARGE, LIMITS, MB } from './limits';
 
 /** A run of a list's items, small enough to parse at once. */
 export interface Piece extends Size {

@@ -1,26 +1,13 @@
 import { sql } from 'kysely';
 
-import { listOf } from '@/shared/db/bulk';
 import { localState } from '@/shared/db/localState';
 import type { Db, Trx } from '@/shared/db/tables';
-import { RECORD_KINDS, type RecordKind } from '@/shared/records/record';
+import type { RecordKind } from '@/shared/records/record';
 import { BATCH_SIZE } from '@/shared/utils/batches';
 import type { Day } from '@/shared/utils/days';
 
 /** The day on which a profile was last put in a backup file. */
 export const lastBackupDay = localState<Day>('lastBackup');
-
-/** The records and deletion markers that a backup of these profiles holds. */
-export async function countRecords(db: Db, profileIds: readonly string[]): Promise<number> {
-  const counts = [...RECORD_KINDS.filter((kind) => kind !== 'profiles'), 'deletions'].map(
-    (table) =>
-      sql`(select count(*) from ${sql.table(table)} where profileId in ${listOf(profileIds)})`,
-  );
-  const { rows } = await sql<{
-    total: number;
-  }>`select ${sql.join(counts, sql` + `)} as total`.execute(db);
-  return profileIds.length + (rows[0]?.total ?? 0);
-}
 
 /** The id and one more column of each of a profile's live records, far quicker than whole records. */
 export async function eachBatchOfIds(

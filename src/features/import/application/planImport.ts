@@ -4,6 +4,7 @@ import type { Reading } from '@/features/readings/domain/reading';
 import { describeValue } from '@/features/readings/domain/wording';
 import { eachReadingBatch } from '@/features/readings/infrastructure/readingQueries';
 import { readingTable } from '@/features/readings/infrastructure/readingTable';
+import { refuseIfNoRoom } from '@/features/records/application/roomForImport';
 import type { Db } from '@/shared/db/tables';
 import { batchesOf } from '@/shared/utils/batches';
 import { formatDay, nameMoment } from '@/shared/utils/dateWords';
@@ -70,12 +71,13 @@ export async function planImport(
   const undone = (await undoneImports.read(db, profile.id)) ?? [];
   const wasUndone = (stamp: string): boolean =>
     undone.some(([from, to]) => stamp >= from && stamp <= to);
-  const deleted = new Set<string>();
+  const [marked, deleted] = [new Set<string>(), new Set<string>()];
   const missing = found.map(({ id }) => id).filter((id) => !logged.has(id));
   for (const ids of batchesOf(missing, IDS_IN_A_QUERY)) {
     for (const [id, one] of await readingTable.find(db, ids)) {
-      if (!one.deleted) logged.set(id, one);
-      else if (!wasUndone(one.updatedAt)) deleted.add(id);
+      if (one.deleted) marked.add(id);
+      else logged.set(id, one);
+      if (one.deleted && !wasUndone(one.updatedAt)) deleted.add(id);
     }
   }
   if (deleted.size > 0 && ask(aboutDeleted(deleted.size)) === 'yes') deleted.clear();
@@ -85,6 +87,7 @@ export async function planImport(
   const right = corrected[0] && ask(aboutCorrected(corrected[0], corrected.length, profile));
   const toAdd = right === 'logbook' ? fresh : [...fresh, ...corrected.map(([one]) => one)];
   const toReplace = right === 'file' ? corrected.map(([, old]) => old) : [];
+  await refuseIfNoRoom(db, profile.id, toAdd, toAdd.filter(({ id }) => marked.has(id)).length);
   const alreadyThere = wanted.length - toAdd.length;
   return { toAdd, toReplace, alreadyThere, deletedEarlier: deleted.size };
 }

@@ -1,4 +1,5 @@
 import type { Profile } from '@/features/profiles/domain/profile';
+import { refuseIfTooMany } from '@/features/records/application/roomForImport';
 import type { Db } from '@/shared/db/tables';
 import { BATCH_SIZE, batchesOf, letScreenDraw, type OnProgress } from '@/shared/utils/batches';
 
@@ -49,6 +50,7 @@ export async function previewImport(
       await letScreenDraw();
       onProgress?.(at * BATCH_SIZE, sheet.rows.length);
       rows.forEach(add);
+      refuseIfTooMany(tally.found.length);
     }
     const plan = await planImport(db, profile, tally.found, ask);
     return { columns, questions: [...asked.values()], findings: { ...tally, ...plan } };
