@@ -7,6 +7,8 @@ export interface Rescue {
   incomplete: RecordKind[];
   /** The names given to profiles that were lost while some of their records were not. */
   renamed: string[];
+  /** Some of what only this phone keeps was lost, such as its sign-in or its health link. */
+  settingsLost: boolean;
 }
 
 /** Kept until someone has been told. */

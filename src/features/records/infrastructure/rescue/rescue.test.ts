@@ -88,6 +88,12 @@ async function expectTrueRescue(bytes) {
 it('saves everything when only an index is damaged', async () => {
   const report = await expectTrueRescue(zeroed(sound, await rootPage(sound, 'readingsByTime')));
   expect(report).toMatchObject({ incomplete: [], saved: { profiles: 1, readings: 401 } });
+  expect(report.settingsLost).toBe(false);
+});
+
+it('says so when the phone’s own settings, its sign-in among them, are lost', async () => {
+  const report = await expectTrueRescue(zeroed(sound, await rootPage(sound, 'localState')));
+  expect(report).toMatchObject({ incomplete: [], settingsLost: true });
 });
 
 it('loses no more than a zeroed page held', async () => {

@@ -145,6 +145,7 @@ export async function rescue(damaged: SQLiteDatabase, fresh: SQLiteDatabase): Pr
       saved[kind] = (await query.execute(trx)).rows[0]?.count ?? 0;
     }
     const incomplete = RECORD_KINDS.filter((kind) => partial.has(kind));
-    await lastRescue.write(trx, { saved, incomplete, renamed });
+    const settingsLost = partial.has('localState');
+    await lastRescue.write(trx, { saved, incomplete, renamed, settingsLost });
   });
 }
