@@ -48,7 +48,7 @@ test('Merge leaves a deleted reading deleted, and says so', async ({ page }) => 
   await backUpThenDelete(page);
   await button(page, 'Merge').click();
   await expect(
-    shown(page, 'Nothing was restored: 1 record left deleted. Replace brings back'),
+    shown(page, 'Nothing was restored. Merge left out 1 record that you deleted.'),
   ).toBeVisible();
   await page.goto('/');
   await expect(shown(page, 'No readings yet')).toBeVisible();
@@ -76,9 +76,12 @@ test('a bad file is refused with its cause, and changes nothing', async ({ page 
   await openWith(page, { readings: [aReading({ values: { mgdl: 93 } })] }, '/backup');
   for (const [file, cause] of [
     [fileOf({ version: 3 }), 'This app reads versions 1 and 2 only'],
-    [fileOf({}).slice(0, -20), 'It is not JSON'],
-    [fileOf({ readings: [reading, pressure] }), 'Reading 2, values.sys: Systolic must be a number'],
-    [Buffer.from([0xff, 0xd8, 0xff, 0xe0]), 'not UTF-8'],
+    [fileOf({}).slice(0, -20), 'It was cut short'],
+    [
+      fileOf({ readings: [reading, pressure] }),
+      'Reading 2 has a fault in “values.sys”. Systolic must be a number',
+    ],
+    [Buffer.from([0xff, 0xd8, 0xff, 0xe0]), 'does not hold text'],
   ]) {
     await chooseBackup(page, file);
     await expect(shown(page, cause)).toBeVisible();

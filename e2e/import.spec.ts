@@ -76,7 +76,7 @@ test('a file in another format or encoding, or over the limit, is refused with t
 }, testInfo) => {
   await openWith(page, {}, '/import');
   await chooseCsv(page, Buffer.from('Date,Sugar,Note\n2026-05-18,104,Café', 'latin1'));
-  await expect(shown(page, /not UTF-8 text/)).toBeVisible();
+  await expect(shown(page, /cannot read the text/)).toBeVisible();
 
   const workbook = testInfo.outputPath('sugar.xlsx');
   await writeFile(workbook, Buffer.from([0x50, 0x4b, 3, 4, 0xff]));

@@ -85,11 +85,11 @@ test('acceptance 8: five wrong PINs bring a 30 second wait, which a restart does
     if (left === '3 tries') await page.reload();
   }
   await enterPin(page, '0000');
-  await expect(shown(page, 'Try again in 30 s')).toBeVisible();
+  await expect(shown(page, 'Try again in 30 seconds')).toBeVisible();
 
   await clockShows(page, '07:30:29');
   await page.reload();
-  await expect(shown(page, 'Try again in 1 s')).toBeVisible();
+  await expect(shown(page, 'Try again in 1 second')).toBeVisible();
   await expect(field(page, 'PIN')).not.toBeEditable();
   await expect(button(page, '2')).toBeDisabled();
 

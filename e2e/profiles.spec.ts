@@ -34,7 +34,7 @@ test('each step refuses bad input, and Back keeps the answers', async ({ page })
   await expect(shown(page, 'A PIN has 4 to 6 digits')).toBeVisible();
   await enterPin(page, '1234');
   await enterPin(page, '1235');
-  await expect(shown(page, 'The two PINs differ. Start again.')).toBeVisible();
+  await expect(shown(page, 'The PINs did not match. Start again.')).toBeVisible();
 
   await button(page, 'Back').click();
   await expect(choice(page, 'mmol/L')).toBeChecked();

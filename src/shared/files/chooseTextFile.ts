@@ -13,7 +13,7 @@ export function decodeUtf8(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal('This file is not UTF-8 text. Save it again with the UTF-8 encoding.');
+    throw new Refusal('The app cannot read the text in this file. Save it again as “CSV UTF-8”.');
   }
 }
 

@@ -4,11 +4,12 @@ import { offsetOf, toZonedTime } from '@/shared/utils/days';
 import { Refusal } from '@/shared/utils/errors';
 
 import { MAIN, type Parts } from './parts';
+import { parsePlainly } from './plainIssues';
 import type { DeletionMarker, LiveRecord } from './record';
 
 const isoTime = z.iso.datetime({ offset: true });
 
-export const idSchema = z.string().regex(/^[\w.:-]{1,64}$/, 'Not a valid id');
+export const idSchema = z.string().regex(/^[\w.:-]{1,64}$/, 'The app cannot read this id');
 /** An offset can carry a time out of the four-digit years, where it neither sorts nor reads back. */
 export const stampSchema = isoTime
   .transform((time) => new Date(time).toISOString())
@@ -41,12 +42,16 @@ export const optional = <Value>(
 export const listSchema = <Item>(item: z.ZodType<Item>, most: number): z.ZodType<Item[]> =>
   z.custom<unknown[]>(Array.isArray, 'It must be a list').transform((list, { issues }) => {
     if (list.length > most) {
-      issues.push({ code: 'custom', message: `It can hold at most ${most} items`, input: list });
+      issues.push({
+        code: 'custom',
+        message: `The list can hold at most ${most} items`,
+        input: list,
+      });
       return z.NEVER;
     }
     const items: Item[] = [];
     for (const input of list) {
-      const result = item.safeParse(input);
+      const result = parsePlainly(item, input);
       if (!result.success) {
         const { message, path = [] } = result.error.issues[0] ?? {};
         issues.push({ code: 'custom', message, path: [items.length, ...path], input });
@@ -79,7 +84,7 @@ export const markerSchema = z.object({
 
 /** Parses a record on its way into the database, refusing it in the schema's words. */
 export function checked<Value>(schema: z.ZodType<Value>, input: unknown): Value {
-  const result = schema.safeParse(input);
+  const result = parsePlainly(schema, input);
   if (result.success) return result.data;
   throw new Refusal(result.error.issues[0]?.message);
 }

@@ -11,12 +11,16 @@ export const isStorageFault = (error: unknown): boolean =>
 export const isDamage = (error: unknown): boolean =>
   /disk image is malformed|malformed database schema|is not a database/.test(detailOf(error));
 
-/** Words any failure for the screen. */
-export function explainError(error: unknown): string {
+const UNFORESEEN =
+  'Something went wrong. Try again, and if it keeps happening, close the app and open it again.';
+
+/** Words any failure for the screen. A library's own words go only to the log. */
+export function explainError(error: unknown, unforeseen = UNFORESEEN): string {
   if (error instanceof Refusal) return error.message;
   if (isStorageFault(error)) {
-    return 'The phone’s storage is full or cannot be written to. Free some space and try again.';
+    return 'The phone’s storage is full or is not working. Free some space and try again.';
   }
   if (isDamage(error)) return 'Part of the file that holds your logbook can no longer be read.';
-  return `Something went wrong. Please try again. (${detailOf(error)})`;
+  console.warn(error);
+  return unforeseen;
 }

@@ -255,7 +255,7 @@ describe('Replace', () => {
     await put(db, 'readings', second);
     const prepared = await prepare(db, mine);
     expect(describeReplace(prepared.replacing, prepared.hasUndo)).toContain(
-      'but no longer the Replace before it',
+      'no longer be able to undo the earlier Replace',
     );
     await restoreBackup(db, prepared, 'replace');
     const readingIds = async () =>
@@ -337,7 +337,7 @@ describe('Replace', () => {
     await deleteProfile(db, me.id);
     expect((await prepare(db, text)).deletedIds).toEqual([me.id]);
     expect(describeRestore(await restore(db, text, 'merge'), 'merge')).toBe(
-      'Nothing was restored: 2 records left deleted. Replace brings back what was deleted.',
+      'Nothing was restored. Merge left out 2 records that you deleted. Replace brings back what was deleted.',
     );
     expect(await restore(db, text, 'replace')).toMatchObject({ added: 2, leftDeleted: 0 });
     expect(await contents(db)).toEqual(before);

@@ -19,5 +19,5 @@ export async function permittedOf<Item extends ProfileIdentity>(
 export async function mayRestoreOver(here: Profile, filed: Profile): Promise<boolean> {
   if (vouchesFor(lockOf(here), lockOf(filed))) return requestAccess(here);
   if (here.pinHash && !(await requestAccess(here))) return false;
-  return confirmPin(filed, 'This backup has a PIN of its own. Enter that one.');
+  return confirmPin(filed, 'Enter the PIN that this profile had when the backup was made.');
 }

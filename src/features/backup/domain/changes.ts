@@ -33,22 +33,27 @@ export const restoredNothing = (counts: ChangeCounts): boolean =>
 
 export function describeRestore(counts: ChangeCounts, mode: RestoreMode): string {
   const { added, changed, removed, leftDeleted } = counts;
-  const named = Object.entries({ added, changed, removed, 'left deleted': leftDeleted });
+  const named = Object.entries({ added, changed, removed });
   const parts = named.flatMap(([what, count]) =>
     count > 0 ? `${countOf(count, 'record')} ${what}` : [],
   );
-  const outcome = restoredNothing(counts) ? 'Nothing was restored' : 'Backup restored';
-  const hint = mode === 'merge' && leftDeleted > 0 ? ' Replace brings back what was deleted.' : '';
-  return `${outcome}: ${parts.join(', ') || 'nothing needed to change'}.${hint}`;
+  const outcome = restoredNothing(counts)
+    ? 'Nothing was restored.'
+    : `Backup restored: ${parts.join(', ') || 'nothing needed to change'}.`;
+  if (mode === 'replace' || leftDeleted === 0) return outcome;
+  return `${outcome} Merge left out ${countOf(leftDeleted, 'record')} that you deleted. Replace brings back what was deleted.`;
 }
 
 /** `hasUndo` says that an earlier Replace can still be undone. */
 export function describeReplace(counts: ChangeCounts, hasUndo: boolean): string {
   if (changesNothing(counts)) return 'Replace will change nothing.';
   const { added, changed, removed } = counts;
-  const removal = removed > 0 ? `remove ${countOf(removed, 'newer record')}` : 'remove nothing';
-  const overwriting = changed > 0 ? ` and overwrite ${countOf(changed, 'changed record')}` : '';
+  const removal = removed > 0 ? countOf(removed, 'newer record') : 'nothing';
+  const changing =
+    changed > 0 ? ` It will change ${countOf(changed, 'record')} to match the backup.` : '';
   const adding = added > 0 ? ` It will add ${countOf(added, 'record')}.` : '';
-  const undo = `You can undo it afterwards${hasUndo ? ', but no longer the Replace before it' : ''}.`;
-  return `Replace will ${removal}${overwriting}.${adding} ${undo}`;
+  const undo = hasUndo
+    ? 'You can undo it afterwards, but you will no longer be able to undo the earlier Replace.'
+    : 'You can undo it afterwards.';
+  return `Replace will remove ${removal}.${changing}${adding} ${undo}`;
 }

@@ -16,7 +16,7 @@ export interface Outline {
   lists: Piece[][];
 }
 
-export const NOT_A_BACKUP = 'Expected a version and four lists';
+export const NOT_A_BACKUP = 'It is another kind of file.';
 
 const codeOf = (character: string): number => character.charCodeAt(0);
 const SPACE = codeOf(' ');
@@ -31,13 +31,14 @@ const CLOSE_OBJECT = codeOf('}');
 const LIST_DEPTH = 2;
 const MOST_BYTES_OUTSIDE_LISTS = MB;
 
-const notJson = (): InvalidBackup => new InvalidBackup('It is not JSON, or it was cut short.');
+const notJson = (): InvalidBackup =>
+  new InvalidBackup('It was cut short or damaged, or is not a backup at all.');
 
 function decode(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new InvalidBackup('It is not UTF-8 text.');
+    throw new InvalidBackup('It does not hold text that the app can read.');
   }
 }
 
@@ -63,7 +64,7 @@ function createScanner(): { scan(bytes: Uint8Array, offset: number): void; finis
 
   function keepOutside(...bytes: number[]): void {
     if (outside.push(...bytes) > MOST_BYTES_OUTSIDE_LISTS) {
-      throw new InvalidBackup(`File: ${NOT_A_BACKUP}.`);
+      throw new InvalidBackup(NOT_A_BACKUP);
     }
   }
 

@@ -35,29 +35,35 @@ async function recordsIn(text) {
 }
 
 it.each([
-  ['', 'not JSON'],
-  [fileWith({}).slice(0, -1), 'not JSON'],
-  [fileWith({}).replace('}],"medicines', '},],"medicines'), 'not JSON'],
-  [fileWith({}).replace('}],"medicines', '}},"medicines'), 'not JSON'],
-  [Buffer.from(fileWith({ readings: [{ ...reading, note: 'Café' }] }), 'latin1'), 'not UTF-8'],
-  ['[]', 'File: Expected a version and four lists'],
-  ['null', 'File: Expected a version and four lists'],
+  ['', 'cut short'],
+  [fileWith({}).slice(0, -1), 'cut short'],
+  [fileWith({}).replace('}],"medicines', '},],"medicines'), 'cut short'],
+  [fileWith({}).replace('}],"medicines', '}},"medicines'), 'cut short'],
+  [
+    Buffer.from(fileWith({ readings: [{ ...reading, note: 'Café' }] }), 'latin1'),
+    'does not hold text',
+  ],
+  ['[]', 'another kind of file'],
+  ['null', 'another kind of file'],
   [fileWith({ version: 3 }), 'versions 1 and 2 only'],
-  [fileWith({ version: '1' }), 'File, version: It must be a number'],
-  [fileWith({ exportedAt: 'yesterday' }), 'File, exportedAt'],
-  [fileWith({ readings: undefined }), 'File, readings: The list is missing'],
+  [fileWith({ version: '1' }), 'The file has a fault in “version”. It must be a number'],
+  [fileWith({ exportedAt: 'yesterday' }), '“exportedAt”. The date or time cannot be read.'],
+  [fileWith({ readings: undefined }), '“readings”. The list is missing'],
   [fileWith({ readings: [null] }), 'Reading 1'],
   [
     fileWith({ readings: [{ ...reading, values: { sys: 'abc', dia: 85 } }] }),
-    'Reading 1, values.sys: Systolic must be a number',
+    'Reading 1 has a fault in “values.sys”. Systolic must be a number',
   ],
-  [fileWith({ readings: [{ ...reading, takenAt: '2026-02-30T08:00:00Z' }] }), 'Reading 1, takenAt'],
-  [fileWith({ readings: [reading, reading] }), 'Reading 2: Its id is used twice'],
-  [fileWith({ readings: [{ ...reading, profileId: other.id }] }), 'Its profile is not in the file'],
-  [fileWith({ medicines: [] }), 'Dose 1: Its medicine is not in the file'],
+  [fileWith({ readings: [{ ...reading, takenAt: '2026-02-30T08:00:00Z' }] }), '“takenAt”'],
+  [fileWith({ readings: [reading, reading] }), 'Reading 2 has the same id'],
+  [
+    fileWith({ readings: [{ ...reading, profileId: other.id }] }),
+    'a profile that is not in the file',
+  ],
+  [fileWith({ medicines: [] }), 'Dose 1 belongs to a medicine that is not in the file'],
   [
     fileWith({ profiles: [aProfile(), other], doseEvents: [{ ...dose, profileId: other.id }] }),
-    'Dose 1: Its medicine',
+    'Dose 1 belongs to a medicine',
   ],
   [fileWith({ profiles: [], readings: [], medicines: [], doseEvents: [] }), 'no profile'],
 ])('refuses bad file %#, with the cause', (text, cause) =>
@@ -185,11 +191,11 @@ it('refuses huge and damaged files early and clearly, under a 256 MB heap', () =
     brackets: 'nested more than 20 deep',
     'brackets in a list': 'nested more than 20 deep',
     'nested objects': 'nested more than 20 deep',
-    'empty schedules': 'Medicine 1, schedules: It can hold at most',
+    'empty schedules': '“schedules”. The list can hold at most',
     'endless tags': 'One record can take at most 4 MB',
     'endless text': 'One record can take at most 4 MB',
-    'endless fields': 'Expected a version and four lists',
-    'endless lists': 'Expected a version and four lists',
+    'endless fields': 'another kind of file',
+    'endless lists': 'another kind of file',
     'empty readings': 'Reading 1',
     'too many readings': 'at most 2 million records',
     'too many profiles': 'at most 200 profiles',
@@ -206,6 +212,7 @@ it('refuses huge and damaged files early and clearly, under a 256 MB heap', () =
   expect(read.every(({ isJson }) => isJson)).toBe(true);
   for (const { outcome, isJson } of fuzzed) {
     expect(outcome).toMatch(/^(read|[A-Z].{10,300}\.)$/);
-    if (isJson) expect(outcome).not.toContain('not JSON');
+    expect(outcome).not.toMatch(/Invalid|expected|Too (big|small)/);
+    if (isJson) expect(outcome).not.toContain('cut short');
   }
 });

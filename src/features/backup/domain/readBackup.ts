@@ -48,12 +48,14 @@ function isRestorable({ parents }: Index, kind: RecordKind, record: RecordOf): b
 }
 
 function noteId({ ids }: Index, kind: RecordKind, id: string, place: string): void {
-  if (ids[kind].has(id)) throw new InvalidBackup(`${place}: Its id is used twice.`);
+  if (ids[kind].has(id)) throw new InvalidBackup(`${place} has the same id as an earlier one.`);
   ids[kind].add(id);
 }
 
 const missingParent = (kind: ParentKind, place: string): InvalidBackup =>
-  new InvalidBackup(`${place}: Its ${STORED_KINDS[kind].noun.toLowerCase()} is not in the file.`);
+  new InvalidBackup(
+    `${place} belongs to a ${STORED_KINDS[kind].noun.toLowerCase()} that is not in the file.`,
+  );
 
 function noteRecord(index: Index, kind: RecordKind, record: RecordOf, place: string): void {
   for (const link of STORED_KINDS[kind].parents) {
@@ -82,7 +84,7 @@ function notePlainDose(index: Index, input: unknown, place: string): void {
   const rival = index.adopted.get(dose.id);
   if (!rival) logbook.counts.doseEvents += 1;
   if (index.adopted.set(dose.id, lastWrite(rival ?? dose, dose)).size > LIMITS.plainDoses) {
-    throw new InvalidBackup('A backup can hold at most 200,000 dose events without a slotId.');
+    throw new InvalidBackup('A file from another program can hold at most 200,000 doses.');
   }
 }
 

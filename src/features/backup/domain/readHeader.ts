@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { forEachKind, FORMAT } from '@/features/records/domain/kinds';
+import { parsePlainly } from '@/shared/records/plainIssues';
 import type { RecordKind, Stamp } from '@/shared/records/record';
 import { stampSchema } from '@/shared/records/schemas';
 
@@ -12,29 +13,26 @@ import { NOT_A_BACKUP, type Outline, type Piece } from './outline';
 const REQUIRED_LISTS: readonly RecordKind[] = ['profiles', 'readings', 'medicines', 'doseEvents'];
 
 const listPosition = z.custom<number[]>(Array.isArray, 'The list is missing');
-const headerSchema = z.object(
-  {
-    version: z
-      .number('It must be a number')
-      .refine(
-        (version) => version === 1 || version === FORMAT,
-        `This app reads versions 1 and ${FORMAT} only`,
-      ),
-    exportedAt: stampSchema,
-    ...forEachKind((kind) =>
-      REQUIRED_LISTS.includes(kind) ? listPosition : listPosition.default([]),
+const headerSchema = z.object({
+  version: z
+    .number('It must be a number')
+    .refine(
+      (version) => version === 1 || version === FORMAT,
+      `This app reads versions 1 and ${FORMAT} only. If a newer app made the file, update this one`,
     ),
-  },
-  NOT_A_BACKUP,
-);
+  exportedAt: stampSchema,
+  ...forEachKind((kind) =>
+    REQUIRED_LISTS.includes(kind) ? listPosition : listPosition.default([]),
+  ),
+});
 
 /** Refuses the file with the place and cause of the first fault. */
 export function parseAt<Value>(place: string, schema: z.ZodType<Value>, input: unknown): Value {
-  const result = schema.safeParse(input);
+  const result = parsePlainly(schema, input);
   if (result.success) return result.data;
   const issue = result.error.issues[0];
-  const field = issue?.path.length ? `, ${issue.path.join('.')}` : '';
-  throw new InvalidBackup(`${place}${field}: ${issue?.message}.`);
+  const field = issue?.path.length ? ` in “${issue.path.join('.')}”` : '';
+  throw new InvalidBackup(`${place} has a fault${field}. ${issue?.message}.`);
 }
 
 interface Header {
@@ -44,7 +42,8 @@ interface Header {
 }
 
 export function readHeader({ fields, lists }: Outline): Header {
-  const header = parseAt('File', headerSchema, fields);
+  if (!(fields instanceof Object && 'version' in fields)) throw new InvalidBackup(NOT_A_BACKUP);
+  const header = parseAt('The file', headerSchema, fields);
   const pieces = forEachKind((kind) => header[kind].flatMap((position) => lists[position] ?? []));
   const fault = sizeFault(forEachKind((kind) => totalOf(pieces[kind])));
   if (fault) throw new InvalidBackup(fault);

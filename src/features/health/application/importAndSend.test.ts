@@ -171,7 +171,7 @@ describe.each([healthConnect, appleHealth])('$name', (platform) => {
     await settled(deleteReading(db, asha.id, (await typeIn('weight', { kg: '7' })).id));
     expect(await storedValues(logbook)).toEqual([{ kg: 70 }]);
     expect(await importAndSend(db, bridge)).toBeUndefined();
-    expect((await link()).problem).toContain('Store is busy');
+    expect((await link()).problem).toContain('could not be read');
 
     store.failing = false;
     AppState.addEventListener.mock.lastCall[1]('active');

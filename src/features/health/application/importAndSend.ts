@@ -46,7 +46,7 @@ export function importAndSend(db: Db, bridge: HealthBridge): Promise<number | un
       try {
         imported += await importType(db, bridge, profile, type);
       } catch (error) {
-        problem = explainError(error);
+        problem = explainError(error, `${bridge.name} could not be read. Try again later.`);
       }
     }
     await sendChanges(db, bridge, profile.id);

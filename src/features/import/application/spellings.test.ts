@@ -200,7 +200,7 @@ test.each([
   ['{"version": 1, "readings": []}', /restore a backup/],
   ['a,'.repeat(20_000), /No table/],
   [`Date,Sugar\n${'a b'.repeat(2_000_000)}\n2026-03-04,104`, /Line 2 .* too long/],
-  ['D\0a\0t\0e\0', /not UTF-8/],
+  ['D\0a\0t\0e\0', /CSV UTF-8/],
   ['\n'.repeat(500_001), /more than 500,000 lines/],
 ])('file %# is refused with its cause', async (text, cause) => {
   await expect(previewOf(text)).rejects.toThrow(cause);

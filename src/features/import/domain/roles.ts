@@ -27,7 +27,7 @@ function fits(measure: Measure, cell: string): boolean {
 
 /** What a column can hold apart from a measure, and the cells for which that is worth offering. */
 const ROLES = {
-  value: ['Whatever kind the row names', readNumberCell],
+  value: ['Readings of several kinds', readNumberCell],
   date: ['Date', (cell) => someDayIn(cell) ?? isDatePart(cell)],
   time: ['Time', (cell) => readTimeCell(cell) ?? isTimePart(cell)],
   when: ['When it was taken, such as fasting', (cell) => isWords(cell) || /^\d$/.test(cell)],

@@ -153,10 +153,10 @@ export function refuseOtherFormats(fileName: string): void {
 /** Turns away what is plainly no CSV file, or too long a one, before any slow work. */
 function refuseUnfit(text: string): void {
   if (text.includes('\0')) {
-    throw new Refusal('This file is not UTF-8 text. Save it again as CSV with the UTF-8 encoding.');
+    throw new Refusal('The app cannot read the text in this file. Save it again as “CSV UTF-8”.');
   }
   if (/^\s*\{\s*"/.test(text)) {
-    throw new Refusal('This file is JSON, not CSV. To restore a backup, open Backup in Settings.');
+    throw new Refusal('This is not a CSV file. To restore a backup, open Backup in Settings.');
   }
   if (countLineEnds(text, lineEndOf(text.slice(0, PIECE_LENGTH))) > MAX_LINES) {
     throw new Refusal(

@@ -107,7 +107,7 @@ export function tableRowReader(table: Table): RowReader {
     const kept = vague.length > 0 ? measures : { keep: 'Readings: import them' };
     return ask<string>({
       key: `kind/${tagKey(kind)}`,
-      title: `What are the rows ${kind ? `marked ${cite(kind)}` : 'that name no kind'}?`,
+      title: `What are the rows ${kind ? `marked ${cite(kind)}` : 'with no kind of reading'}?`,
       options: { ...kept, skip: 'Something else: leave them out' },
       proposed: notKept || namesOtherRecord(kind) ? 'skip' : measure?.id,
     });
@@ -116,7 +116,8 @@ export function tableRowReader(table: Table): RowReader {
   const readerFor = remembering((kind): RowReader => {
     const answer = askKind(kind);
     const measure = measureWith(answer);
-    if (answer === 'skip') return () => [{ skipped: kind ? `marked ${cite(kind)}` : 'of no kind' }];
+    if (answer === 'skip')
+      return () => [{ skipped: kind ? `marked ${cite(kind)}` : 'with no kind of reading' }];
     if (!measure) return (readNamed ??= partsReader(table, named));
     const ofKind = rows.filter((row) => cellOf(row, kindAt) === kind);
     const parts = vague.map((at) => ({ at, measure, samples: samplesOf(ofKind, at) }));

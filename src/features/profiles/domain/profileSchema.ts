@@ -35,7 +35,7 @@ const targetsSchema = z
   })
   .refine(
     (targets) => Object.keys(sugarTargetFaults(targets)).length === 0,
-    'Sugar targets must lie between 54 and 250 mg/dL, each maximum above the minimum',
+    'Sugar targets must lie between 54 and 250 mg/dL, and each maximum must be above the minimum',
   );
 
 export const profileSchema = z
@@ -45,7 +45,7 @@ export const profileSchema = z
     unitGlucose: z.enum(['mgdl', 'mmol']),
     unitWeight: z.enum(['kg', 'lb']),
     locked: z.boolean().default(false),
-    pinHash: optional(z.string().regex(PIN_HASH_PATTERN, 'It is not a hash that this app wrote')),
+    pinHash: optional(z.string().regex(PIN_HASH_PATTERN, 'Its PIN was not saved by this app')),
     lockFamily: optional(idSchema),
     targets: targetsSchema.prefault({}),
     createdAt: stampSchema,
@@ -56,7 +56,7 @@ export const profileSchema = z
   .refine(
     ({ locked, pinHash, lockFamily }) =>
       pinHash ? locked && lockFamily !== undefined : !(locked && lockFamily),
-    'Its locked, pinHash and lockFamily do not belong together',
+    'Part of its PIN lock is missing',
   )
   .transform((profile): Profile => withTidyStamps(PROFILE_PARTS, profile));
 

@@ -12,7 +12,7 @@ import { withSession } from './session';
 import { forgetSyncProblem } from './syncNow';
 
 const SIGNED_OUT =
-  'This phone was already signed out, as happens when the account is deleted on another phone. Its logbook is still here.';
+  'This phone was already signed out. The account may have been deleted on another phone. Your logbook is still here.';
 const UNCONFIRMED =
   'The server could not be reached, so it is not certain that the account was deleted. The logbook on this phone is still here. Try again.';
 

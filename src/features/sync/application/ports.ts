@@ -15,7 +15,7 @@ export class SessionEnded extends Refusal {
 /** The server lacks something that this phone believes it has sent. */
 export class OutOfStep extends Refusal {
   constructor() {
-    super('The server and this phone could not be brought into step. Try again later.');
+    super('The sync could not be finished. Try again later.');
   }
 }
 

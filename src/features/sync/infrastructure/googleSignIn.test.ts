@@ -11,6 +11,12 @@ const browser = jest.requireActual(
   require.resolve('expo-web-browser', { paths: [require.resolve('expo-auth-session')] }),
 );
 
+// The real one needs a built app's manifest.
+jest.mock('expo-auth-session', () => ({
+  ...jest.requireActual('expo-auth-session'),
+  makeRedirectUri: () => 'https://site.invalid/signed-in.html',
+}));
+
 const settings = {
   serverUrl: 'https://server.invalid',
   clientId: 'client',
@@ -68,4 +74,12 @@ test('closing the browser or saying no is no error; an answer to another request
   expect(await signInOn('android')).toBeUndefined();
   expect(await signInOn('android', '#state=STATE&error=access_denied')).toBeUndefined();
   await expect(signInOn('android', '#state=other&id_token=x')).rejects.toThrow('did not finish');
+});
+
+test('a sign-in window that the browser blocks is explained', async () => {
+  jest.replaceProperty(Platform, 'OS', 'web');
+  jest
+    .spyOn(browser, 'openAuthSessionAsync')
+    .mockRejectedValue({ code: 'ERR_WEB_BROWSER_BLOCKED' });
+  await expect(googleSignIn(settings)).rejects.toThrow('Allow pop-ups');
 });

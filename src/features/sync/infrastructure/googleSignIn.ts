@@ -20,6 +20,8 @@ type Common = Omit<AuthRequestConfig, 'redirectUri'>;
 type Flow = (common: Common, settings: SyncSettings) => Promise<string | undefined>;
 
 const FAILED = 'Google did not finish the sign-in. Try again.';
+const POP_UP_BLOCKED =
+  'The browser blocked the sign-in window. Allow pop-ups for this page, then try again.';
 const DIRECT_TOKEN = { responseType: ResponseType.IdToken, usePKCE: false };
 
 function answerOf(result: AuthSessionResult, name: string): string | undefined {
@@ -54,7 +56,10 @@ const inPopUp: Flow = async (common, settings) => {
     ...DIRECT_TOKEN,
     redirectUri: makeRedirectUri({ path: 'signed-in.html' }),
   });
-  return answerOf(await request.promptAsync(settings), 'id_token');
+  const result = await request.promptAsync(settings).catch((error: { code?: string }) => {
+    throw error.code === 'ERR_WEB_BROWSER_BLOCKED' ? new Refusal(POP_UP_BLOCKED) : error;
+  });
+  return answerOf(result, 'id_token');
 };
 
 /**

@@ -13,7 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 test.each([
   [401, SessionEnded],
   [409, OutOfStep],
-  [400, 'refused the request'],
+  [400, 'refused what the app sent'],
   [426, 'Update the app to keep syncing'],
   [507, 'account is full'],
   [429, 'Try again later'],

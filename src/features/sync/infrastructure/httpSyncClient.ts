@@ -26,7 +26,7 @@ function refusalFor(status: number, { token }: Call): Refusal {
   if (status in REFUSALS) return new Refusal(REFUSALS[status]);
   return status === 429 || status >= 500
     ? new Unavailable('The server is busy or has a fault. Try again later.')
-    : new Refusal('The server refused the request. The app or the server may need an update.');
+    : new Refusal('The server refused what the app sent. Update the app, then try again.');
 }
 
 function read<Reply>(schema: z.ZodType<Reply>, text: string): Reply {

@@ -7,7 +7,7 @@ import { Notice } from '@/shared/ui/Notice';
 /** Without it, someone who made a profile first and then restored would find an empty logbook. */
 export function ArrivalNotice({ profile }: { profile: ProfileIdentity }): ReactElement {
   return (
-    <Notice icon="user" text={`The backup of ${profile.name} is now a separate profile here.`}>
+    <Notice icon="user" text={`${profile.name}’s logbook was restored as a separate profile.`}>
       <ActionButton
         compact
         label={`Open ${profile.name}’s logbook`}

@@ -64,7 +64,7 @@ export function CreateBackupPanel({ household }: { household: readonly Profile[]
           key={profile.id}
           icon={profile.locked ? 'lock' : 'user'}
           title={`Include ${profile.name}`}
-          subtitle={profile.locked ? 'Locked: left out without its PIN' : undefined}
+          subtitle={profile.locked ? 'This profile needs its PIN' : undefined}
           on={included(profile)}
           disabled={create.busy}
           onChange={(on) => setToggled({ ...toggled, [profile.id]: on })}
@@ -72,7 +72,7 @@ export function CreateBackupPanel({ household }: { household: readonly Profile[]
       ))}
       <Notice
         icon="eye"
-        text="The file is not encrypted. Anyone who has it can read it on a computer and work out its PIN. Keep it somewhere private, away from this phone."
+        text="The file is not encrypted. Anyone who has it can read it on a computer, and work out any PIN in it. Keep it somewhere private, away from this phone."
       />
       {create.busy && progress.line}
       <Problem text={create.problem} />
@@ -86,7 +86,7 @@ export function CreateBackupPanel({ household }: { household: readonly Profile[]
       {created?.unnoted && (
         <Notice
           tone="yellow"
-          text={`The file is complete, but the app could not note its date. ${created.unnoted}`}
+          text={`The backup is complete, but the app could not save today as the date of your last backup. ${created.unnoted}`}
         />
       )}
       <ActionButton icon="share" label="Create backup" busy={create.busy} onPress={create.run} />

@@ -40,15 +40,18 @@ export function RestorePreview(prepared: PreparedRestore): ReactElement {
         />
       ))}
       {leftOut.length > 0 && (
-        <Notice icon="lock" text={`Locked and left as they are: ${leftOut.join(', ')}.`} />
+        <Notice
+          icon="lock"
+          text={`Without the PIN, nothing is restored for ${leftOut.join(', ')}.`}
+        />
       )}
       <Meaning name="Merge">
-        adds what is missing and keeps the newer version of each record. What you deleted since
+        adds what is missing from this phone and keeps your newer changes. Anything that you deleted
         stays deleted.
       </Meaning>
       <Meaning name="Replace">
-        makes these profiles match the backup, and brings back what you deleted. Other profiles and
-        newer dose answers stay.
+        puts each logbook above back as it was in the backup, including anything that you deleted.
+        Doses that you marked since then stay marked.
       </Meaning>
       {replacing && (
         <Notice

@@ -20,7 +20,7 @@ export function UndoReplaceRow({ onUndone }: { onUndone: () => void }): ReactEle
     const sure = await confirm({
       title: 'Undo the last Replace?',
       message:
-        'What it changed goes back to how it was just before. Anything you added or edited since then stays.',
+        'Your logbook goes back to how it was before the Replace. Anything you added or edited since then stays.',
       action: 'Undo',
     });
     if (sure && (await undoReplace(db, id))) onUndone();

@@ -126,13 +126,13 @@ export function RestoreScreen({ onBack, onRestored }: Props): ReactElement {
       <Problem text={choose.problem} />
       <InsetRow
         icon="file"
-        title="Look for logbook-backup"
-        subtitle="The name goes on with its date. It is wherever you saved or sent it."
+        title="Look for “logbook-backup”"
+        subtitle="The file’s name ends with its date. Look where you saved or sent it."
       />
       <InsetRow
         icon="check-circle"
         title="Nothing changes yet"
-        subtitle="The whole file is checked first. Then you see what it holds, and choose."
+        subtitle="The app checks the file and shows you what it holds. Then you decide."
       />
     </Step>
   );

@@ -36,19 +36,21 @@ export function LinkStatus({
     <Panel title="Updates">
       <InsetRow
         icon="refresh-cw"
-        title={link.lastImportAt ? nameMoment(link.lastImportAt) : 'Not updated yet'}
-        subtitle="It updates whenever you open the app."
+        title={
+          link.lastImportAt ? `Last update: ${nameMoment(link.lastImportAt)}` : 'Not updated yet'
+        }
+        subtitle="The health link updates whenever you open the app."
       />
       {unsent > 0 && (
         <Notice
           tone="yellow"
-          text={`${countOf(unsent, 'change')} not sent to ${bridge.name} yet. Your logbook has everything, and the app will try again.`}
+          text={`${countOf(unsent, 'change')} could not be sent to ${bridge.name} yet. Your logbook has everything, and the app will try again.`}
         />
       )}
       {link.unsuitable.length > 0 && (
         <Notice
           tone="grey"
-          text={`${bridge.name} cannot hold ${countOf(link.unsuitable.length, 'reading')} in your logbook, such as HI, LO or a very high pressure.`}
+          text={`${bridge.name} did not accept ${countOf(link.unsuitable.length, 'reading')} from your logbook. It cannot store some values, such as HI, LO or a very high pressure.`}
         />
       )}
       <Problem text={update.problem ?? link.problem} />

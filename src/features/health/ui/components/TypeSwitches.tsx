@@ -39,7 +39,7 @@ export function TypeSwitches({
   const confirmOwner = (): Promise<boolean> =>
     confirm({
       title: `Link ${name}’s logbook?`,
-      message: `${bridge.name} holds one person’s data. Link it only if the data on this phone is ${name}’s. Readings sent there are not covered by a profile’s PIN.`,
+      message: `${bridge.name} holds one person’s data. Link it only if the data on this phone is ${name}’s. Readings sent there are not protected by your PIN.`,
       action: 'Link',
     });
   const change = useAction(async (type: HealthType, on: boolean) => {

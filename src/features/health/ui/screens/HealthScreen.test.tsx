@@ -38,7 +38,7 @@ test('a switch asks whose data it is, imports, and can be turned off', async () 
   await linkWeight();
   await find('switch', { name: 'Weight', checked: true });
   expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(4);
-  await see(/^\w+, \d\d:\d\d$/);
+  await see(/^Last update: \w+, \d\d:\d\d$/);
   await press('Update now');
   await see(/Nothing new/);
   addRecord({ type: 'weight', time: daysAgo(1), values: { kg: 70 } });
@@ -67,13 +67,13 @@ test('failures, and readings that wait or cannot go, are shown', async () => {
   store.failing = true;
   renderScreen(<HealthScreen />, logbook);
   await press('Update now');
-  await see(/Store is busy/);
-  await see(/2 changes not sent to Health Connect yet/);
+  await see(/could not be read/);
+  await see(/2 changes could not be sent to Health Connect yet/);
   store.failing = false;
   await press('Update now');
-  await see(/cannot hold 1 reading/);
-  await see(/^\w+, \d\d:\d\d$/);
-  expect(screen.queryByText(/not sent|Store is busy/)).toBeNull();
+  await see(/did not accept 1 reading/);
+  await see(/^Last update: \w+, \d\d:\d\d$/);
+  expect(screen.queryByText(/could not be (sent|read)/)).toBeNull();
 });
 
 test('another profile’s link cannot be taken over', async () => {

@@ -43,7 +43,7 @@ function Summary(props: Props): ReactElement {
   const { toAdd, toReplace } = props.findings;
   const days = daysSpanned(toAdd);
   const timeless = toAdd.filter(({ usualClock }) => usualClock).length;
-  const usual = `${nameTime('07:00')} for fasting, or else ${nameTime('12:00')}`;
+  const usual = `${nameTime('07:00')} for fasting, or ${nameTime('12:00')} when nothing is known`;
   const leftOut = leftOutLines(props);
   const counts = new Map(READING_TYPES.map((type) => [type, 0]));
   for (const { entry } of toAdd) counts.set(entry.type, (counts.get(entry.type) ?? 0) + 1);
@@ -66,7 +66,7 @@ function Summary(props: Props): ReactElement {
       {timeless > 0 && (
         <Notice
           icon="clock"
-          text={`The file gives no time for ${readings(timeless)}. A usual time is used, such as ${usual}.`}
+          text={`The file gives no time for ${readings(timeless)}. The app fills in a usual time, such as ${usual}.`}
         />
       )}
       {days && (

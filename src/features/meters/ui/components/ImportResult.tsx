@@ -18,11 +18,11 @@ import type { Intake } from '../../application/saveOrHold';
 import type { Skip } from '../../domain/meterRecord';
 
 const SKIPS: Record<Skip, string> = {
-  known: 'imported before',
-  otherUser: 'from another user of the cuff, kept for their own profile to import',
+  known: 'that you imported before',
+  otherUser: 'from another user of the cuff, who can import from it in their own profile',
   failed: 'that the meter could not measure',
   control: 'made with control solution',
-  ketone: 'of ketones, not sugar',
+  ketone: 'that measured ketones, not sugar',
   unreadable: 'that could not be read',
   impossible: `outside the range that the logbook accepts. Check the meter’s display. ${EMERGENCY_POINTER}`,
 };

@@ -56,10 +56,10 @@ export function KnownMeters({ meters, onImport }: Props<KnownMeter>): ReactEleme
   const db = useDb();
   const profile = useOpenProfile();
   const forget = useAction(async ({ id, name, held }: KnownMeter) => {
-    const loss = ` It also discards ${countOf(held.length, 'reading')} not yet saved in any logbook.`;
+    const loss = ` You will lose ${countOf(held.length, 'reading')} that nobody has saved yet.`;
     const agreed = await confirm({
       title: `Forget ${name}?`,
-      message: `Forgetting it keeps the readings already imported.${held.length > 0 ? loss : ''}`,
+      message: `The readings that you imported stay in your logbook.${held.length > 0 ? loss : ''}`,
       action: 'Forget',
       destructive: true,
     });

@@ -31,8 +31,8 @@ export function UserQuestionPanel({ meter, question, onAnswered }: Props): React
     <Panel title={`Is this ${name}’s reading?`}>
       <ThemedText size="detail" colour="soft">
         {meter.name} keeps each user’s readings apart. This user has{' '}
-        {countOf(question.count, 'reading')}, and this is the latest. Your answer holds for them
-        all, and for later imports.
+        {countOf(question.count, 'reading')}, and this is the latest. Your answer applies to all of
+        them, and for later imports.
       </ThemedText>
       <HeldRecord record={question.latest} />
       <Problem text={answer.problem} />

@@ -137,6 +137,6 @@ test('the person is asked whose readings they are, and when they were taken', as
   await press('Discard');
   await waitFor(() => expect(screen.queryByText('132/80 mmHg')).toBeNull(), PATIENCE);
   await press('Forget Arm cuff');
-  await see(/discards 1 reading not yet saved/);
+  await see(/lose 1 reading that nobody has saved/);
   expect((await storedValues(logbook)).map(({ sys }) => sys)).toEqual([133, 134, 131]);
 });

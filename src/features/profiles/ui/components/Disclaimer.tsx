@@ -8,7 +8,7 @@ export function Disclaimer(): ReactElement {
       <InsetRow
         icon="book-open"
         title="A logbook, not a medical device"
-        subtitle="It keeps the readings of your own devices. It measures nothing, and gives no diagnosis, treatment or dosing advice."
+        subtitle="It keeps the readings from your own devices. It measures nothing, and gives no diagnosis, treatment or dosing advice."
       />
       <InsetRow
         icon="message-circle"

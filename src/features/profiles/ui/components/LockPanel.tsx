@@ -18,7 +18,7 @@ import { useOpenProfile } from '../useOpenProfile';
 const ANY_FINGER = {
   title: 'Open with a fingerprint?',
   message:
-    'Any finger or face enrolled on this phone will open this profile, not only yours. The phone’s passcode will not.',
+    'Any fingerprint or face that unlocks this phone will open this profile, even if it is not yours. The phone’s passcode will not open it.',
   action: 'Turn on',
 };
 
@@ -56,14 +56,14 @@ export function LockPanel({ onChoosePin }: { onChoosePin: () => void }): ReactEl
               <LinkRow
                 icon="lock"
                 title="Change PIN"
-                subtitle="With a new recovery code"
+                subtitle="You also get a new recovery code"
                 onPress={choosePin}
               />
               {lock.fingerprint !== 'unavailable' && (
                 <ToggleRow
                   icon="user-check"
                   title="Fingerprint"
-                  subtitle="Any finger or face enrolled on this phone"
+                  subtitle="Any fingerprint or face that unlocks this phone"
                   on={lock.fingerprint === 'on'}
                   onChange={toggleFingerprint}
                 />
@@ -71,7 +71,7 @@ export function LockPanel({ onChoosePin }: { onChoosePin: () => void }): ReactEl
               <LinkRow
                 icon="unlock"
                 title="Remove PIN"
-                subtitle="Anyone can then open it, on any of your phones"
+                subtitle="Anyone can then open this logbook, on any of your phones"
                 onPress={remove}
               />
             </>

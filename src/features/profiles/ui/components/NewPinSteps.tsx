@@ -39,7 +39,7 @@ export function NewPinSteps({ question, hint, save, skip, ...frame }: Props): Re
     if (pinFault(typed)) setError(pinFault(typed));
     else if (pin === undefined) enter(typed);
     else if (typed === pin) setRepeated(true);
-    else enter(undefined, 'The two PINs differ. Start again.');
+    else enter(undefined, 'The PINs did not match. Start again.');
   }
 
   if (pin !== undefined && repeated) {

@@ -97,7 +97,7 @@ export function NewProfileSteps({ title, stepsBefore = 0, onBack, children }: Pr
     <NewPinSteps
       {...frame}
       question="Lock it with a PIN?"
-      hint="4 to 6 digits keep your logbook private on a shared phone. You can skip this."
+      hint="A PIN of 4 to 6 digits keeps your logbook private. You can skip this."
       save={(secrets) => addProfile(db, details, secrets)}
       skip={() => addProfile(db, details)}
     />

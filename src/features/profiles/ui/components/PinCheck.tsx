@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { ThemedText } from '@/shared/ui/ThemedText';
+import { countOf } from '@/shared/utils/numbers';
 
 import type { SecretCheck } from '../useSecretCheck';
 import { PinPad } from './PinPad';
@@ -35,7 +36,7 @@ export function CheckButtons({ check, offersFingerprint }: Props): ReactElement 
         className="min-h-14 justify-center rounded-button bg-yellow-fill px-5 py-2"
       >
         <ThemedText weight="strong" colour="yellow-ink" className="text-center">
-          Try again in {secondsLeft} s
+          Try again in {countOf(secondsLeft, 'second')}
         </ThemedText>
       </View>
     );

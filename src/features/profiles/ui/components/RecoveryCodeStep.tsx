@@ -28,7 +28,7 @@ export function RecoveryCodeStep({ onNoted, ...frame }: Props): ReactElement {
     <Step
       {...frame}
       question="Your recovery code"
-      hint="If you forget your PIN, it lets you set a new one and keep your logbook."
+      hint="If you forget your PIN, this code lets you set a new one and keep your logbook."
       footer={
         <>
           <Problem text={finish.problem} />

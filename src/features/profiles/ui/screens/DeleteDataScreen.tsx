@@ -22,7 +22,7 @@ export function DeleteDataScreen({ warning }: { warning?: string }): ReactElemen
     const sure = await confirm({
       title: 'Delete all data on this phone?',
       message:
-        `${warning ?? ''} This cannot be undone. Each locked profile will ask for its PIN.`.trim(),
+        `${warning ?? ''} This cannot be undone. You will need the PIN of each locked profile.`.trim(),
       action: 'Delete',
       destructive: true,
     });
@@ -36,7 +36,7 @@ export function DeleteDataScreen({ warning }: { warning?: string }): ReactElemen
         <InsetRow
           icon="list"
           tone="red"
-          title="All that they hold"
+          title="Everything in them"
           subtitle="Readings, notes, medicines, reminders and PINs"
         />
       </Panel>
@@ -44,7 +44,7 @@ export function DeleteDataScreen({ warning }: { warning?: string }): ReactElemen
         <InsetRow
           icon="cloud"
           title="Copies elsewhere"
-          subtitle="Files you saved or shared, your sync account, and what was written to your health app"
+          subtitle="Files you saved or shared, your sync account, and readings sent to your health app"
         />
         <LinkRow
           icon="archive"

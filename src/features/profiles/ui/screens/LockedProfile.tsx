@@ -25,7 +25,7 @@ export function LockedProfile({ profile }: { profile: Profile }): ReactElement {
   return (
     <NewPinScreen
       profile={profile}
-      hint="This profile was locked, but its PIN did not come with it. Use 4 to 6 digits."
+      hint="This profile was locked, but its PIN is not on this phone. Use 4 to 6 digits."
       onBack={pick}
     />
   );

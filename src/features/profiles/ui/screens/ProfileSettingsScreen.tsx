@@ -49,7 +49,7 @@ export function ProfileSettingsScreen(): ReactElement {
     return (
       <NewPinScreen
         profile={profile}
-        hint="Use 4 to 6 digits. It is asked for when the app starts and after a minute away."
+        hint="Use 4 to 6 digits. The app asks for them when it starts, and after you leave it for a minute."
         onBack={() => setChoosingPin(false)}
         onSet={() => {
           setChoosingPin(false);

@@ -24,7 +24,7 @@ export function ProfilesScreen(): ReactElement {
           <LinkRow
             icon="lock"
             title="Lock now"
-            subtitle="To hand the phone over"
+            subtitle="Before you hand the phone to someone"
             onPress={lockAgain}
           />
         )}

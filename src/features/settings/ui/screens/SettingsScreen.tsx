@@ -81,7 +81,7 @@ export function SettingsScreen(): ReactElement {
         />
         <LinkRow
           icon="heart"
-          title="Health platform"
+          title="Health link"
           subtitle="Apple Health or Health Connect"
           onPress={() => navigate('Health')}
         />

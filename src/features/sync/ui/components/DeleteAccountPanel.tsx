@@ -37,8 +37,8 @@ export function DeleteAccountPanel({ signedIn }: { signedIn: boolean }): ReactEl
   return (
     <Panel title="Delete account and data">
       <ThemedText size="detail" colour="soft">
-        Removes everything from the server and signs out all your phones. Your other phones keep
-        their own copies.
+        This removes everything from the server and signs out all your phones. Your other phones
+        keep their own copies.
       </ThemedText>
       <Choice
         role="checkbox"

@@ -18,7 +18,7 @@ export function FirstLaunchSignIn(): ReactElement | null {
       <LinkRow
         icon="cloud"
         title="Sign in with Google"
-        subtitle={signIn.busy ? 'Signing in…' : 'If it syncs from another phone'}
+        subtitle={signIn.busy ? 'Signing in…' : 'If you use sync on another phone'}
         onPress={signIn.run}
       />
       <Problem text={signIn.problem} />

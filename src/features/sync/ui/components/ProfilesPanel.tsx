@@ -39,8 +39,8 @@ export function ProfilesPanel({ account }: { account: Account }): ReactElement {
       </Loaded>
       <Problem text={choose.problem} />
       <ThemedText size="detail" colour="soft">
-        Anyone who can sign in to this Google account can see these profiles. Turning one off leaves
-        what was already sent in the account.
+        Anyone who can sign in to this Google account can see these profiles. If you turn one off,
+        what was already sent stays in the account.
       </ThemedText>
     </Panel>
   );

@@ -25,7 +25,7 @@ export function SignInPanel(): ReactElement {
       />
       <InsetRow
         icon="shield"
-        title="Your choice"
+        title="You do not have to sign in"
         subtitle="The app works fully without an account. Google only confirms who you are, and sees none of your readings."
       />
       <Problem

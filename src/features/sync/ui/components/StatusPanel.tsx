@@ -18,7 +18,7 @@ const STATES = {
   idle: { title: 'Up to date', icon: 'check', tone: 'green' },
   off: { title: 'This logbook does not sync', icon: 'cloud-off', tone: 'grey' },
   behind: { title: 'Not up to date yet', icon: 'download-cloud', tone: 'yellow' },
-  waiting: { title: 'Changes to send', icon: 'upload-cloud', tone: 'yellow' },
+  waiting: { title: 'Some changes are not sent yet', icon: 'upload-cloud', tone: 'yellow' },
   syncing: { title: 'Syncing…', icon: 'refresh-cw', tone: 'blue' },
   error: { title: 'Sync failed', icon: 'cloud-off', tone: 'red' },
 } as const;

@@ -37,7 +37,7 @@ function Unfinished(): ReactElement {
     return <Card text="Your logbook is still arriving, so the newest readings may be missing." />;
   }
   return (
-    <Card text="Sync was cut short, so the newest readings may be missing. It goes on when there is a connection.">
+    <Card text="Sync was cut short, so the newest readings may be missing. It will continue when the phone is online.">
       <ActionButton compact label="Retry" onPress={() => syncNow(db)} />
     </Card>
   );
@@ -50,7 +50,7 @@ function SecondLogbook({ inAccount }: { inAccount: Profile }): ReactElement {
     const noPin = own.locked && !inAccount.locked ? ' That logbook has no PIN yet.' : '';
     const sure = await confirm({
       title: 'Move into the account’s logbook?',
-      message: `The readings and medicines that you added on this phone move into it, and it keeps its own units and targets. A medicine that is in both rings only once.${noPin}`,
+      message: `The readings and medicines that you added on this phone move into it, and it keeps its own units and targets. You are reminded only once of a medicine that is in both.${noPin}`,
       action: 'Move',
     });
     if (sure) await joinLogbook(db, own, inAccount);
@@ -92,7 +92,7 @@ export function SyncNotice({ news }: { news: SyncNews }): ReactElement {
       );
     case 'kept':
       return (
-        <Card text="This logbook was deleted on another phone. It is still here, because this phone had changes that were not sent yet, and it no longer syncs. Do you want to keep it?">
+        <Card text="This logbook was deleted on another phone. It is still here because this phone had changes that were not sent yet. It no longer syncs. Do you want to keep it?">
           <ActionButton
             compact
             look="link"
