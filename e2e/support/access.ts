@@ -5,8 +5,6 @@ import { expect } from './test';
 
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const GRAVE = ['serious', 'critical'];
-// Rows are named by their title alone, without the words beneath it, which this rule does not allow.
-const RULES = { 'label-content-name-mismatch': { enabled: false } };
 
 /** What axe finds wrong with the page, once that is at rest. `options` are those of `axe.run`. */
 export async function axeViolations(page, options = {}) {
@@ -14,11 +12,11 @@ export async function axeViolations(page, options = {}) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   return page.evaluate(async (given) => {
     const { violations } = await window.axe.run({ ...given, resultTypes: ['violations'] });
-    return violations.map(({ id, impact, nodes: [{ html, failureSummary }] }) => ({
+    return violations.map(({ id, impact, nodes }) => ({
       id,
       impact,
-      html: html.slice(0, 200),
-      failureSummary,
+      html: nodes.map(({ html }) => html.slice(0, 200)),
+      failureSummary: nodes[0].failureSummary,
     }));
   }, options);
 }
@@ -67,7 +65,7 @@ export async function checkAccess(page, name: string) {
 
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    const violations = await axeViolations(page, { rules: RULES });
+    const violations = await axeViolations(page);
     const grave = violations.filter(({ impact }) => GRAVE.includes(impact));
     await picture(colorScheme);
     expect.soft(grave, `${name}, ${colorScheme}`).toEqual([]);

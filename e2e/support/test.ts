@@ -27,7 +27,11 @@ export const test = base.extend({
 
 export { expect };
 
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+/** A row's name goes on after a semicolon with the line beneath its title. */
+const titled = (title) => new RegExp(`^${title.replace(/[$()*+./?[\\\]^{|}]/g, '\\$&')}($|; )`);
+
+export const button = (scope, name) =>
+  scope.getByRole('button', { name: typeof name === 'string' ? titled(name) : name });
 export const choice = (scope, name) => scope.getByRole('radio', { name, exact: true });
 export const field = (scope, name) =>
   scope.getByLabel(name, { exact: true }).filter({ visible: true });

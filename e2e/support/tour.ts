@@ -75,12 +75,13 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
         ['carbs', '55'],
         ['insulin', '6.5'],
         ['blood pressure', '13284'],
-        ['weight', '102.5'],
       ]) {
         await button(page, 'Add to this reading').click();
         await button(page, `Add ${what}`).click();
         await page.keyboard.type(digits);
       }
+      // The routine has put it there already.
+      await field(page, 'Weight').fill('102.5');
     },
   ],
   'add a sitting': [
@@ -154,6 +155,7 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
   targets: ['/targets'],
   disclaimer: ['/disclaimer'],
   profiles: ['/profiles'],
+  'another’s Home': ['/profiles', tap(/^Lakshmi/)],
   'name and PIN': ['/profile'],
   'delete data': ['/delete-data'],
   backup: ['/backup'],

@@ -70,31 +70,30 @@ export function InsetRow({
   );
 }
 
-interface LinkRowProps extends RowText {
+interface PlainRowText extends RowText {
   title: string;
   subtitle?: string;
+}
+
+/** A screen reader says both lines, with a pause between them. */
+const spokenName = ({ title, subtitle }: PlainRowText): string =>
+  subtitle ? `${title}; ${subtitle}` : title;
+
+interface LinkRowProps extends PlainRowText {
   onPress: () => void;
-  /** Puts the subtitle in the accessible name. Otherwise it is only a hint, which can go unspoken. */
-  speaksSubtitle?: boolean;
 }
 
 /** A row that leads somewhere. */
-export function LinkRow({ onPress, speaksSubtitle, ...text }: LinkRowProps): ReactElement {
+export function LinkRow({ onPress, ...text }: LinkRowProps): ReactElement {
   return (
-    <Touchable
-      {...(!speaksSubtitle && { 'aria-label': text.title, accessibilityHint: text.subtitle })}
-      onPress={() => onPress()}
-      className={BOX}
-    >
+    <Touchable aria-label={spokenName(text)} onPress={() => onPress()} className={BOX}>
       <RowContent {...text} />
       <Icon name="chevron-right" />
     </Touchable>
   );
 }
 
-interface ToggleRowProps extends RowText {
-  title: string;
-  subtitle?: string;
+interface ToggleRowProps extends PlainRowText {
   on: boolean;
   onChange: (on: boolean) => void;
   disabled?: boolean;
@@ -106,8 +105,7 @@ export function ToggleRow({ on, onChange, disabled, ...text }: ToggleRowProps): 
     <Touchable
       role="switch"
       aria-checked={on}
-      aria-label={text.title}
-      accessibilityHint={text.subtitle}
+      aria-label={spokenName(text)}
       disabled={disabled}
       onPress={() => onChange(!on)}
       className={BOX}

@@ -39,12 +39,7 @@ export function BackupScreen(): ReactElement {
       ))}
       <Loaded query={profiles}>{(list) => <CreateBackupPanel household={list} />}</Loaded>
       <Panel title="Restore">
-        <LinkRow
-          icon="download"
-          title="Restore a backup"
-          subtitle="From a file made on this or another phone"
-          onPress={() => setRestoring(true)}
-        />
+        <LinkRow icon="download" title="Restore a backup" onPress={() => setRestoring(true)} />
         <UndoReplaceRow onUndone={() => setReport('The Replace was undone.')} />
       </Panel>
     </Page>

@@ -79,14 +79,14 @@ export function NewProfileSteps({ title, stepsBefore = 0, onBack, children }: Pr
         <UnitChoice
           label="Blood sugar unit"
           units={SUGAR_UNITS}
-          examples={{ mgdl: 'Looks like 108', mmol: 'Looks like 6.0' }}
+          examples={{ mgdl: 'like 108', mmol: 'like 6.0' }}
           value={details.unitGlucose}
           onChange={(unitGlucose) => change({ unitGlucose })}
         />
         <UnitChoice
           label="Weight unit"
           units={WEIGHT_UNITS}
-          examples={{ kg: 'Kilograms', lb: 'Pounds' }}
+          examples={{ kg: 'kilograms', lb: 'pounds' }}
           value={details.unitWeight}
           onChange={(unitWeight) => change({ unitWeight })}
         />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -12,14 +13,17 @@ export function OwnerButton(): ReactElement {
   const navigation = useNavigation();
   const { name } = useOpenProfile();
   return (
-    <Touchable
-      aria-label={`${name}’s logbook. Switch profile`}
-      onPress={() => navigation.navigate('Profiles')}
-      className="min-h-12 min-w-12 items-center justify-center rounded-full bg-header-disc px-1"
-    >
-      <ThemedText size="detail" weight="strong" colour="header-ink">
-        {initialsOf(name)}
-      </ThemedText>
-    </Touchable>
+    <View className="min-h-12 min-w-12 items-center justify-center px-1">
+      <Touchable
+        aria-label={`${name}’s logbook. Switch profile`}
+        onPress={() => navigation.navigate('Profiles')}
+        className="absolute inset-0 rounded-full bg-header-disc"
+      />
+      <View aria-hidden pointerEvents="none">
+        <ThemedText size="detail" weight="strong" colour="header-ink">
+          {initialsOf(name)}
+        </ThemedText>
+      </View>
+    </View>
   );
 }

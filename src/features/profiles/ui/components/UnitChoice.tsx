@@ -49,7 +49,7 @@ export function UnitChoice<Unit extends string>({
                 />
               </View>
               <ThemedText size="detail" colour="soft">
-                {examples[unit.value]}
+                {`(${examples[unit.value]})`}
               </ThemedText>
             </Touchable>
           );

@@ -36,12 +36,7 @@ export function FirstLaunchScreen({ RestoreScreen, children }: Props): ReactElem
     <NewProfileSteps title="Welcome" stepsBefore={1} onBack={() => setStage('disclaimer')}>
       <View className="mt-3 gap-2 border-t border-line pt-5">
         <FieldLabel text="Already have a logbook?" />
-        <LinkRow
-          icon="download"
-          title="Restore a backup"
-          subtitle="From a file you saved"
-          onPress={() => setStage('restore')}
-        />
+        <LinkRow icon="download" title="Restore a backup" onPress={() => setStage('restore')} />
         {children}
       </View>
     </NewProfileSteps>

@@ -27,22 +27,27 @@ function ProfileRow({ profile: { name, locked }, open, onPress }: RowProps): Rea
     : { text: 'No PIN', icon: 'chevron-right' as const };
   const { text, icon } = open ? { text: 'Open now', icon: 'check-circle' as const } : closed;
   return (
-    <Touchable
-      aria-label={`${name}, ${text}`}
-      onPress={onPress}
-      className={`flex-row items-center gap-3 rounded-card border p-3 ${open ? 'border-link bg-tint' : 'border-transparent bg-inset'}`}
-    >
-      <Avatar name={name} />
-      <View className="flex-1">
-        <ThemedText size="lead" weight="strong">
-          {name}
-        </ThemedText>
-        <ThemedText size="detail" colour="soft">
-          {text}
-        </ThemedText>
+    <View className="justify-center">
+      <Touchable
+        aria-label={`${name}, ${text}`}
+        onPress={onPress}
+        className={`min-h-20 flex-row items-center gap-3 rounded-card border p-3 pl-20 ${open ? 'border-link bg-tint' : 'border-transparent bg-inset'}`}
+      >
+        <View className="flex-1">
+          <ThemedText size="lead" weight="strong">
+            {name}
+          </ThemedText>
+          <ThemedText size="detail" colour="soft">
+            {text}
+          </ThemedText>
+        </View>
+        <Icon name={icon} colour={open ? 'link' : 'soft'} />
+      </Touchable>
+      {/* The initials are a picture, so they lie over the button and are no part of its words. */}
+      <View pointerEvents="none" className="absolute left-3">
+        <Avatar name={name} />
       </View>
-      <Icon name={icon} colour={open ? 'link' : 'soft'} />
-    </Touchable>
+    </View>
   );
 }
 

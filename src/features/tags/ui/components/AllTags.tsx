@@ -68,7 +68,6 @@ export function AllTags(): ReactElement {
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === listed.length - 1}>
             <LinkRow
-              speaksSubtitle
               title={item.name}
               subtitle={describeUse(item, today)}
               onPress={() => setOpenKey(item.key)}
