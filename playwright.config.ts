@@ -2,6 +2,12 @@ import { defineConfig } from '@playwright/test';
 
 import { LIGHT_LAUNCH, PHONE } from './e2e/support/browser';
 
+// The tests run in a zone where it is about noon, so that none depends on the hour or meets midnight.
+if (process.env.TEST_WORKER_INDEX === undefined) {
+  const hoursWest = new Date().getUTCHours() - 12;
+  process.env.TZ = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+}
+
 export default defineConfig({
   testDir: 'e2e',
   tsconfig: 'e2e/tsconfig.json',
@@ -13,6 +19,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
+    timezoneId: process.env.TZ,
     launchOptions: LIGHT_LAUNCH,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

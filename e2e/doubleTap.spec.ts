@@ -1,4 +1,4 @@
-import { aReading } from '@test/logbooks';
+import { aReading, daysAgo } from '@test/logbooks';
 import { aMedicine, withMedicines } from '@test/medicines';
 
 import { chooseBackup, downloadBackup } from './support/backups';
@@ -7,7 +7,7 @@ import { fillReading } from './support/readings';
 import { openWith, readDatabase } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
 
-test.use({ timezoneId: 'UTC', hasTouch: true });
+test.use({ hasTouch: true });
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
@@ -107,8 +107,8 @@ for (const gap of [50, 200, 400]) {
   });
 
   test(`medicines and settings, with double taps ${gap} ms apart`, async ({ page }) => {
-    await page.clock.setFixedTime('2026-06-10T09:00:00Z');
-    const readings = [aReading({ takenAt: '2026-06-10T07:00:00Z' })];
+    await page.clock.setFixedTime(daysAgo(0, '09:00'));
+    const readings = [aReading({ takenAt: daysAgo(0, '07:00') })];
     const also = withMedicines({ medicines: [aMedicine({ times: ['08:00'] })] });
     await openWith(page, { readings, also });
     const doubleTap = await doubleTapper(page, gap);

@@ -1,6 +1,7 @@
-import { aReading, daysAgo } from '@test/logbooks';
+import { aReading } from '@test/logbooks';
 import { aMedicine, prescribed } from '@test/medicines';
 import { aRoutineTest, withPlans } from '@test/routines';
+import { addDays } from '@/shared/utils/days';
 
 import { fillReading, save } from './support/readings';
 import { openWith } from './support/seed';
@@ -41,8 +42,8 @@ async function expectAboveTabs(page, locator) {
 
 test('one wide tile compares the latest sugar with the same context only', async ({ page }) => {
   const sugar = (days, mgdl, context) =>
-    aReading({ takenAt: daysAgo(days), values: { mgdl }, context });
-  await page.clock.setFixedTime(daysAgo(0));
+    aReading({ takenAt: `${addDays(DAY, -days)}T08:00:00+05:30`, values: { mgdl }, context });
+  await clockShows(page, '08:00');
   await openWith(page, {
     readings: [
       sugar(7, 300, 'fasting'),

@@ -5,8 +5,6 @@ import { save } from './support/readings';
 import { openWith, readDatabase } from './support/seed';
 import { button, choice, expect, shown, test } from './support/test';
 
-test.use({ timezoneId: 'UTC' });
-
 const number = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 const SUGAR = { values: { mgdl: 100 } };
@@ -29,7 +27,7 @@ async function addAt(page, clock) {
   const readings = [1, 2, 3, 4, 5, 6, 7].flatMap((days) =>
     DAY.map(([time, fields]) => {
       const instant = now - days * DAY_MS + (minuteOfDay(time) - minuteOfDay(clock)) * MINUTE_MS;
-      return aReading({ ...fields, takenAt: toZonedTime(instant, 0) });
+      return aReading({ ...fields, takenAt: toZonedTime(instant) });
     }),
   );
   await openWith(page, { readings });
