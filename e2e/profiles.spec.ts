@@ -65,7 +65,7 @@ test('a profile is renamed, and deleted only after a question', async ({ page })
   await openWith(page, { profiles: [aProfile(), other], readings: [aReading()] }, '/profile');
   await field(page, 'Profile name').fill('Asha Rao');
   await button(page, 'Save').click();
-  await expect(owner(page, 'Asha Rao')).toHaveText('AR');
+  await expect(owner(page, 'Asha Rao').locator('..')).toHaveText('AR');
 
   await button(page, 'Delete profile').click();
   await button(page, 'Cancel').click();

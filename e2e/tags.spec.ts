@@ -134,7 +134,7 @@ test('the sheets and the selection pass the accessibility checks', async ({ page
     page.getByRole('button', { name: /^a 0 of 3 above target average 120 mg.dL 120 to 120$/ }),
   );
   await choice(page, 'All tags').click();
-  await passes(page.getByRole('button', { name: /^a 3 readings · last used/ }));
+  await passes(page.getByRole('button', { name: /^a; 3 readings · last used/ }));
   await tagRow(page, 'a').click();
   await passes(shown(page, '3 readings without it averaged 120'));
 });

@@ -19,7 +19,7 @@ export function OwnerButton(): ReactElement {
         onPress={() => navigation.navigate('Profiles')}
         className="absolute inset-0 rounded-full bg-header-disc"
       />
-      <View aria-hidden pointerEvents="none">
+      <View aria-hidden className="pointer-events-none">
         <ThemedText size="detail" weight="strong" colour="header-ink">
           {initialsOf(name)}
         </ThemedText>

@@ -44,7 +44,7 @@ function ProfileRow({ profile: { name, locked }, open, onPress }: RowProps): Rea
         <Icon name={icon} colour={open ? 'link' : 'soft'} />
       </Touchable>
       {/* The initials are a picture, so they lie over the button and are no part of its words. */}
-      <View pointerEvents="none" className="absolute left-3">
+      <View className="pointer-events-none absolute left-3">
         <Avatar name={name} />
       </View>
     </View>
