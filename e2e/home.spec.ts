@@ -78,8 +78,10 @@ test('both tiles and what is due show without scrolling, and one tap marks it al
   await button(page, 'Undo').click();
   await expect(button(page, 'Mark all 3 taken: 08:00')).toBeVisible();
 
+  // A page that stayed open would ring.
+  await page.goto('/metadata.json');
   await clockShows(page, '20:35');
-  await page.reload();
+  await page.goto('/');
   await expect(button(page, 'Earlier 3 done, 3 medicines missed, 1 test not logged')).toBeVisible();
   await expectAboveTabs(page, due(page));
   await line(page, 'Earlier').click();
