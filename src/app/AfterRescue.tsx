@@ -61,6 +61,12 @@ function RescueReport({ rescue }: { rescue: Rescue }): ReactElement {
         icon={whole ? 'check-circle' : undefined}
         text={describeRescue(rescue)}
       />
+      {rescue.settingsLost && rescue.saved.profiles > 0 && (
+        <Notice
+          tone="yellow"
+          text="Some settings could not be read. If you use sync, the health link or a Bluetooth meter, check them in Settings."
+        />
+      )}
       {rescue.renamed.map((name) => (
         <Notice
           key={name}
