@@ -14,7 +14,7 @@ export function BackupNudge({ since }: { since: Day }): ReactElement {
         icon="archive"
         tone="yellow"
         title="Time for a backup"
-        subtitle={`Readings going back to ${formatDay(since)} have not been backed up`}
+        subtitle={`Some readings since ${formatDay(since)} are not backed up`}
         onPress={() => navigation.navigate('Backup')}
       />
     </Panel>

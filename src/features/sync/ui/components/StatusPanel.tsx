@@ -16,7 +16,12 @@ import type { Account } from '../../domain/account';
 
 const STATES = {
   idle: { title: 'Up to date', icon: 'check', tone: 'green' },
-  off: { title: 'This logbook does not sync', icon: 'cloud-off', tone: 'grey' },
+  off: {
+    title: 'This logbook does not sync',
+    subtitle: 'You can turn it on below',
+    icon: 'cloud-off',
+    tone: 'grey',
+  },
   behind: { title: 'Not up to date yet', icon: 'download-cloud', tone: 'yellow' },
   waiting: { title: 'Some changes are not sent yet', icon: 'upload-cloud', tone: 'yellow' },
   syncing: { title: 'Syncing…', icon: 'refresh-cw', tone: 'blue' },
@@ -39,10 +44,10 @@ export function StatusPanel({ account }: { account: Account }): ReactElement {
   return (
     <Panel title="Status">
       <InsetRow
-        {...STATES[activity.status === 'idle' ? resting : activity.status]}
         subtitle={
           last ? `Last sync: ${nameMoment(last, (day) => nameDay(day, today))}` : 'Not synced yet'
         }
+        {...STATES[activity.status === 'idle' ? resting : activity.status]}
       />
       {activity.status === 'error' && (
         <Notice tone="red" text={`${activity.problem} Your logbook is safe on this phone.`}>
