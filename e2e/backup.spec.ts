@@ -135,7 +135,7 @@ test('with the storage full, a backup is still made and says so', async ({ page,
   // The browser has set room aside for files that are open; a restart gives it up.
   await page.reload();
   expect(JSON.parse(await downloadBackup(page)).readings).toHaveLength(1);
-  await expect(shown(page, 'The file is complete')).toBeVisible();
+  await expect(shown(page, 'The backup is complete')).toBeVisible();
 });
 
 test('a restore after making a new profile leads to the restored logbook', async ({ page }) => {
