@@ -95,6 +95,24 @@ test('both tiles and what is due show without scrolling, and one tap marks it al
   await expect(shown(page, 'Yesterday, 07:02')).toHaveCount(2);
 });
 
+test('seven doses are marked in one tap without scrolling, also with large text or a day late', async ({ page }) => {
+  const medicines = [...'ABCDEFG'].map((name) => tablet(name, ['08:00']));
+  const markAll = page.getByRole('button', { name: /^Mark all 7 taken/ });
+  await withStatusBar(page, 47);
+  await clockShows(page, '08:05');
+  await openWith(page, { readings, also: withPlans({ medicines }) });
+  for (const size of ['100%', '125%', '200%']) {
+    await page.evaluate((value) => (document.documentElement.style.fontSize = value), size);
+    await expect(() => expectAboveTabs(page, markAll)).toPass({ timeout: 15_000 });
+  }
+
+  await clockShows(page, '06:00', '2026-06-11');
+  await page.goto('/medicines');
+  await button(page, 'Earlier days').click();
+  await markAll.click();
+  await expect(button(page, 'Change answer')).toHaveCount(7);
+});
+
 test('a later dose is folded away, and marking it early asks first', async ({ page }) => {
   await clockShows(page, '11:00');
   await openWith(page, { also: withPlans({ medicines: [tablet('Insulin', ['22:00'])] }) });

@@ -22,7 +22,7 @@ import { StateMark } from './StateMark';
 
 const MARK_BOX = 'h-12 w-12 items-center justify-center';
 // Larger than this, the arrow would break a medicine's name in two.
-const LARGEST_TEXT_WITH_ARROW = 1.5;
+const LARGEST_TEXT_WITH_ARROW = 1.3;
 
 function Words({ title, detail }: { title: string; detail?: string }): ReactElement {
   const hasRoom = useTextScale() <= LARGEST_TEXT_WITH_ARROW;

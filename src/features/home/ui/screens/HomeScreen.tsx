@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { BackupNudge } from '@/features/backup/ui/components/BackupNudge';
 import { LowSupplies } from '@/features/medicines/ui/components/LowSupplies';
@@ -11,6 +11,7 @@ import { TargetsOffer } from '@/features/settings/ui/components/TargetsOffer';
 import { SyncNotice } from '@/features/sync/ui/components/SyncNotice';
 import { useClock, useCurrentDay } from '@/shared/hooks/useClock';
 import { Loaded } from '@/shared/ui/Loaded';
+import { useTextScale } from '@/shared/ui/theme/useTextScale';
 import type { Day } from '@/shared/utils/days';
 
 import { loadHome, type HomeContents } from '../../application/loadHome';
@@ -21,7 +22,10 @@ import { LatestReadings } from '../components/LatestReadings';
 import { Tiles } from '../components/Tiles';
 import { Today } from '../components/Today';
 
-function Cards({ home }: { home: HomeContents }): ReactElement {
+// From this text size on, the tiles would push what is due off the screen, so they follow Today.
+const LARGE_TEXT = 1.3;
+
+function Cards({ home, afterToday }: { home: HomeContents; afterToday: ReactNode }): ReactElement {
   return (
     <>
       {home.syncNews && <SyncNotice news={home.syncNews} />}
@@ -29,6 +33,7 @@ function Cards({ home }: { home: HomeContents }): ReactElement {
       {home.inFuture && <FutureReading reading={home.inFuture} />}
       {home.hasReminders && <ReminderWarning />}
       <Today tasks={home.tasks} />
+{afterToday}
       {home.lowSupplies.length > 0 && <LowSupplies supplies={home.lowSupplies} />}
       {home.offersTargets && <TargetsOffer />}
       {home.unbackedSince && <BackupNudge since={home.unbackedSince} />}
@@ -44,16 +49,18 @@ type Props = Pick<UseQueryResult<HomeContents>, 'data' | 'error' | 'isPending' |
 // The screen runs again as it is left. Drawing all of Home then would hold up the next screen.
 const Contents = memo(function Contents({ today, ...query }: Props): ReactElement {
   useClock();
+  const todayFirst = useTextScale() >= LARGE_TEXT && query.data?.hasReminders;
+  const tiles = <Loaded query={query}>{(home) => <Tiles tiles={home.tiles} today={today} />}</Loaded>;
   return (
     <HomeFrame
       header={
         <>
           <Greeting />
-          <Loaded query={query}>{({ tiles }) => <Tiles tiles={tiles} today={today} />}</Loaded>
+          {!todayFirst && tiles}
         </>
       }
     >
-      {query.data && <Cards home={query.data} />}
+      {query.data && <Cards home={query.data} afterToday={todayFirst && tiles} />}
       {!query.isPending && <HomeLinks />}
     </HomeFrame>
   );

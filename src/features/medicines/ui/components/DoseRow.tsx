@@ -12,15 +12,21 @@ import { describeDose, describeDoseTime, joinDetails } from '../../domain/wordin
 import { describeAnswer, lookOf } from '../statusLooks';
 import { nameMarkTaken, useMarkTaken } from '../useMarkTaken';
 
+interface Props {
+ dose: Dose;
+ now: number;
+ withIcon: boolean;
+}
+
 /** Opens the dose card. Until the dose is answered, one tap marks it as taken. */
-export function DoseRow({ dose, now }: { dose: Dose; now: number }): ReactElement {
+export function DoseRow({ dose, now, withIcon }: Props): ReactElement {
   const navigation = useNavigation();
   const take = useMarkTaken([dose]);
   const { medicine, day, strength } = dose;
   const { label, icon, tone } = lookOf(dose, now);
   return (
     <InsetRow
-      icon={icon}
+      icon={withIcon ? icon : undefined}
       tone={tone}
       title={medicine.name}
       subtitle={joinDetails(

@@ -19,12 +19,12 @@ export function NoReadings({
   return (
     <EmptyState
       icon="grid"
-      text={tags ? 'No readings in these dates match your tags' : 'No readings in these dates'}
+      text={tags ? 'No readings on these dates match your tags' : 'No readings on these dates'}
     >
       <ActionButton
         look="quiet"
         compact
-        label="Log a reading"
+        label="Add a reading"
         onPress={() => navigation.navigate('AddReading', { type, day: to })}
       />
     </EmptyState>

@@ -56,7 +56,7 @@ export function ReadingRow({
         <>
           {figure}{' '}
           <ThemedText size="detail" colour="soft">
-            {unit}
+            {reading.values.carbsG === undefined ? unit : `${unit} carbs`}
           </ThemedText>
         </>
       }

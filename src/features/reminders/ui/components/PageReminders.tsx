@@ -37,7 +37,8 @@ function ReminderCard({ id, title, body, subject }: Reminder): ReactElement {
           <IconTile name="bell" />
           <View className="shrink grow basis-[8rem]">
             <ThemedText weight="strong">{title}</ThemedText>
-            <ThemedText size="detail" colour="soft">
+            {/* A long list of medicines would push the buttons out of sight. */}
+<ThemedText size="detail" colour="soft" numberOfLines={3}>
               {body}
             </ThemedText>
           </View>

@@ -91,7 +91,7 @@ function ComparisonList({ all, tag }: { all: Comparison[]; tag: string }): React
     return (
       <EmptyState
         icon="bar-chart-2"
-        text="No sugar or pressure readings have this tag in these dates."
+        text="No sugar or pressure readings have this tag on these dates."
       />
     );
   }
