@@ -95,7 +95,9 @@ test('both tiles and what is due show without scrolling, and one tap marks it al
   await expect(shown(page, 'Yesterday, 07:02')).toHaveCount(2);
 });
 
-test('seven doses are marked in one tap without scrolling, also with large text or a day late', async ({ page }) => {
+test('seven doses are marked in one tap without scrolling, also with large text or a day late', async ({
+  page,
+}) => {
   const medicines = [...'ABCDEFG'].map((name) => tablet(name, ['08:00']));
   const markAll = page.getByRole('button', { name: /^Mark all 7 taken/ });
   await withStatusBar(page, 47);

@@ -10,7 +10,8 @@ const afterMeal = (days, mgdl, tags = [], note = undefined) =>
   aReading({ takenAt: daysAgo(days), context: 'afterMeal', values: { mgdl }, tags, note });
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const EXACT = { exact: true };
-const COMPARISON = 'After meal: 3 readings with “ate out” averaged 173 mg/dL, and 6 readings without it averaged 131 mg/dL.';
+const COMPARISON =
+  'After meal: 3 readings with “ate out” averaged 173 mg/dL, and 6 readings without it averaged 131 mg/dL.';
 
 test('tagging, merging and comparing, all still there after a reload', async ({ page }) => {
   const others = [128, 118, 137, 146, 124, 131].map((mgdl, index) => afterMeal(index + 3, mgdl));

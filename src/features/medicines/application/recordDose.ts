@@ -72,11 +72,14 @@ export function correctDose(db: Db, shown: Dose, details: DoseDetails): Promise<
     refuseFaults(details);
     const dose = await findAgain(trx, shown);
     const { event } = dose;
-    if (!event || !isSettled(dose)) throw new Refusal('This dose is no longer marked as taken or skipped.');
+    if (!event || !isSettled(dose))
+      throw new Refusal('This dose is no longer marked as taken or skipped.');
     const { takenAt, amount } = details;
     const extra = isExtra(dose);
     if (extra && takenAt && dayOf(takenAt) !== dose.day)
-      throw new Refusal('An extra dose cannot be moved to another day. Remove it and record it again.');
+      throw new Refusal(
+        'An extra dose cannot be moved to another day. Remove it and record it again.',
+      );
     await store(
       trx,
       revise(DOSE_PARTS, event, {

@@ -53,7 +53,8 @@ export function describeAnswer(dose: Dose, now: number): string | undefined {
   const { day, dueAt, event } = dose;
   if (isSnoozing(dose, now)) return `Snoozed until ${nameTimeFrom(day, dueAt)}`;
   if (!event || !isSettled(dose)) return undefined;
-  if (isExtra(dose)) return 'This dose was not scheduled, so it does not count towards your percentage';
+  if (isExtra(dose))
+    return 'This dose was not scheduled, so it does not count towards your percentage';
   if (event.takenAt) return `Taken at ${nameTimeFrom(day, event.takenAt)}`;
   return event.actedAt && `${ANSWER_MESSAGES[event.status]} at ${nameTimeFrom(day, event.actedAt)}`;
 }

@@ -17,7 +17,11 @@ const FEWEST_FOR_A_HABIT = 2;
 const LONG_PAST_MINUTES = 4 * 60;
 
 /** Whether a reading was taken at about this time of day. */
-export function isNear({ takenAt }: Pick<ReadingEntry, 'takenAt'>, clock: ClockTime, minutes = NEAR_MINUTES): boolean {
+export function isNear(
+  { takenAt }: Pick<ReadingEntry, 'takenAt'>,
+  clock: ClockTime,
+  minutes = NEAR_MINUTES,
+): boolean {
   const gap = Math.abs(minuteOfDay(clockOf(takenAt)) - minuteOfDay(clock));
   return Math.min(gap, DAY_MINUTES - gap) <= minutes;
 }

@@ -36,29 +36,66 @@ function sugarScale({ unitGlucose }: Units): Scale {
 }
 
 export const TARGET_FIELDS: Record<TargetKey, TargetField> = {
-  glucoseFastingMin: { label: 'Sugar is low when it is below', name: 'limit for low sugar', scale: sugarScale },
-  glucoseFastingMax: { label: 'Fasting target is up to', name: 'fasting target', scale: sugarScale, timing: { context: 'fasting' } },
+  glucoseFastingMin: {
+    label: 'Sugar is low when it is below',
+    name: 'limit for low sugar',
+    scale: sugarScale,
+  },
+  glucoseFastingMax: {
+    label: 'Fasting target is up to',
+    name: 'fasting target',
+    scale: sugarScale,
+    timing: { context: 'fasting' },
+  },
   glucosePostMax: {
-    label: 'After-meal target is below', name: 'after-meal target',
+    label: 'After-meal target is below',
+    name: 'after-meal target',
     scale: sugarScale,
     timing: { context: 'afterMeal' },
   },
   glucoseBeforeMealMax: {
-    label: 'Before-meal target is up to', name: 'before-meal target',
+    label: 'Before-meal target is up to',
+    name: 'before-meal target',
     scale: sugarScale,
     timing: { context: 'beforeMeal' },
   },
   glucoseTwoHourMax: {
-    label: 'Target 2 hours after a meal is below', name: 'target for 2 hours after a meal',
+    label: 'Target 2 hours after a meal is below',
+    name: 'target for 2 hours after a meal',
     scale: sugarScale,
     timing: { context: 'afterMeal', hoursAfter: 2 },
   },
-  glucoseBedtimeMax: { label: 'Bedtime target is below', name: 'bedtime target', scale: sugarScale, timing: { context: 'bedtime' } },
-  sysMax: { label: 'Systolic (upper) target is below', name: 'systolic target', scale: () => plainScale('mmHg', 90, 180) },
-  diaMax: { label: 'Diastolic (lower) target is below', name: 'diastolic target', scale: () => plainScale('mmHg', 50, 120) },
-  hba1cMax: { label: 'HbA1c target is below', name: 'HbA1c target', scale: (units) => HBA1C_SCALES[units.unitHba1c ?? 'percent'] },
-  weightGoal: { label: 'Weight goal', name: 'weight goal', scale: (units) => WEIGHT_SCALES[units.unitWeight] },
-  waterGoalMl: { label: 'Water goal for a day', name: 'water goal', scale: () => plainScale('ml', 100, 10_000) },
+  glucoseBedtimeMax: {
+    label: 'Bedtime target is below',
+    name: 'bedtime target',
+    scale: sugarScale,
+    timing: { context: 'bedtime' },
+  },
+  sysMax: {
+    label: 'Systolic (upper) target is below',
+    name: 'systolic target',
+    scale: () => plainScale('mmHg', 90, 180),
+  },
+  diaMax: {
+    label: 'Diastolic (lower) target is below',
+    name: 'diastolic target',
+    scale: () => plainScale('mmHg', 50, 120),
+  },
+  hba1cMax: {
+    label: 'HbA1c target is below',
+    name: 'HbA1c target',
+    scale: (units) => HBA1C_SCALES[units.unitHba1c ?? 'percent'],
+  },
+  weightGoal: {
+    label: 'Weight goal',
+    name: 'weight goal',
+    scale: (units) => WEIGHT_SCALES[units.unitWeight],
+  },
+  waterGoalMl: {
+    label: 'Water goal for a day',
+    name: 'water goal',
+    scale: () => plainScale('ml', 100, 10_000),
+  },
 };
 
 const TARGET_KEYS = Object.keys(TARGET_FIELDS) as TargetKey[];

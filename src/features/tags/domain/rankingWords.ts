@@ -8,7 +8,8 @@ import { countOf } from '@/shared/utils/numbers';
 
 import { subjectOf, type Measure, type RankedTag, type Ranking, type Spread } from './ranking';
 
-export const NO_CAUSE = 'Many things affect a reading. A difference here does not show what caused it.';
+export const NO_CAUSE =
+  'Many things affect a reading. A difference here does not show what caused it.';
 
 export const HEADINGS: Record<Measure, string> = {
   afterMeal: 'Average after meal, by tag',

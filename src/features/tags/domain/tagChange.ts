@@ -31,7 +31,8 @@ export function describeEdit({ edit, changed }: Pick<TagChange, 'edit' | 'change
 
 function report({ changed, full }: TagChange, done: string, alsoSkipped?: string): string {
   const skipped = [
-    full > 0 && `Skipped ${countOf(full, 'reading')} that already had ${MAX_TAGS_PER_READING} tags.`,
+    full > 0 &&
+      `Skipped ${countOf(full, 'reading')} that already had ${MAX_TAGS_PER_READING} tags.`,
     alsoSkipped,
   ].filter(Boolean);
   const start = changed > 0 ? done : 'Nothing changed';

@@ -49,7 +49,8 @@ export function FoodList({ query }: { query: string }): ReactElement {
         <ThemedText size="detail" colour="soft" className="px-5 pt-2">
           Carbs include fibre and come from USDA FoodData Central (FNDDS 2021–2023), with US recipes
           and cups of about 240 ml. Figures marked “estimate” were worked out by an AI model and
-          have not been reviewed by a clinician. Do not use this list to work out a dose of any medicine.
+          have not been reviewed by a clinician. Do not use this list to work out a dose of any
+          medicine.
         </ThemedText>
       }
     />

@@ -33,7 +33,7 @@ function Cards({ home, afterToday }: { home: HomeContents; afterToday: ReactNode
       {home.inFuture && <FutureReading reading={home.inFuture} />}
       {home.hasReminders && <ReminderWarning />}
       <Today tasks={home.tasks} />
-{afterToday}
+      {afterToday}
       {home.lowSupplies.length > 0 && <LowSupplies supplies={home.lowSupplies} />}
       {home.offersTargets && <TargetsOffer />}
       {home.unbackedSince && <BackupNudge since={home.unbackedSince} />}
@@ -50,7 +50,9 @@ type Props = Pick<UseQueryResult<HomeContents>, 'data' | 'error' | 'isPending' |
 const Contents = memo(function Contents({ today, ...query }: Props): ReactElement {
   useClock();
   const todayFirst = useTextScale() >= LARGE_TEXT && query.data?.hasReminders;
-  const tiles = <Loaded query={query}>{(home) => <Tiles tiles={home.tiles} today={today} />}</Loaded>;
+  const tiles = (
+    <Loaded query={query}>{(home) => <Tiles tiles={home.tiles} today={today} />}</Loaded>
+  );
   return (
     <HomeFrame
       header={

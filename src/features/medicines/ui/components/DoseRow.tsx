@@ -13,9 +13,9 @@ import { describeAnswer, lookOf } from '../statusLooks';
 import { nameMarkTaken, useMarkTaken } from '../useMarkTaken';
 
 interface Props {
- dose: Dose;
- now: number;
- withIcon: boolean;
+  dose: Dose;
+  now: number;
+  withIcon: boolean;
 }
 
 /** Opens the dose card. Until the dose is answered, one tap marks it as taken. */

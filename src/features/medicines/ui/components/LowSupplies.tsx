@@ -18,7 +18,9 @@ export function LowSupplies({ supplies }: { supplies: readonly Supply[] }): Reac
           icon="package"
           tone="yellow"
           title={`${supply.medicine.name} ${supply.left > 0 ? 'is running low' : 'may have run out'}`}
-          subtitle={supply.left > 0 ? describeSupply(supply) : 'If you have more, tap here to count again'}
+          subtitle={
+            supply.left > 0 ? describeSupply(supply) : 'If you have more, tap here to count again'
+          }
           onPress={() => navigation.navigate('Medicine', { id: supply.medicine.id })}
         />
       ))}

@@ -20,7 +20,8 @@ export function SupplyField({ prescription, ...field }: Props): ReactElement {
     <View className="gap-1">
       <TextField label="How many you have now" inputMode="decimal" {...field} />
       <ThemedText size="detail" colour="soft">
-        Each dose takes {[...uses].join(' or ')} off this count. The Home screen tells you when it runs low.
+        Each dose takes {[...uses].join(' or ')} off this count. The Home screen tells you when it
+        runs low.
       </ThemedText>
     </View>
   );

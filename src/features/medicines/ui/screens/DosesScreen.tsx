@@ -48,7 +48,15 @@ function DayStepper({ day, today, onChange }: StepperProps): ReactElement {
 }
 
 /** The cards of one time of day. Several get a heading, and one tap for those that are open. */
-function DosesAt({ time, doses, now }: { time: ClockTime; doses: readonly Dose[]; now: number }): ReactElement {
+function DosesAt({
+  time,
+  doses,
+  now,
+}: {
+  time: ClockTime;
+  doses: readonly Dose[];
+  now: number;
+}): ReactElement {
   const open = doses.filter((dose) => !isSettled(dose));
   return (
     <>

@@ -38,7 +38,7 @@ function ReminderCard({ id, title, body, subject }: Reminder): ReactElement {
           <View className="shrink grow basis-[8rem]">
             <ThemedText weight="strong">{title}</ThemedText>
             {/* A long list of medicines would push the buttons out of sight. */}
-<ThemedText size="detail" colour="soft" numberOfLines={3}>
+            <ThemedText size="detail" colour="soft" numberOfLines={3}>
               {body}
             </ThemedText>
           </View>

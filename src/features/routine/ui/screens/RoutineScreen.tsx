@@ -43,7 +43,8 @@ function Tests({ routine, now }: Props): ReactElement {
     <Panel title="Your tests">
       {routine.length === 0 && (
         <ThemedText size="detail" colour="soft">
-          Be reminded to test your sugar, pressure or weight. The Home screen shows each test when it is due, and ticks it off when you add the reading.
+          Be reminded to test your sugar, pressure or weight. The Home screen shows each test when
+          it is due, and ticks it off when you add the reading.
         </ThemedText>
       )}
       {routine.map((test) => (

@@ -37,12 +37,14 @@ const SECTIONS: { title: string; about: string; keys: TargetKey[] }[] = [
   },
   {
     title: 'More sugar targets',
-    about: 'If you leave these empty, the fasting target is used before a meal, and the after-meal target is used for the other two.',
+    about:
+      'If you leave these empty, the fasting target is used before a meal, and the after-meal target is used for the other two.',
     keys: ['glucoseBeforeMealMax', 'glucoseTwoHourMax', 'glucoseBedtimeMax'],
   },
   {
     title: 'Blood pressure',
-    about: 'Charts shade this target and count the readings within it. It does not change category names such as Stage 1.',
+    about:
+      'Charts shade this target and count the readings within it. It does not change category names such as Stage 1.',
     keys: ['sysMax', 'diaMax'],
   },
   {

@@ -20,7 +20,8 @@ import { RankedTagRow } from './RankedTagRow';
 import { RankedTagSheet } from './RankedTagSheet';
 import { RankingChoices } from './RankingChoices';
 
-const NO_READINGS = 'You have no readings of this kind on these dates. Choose another kind or other dates.';
+const NO_READINGS =
+  'You have no readings of this kind on these dates. Choose another kind or other dates.';
 const TOO_FEW =
   'A tag is compared once three of these readings have it. Add a tag such as “ate out” to a reading, or log the foods of a meal.';
 
