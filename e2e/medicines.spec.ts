@@ -102,12 +102,13 @@ test('a double tap on one reminder does not answer the next', async ({ page }) =
   await expect(reminder(page)).toHaveCount(2);
   const { x, y } = await button(reminder(page).first(), 'Taken').boundingBox();
   const tap = () => page.mouse.click(x + 20, y + 20);
-  // With the timers held, the second tap comes at once however busy the machine is.
-  await page.clock.pauseAt(`${DAY}T08:00:01+05:30`);
+  // An animation times the guard. With it held, the second tap is in time however busy the machine.
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Animation.setPlaybackRate', { playbackRate: 0 });
   await tap();
   await expect(reminder(page)).toHaveCount(1);
   await tap();
-  await page.clock.resume();
+  await devTools.send('Animation.setPlaybackRate', { playbackRate: 1 });
   await button(reminder(page), 'Skipped').click();
   await expect(week(page)).toHaveAccessibleName('Last 7 days: 50%, 1 of 2 taken, 1 skipped');
 });

@@ -67,7 +67,7 @@ test('insulin with two amounts, a weekly tablet and an inhaler can all be entere
   await button(page, 'Count again').click();
   await field(page, 'How many you have now').fill('200');
   await inDialog(page, 'Save');
-  await expect(shown(page, '200 left')).toBeVisible();
+  await expect(shown(page, '200 left', { exact: true })).toBeVisible();
 });
 
 test('a new strength is dated, and the calendar opens a past day to correct it', async ({

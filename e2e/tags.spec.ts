@@ -190,7 +190,7 @@ test('a meal’s foods reach the reading after it, and are compared two taps fro
   await page.getByRole('dialog').getByRole('button', { name: /^210/ }).click();
   await field(page, 'Blood sugar').fill('240');
   await button(page, 'Save').click();
-  await expect(shown(page, 'with an average of 200 mg/dL')).toBeVisible();
+  await expect(shown(page, /the average of \d readings was 200 mg\/dL/)).toBeVisible();
 });
 
 test('a merge can be undone after a look at a reading, and its filter goes back', async ({
