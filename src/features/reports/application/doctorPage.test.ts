@@ -244,6 +244,12 @@ describe('a sheet by itself', () => {
     );
   });
 
+  test('keeps its carbs, insulin and foods when Export asks for sugar', async () => {
+    expect(await printSheet('logbook', breakfast, { ...WEEK, types: ['glucose'] })).toBe(
+      await printSheet('logbook', breakfast),
+    );
+  });
+
   test('says whether the diary’s first day is left out', async () => {
     const readings = [160, 130, 132].map((sys, index) =>
       on(index + 1, { type: 'bp', values: { sys, dia: 80, pulse: 70 } }),

@@ -29,8 +29,9 @@ export async function sheetHtml(
   }
   const pages = periodPages(printing.filter).reverse();
   const sheets: Content[] = [];
-  for (const page of pages) {
-    const filter = { ...page, tags: wanted.tags };
+  for (const { from, to } of pages) {
+    // Without the wanted types, which would keep carbs and insulin off the logbook.
+    const filter = { from, to, tags: wanted.tags };
     const own = { ...printing, filter };
     sheets.push(
       sheet === 'logbook'

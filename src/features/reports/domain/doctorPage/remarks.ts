@@ -19,5 +19,5 @@ export function noteAndTags(
   const shownNote = includeNotes && note && markup`<bdi class="note">${note}</bdi>`;
   if (!shownNote && tags.length === 0) return undefined;
   const shownTags = tags.length > 0 && ['Tags:', tags.map((tag) => [' ', typed(quoted(tag))])];
-  return markup`${shownNote}${shownNote && shownTags && ' '}${shownTags}`;
+  return markup`${shownNote}${shownNote && shownTags && ' · '}${shownTags}`;
 }

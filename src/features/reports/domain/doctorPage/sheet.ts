@@ -66,7 +66,11 @@ export function sheet(printing: Printing, contents: Sheet): Markup {
   const last = <Cell>(cell: Cell): Cell[] => (hasRemarks ? [cell] : []);
   const rows = days.map(({ day, cells, remarks, leftOut }) =>
     row(
-      [formatDay(day, 'ddd D MMM'), ...cells.map(lines), ...last(remarks)],
+      [
+        [formatDay(day, 'ddd D MMM'), leftOut && markup`<br><small>(left out)</small>`],
+        ...cells.map(lines),
+        ...last(remarks),
+      ],
       leftOut ? 'left-out' : '',
     ),
   );

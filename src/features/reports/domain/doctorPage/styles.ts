@@ -54,13 +54,14 @@ svg { display: block; width: 100%; }
 .grid th + th, .grid td + td { text-align: center; border-left: 0.5pt solid gray; padding: 1pt 2pt; }
 .grid tbody td:first-child, .log tbody td:nth-child(-n + 2) { white-space: nowrap; }
 .grid small { font-size: 85%; }
+.entry { display: inline-block; }
 .entry small { white-space: nowrap; }
 .grid i { font-size: 90%; }
 sup { line-height: 0; }
 .with-remarks tr > :last-child { width: var(--remarks); text-align: left; }
 .sheet header { margin-bottom: 4pt; }
 .sheet > .period { margin-top: 6pt; }
-.left-out .entry { text-decoration: line-through; }
+.left-out { font-style: italic; }
 .log td:nth-child(3), .log td:nth-child(5) { width: 12%; }
 .log td:nth-child(4), .log td:nth-child(6) { width: 27%; }
 .log .new-day td { border-top: 1.5pt solid black; }

@@ -28,7 +28,7 @@ function printedGrid({ cells, columns, hasExtras, hasOffScale }: LogbookGrid, pr
   function cellLines({ readings, count, average, extras }: GridCell): Content[] {
     const amounts = extras.map((extra, index) => {
       const letter = kinds.get(foldCase(extra.values.kind ?? ''))?.letter;
-      return markup`${index > 0 && ', '}${describeValue(extra, profile)}${letter && markup`<sup>${letter}</sup>`}`;
+      return markup`${index > 0 && ', '}${describeValue(extra, profile).replace(' ', '\u00a0')}${letter && markup`<sup>${letter}</sup>`}`;
     });
     return [
       ...(readings.length === count
