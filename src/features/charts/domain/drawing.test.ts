@@ -85,6 +85,21 @@ test('the band’s edges are labelled, and a far outlier is an arrow with its nu
   expect(nearestPoint(lane, layout, { x: layout.x(20 * DAY_MINUTES), y: 0 })).toBe(20);
 });
 
+test('readings above the target have a number on the axis to go by', () => {
+  const lane = aLane(onDays(upTo(30), (day) => 64 + 4 * day));
+  const { labels } = drawLane(lane, MONTH, [], laneLayout(lane, MONTH, FRAME));
+  expect(labels.map(({ text }) => text)).toContain('180');
+});
+
+test('the numbers of two bars at one time both stand above the taller', () => {
+  const points = [75, 35].map((value) => ({ minute: 600, value }));
+  const lane = aLane(points, { style: 'bars', numbered: true, bands: [] });
+  const axis = periodAxis(periodEnding('day', TODAY));
+  const layout = laneLayout(lane, axis, { ...FRAME, dated: false, namesMarks: false });
+  const { labels } = drawLane(lane, axis, [], layout);
+  expect(labels.map(({ y }) => y < layout.y(75))).toEqual([true, true]);
+});
+
 test('whatever the points, period and size, labels stay inside and apart, and no number is broken', () => {
   const point = fc.record({
     along: fc.double({ min: 0, max: 1, noNaN: true }),

@@ -4,7 +4,8 @@ import { formatInUnit } from '@/features/readings/domain/scale';
 import type { Band, Lane, Mark, Point, TimeAxis } from './lane';
 import type { LaneLayout } from './laneLayout';
 import { timeTicks } from './timeAxis';
-import { limitsOf, roundLevels } from './valueAxis';
+import { ruledLevels } from './ruledLevels';
+import { limitsOf } from './valueAxis';
 
 /** What a shape stands for. The screen and the paper each give it their own colour. */
 export type Look = Standing | 'plain' | 'band' | 'range' | 'bar' | 'grid' | 'mark';
@@ -78,26 +79,20 @@ function withRoom(
 
 function drawLevels(lane: Lane, layout: LaneLayout): Drawing {
   const { scale } = lane;
-  const { plot, y, fontSize, plotHeight } = layout;
+  const { plot, y, fontSize } = layout;
   const rule = (level: number): string => `M${plot.left} ${y(level)}H${plot.right}`;
   if (!scale || (lane.numbered && lane.style === 'bars')) {
     const level = scale ? 0 : (layout.top + layout.bottom) / 2;
     return { shapes: [{ look: 'grid', pen: 1, path: rule(level) }], labels: [] };
   }
   const limits = limitsOf(lane);
-  const rounds = roundLevels(
-    layout,
-    Math.max(2, plotHeight / fontSize / 1.8),
-    scale.decimals,
-  ).filter(
-    (level) =>
-      limits.every((limit) => Math.abs(y(limit) - y(level)) > fontSize * 1.2) &&
-      (scale.unit !== '%' || level <= 100),
+  const rounds = ruledLevels(layout, limits, scale.decimals).filter(
+    (level) => scale.unit !== '%' || level <= 100,
   );
   const label = (level: number): Label => ({
     x: plot.left - fontSize / 2,
     y: y(level) + fontSize / 3,
-    text: level >= 10_000 ? `${level / 1000}k` : formatInUnit(level, scale),
+    text: formatInUnit(level, scale),
     anchor: 'end',
     strong: limits.includes(level),
   });
@@ -148,10 +143,13 @@ function drawDots(points: readonly Point[], layout: LaneLayout, radius: number):
     const own = onAxis.filter(({ standing = 'plain' }) => standing === look);
     const circles = (some: Point[], r: number): string =>
       some.map((point) => circle(x(point.minute), yOf(point), r)).join('');
+    // A few lows must not get lost among many small dots.
+    const size =
+      look === 'below' && own.length <= 14 ? Math.max(radius, layout.fontSize / 4.5) : radius;
     const ringed = own.filter(({ noted }) => noted);
     return [
-      { look, path: circles(own, radius) },
-      { look, path: circles(ringed, radius * 1.75), pen: radius / 3 },
+      { look, path: circles(own, size) },
+      { look, path: circles(ringed, size * 1.75), pen: size / 3 },
     ];
   });
 }
@@ -198,7 +196,12 @@ function numberPoints(
     const { minute, value, event } = point;
     const text = scale && value !== undefined ? formatInUnit(value, scale) : event?.label;
     if (!text) return [];
-    const y = yOf(point);
+    // A short bar's number must clear a taller bar beside it.
+    const close =
+      style === 'bars'
+        ? points.filter((other) => Math.abs(x(other.minute) - x(minute)) < fontSize)
+        : [point];
+    const y = Math.min(...close.map(yOf));
     const above = y - fontSize * (style === 'bars' ? 0.35 : 0.8);
     const below = y + fontSize * 1.45;
     const neighbours = [points[index - 1], points[index + 1]].flatMap((other) => other ?? []);

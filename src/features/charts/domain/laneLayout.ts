@@ -33,7 +33,7 @@ export function laneLayout(lane: Lane, { span }: TimeAxis, frame: Frame): LaneLa
     fontSize *
     (0.6 + (namesMarks ? 1.1 : 0) + (lane.numbered ? (lane.style === 'bars' ? 1.5 : 0.9) : 0));
   const plot = {
-    left: 4.6 * letterWidth,
+    left: Math.max(4.6, String(Math.floor(top)).length + 1.2) * letterWidth,
     right: width - fontSize / 2,
     top: above,
     bottom: above + plotHeight,

@@ -43,15 +43,3 @@ export function valueAxis(lane: Lane): ValueAxis {
   );
   return { bottom: Math.max(0, lowest - margin), top: highest + margin };
 }
-
-/** Round numbers that lie on the axis, at most `most` of them. */
-export function roundLevels({ bottom, top }: ValueAxis, most: number, decimals: number): number[] {
-  const rough = Math.max((top - bottom) / most, 10 ** -decimals);
-  const power = 10 ** Math.floor(Math.log10(rough));
-  const step = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
-  const first = Math.ceil(bottom / step);
-  return Array.from(
-    { length: Math.floor(top / step) - first + 1 },
-    (_, index) => (first + index) * step,
-  );
-}

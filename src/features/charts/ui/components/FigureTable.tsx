@@ -76,7 +76,7 @@ export function FigureTable(props: Props): ReactElement {
                   aria-label={name}
                   size="detail"
                   weight={column.strong ? 'strong' : 'regular'}
-                  className="pl-1 text-right"
+                  className={`text-right ${value.includes('of') ? 'pl-3' : 'pl-1'}`}
                 >
                   {value}
                 </ThemedText>

@@ -14,7 +14,7 @@ import { PickedPoint } from './PickedPoint';
 
 // Any larger, and the labels would leave a narrow phone little room for the readings.
 const MOST_LABEL_SCALE = 1.5;
-const PLOT_HEIGHTS = { alone: 168, stacked: 92, sparse: 48, entries: 32, events: 28 };
+const PLOT_HEIGHTS = { alone: 168, stacked: 92, sparse: 48, entries: 32, events: 40 };
 const RING = 22;
 const NO_MARKS: Mark[] = [];
 
