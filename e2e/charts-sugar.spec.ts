@@ -48,7 +48,9 @@ test('the sugar view keeps contexts apart, in the person’s unit', async ({ pag
   await expect(plot(page).last().getByText('HI')).toBeVisible();
   await expect(shown(page, 'Default target: 3.9–7.7 mmol/L')).toBeVisible();
   await expect(page.getByRole('row', { name: /^Fasting/ })).toHaveText('Fasting4.53.55.02 of 3');
-  await expect(shown(page, 'Fasting: down from 6.0 mmol/L the week before.')).toBeVisible();
+  await expect(
+    shown(page, 'Fasting: the average is down from 6.0 mmol/L the week before.'),
+  ).toBeVisible();
   await expect(
     shown(page, '4 of 7 readings were within target. 1 was below and 2 were above.'),
   ).toBeVisible();
@@ -57,7 +59,7 @@ test('the sugar view keeps contexts apart, in the person’s unit', async ({ pag
   await expect(page.getByRole('img', { name: /^Time of day chart/ })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Average 06:00–12:00: 4.5 mmol/L' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^48 mmol\/mol/ })).toBeVisible();
-  await button(page, 'Lunch: rise 6.0 mmol/L').click();
+  await button(page, 'Lunch: sugar rose by 6.0 mmol/L').click();
   await expect(page.getByRole('dialog')).toContainText(/5\.5 to 11\.5 mmol\/L.*Rice and dal/);
 });
 
@@ -66,9 +68,9 @@ test('every low can be reached', async ({ page }) => {
     sugar(index + 1, '07:00', 60 + index, FASTING),
   );
   await openWith(page, { readings }, '/charts');
-  await button(page, 'Show earlier lows').click();
+  await button(page, 'Show earlier low readings').click();
   await expect(page.getByRole('button', { name: /^6\d mg\/dL/ })).toHaveCount(5);
-  await expect(button(page, 'Show earlier lows')).toBeHidden();
+  await expect(button(page, 'Show earlier low readings')).toBeHidden();
 });
 
 test('the logbook holds every reading, and an empty cell adds one for its day and slot', async ({

@@ -40,7 +40,7 @@ test('a report tells the week and the month, and steps back in time', async ({ p
   await button(page, 'Previous week').click();
   await expect(shown(page, 'reading: 144/93, which is Stage 2.')).toBeVisible();
   await button(page, 'Previous week').click();
-  await expect(shown(page, 'No readings in these dates.')).toBeVisible();
+  await expect(shown(page, 'There are no readings on these dates.')).toBeVisible();
   await button(page, 'Next week').click();
   await button(page, 'Next week').click();
 

@@ -184,7 +184,9 @@ describe('sugar', () => {
       const { figures } = await viewOf(readings);
       return deviationSentence(figures, figures.rows);
     };
-    expect(await words(thirty)).toBe('Standard deviation: Random 20 mg/dL.');
+    expect(await words(thirty)).toBe(
+      'How much readings vary (standard deviation): Random 20 mg/dL.',
+    );
     expect(await words([...thirty.slice(1), sugar('HI')])).toBeUndefined();
   });
 
@@ -276,12 +278,7 @@ test('insulin is daily bars by kind: 24 and 4 each day are 28 units a day', asyn
 
 test.each([
   ['water', [{ ml: 2200 }, { ml: 800 }], {}, 'You reached the default goal on 1 of 2 days.'],
-  [
-    'hba1c',
-    [{ percent: 8.1 }, { percent: 6.9 }],
-    {},
-    '0 of 2 readings were within the Normal range.',
-  ],
+  ['hba1c', [{ percent: 8.1 }, { percent: 6.9 }], {}, 'Both readings were above the Normal range.'],
   [
     'hba1c',
     [{ percent: 8.1 }, { percent: 6.9 }],
@@ -296,7 +293,7 @@ test.each([
       { sys: 70, dia: 40 },
     ],
     {},
-    '0 of 2 readings were within the default target.',
+    'None of the 2 readings were within the default target.',
   ],
   ['weight', [{ kg: 70 }], {}, undefined],
 ])('%s %j with the targets %j: %s', async (type, values, targets, sentence) => {

@@ -31,7 +31,7 @@ export function figureColumns({ type, units }: Subject): Record<ColumnName, Figu
     of: ({ summary }) => ({ value: withCommas(summary.standings[side]) }),
   });
   return {
-    average: figure(isDaily(type) ? 'Average day' : 'Average', 'average'),
+    average: figure(isDaily(type) ? 'Daily average' : 'Average', 'average'),
     lowest: figure(isDaily(type) ? 'Lowest day' : 'Lowest', 'lowest'),
     highest: figure(isDaily(type) ? 'Highest day' : 'Highest', 'highest'),
     count: {

@@ -6,6 +6,7 @@ import { formatWithUnit, withUnit } from '@/features/readings/domain/scale';
 import type { Amounts, Part, Summary } from '@/features/readings/domain/summary';
 import { formatAmounts, mainScale } from '@/features/readings/domain/wording';
 import { countOf, withCommas } from '@/shared/utils/numbers';
+import { capitalise } from '@/shared/utils/text';
 
 import type { FigureRow, Figures } from './figures';
 
@@ -43,14 +44,24 @@ export function withinSentence(
   const { count, standings } = summary;
   if (standings.below + standings.within + standings.above === 0) return undefined;
   const name = target?.name ?? 'target';
-  const share = `${withCommas(standings.within)} of ${countFor(type, count)}`;
-  if (isDaily(type)) return `You reached ${name} on ${share}.`;
-  if (count === 1) {
-    const where = (['below', 'within', 'above'] as const).find((side) => standings[side] > 0);
-    return `That reading was ${where} ${name}.`;
+  const share = `${standings.within > 0 ? `${withCommas(standings.within)} of` : 'none of the'} ${countFor(type, count)}`;
+  if (isDaily(type)) {
+    return count === 1
+      ? `That day’s total ${standings.within > 0 ? 'reached' : 'was below'} ${name}.`
+      : `You reached ${name} on ${share}.`;
   }
-  return `${share} ${wasOrWere(standings.within)} within ${name}.`;
+  const sideOfAll = (['below', 'within', 'above'] as const).find(
+    (side) => standings[side] === count,
+  );
+  if (sideOfAll) {
+    const all = ['That reading', 'Both readings'][count - 1] ?? `All ${countFor(type, count)}`;
+    return `${all} ${wasOrWere(count)} ${sideOfAll} ${name}.`;
+  }
+  return `${capitalise(share)} ${wasOrWere(standings.within)} within ${name}.`;
 }
+
+// Fewer readings than this are a poor match for a period that has this many times more.
+const FEW_TO_COMPARE = 5;
 
 /** "down from 141/86 the month before". Undefined unless both periods have a number. */
 export function describeChange(
@@ -60,7 +71,10 @@ export function describeChange(
   const [now, earlier] = [summary.numbers?.average, before?.summary.numbers?.average];
   if (!now || !earlier) return undefined;
   const direction = directionOf(earlier, now, mainScale(figures.type, figures.units));
-  return `${describeDirection(direction, amountsInWords(figures, earlier))} ${inPeriodBefore(figures.range)}`;
+  const count = before?.summary.measured ?? 0;
+  const few = count < FEW_TO_COMPARE && summary.measured >= FEW_TO_COMPARE * count;
+  const caution = few ? `, when you logged only ${countFor(figures.type, count)}` : '';
+  return `${describeDirection(direction, amountsInWords(figures, earlier))} ${inPeriodBefore(figures.range)}${caution}`;
 }
 
 export function offScaleSentence({ offScale }: Summary): string | undefined {
@@ -68,7 +82,7 @@ export function offScaleSentence({ offScale }: Summary): string | undefined {
     .filter(([, count]) => count > 0)
     .map(([word, count]) => `${word} ${['once', 'twice'][count - 1] ?? countOf(count, 'time')}`);
   if (shown.length === 0) return undefined;
-  return `The meter showed ${shown.join(' and ')}. Such readings are counted, but not averaged.`;
+  return `The meter showed ${shown.join(' and ')}. A reading without a number is counted, but left out of the averages.`;
 }
 
 export const lowPressureSentence = ({ lowPressures }: Part): string | undefined =>
@@ -79,7 +93,7 @@ export const lowPressureSentence = ({ lowPressures }: Part): string | undefined 
 // With fewer readings the spread says more about chance than about the person.
 const FEWEST_FOR_DEVIATION = 30;
 
-/** "Standard deviation: Fasting 20 mg/dL, After meal 35 mg/dL." */
+/** "How much readings vary (standard deviation): Fasting 20 mg/dL, After meal 35 mg/dL." */
 export function deviationSentence(
   { type, units }: Subject,
   rows: readonly Part[],
@@ -89,5 +103,7 @@ export function deviationSentence(
       ? `${label} ${formatWithUnit(numbers.deviation, mainScale(type, units))}`
       : [],
   );
-  return spreads.length > 0 ? `Standard deviation: ${spreads.join(', ')}.` : undefined;
+  return spreads.length > 0
+    ? `How much readings vary (standard deviation): ${spreads.join(', ')}.`
+    : undefined;
 }

@@ -15,7 +15,7 @@ export function describeLane(lane: Lane, { firstDay, span }: TimeAxis): string {
   const { title, target, points, line } = lane;
   const dates = firstDay
     ? nameDayRange(firstDay, dayAt(firstDay, span - 1))
-    : 'all days over 24 hours';
+    : 'with the readings of every day';
   const values = points.flatMap(({ value, low, high }) => [low ?? value ?? [], high ?? []].flat());
   const [first, last] = [line[0]?.[0], line.at(-1)?.at(-1)];
   const offScale = [...new Set(points.flatMap((point) => point.offScale ?? []))];
@@ -55,11 +55,11 @@ export function explainChart({ axis, lanes }: Chart): string {
     lanes.some(({ style, points }) => style === 'dots' && points.some(({ noted }) => noted)) &&
       'A ring marks a note or a tag.',
     has('ranges') &&
-      `Each bar runs from the lowest to the highest reading of its ${stretch}, and the line joins the averages.`,
+      `Each bar runs from the lowest to the highest reading of ${stretch}. The line joins the averages.`,
     has('bars') &&
       (axis.stretch > DAY_MINUTES
-        ? `Each bar is the average day of its ${stretch}.`
-        : `Each bar is the total of its ${stretch}.`),
+        ? `Each bar is the daily average over ${stretch}.`
+        : `Each bar is the total for ${stretch}.`),
   ]
     .filter(Boolean)
     .join(' ');

@@ -54,11 +54,11 @@ export const clockAt = (minute: number): ClockTime =>
 export const noonOf = (firstDay: Day, day: Day): number =>
   (daysBetween(firstDay, day) + 0.5) * DAY_MINUTES;
 
-/** "hour", "day", "week" or "3 weeks", as in "the average of each…". */
+/** "one hour", "one day", "one week" or "3 weeks". */
 export function nameStretch({ stretch }: TimeAxis): string {
   if (stretch > WEEK) return `${stretch / WEEK} weeks`;
-  if (stretch < DAY_MINUTES) return stretch > HOUR ? `${stretch / HOUR} hours` : 'hour';
-  return stretch === WEEK ? 'week' : 'day';
+  if (stretch < DAY_MINUTES) return stretch > HOUR ? `${stretch / HOUR} hours` : 'one hour';
+  return stretch === WEEK ? 'one week' : 'one day';
 }
 
 interface Tick {

@@ -49,7 +49,7 @@ test('page one gives the name, dates, targets, sugar by context, pressure and me
     'Test Home readings, 1 Jun 2026 – 7 Jun 2026',
     'Fasting 70–99 (default) 95 90 100 0 1 1 of 2',
     'After meal 70–139 (default) 180 180 180 0 1 0 of 1',
-    'No sugar reading was low. 1 reading was very low or very high.',
+    'No sugar reading was low. 1 reading was very high.',
     'Thu 4 Jun 2026, 08:00 · 185/95 mmHg, Crisis',
     'Morning 135/75 80 85/55 185/95 0 of 2',
     'Target: below 120/80 mmHg (default). Readings by stage: 1 Normal, 1 Crisis. 1 reading was below 90/60.',
@@ -65,7 +65,7 @@ test('page one gives the name, dates, targets, sugar by context, pressure and me
 test('a filter is stated, and narrows every part', async () => {
   const { pageOne, rest } = await print({ readings: THREE }, { ...WEEK, contexts: ['fasting'] });
   expect(pageOne).toContain('2 readings');
-  expect(pageOne).toContain('Filtered, so other readings are not shown: Fasting');
+  expect(pageOne).toContain('Only these readings are included: Fasting');
   expect(pageOne).toContain('Fasting 70–99 (default) 95');
   expect(pageOne + rest).not.toContain('180');
 });
@@ -83,7 +83,7 @@ test('a person who uses mmol/L sees no mg/dL, and LO is never averaged', async (
 test('an old critical reading stays on page one among many later lows, and all follow', async () => {
   const lows = Array.from({ length: 20 }, () => sugar(5, 65));
   const { pageOne, rest } = await print({ readings: [sugar(1, 450), ...lows] });
-  expect(pageOne).toContain('20 sugar readings were low. 1 reading was very low or very high.');
+  expect(pageOne).toContain('20 sugar readings were low. 1 reading was very high.');
   expect(pageOne).toContain('1 Jun 2026, 08:00 · 450 mg/dL, Very high');
   expect(pageOne).toContain('The whole list follows this summary');
   expect(rest.match(/· 65 mg\/dL, Low/g)).toHaveLength(20);
@@ -148,7 +148,7 @@ test('no readings, or too many to list, are refused', async () => {
   await expect(print({})).rejects.toEqual(new Refusal('There are no readings for these choices.'));
   const readings = sensorReadings({ days: Math.ceil((MAX_PDF_READINGS + 1) / 48), perDay: 48 });
   await expect(print({ readings }, {})).rejects.toThrow(
-    'A PDF lists at most 5,000 readings, and you chose 5,040 readings. Choose shorter dates, or export as CSV.',
+    'A PDF lists at most 5,000 readings, and you chose 5,040 readings. Choose fewer days, or export as CSV.',
   );
 });
 
@@ -212,7 +212,7 @@ test('a medicine has its dated changes, and the chart marks those of the period'
     also: withMedicines({ medicines: [medicine] }),
   });
   expect(pageOne).toMatch(
-    /5 Jan 2026: Started: 500 mg.* 3 Jun 2026: Strength changed from 500 mg to 1000 mg/,
+    /5 Jan 2026 – Started: 500 mg.* 3 Jun 2026 – Strength changed from 500 mg to 1000 mg/,
   );
   expect(html).toContain('>3 Jun</text>');
   expect(html).not.toContain('>5 Jan</text>');

@@ -76,7 +76,7 @@ export async function doctorPageHtml(
   const readings = await listedReadings(db, profile, filter, crowded, MAX_PDF_READINGS);
   if (!readings) {
     throw new Refusal(
-      `A PDF lists at most ${countOf(MAX_PDF_READINGS, 'reading')}, and you chose ${countOf(count, 'reading')}. Choose shorter dates, or export as CSV.`,
+      `A PDF lists at most ${countOf(MAX_PDF_READINGS, 'reading')}, and you chose ${countOf(count, 'reading')}. Choose fewer days, or export as CSV.`,
     );
   }
   const figures = await loadAllFigures(db, profile, filter);

@@ -134,7 +134,7 @@ describe.each([1, 2])('Charts, Reports and the PDF equal a naive calculation, se
         now.average === before.average
           ? 'the same as'
           : `${now.average < before.average ? 'down' : 'up'} from ${before.average} mg/dL`;
-      expect(screen.getByText(`${label}: ${change} the month before.`)).toBeTruthy();
+      expect(screen.getByText(`${label}: the average is ${change} the month before.`)).toBeTruthy();
       expect(told(label)).toBe(
         `Your average was ${now.average} mg/dL, ${change} the month before. ${now.share} readings were within your target.`,
       );
@@ -167,7 +167,7 @@ describe.each([1, 2])('Charts, Reports and the PDF equal a naive calculation, se
       );
       expect(told(label)).toMatch(
         new RegExp(
-          `^Your average was ${now.average}, .* ${before.average} the month before. That is from ${now.count} readings.$`,
+          `^Your average was ${now.average}, .* ${before.average} the month before. You logged ${now.count} readings at this time of day.$`,
         ),
       );
       expect(paper).toMatch(
@@ -189,18 +189,18 @@ describe.each([1, 2])('Charts, Reports and the PDF equal a naive calculation, se
       const { average, days, total } = naiveInsulin(
         during(MONTH, 'insulin', ({ values }) => values.kind.toLowerCase() === kind),
       );
-      expectOnScreen(`${kind}, Average day: ${average} units`, `${kind}, Total: ${total} units`);
+      expectOnScreen(`${kind}, Daily average: ${average} units`, `${kind}, Total: ${total} units`);
       expect(told(kind)).toMatch(
         new RegExp(
           `^Your average was ${average} units a day.* That is ${total} units in all, on ${days} days.$`,
         ),
       );
       expect(paper.toLowerCase()).toContain(
-        `${kind} : ${average} units a day on ${days} days, ${total} in all`,
+        `${kind} : ${average} units a day on ${days} days, ${total} units in all`,
       );
     }
     const all = naiveInsulin(during(MONTH, 'insulin', () => true));
-    expectOnScreen(`Average day: ${all.average} units`);
+    expectOnScreen(`Daily average: ${all.average} units`);
     expect(typeSentences(figures)[0]).toBe(
       `You logged insulin on ${all.days} days, with an average of ${all.average} units a day.`,
     );

@@ -25,7 +25,7 @@ export async function sheetHtml(
 ): Promise<string> {
   const printing = await loadPrinting(db, profile, wanted, includeNotes);
   if (daysIn(printing.filter) > MOST_DAYS) {
-    throw new Refusal('This sheet can cover at most one year. Choose shorter dates.');
+    throw new Refusal('This sheet can cover at most one year. Choose fewer days.');
   }
   const pages = periodPages(printing.filter).reverse();
   const sheets: Content[] = [];

@@ -41,7 +41,7 @@ function sugarSentences({ all: { summary }, units, latestLow }: TypeReport): str
     `${formatDay(dayOf(low.takenAt), 'ddd D MMM')} at ${nameTimeOf(low.takenAt)}`;
   return [
     latestLow
-      ? `You had ${countOf(count, 'low')}${count > 1 ? '; the latest was' : ':'} ${describeValue(latestLow, units)} on ${when(latestLow)}.`
+      ? `You had ${countOf(count, 'low reading')}${count > 1 ? '. The latest was' : ':'} ${describeValue(latestLow, units)} on ${when(latestLow)}.`
       : 'No reading was low.',
     ...Object.entries(summary.dangers)
       .filter(([, critical]) => critical > 0)
@@ -85,7 +85,7 @@ export function rowSentences(figures: Figures, row: FigureRow): string {
       ? withinSentence(type, row)
       : isDaily(type)
         ? `That is ${withUnit(value, unit)} in all, on ${countFor(type, count)}.`
-        : count > 1 && `That is from ${countFor(type, count)}.`;
+        : count > 1 && `You logged ${countFor(type, count)} at this time of day.`;
   return [
     told && `${count > 1 || isDaily(type) ? 'Your average' : 'Your one reading'} was ${told}.`,
     closing,
@@ -96,7 +96,8 @@ export function rowSentences(figures: Figures, row: FigureRow): string {
 
 export function tagsSentence(tags: readonly TagCount[]): string {
   const list = tags.map(({ name, uses }) => `${quoted(name)} (${countOf(uses, 'reading')})`);
-  return `Your most used ${tags.length === 1 ? 'tag was' : 'tags were'} ${list.join(', ')}.`;
+  const last = list.pop();
+  return `Your most used ${list.length === 0 ? 'tag was' : `tags were ${list.join(', ')} and`} ${last}.`;
 }
 
 export function dosesSentence({ taken, skipped, missed, total, percent }: Adherence): string {
@@ -112,6 +113,8 @@ export function medicinesSentences(now: Adherence, before: Adherence, range: Day
   const comparable = now.percent !== undefined && before.percent !== undefined;
   return [
     dosesSentence(now),
-    ...(comparable ? [`${capitalise(inPeriodBefore(range))}, you took ${before.percent}%.`] : []),
+    ...(comparable
+      ? [`${capitalise(inPeriodBefore(range))}, you took ${before.percent}% of your doses.`]
+      : []),
   ];
 }

@@ -26,6 +26,10 @@ export function categoryCounts({ categories }: Summary): { category: Category; c
   });
 }
 
+/** A category as it reads after "was". */
+const inSentence = (category: Category): string =>
+  category === 'crisis' ? `in the ${CATEGORIES.crisis.label} range` : CATEGORIES[category].label;
+
 /** "3 of 14 readings were Stage 1". High and Low are equally bad, so both are named. */
 function worstClause(type: ReadingType, summary: Summary): string {
   const counts = categoryCounts(summary);
@@ -34,7 +38,7 @@ function worstClause(type: ReadingType, summary: Summary): string {
     .filter(({ category }) => CATEGORIES[category].severity === worst)
     .map(({ category, count }, index) => {
       const share = withCommas(count) + (index === 0 ? ` of ${countFor(type, summary.count)}` : '');
-      return `${share} ${wasOrWere(count)} ${CATEGORIES[category].label}`;
+      return `${share} ${wasOrWere(count)} ${inSentence(category)}`;
     })
     .join(' and ');
 }
@@ -45,7 +49,7 @@ function verdict(type: ReadingType, summary: Summary): string {
   const usual = categoryCounts(summary).find(({ count }) => count > summary.count / 2);
   if (!usual) return `, with mixed results; ${worstClause(type, summary)}`;
   if (usual.category === 'logged') return `, from ${all}`;
-  const { label } = CATEGORIES[usual.category];
+  const label = inSentence(usual.category);
   if (usual.count < summary.count) return `, mostly ${label}; ${worstClause(type, summary)}`;
   return `; ${summary.count === 2 ? 'both readings' : `all ${all}`} were ${label}`;
 }
@@ -70,7 +74,7 @@ export function averageSentence(subject: Subject, summary: Summary): string {
     const [only] = categoryCounts(summary);
     const value = average ?? summaryFigures(type, units, summary).highest.value;
     const named =
-      only && only.category !== 'logged' ? `, which is ${CATEGORIES[only.category].label}` : '';
+      only && only.category !== 'logged' ? `, which is ${inSentence(only.category)}` : '';
     return `You logged one ${noun} reading: ${value}${named}.`;
   }
   const opening = average ? `Your average ${noun} was ${average}` : `Your ${noun} has no average`;

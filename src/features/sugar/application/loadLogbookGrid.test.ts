@@ -43,12 +43,12 @@ test('columns in use come in the order of the day, with averages that leave out 
     ['Fasting', 90],
     ['After lunch', 160],
     ['Before meal', undefined],
-    ['Other', 110],
+    ['Random or other', 110],
   ]);
   expect(
     lines(({ readings }) => readings.map(({ values }) => values.mgdl ?? values.offScale)),
   ).toEqual([
-    '05 Other: 100, 120',
+    '05 Random or other: 100, 120',
     '06 After lunch: 180, 140',
     '07 Fasting: 90',
     '07 After lunch: HI',
@@ -93,7 +93,7 @@ describe('carbs and insulin', () => {
     expect((await gridOf(readings)).lines(describeExtras)).toEqual([
       '05 Fasting: 40 g',
       '05 Before lunch: 55 g, 6 units',
-      '05 Other: 24 units',
+      '05 Random or other: 24 units',
       '06 After dinner: 70 g',
       '07 Before lunch: 60 g, 4 units',
     ]);

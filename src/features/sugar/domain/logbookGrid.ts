@@ -20,7 +20,7 @@ export const STANDING_ARROWS = { below: '↓', within: '', above: '↑' };
 
 export interface GridColumn {
   key: string;
-  /** "Fasting", "After lunch", "Other". */
+  /** "Fasting", "After lunch", "Random or other". */
   label: string;
   /** What a reading added in this column starts with. */
   timing: SugarTiming;
@@ -118,7 +118,7 @@ export function logbookGrid({ totals, readings, extras }: GridContents): Logbook
   const inUse = new Set(Object.values(cells).flatMap(Object.keys));
   const columns = TIMINGS.filter((timing) => inUse.has(columnKey(timing))).map((timing) => ({
     key: columnKey(timing),
-    label: (timing.context !== 'random' && describeTiming(timing)) || 'Other',
+    label: (timing.context !== 'random' && describeTiming(timing)) || 'Random or other',
     timing,
     average: averageOf(totals.filter((total) => keyOfTotal(total) === columnKey(timing))),
   }));

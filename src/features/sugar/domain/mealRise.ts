@@ -28,14 +28,15 @@ export interface MealPair extends Rise {
 
 export const MEAL_ORDER = [...(Object.keys(MEALS) as Meal[]), null];
 
-export const nameMeal = (meal: Meal | null): string => (meal ? MEALS[meal] : 'Meal not named');
+export const nameMeal = (meal: Meal | null): string => (meal ? MEALS[meal] : 'Unnamed meals');
 
-/** "rise 48 mg/dL". */
+/** "sugar rose by 48 mg/dL". */
 export function describeRise({ before, after }: Rise, scale: Scale): string {
   const change = shownChange(before, after, scale);
-  return `${change < 0 ? 'fall' : 'rise'} ${withUnit(formatInUnit(Math.abs(change), scale), scale.unit)}`;
+  if (change === 0) return 'sugar stayed the same';
+  return `sugar ${change < 0 ? 'fell' : 'rose'} by ${withUnit(formatInUnit(Math.abs(change), scale), scale.unit)}`;
 }
 
-/** "102 to 150 mg/dL". */
+/** "From 102 to 150 mg/dL". */
 export const describeEnds = ({ before, after }: Rise, scale: Scale): string =>
-  `${formatStored(before, scale)} to ${formatWithUnit(after, scale)}`;
+  `From ${formatStored(before, scale)} to ${formatWithUnit(after, scale)}`;

@@ -162,7 +162,7 @@ describe('pairs', () => {
     const { db, profile } = await testLogbook({ readings });
     const pairs = await mealPairs(db, profile, week, null, 10);
     expect(pairs).toEqual([{ before: 126, after: 108, reading: readings.at(-1) }]);
-    expect(describeRise(pairs[0], SUGAR_SCALES.mmol)).toBe('fall 1.0 mmol/L');
-    expect(describeEnds(pairs[0], SUGAR_SCALES.mmol)).toBe('7.0 to 6.0 mmol/L');
+    expect(describeRise(pairs[0], SUGAR_SCALES.mmol)).toBe('sugar fell by 1.0 mmol/L');
+    expect(describeEnds(pairs[0], SUGAR_SCALES.mmol)).toBe('From 7.0 to 6.0 mmol/L');
   });
 });

@@ -11,7 +11,6 @@ import { Panel } from '@/shared/ui/Panel';
 import { Remarks } from '@/shared/ui/Remarks';
 import { ThemedText } from '@/shared/ui/ThemedText';
 import { withCommas } from '@/shared/utils/numbers';
-import { capitalise } from '@/shared/utils/text';
 
 import { figureColumns, type ColumnName } from '../../domain/figureColumns';
 import { comparedRows, tableRows, type Figures } from '../../domain/figures';
@@ -96,7 +95,12 @@ function Extremes({ figures }: { figures: Figures }): ReactElement {
 function changeLines(figures: Figures): (string | undefined)[] {
   return comparedRows(figures).map((row) => {
     const change = describeChange(figures, row);
-    return change && (row === figures.all ? `${capitalise(change)}.` : `${row.label}: ${change}.`);
+    return (
+      change &&
+      (row === figures.all
+        ? `The average is ${change}.`
+        : `${row.label}: the average is ${change}.`)
+    );
   });
 }
 
@@ -108,7 +112,7 @@ function Standings({ figures: { type, all, rows } }: { figures: Figures }): Reac
   if (!sentence) return null;
   const { below, above } = all.summary.standings;
   const outside = Object.entries({ below, above })
-    .filter(([, count]) => count > 0 && !isDaily(type) && all.summary.count > 1)
+    .filter(([, count]) => count > 0 && count < all.summary.count && !isDaily(type))
     .map(([side, count]) => `${withCommas(count)} ${wasOrWere(count)} ${side}`);
   return (
     <>
@@ -139,7 +143,7 @@ export function FiguresPanel({ figures }: { figures: Figures }): ReactElement | 
         />
       </Panel>
       {results.length > 0 && (
-        <Panel title="Results in order">
+        <Panel title="Results, oldest first">
           {[earlierResult ?? [], results].flat().map((result) => (
             <NotedReading key={result.id} reading={result} />
           ))}

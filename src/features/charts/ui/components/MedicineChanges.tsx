@@ -59,8 +59,10 @@ function Comparison({
       <Remarks
         lines={[
           rows.length === 0 && 'There are no readings near this day.',
-          `Before is ${dates(ranges.before)}.`,
-          ranges.after ? `After is ${dates(ranges.after)}.` : 'The days after start tomorrow.',
+          `“Before” covers ${dates(ranges.before)}.`,
+          ranges.after
+            ? `“After” covers ${dates(ranges.after)}.`
+            : 'Readings from tomorrow on will count as “after”.',
           'A difference does not show its cause. Food, illness and other medicines change readings too.',
         ]}
       />

@@ -23,7 +23,9 @@ export function TimeOfDayPanel({
       {width > 0 && <Lanes {...{ chart, width }} titled={false} />}
       <Remarks
         size="caption"
-        lines={[`All the days are laid over one another. ${explainChart(chart)}`]}
+        lines={[
+          `The readings of all these days are shown by the time of day. ${explainChart(chart)}`,
+        ]}
       />
       <Figures
         figures={parts.map(({ fromHour, toHour, average }) => ({

@@ -37,7 +37,7 @@ function TooFew({ view: { type, filter, earlierDay }, onGoTo }: Props): ReactEle
         <ActionButton
           look={earlierDay ? 'link' : 'quiet'}
           compact
-          label="Log a reading"
+          label="Add a reading"
           onPress={() => navigation.navigate('AddReading', { type })}
         />
       </EmptyState>

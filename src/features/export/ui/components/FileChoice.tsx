@@ -11,11 +11,12 @@ import { DOCUMENTS, sheetOf, type ExportChoices } from '../../domain/exportChoic
 const FORMATS = optionsOf<ExportChoices['format']>({ pdf: 'PDF', csv: 'CSV' });
 
 const PURPOSES = {
-  doctor: 'A summary with charts, medicines and the period before, and then every reading.',
+  doctor: 'This is a summary with charts and medicines, followed by a list of the readings.',
   logbook:
-    'The sugar grid by itself, with carbs, insulin and foods. It takes a page for each month.',
-  diary: 'Morning and evening pressures by themselves. It takes a page for each month.',
-  csv: 'One row for each reading, to open in a spreadsheet or import again.',
+    'This is a table of each day’s sugar, carbs, insulin and foods. A month usually fits on one page.',
+  diary:
+    'This is a table of each day’s morning and evening pressure. A month usually fits on one page.',
+  csv: 'This file has one row for each reading. You can open it in a spreadsheet or import it again.',
 };
 
 interface Props {
@@ -47,13 +48,14 @@ export function FileChoice({ choices, onChange }: Props): ReactElement {
       </ThemedText>
       <ToggleRow
         title="Include notes"
-        subtitle="Tags always go in"
+        subtitle="Tags are always included"
         on={includeNotes}
         onChange={(on) => onChange({ includeNotes: on })}
       />
       {sheetOf(choices) === 'diary' && (
         <ToggleRow
           title="Leave out the first day"
+          subtitle="This applies to a diary of up to 31 days"
           on={leaveOutFirstDay}
           onChange={(on) => onChange({ leaveOutFirstDay: on })}
         />

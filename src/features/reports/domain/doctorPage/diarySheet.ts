@@ -39,7 +39,7 @@ export function diarySheet(printing: Printing, diary: Diary): Content {
     title: 'Blood pressure diary',
     facts: ['Pressure in mmHg, with the pulse in brackets'],
     columns: columns.map(({ label }) => label),
-    remarksLabel: 'Remarks',
+    remarksLabel: 'Notes and tags',
     dayOf(day) {
       const own = columns.map(({ key }) => cells[day]?.[key] ?? { count: 0, readings: [] });
       return {
@@ -54,7 +54,7 @@ export function diarySheet(printing: Printing, diary: Diary): Content {
       leftOut &&
         markup`<p>The first day, ${formatDay(leftOut, 'ddd D MMM')}, is left out of the averages.</p>`,
       aside(
-        `↑ is ${sysMax}/${diaMax} or more in either number. ↓ is ${LOW_PRESSURE_WORDS.toLowerCase()}.`,
+        `↑ means that either number is at or above ${sysMax}/${diaMax}. ↓ means that either is ${LOW_PRESSURE_WORDS.toLowerCase()}.`,
       ),
     ],
   });

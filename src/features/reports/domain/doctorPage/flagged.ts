@@ -37,15 +37,18 @@ function list(readings: readonly LoggedReading[], page: DoctorPage, nameDate: Da
 
 function countsSentence({ figures }: DoctorPage): string {
   const lows = figures.find(({ type }) => type === 'glucose')?.all.summary.categories;
-  const critical = figures.reduce(
-    (sum, { all }) => sum + all.summary.dangers.low + all.summary.dangers.high,
-    0,
-  );
+  const critical = (['low', 'high'] as const)
+    .map((end) => ({
+      end,
+      count: figures.reduce((sum, { all }) => sum + all.summary.dangers[end], 0),
+    }))
+    .filter(({ count }) => count > 0);
   const were = (count: number, noun: string): string =>
     `${count > 0 ? countOf(count, noun) : `No ${noun}`} ${wasOrWere(count || 1)}`;
   return [
     lows && `${were(lows.low ?? 0, 'sugar reading')} low.`,
-    `${were(critical, 'reading')} very low or very high.`,
+    ...critical.map(({ end, count }) => `${were(count, 'reading')} very ${end}.`),
+    critical.length === 0 && 'No reading was very low or very high.',
   ]
     .filter(Boolean)
     .join(' ');
@@ -65,7 +68,7 @@ export function flaggedSections(
   const partly =
     page.crowded.length > 0 &&
     aside(
-      'Of a day with very many readings, the lowest, the highest and those with notes are listed.',
+      'For a day with very many readings, this list has only the lowest, the highest and those with a note, a tag or a timing such as Fasting.',
     );
   const all = [list(flagged, page, nameDate), partly];
   if (flagged.length <= ON_PAGE_ONE) return { brief: section(title, [counts, all]) };
@@ -80,7 +83,7 @@ export function flaggedSections(
       counts,
       list(shown, page, nameDate),
       aside(
-        `These are the ${ON_PAGE_ONE} most serious or most recent. The whole list follows this summary.`,
+        `Only ${ON_PAGE_ONE} are shown here, chosen by how serious and how recent they are. The whole list follows this summary.`,
       ),
     ]),
     whole: section(`${title}: the whole list`, all),

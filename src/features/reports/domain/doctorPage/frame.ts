@@ -28,12 +28,12 @@ export function header(printing: Printing, title: string, facts: (string | false
   const said = [
     ...facts,
     !includeNotes && 'Notes left out',
-    `From the person’s own logbook, ${formatDay(today)}`,
+    `From the person’s own logbook, printed on ${formatDay(today)}`,
   ];
   return markup`<header>
     <div class="titles"><h1>${typed(profile.name)}</h1> <p class="period">${title}, ${datesOf(printing)}</p></div>
     <p>${said.filter(Boolean).join(' · ')}</p>
-    ${filters.length > 0 && markup`<p><b>Filtered, so other readings are not shown:</b> ${typed(filters.join(' · '))}</p>`}
+    ${filters.length > 0 && markup`<p><b>Only these readings are included:</b> ${typed(filters.join(' · '))}</p>`}
   </header>`;
 }
 

@@ -38,7 +38,7 @@ function doseRows({ medicine, periods }: ListedMedicine, { today }: DoctorPage):
     const noShare = medicine.whenNeeded ? 'Not counted' : 'No doses yet';
     return row([
       markup`<b>${typed(medicine.name)} ${typed((period ?? medicine).strength)}</b>${details && [' · ', typed(details)]}`,
-      period === last ? typed(now) : 'Changed since',
+      period === last ? typed(now) : 'Changed, see below',
       taken,
       skipped,
       missed,
@@ -53,7 +53,7 @@ function changesRow({ changes }: ListedMedicine, { filter }: DoctorPage): Markup
   const told = changes.slice(Math.max(0, earlier - 1));
   const lines = told
     .slice(-MOST_CHANGES)
-    .map(({ day, text }) => markup`<li>${formatDay(day)}: ${typed(text)}.</li> `);
+    .map(({ day, text }) => markup`<li>${formatDay(day)} – ${typed(text)}.</li> `);
   const untold = told.length - lines.length;
   if (lines.length === 0) return [];
   return [

@@ -97,7 +97,7 @@ export function pressureSection(page: DoctorPage): Content {
     all.target && `Target: ${targetWords(all.target)}.`,
     `Readings by stage: ${stages.join(', ')}.`,
     lowPressureSentence(all),
-    'Lowest and highest go by systolic.',
+    'Lowest and highest are by systolic pressure.',
   ];
   return section(titleOf(pressure), [
     figuresTable(pressure, {
@@ -156,7 +156,7 @@ function otherLine(figures: Figures, { readings, profile }: DoctorPage): Markup 
   const details = [
     ...rows.map(
       (kind) =>
-        markup`<div>${typed(kind.label)}: ${average(kind)} ${over(kind)}, ${total.of(kind).value} in all</div>`,
+        markup`<div>${typed(kind.label)}: ${average(kind)} ${over(kind)}, ${total.of(kind).value} ${total.of(kind).unit} in all</div>`,
     ),
     latest &&
       all.summary.count > 1 &&

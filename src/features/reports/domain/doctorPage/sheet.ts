@@ -81,5 +81,5 @@ export function sheet(printing: Printing, contents: Sheet): Markup {
       columns: ['Day', ...columns, ...last(remarksLabel)],
       rows: [...rows, row(['Average', ...averages, ...last('')], 'strong')],
     })}</div>${foot}
-    ${dropsNotes && aside('Notes and tags did not fit this page. A sheet of fewer days has room for them.')}</div>`;
+    ${dropsNotes && aside('Notes and tags did not fit on this page. To include them, print fewer days.')}</div>`;
 }

@@ -49,7 +49,7 @@ function printedGrid({ cells, columns, hasExtras, hasOffScale }: LogbookGrid, pr
       readings: cellsOf(day).flatMap(({ readings, extras }) => [...readings, ...extras]),
     }),
     key: [
-      '↑ is above target, and ↓ is below.',
+      '↑ means above target, and ↓ means below target.',
       hasOffScale && ' HI and LO are left out of the averages.',
       hasExtras && ' Carbs and insulin are in italics.',
       [...kinds.values()].map(({ letter, name }) => markup` <sup>${letter}</sup>${typed(name)}.`),
@@ -84,7 +84,7 @@ export function logbookSheet(printing: Printing, grid: LogbookGrid): Content {
     title: 'Sugar logbook',
     facts: [`Blood sugar in ${unit}`],
     columns: labels,
-    remarksLabel: 'Foods and remarks',
+    remarksLabel: 'Foods, notes and tags',
     dayOf,
     averages,
     foot: aside(key),

@@ -25,8 +25,8 @@ export function ReadingPanels({ report, range, filtered }: Props): ReactElement 
           icon="file-text"
           text={
             filtered
-              ? 'No readings in these dates match the tags. Change the tags or the dates.'
-              : 'No readings in these dates. Add one, or choose other dates.'
+              ? 'No readings on these dates match the tags. Change the tags or the dates.'
+              : 'There are no readings on these dates. Add one, or choose other dates.'
           }
         >
           {!filtered && (

@@ -72,7 +72,7 @@ const Grid = memo(function Grid({
       <Remarks
         size="caption"
         lines={[
-          `Sugar is in ${scale.unit}. ↑ is above target, ↓ is below, and • has a note or tag.`,
+          `Sugar is in ${scale.unit}. ↑ means above target, ↓ means below target, and • marks a note or a tag.`,
           grid.hasExtras && 'Carbs are in grams, and insulin is in units.',
           grid.hasOffScale && 'HI and LO are left out of the averages.',
         ]}

@@ -49,7 +49,7 @@ export function LowsPanel({ filter, latest, count }: Props): ReactElement | null
         <ActionButton
           look="link"
           compact
-          label="Show earlier lows"
+          label="Show earlier low readings"
           onPress={() => setMore(more + MORE_LOWS)}
         />
       )}

@@ -51,7 +51,7 @@ function Pairs({
         <ActionButton
           look="link"
           compact
-          label="Show earlier pairs"
+          label="Show earlier meals"
           onPress={() => setLimit(limit + PAGE)}
         />
       )}
@@ -75,7 +75,7 @@ export function MealRisesPanel({
         <LinkRow
           key={nameMeal(rise.meal)}
           title={`${nameMeal(rise.meal)}: ${describeRise(rise, scale)}`}
-          subtitle={`${describeEnds(rise, scale)}, ${rise.pairs > 1 ? 'average of ' : ''}${countOf(rise.pairs, 'pair')}`}
+          subtitle={`${describeEnds(rise, scale)}, ${rise.pairs > 1 ? 'on average over' : 'at'} ${countOf(rise.pairs, 'meal')}`}
           onPress={() => setOpen(rise)}
         />
       ))}
