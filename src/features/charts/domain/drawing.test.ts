@@ -40,6 +40,11 @@ describe('the line', () => {
     expect(pieces([1, 20], 30)).toEqual([]);
   });
 
+  test('runs through the points where there are only a few', () => {
+    const few = [onDays([100, 120], (day) => day)];
+    expect(smooth(few, 365 * DAY_MINUTES)).toEqual(few);
+  });
+
   test('never spans more than a quarter of the period, and stays among its own points', () => {
     const someDays = fc.uniqueArray(fc.nat(89)).map((days) => days.sort((a, b) => a - b));
     fc.assert(

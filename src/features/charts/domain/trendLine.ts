@@ -25,7 +25,7 @@ export function joinUp(points: readonly LinePoint[], span: number): LinePoint[][
 }
 
 // With fewer points than this in a piece, each of them is news and none is noise.
-const FEWEST_TO_CALM = 8;
+const FEWEST_TO_SMOOTH = 8;
 
 /** Replaces each value by the middle one of itself and its neighbours, so one odd day is no trend. */
 const withoutSpikes = (piece: readonly LinePoint[]): LinePoint[] =>
@@ -38,9 +38,9 @@ const withoutSpikes = (piece: readonly LinePoint[]): LinePoint[] =>
 /** Moves each point to a bell-weighted average of its piece. */
 export const smooth = (pieces: readonly LinePoint[][], span: number): LinePoint[][] =>
   pieces.map((points) => {
-    const calmed = points.length >= FEWEST_TO_CALM;
-    const piece = calmed ? withoutSpikes(points) : points;
-    const bell = Math.max(span / 30, calmed ? 1.5 * usualGap(points) : 0);
+    if (points.length < FEWEST_TO_SMOOTH) return points;
+    const piece = withoutSpikes(points);
+    const bell = Math.max(span / 30, 1.5 * usualGap(points));
     return piece.map(({ minute }) => {
       let [sum, weights] = [0, 0];
       for (const other of piece) {

@@ -5,7 +5,8 @@ const ROOM = { height: 670, width: 478 };
 const ROW_PADDING = 2.6;
 const SIZES = [10, 9, 8, 7.5, 7, 6.5];
 
-export const SMALLEST_SIZE = 6.5;
+/** For days that need a second page anyway, where tiny type would gain nothing. */
+export const OVERFLOW_SIZE = 8;
 
 export interface SheetDay {
   /** Each cell's lines. */
