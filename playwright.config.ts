@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { LIGHT_LAUNCH, PHONE } from './e2e/support/browser';
+import { LAUNCH, PHONE } from './e2e/support/browser';
 
 // The tests run in a zone where it is about noon, so that none depends on the hour or meets midnight.
 if (process.env.TEST_WORKER_INDEX === undefined) {
@@ -20,7 +20,7 @@ export default defineConfig({
   use: {
     ...PHONE,
     timezoneId: process.env.TZ,
-    launchOptions: LIGHT_LAUNCH,
+    launchOptions: LAUNCH,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -10,10 +10,8 @@ const onPath = (...names: string[]) =>
 
 const CHROMIUM = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const LAUNCH = { executablePath: process.env.CHROMIUM_PATH ?? onPath(...CHROMIUM) };
-
 /** The headless shell is Chromium without its windows, and opens a page for a third of the work. */
-export const LIGHT_LAUNCH = {
+export const LAUNCH = {
   executablePath: process.env.CHROMIUM_PATH ?? onPath('chromium-headless-shell', ...CHROMIUM),
 };
 
