@@ -53,7 +53,7 @@ async function chooseRavisWeekAsCsv() {
   await press('Last 7 days');
   await press('Done');
   await press('CSV');
-  await press('Include notes');
+  await press(/^Include notes/);
   await press('Ravi');
   await screen.findByText('2 readings');
 }
