@@ -42,7 +42,7 @@ export function TitleBar({
           title
         )}
       </View>
-      <View className="flex-row gap-2">
+      <View className="max-w-full flex-row flex-wrap justify-end gap-2">
         {actions}
         {useContext(LogbookOwnerContext)}
       </View>

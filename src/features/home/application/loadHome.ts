@@ -1,6 +1,7 @@
 import { backupDueSince } from '@/features/backup/application/backupDue';
 import { loadDoses } from '@/features/medicines/application/loadDoses';
 import { loadLowSupplies } from '@/features/medicines/application/loadSupplies';
+import { SNOOZE_REACH_DAYS } from '@/features/medicines/domain/dose';
 import { stateOf } from '@/features/medicines/domain/medicine';
 import type { Supply } from '@/features/medicines/domain/supply';
 import type { Profile } from '@/features/profiles/domain/profile';
@@ -35,9 +36,8 @@ export interface HomeContents {
 async function readHome(db: Db, profile: Profile, today: Day): Promise<HomeContents> {
   const latest = await latestReadings(db, profile.id);
   const tiles = await loadTiles(db, profile, latest, today);
-  // Last night's dose can still be due.
-  const sinceYesterday = { from: addDays(today, -1), to: today };
-  const { medicines, doses } = await loadDoses(db, profile.id, sinceYesterday);
+  const stillDue = { from: addDays(today, -SNOOZE_REACH_DAYS), to: today };
+  const { medicines, doses } = await loadDoses(db, profile.id, stillDue);
   const measurements = await loadMeasurements(db, profile.id, Date.now());
   return {
     tiles,

@@ -14,6 +14,8 @@ import type { FoodRule, Medicine } from './medicine';
 import { MISSED_AFTER_MINUTES } from './schedule';
 
 export const SNOOZE_MS = 10 * MINUTE_MS;
+/** How many days back a dose can still be due, since yesterday's can be snoozed past midnight. */
+export const SNOOZE_REACH_DAYS = 2;
 const EARLY_MS = 2 * HOUR_MS;
 /** Begins the slot id of a dose that no schedule asked for. */
 export const EXTRA_SLOT = 'extra:';

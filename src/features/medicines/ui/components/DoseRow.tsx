@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
+import { useClock } from '@/shared/hooks/useClock';
 import { ActionButton } from '@/shared/ui/ActionButton';
 import { Badge } from '@/shared/ui/Badge';
 import { InsetRow } from '@/shared/ui/InsetRow';
@@ -19,7 +20,8 @@ interface Props {
 }
 
 /** Opens the dose card. Until the dose is answered, one tap marks it as taken. */
-export function DoseRow({ dose, now, withIcon }: Props): ReactElement {
+export const DoseRow = memo(function DoseRow({ dose, now, withIcon }: Props): ReactElement {
+  useClock();
   const navigation = useNavigation();
   const take = useMarkTaken([dose]);
   const { medicine, day, strength } = dose;
@@ -54,4 +56,4 @@ export function DoseRow({ dose, now, withIcon }: Props): ReactElement {
       {take.problem && <Problem text={take.problem} />}
     </InsetRow>
   );
-}
+});

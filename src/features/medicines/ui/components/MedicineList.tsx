@@ -38,9 +38,8 @@ export function MedicineList({
 }: MedicinesAndDoses & { now: number }): ReactElement {
   const navigation = useNavigation();
   const today = localDay(now);
-  const add = { label: 'Add medicine', onPress: () => navigation.navigate('MedicineForm') };
   return (
-    <Panel title="Your medicines" action={add}>
+    <Panel title="Your medicines">
       {Object.entries(STATE_LOOKS).flatMap(([state, { icon, tone }]) =>
         medicines
           .filter((medicine) => stateOf(medicine, today) === state)

@@ -12,6 +12,7 @@ import { Panel } from '@/shared/ui/Panel';
 import { addDays, localDay, type Day } from '@/shared/utils/days';
 
 import { adherenceDays } from '../../domain/adherence';
+import { SNOOZE_REACH_DAYS } from '../../domain/dose';
 import { stateOf, type CurrentMedicine } from '../../domain/medicine';
 import { fullName } from '../../domain/wording';
 import { AdherencePanel } from '../components/AdherencePanel';
@@ -40,42 +41,56 @@ function WhenNeededPanel({
   );
 }
 
+/** A query of its own, so that today's doses never wait for a month of them. */
+function RecentDoses({ now }: { now: number }): ReactElement {
+  const query = useDoses(adherenceDays(localDay(now)));
+  return (
+    <Loaded query={query}>
+      {({ medicines, doses }) => (
+        <>
+          <AdherencePanel doses={doses} now={now} />
+          <MedicineList medicines={medicines} doses={doses} now={now} />
+          <ReminderPanel />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
 export function MedicinesScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useMinute();
   const today = localDay(now);
-  const query = useDoses(adherenceDays(today));
+  const query = useDoses({ from: addDays(today, -SNOOZE_REACH_DAYS), to: today });
+  const add = { label: 'Add medicine', onPress: () => navigation.navigate('MedicineForm') };
   const earlier = {
     label: 'Earlier days',
     onPress: () => navigation.navigate('Doses', { day: addDays(today, -1) }),
   };
   return (
-    <Page title="Medicines">
+    <Page
+      title="Medicines"
+      actions={query.data?.medicines[0] && <ActionButton compact look="quiet" {...add} />}
+    >
       <ReminderWarning />
       <Loaded query={query}>
-        {({ medicines, doses }) => (
-          <>
-            {medicines.length === 0 ? (
+        {({ medicines, doses }) =>
+          medicines.length === 0 ? (
+            <>
               <Panel>
                 <EmptyState icon="clock" text="No medicines yet. Add one to be reminded of it.">
-                  <ActionButton
-                    icon="plus"
-                    label="Add medicine"
-                    onPress={() => navigation.navigate('MedicineForm')}
-                  />
+                  <ActionButton icon="plus" {...add} />
                 </EmptyState>
               </Panel>
-            ) : (
-              <>
-                <TodayPanel doses={doses} now={now} action={earlier} />
-                <WhenNeededPanel medicines={medicines} today={today} />
-                <AdherencePanel doses={doses} now={now} />
-                <MedicineList medicines={medicines} doses={doses} now={now} />
-              </>
-            )}
-            <ReminderPanel />
-          </>
-        )}
+              <ReminderPanel />
+            </>
+          ) : (
+            <TodayPanel doses={doses} now={now} action={earlier}>
+              <WhenNeededPanel medicines={medicines} today={today} />
+              <RecentDoses now={now} />
+            </TodayPanel>
+          )
+        }
       </Loaded>
     </Page>
   );
