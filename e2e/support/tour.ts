@@ -106,6 +106,23 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
   'sugar chart': ['/charts'],
   'sugar year': ['/charts', (page) => choice(page, 'Year').click()],
   'sugar grid': ['/charts', (page) => choice(page, 'Logbook').click()],
+  'grid cell': [
+    '/charts',
+    async (page) => {
+      await choice(page, 'Logbook').click();
+      await tap(/^Fasting, /)(page);
+    },
+  ],
+  'sugar day': [
+    '/charts',
+    async (page) => {
+      await choice(page, 'Day').click();
+      await button(page, 'Previous day').click();
+    },
+  ],
+  'chart types': ['/charts', tap(/Change type$/)],
+  'chart dates': ['/charts', tap(/Change the dates$/)],
+  'insulin chart': ['/charts?type=insulin', (page) => choice(page, 'Month').click()],
   'pressure chart': ['/charts?type=bp'],
   'pressure diary': ['/charts?type=bp', (page) => choice(page, 'Diary').click()],
   'chart point': ['/charts?type=bp', tap('Read Systolic point by point')],
@@ -134,6 +151,7 @@ export const TOUR: Record<string, [path: string, act?: (page) => Promise<unknown
   'extra dose': [`/medicine?id=${medicineId}`, tap('Record an extra dose')],
   doses: [`/doses?day=${localDay()}`],
   'past doses': [`/doses?day=${addDays(localDay(), -1)}&medicineId=${medicineId}`],
+  'dose details': [`/doses?day=${addDays(localDay(), -1)}`, tap('Time and note')],
   routine: ['/routine'],
   'routine test': [`/routine-test?id=${routine[1].id}`],
   'test again': [
