@@ -8,7 +8,7 @@ const HEALTH_DATA = ['STEPS', 'WEIGHT', 'HEART_RATE', 'BLOOD_PRESSURE', 'BLOOD_G
 export default {
   name: 'BP Sugar Logbook',
   slug: 'blood-pressure-sugar-logbook',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: APP_ID,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
