@@ -3,6 +3,7 @@ import { aMedicine, prescribed } from '@test/medicines';
 import { aRoutineTest, withPlans } from '@test/routines';
 import { addDays } from '@/shared/utils/days';
 
+import { atRest } from './support/activity';
 import { fillReading, save } from './support/readings';
 import { openWith } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
@@ -161,6 +162,7 @@ test('a routine is started, changed, rung, ticked off and removed', async ({ pag
   await page.getByRole('textbox', { name: 'Systolic' }).fill('130');
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();
+  await atRest(page);
   await page.goto('/');
   await expect(button(page, '06:30 Fasting sugar')).toBeVisible();
   await clockShows(page, '06:30');

@@ -1,6 +1,7 @@
 import { aProfile } from '@test/logbooks';
 import { aMedicine, withMedicines } from '@test/medicines';
 
+import { atRest } from './support/activity';
 import { enterPin, fillProfile, firstLaunch } from './support/firstLaunch';
 import { openWith } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
@@ -212,6 +213,7 @@ test('a half-written medicine is there again after a restart, until it is saved 
   await field(page, 'Time').fill('21:15');
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();
+  await atRest(page);
   await page.goto('/medicines');
   await addMedicine();
   await expect(shown(page, 'This medicine was left unsaved.')).toBeVisible();

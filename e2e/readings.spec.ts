@@ -1,5 +1,6 @@
 import { aProfile, aReading } from '@test/logbooks';
 
+import { atRest } from './support/activity';
 import { fillReading, logReading, save } from './support/readings';
 import { openWith } from './support/seed';
 import { button, choice, expect, field, shown, test } from './support/test';
@@ -203,6 +204,7 @@ test('a half-written reading survives a restart, with a tag that was only typed'
   await field(page, 'Add tag').fill('Wedding');
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();
+  await atRest(page);
   await page.goto('/');
   await button(page, 'Finish your reading').click();
   await expect(number(page)).toHaveValue('143');
@@ -238,6 +240,7 @@ test('deleting asks first and can be undone', async ({ page }) => {
 test('the chosen theme overrides the system’s and is remembered', async ({ page }) => {
   await openWith(page, {}, '/settings');
   await choice(page, 'Dark').click();
+  await atRest(page);
   await page.reload();
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(13, 21, 20)');
 });
@@ -282,6 +285,7 @@ test('Home stops offering a draft once it is emptied', async ({ page }) => {
   await fillReading(page, { numbers: { 'Blood sugar': 143 } });
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();
+  await atRest(page);
   await page.goto('/');
   await button(page, 'Finish your reading').click();
   await number(page).fill('');

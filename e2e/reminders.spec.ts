@@ -1,5 +1,6 @@
 import { aMedicine, withMedicines } from '@test/medicines';
 
+import { atRest } from './support/activity';
 import { openWith } from './support/seed';
 import { button, expect, shown, test } from './support/test';
 import { clockShows, DAY, reminder, withStatusBar } from './support/today';
@@ -39,6 +40,7 @@ test('an unanswered card outlasts a reload, rings again once, and gives way the 
   await page.reload();
   await expect(reminder(page)).toContainText('due at 08:00 on Wed 10 Jun');
   await button(page, 'Close reminder').click();
+  await atRest(page);
   await page.reload();
   await expect(shown(page, 'Due now')).toBeVisible();
   await expect(reminder(page)).toBeHidden();

@@ -81,7 +81,8 @@ async function type(label, text) {
 
 async function settle() {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  await waitFor(() => expect(hosts().map(({ type }) => type)).not.toContain('ActivityIndicator'));
+  // This leaves out hidden screens, where a late card waits to load until it is shown.
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
 }
 
 /** A chart is drawn once it knows its width. */
