@@ -35,6 +35,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
   presets: [require('nativewind/preset')],
   corePlugins: { flexBasis: false },
+  // Otherwise a browser works out some fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: !forPhone },
   plugins: [shadows, wrappingBasis],
   darkMode: 'class',
   theme: {
