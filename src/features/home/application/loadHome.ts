@@ -1,7 +1,7 @@
 import { backupDueSince } from '@/features/backup/application/backupDue';
 import { loadDoses } from '@/features/medicines/application/loadDoses';
 import { loadLowSupplies } from '@/features/medicines/application/loadSupplies';
-import { SNOOZE_REACH_DAYS } from '@/features/medicines/domain/dose';
+import { daysStillDue } from '@/features/medicines/domain/dose';
 import { stateOf } from '@/features/medicines/domain/medicine';
 import type { Supply } from '@/features/medicines/domain/supply';
 import type { Profile } from '@/features/profiles/domain/profile';
@@ -13,7 +13,7 @@ import { loadMeasurements } from '@/features/routine/application/loadMeasurement
 import { shouldOfferTargets } from '@/features/settings/application/targetsOffer';
 import { syncNewsFor, type SyncNews } from '@/features/sync/application/notices';
 import type { Db } from '@/shared/db/tables';
-import { addDays, type Day } from '@/shared/utils/days';
+import type { Day } from '@/shared/utils/days';
 
 import type { Tasks } from '../domain/agenda';
 import { loadTiles, type Tile } from './loadTiles';
@@ -36,8 +36,7 @@ export interface HomeContents {
 async function readHome(db: Db, profile: Profile, today: Day): Promise<HomeContents> {
   const latest = await latestReadings(db, profile.id);
   const tiles = await loadTiles(db, profile, latest, today);
-  const stillDue = { from: addDays(today, -SNOOZE_REACH_DAYS), to: today };
-  const { medicines, doses } = await loadDoses(db, profile.id, stillDue);
+  const { medicines, doses } = await loadDoses(db, profile.id, daysStillDue(today));
   const measurements = await loadMeasurements(db, profile.id, Date.now());
   return {
     tiles,

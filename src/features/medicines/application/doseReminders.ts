@@ -9,7 +9,7 @@ import { addDays, DAY_MS, localDay, localInstant, MINUTE_MS, type Day } from '@/
 import { groupBy } from '@/shared/utils/groupBy';
 import { countOf } from '@/shared/utils/numbers';
 
-import { doseId, missedAt, SNOOZE_REACH_DAYS, willRing, type Dose } from '../domain/dose';
+import { daysStillDue, doseId, missedAt, willRing, type Dose } from '../domain/dose';
 import { dosesAfter, dosesBetween } from '../domain/dosesBetween';
 import { describeDose, joinDetails, nameDose } from '../domain/wording';
 import { listMedicines } from '../infrastructure/medicineTable';
@@ -79,7 +79,7 @@ function remindersFor(doses: readonly Dose[], addressee: Addressee): Reminder[] 
 
 /** The days around today, where answers change things, then fortnights that stay put as days pass. */
 function stretchesOf(today: Day, lastDay: Day): DayRange[] {
-  const stretches = [{ from: addDays(today, -SNOOZE_REACH_DAYS), to: addDays(today, 1) }];
+  const stretches = [{ ...daysStillDue(today), to: addDays(today, 1) }];
   for (let from = addDays(today, 2); from <= lastDay;) {
     const end = addDays(from, STRETCH_DAYS - 1 - ((Date.parse(from) / DAY_MS) % STRETCH_DAYS));
     stretches.push({ from, to: end < lastDay ? end : lastDay });

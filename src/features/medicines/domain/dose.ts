@@ -1,3 +1,4 @@
+import type { DayRange } from '@/features/readings/domain/period';
 import { derivedId } from '@/shared/records/derivedId';
 import type { LiveRecord, Stamp } from '@/shared/records/record';
 import {
@@ -14,8 +15,6 @@ import type { FoodRule, Medicine } from './medicine';
 import { MISSED_AFTER_MINUTES } from './schedule';
 
 export const SNOOZE_MS = 10 * MINUTE_MS;
-/** How many days back a dose can still be due, since yesterday's can be snoozed past midnight. */
-export const SNOOZE_REACH_DAYS = 2;
 const EARLY_MS = 2 * HOUR_MS;
 /** Begins the slot id of a dose that no schedule asked for. */
 export const EXTRA_SLOT = 'extra:';
@@ -103,6 +102,9 @@ export const isSnoozing = (dose: Dose, now: number): boolean =>
 
 export const canSnooze = (dose: Dose, now: number): boolean =>
   willRing(dose) && dose.day >= addDays(localDay(now), -1);
+
+/** The days whose doses can be due today. Yesterday's can be snoozed past midnight, hence two back. */
+export const daysStillDue = (today: Day): DayRange => ({ from: addDays(today, -2), to: today });
 
 /** Today's doses, and last night's until they would count as missed. */
 export function todaysDoses(doses: readonly Dose[], now: number): Dose[] {

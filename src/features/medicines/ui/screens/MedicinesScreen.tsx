@@ -12,7 +12,7 @@ import { Panel } from '@/shared/ui/Panel';
 import { addDays, localDay, type Day } from '@/shared/utils/days';
 
 import { adherenceDays } from '../../domain/adherence';
-import { SNOOZE_REACH_DAYS } from '../../domain/dose';
+import { daysStillDue } from '../../domain/dose';
 import { stateOf, type CurrentMedicine } from '../../domain/medicine';
 import { fullName } from '../../domain/wording';
 import { AdherencePanel } from '../components/AdherencePanel';
@@ -61,7 +61,7 @@ export function MedicinesScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useMinute();
   const today = localDay(now);
-  const query = useDoses({ from: addDays(today, -SNOOZE_REACH_DAYS), to: today });
+  const query = useDoses(daysStillDue(today));
   const add = { label: 'Add medicine', onPress: () => navigation.navigate('MedicineForm') };
   const earlier = {
     label: 'Earlier days',
