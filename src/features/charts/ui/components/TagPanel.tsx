@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { mainScale } from '@/features/readings/domain/wording';
 import { describeComparison, describeOffScale } from '@/features/tags/domain/comparison';
+import { NO_CAUSE } from '@/features/tags/domain/rankingWords';
 import { Panel } from '@/shared/ui/Panel';
 import { Remarks } from '@/shared/ui/Remarks';
 
@@ -23,10 +24,7 @@ export function TagPanel({
           lines={[describeComparison(comparison, tag, units), describeOffScale(comparison)]}
         />
       ))}
-      <Remarks
-        size="caption"
-        lines={['These are averages. A difference does not show its cause.']}
-      />
+      <Remarks size="caption" lines={[NO_CAUSE]} />
     </Panel>
   );
 }
