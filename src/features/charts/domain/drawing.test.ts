@@ -105,6 +105,19 @@ test('the numbers of two bars at one time both stand above the taller', () => {
   expect(labels.map(({ y }) => y < layout.y(75))).toEqual([true, true]);
 });
 
+test('the number of a dot near the bottom stays off the dates', () => {
+  for (const low of upTo(30, 70)) {
+    const lane = aLane(
+      onDays([3, 6], (day) => (day === 3 ? 160 : low)),
+      { numbered: true },
+    );
+    const layout = laneLayout(lane, MONTH, FRAME);
+    const { labels } = drawLane(lane, MONTH, [], layout);
+    const number = labels.find(({ text, anchor }) => text === String(low) && anchor === 'middle');
+    expect(number.y).toBeLessThanOrEqual(layout.plot.bottom);
+  }
+});
+
 test('whatever the points, period and size, labels stay inside and apart, and no number is broken', () => {
   const point = fc.record({
     along: fc.double({ min: 0, max: 1, noNaN: true }),

@@ -190,7 +190,7 @@ function drawPoints(lane: Lane, axis: TimeAxis, layout: LaneLayout): Shape[] {
 /** Each point's number or name goes on the side that the line leaves free, or failing that the other. */
 function numberPoints(
   { points, scale, style }: Lane,
-  { x, yOf, fontSize, plot }: LaneLayout,
+  { x, yOf, fontSize, plot, dated }: LaneLayout,
 ): Wanted[] {
   const labels = points.flatMap((point, index): Wanted[] => {
     const { minute, value, event } = point;
@@ -206,7 +206,7 @@ function numberPoints(
     const below = y + fontSize * 1.45;
     const neighbours = [points[index - 1], points[index + 1]].flatMap((other) => other ?? []);
     const inDip = neighbours.reduce((sum, other) => sum + y - yOf(other), 0) > fontSize;
-    const roomBelow = style !== 'bars' && below < plot.bottom + fontSize * 0.6;
+    const roomBelow = style !== 'bars' && below < plot.bottom + (dated ? 0 : fontSize * 0.6);
     const [first, second] =
       inDip && roomBelow ? [below, above] : [above, roomBelow ? below : above - fontSize * 1.01];
     return [{ x: x(minute), y: first, otherY: second, text, anchor: 'middle', strong: true }];
