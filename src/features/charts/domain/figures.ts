@@ -36,3 +36,7 @@ export const tableRows = ({ all, rows }: Figures): FigureRow[] =>
  */
 export const comparedRows = ({ type, all, rows }: Figures): FigureRow[] =>
   type === 'glucose' ? rows : [all];
+
+/** How many of a laboratory type's results in the period are too old for its list. */
+export const unlistedResults = ({ all, results }: Figures): number =>
+  all.summary.count - results.length;

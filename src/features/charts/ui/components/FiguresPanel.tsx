@@ -13,7 +13,7 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 import { withCommas } from '@/shared/utils/numbers';
 
 import { figureColumns, type ColumnName } from '../../domain/figureColumns';
-import { comparedRows, tableRows, type Figures } from '../../domain/figures';
+import { comparedRows, tableRows, unlistedResults, type Figures } from '../../domain/figures';
 import {
   describeChange,
   deviationSentence,
@@ -24,6 +24,7 @@ import {
   withinSentence,
 } from '../../domain/figureWords';
 import { FigureTable } from './FigureTable';
+import { ResultList } from './ResultList';
 import { StandingBar } from './StandingBar';
 
 const WIDTHS = {
@@ -144,9 +145,10 @@ export function FiguresPanel({ figures }: { figures: Figures }): ReactElement | 
       </Panel>
       {results.length > 0 && (
         <Panel title="Results, oldest first">
-          {[earlierResult ?? [], results].flat().map((result) => (
-            <NotedReading key={result.id} reading={result} />
-          ))}
+          {earlierResult && unlistedResults(figures) === 0 && (
+            <NotedReading reading={earlierResult} />
+          )}
+          <ResultList figures={figures} />
         </Panel>
       )}
     </>

@@ -76,3 +76,19 @@ test('the dates can run from the last PDF', async () => {
   await screen.findByLabelText('In target: 2 of 3');
   expect(screen.getByText('5 days · 6 Mar – 10 Mar')).toBeTruthy();
 });
+
+test('a list of laboratory results says how many it leaves out', async () => {
+  setNow('2026-03-10T23:00:00Z');
+  const readings = Array.from({ length: 14 }, (_, index) =>
+    aReading({
+      type: 'hba1c',
+      takenAt: daysAgo(1, `08:${10 + index}`),
+      values: { percent: 7 },
+      note: `Result ${index + 1}`,
+    }),
+  );
+  renderScreen(<ChartsScreen />, await testLogbook({ readings }));
+  await screen.findByText('History has 2 earlier results from these dates.');
+  expect(screen.getAllByText(/^Result \d+$/)).toHaveLength(12);
+  expect(screen.queryByText('Result 2')).toBeNull();
+});

@@ -1,5 +1,10 @@
 import { figureColumns, type ColumnName } from '@/features/charts/domain/figureColumns';
-import { tableRows, type FigureRow, type Figures } from '@/features/charts/domain/figures';
+import {
+  tableRows,
+  unlistedResults,
+  type FigureRow,
+  type Figures,
+} from '@/features/charts/domain/figures';
 import {
   amountsInWords,
   countFor,
@@ -121,8 +126,10 @@ function resultLine(result: LoggedReading, { profile, filter }: DoctorPage): Mar
 export function resultsSection(page: DoctorPage): Content {
   const lines = page.figures
     .filter(({ results }) => results.length > 0)
-    .map(({ type, results, earlierResult, all: { summary, target } }) => {
-      const unlisted = summary.count - results.length;
+    .map((figures) => {
+      const { type, results, earlierResult } = figures;
+      const { target } = figures.all;
+      const unlisted = unlistedResults(figures);
       const listed = unlisted > 0 || !earlierResult ? results : [earlierResult, ...results];
       return row([
         [

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { figureColumns } from '@/features/charts/domain/figureColumns';
 import { isDaily } from '@/features/charts/domain/figureWords';
+import { ResultList } from '@/features/charts/ui/components/ResultList';
 import { CATEGORIES } from '@/features/readings/domain/category';
 import { KINDS } from '@/features/readings/domain/kinds';
-import { NotedReading } from '@/features/readings/ui/components/NotedReading';
 import { Badge } from '@/shared/ui/Badge';
 import { Figures } from '@/shared/ui/Figures';
 import { InsetRow } from '@/shared/ui/InsetRow';
@@ -46,11 +46,7 @@ export function TypePanel({ report }: { report: TypeReport }): ReactElement {
   return (
     <Panel title={KINDS[type].label}>
       <Sentences sentences={typeSentences(report)} />
-      {results.length > 0 ? (
-        results.map((result) => <NotedReading key={result.id} reading={result} />)
-      ) : (
-        <Details report={report} />
-      )}
+      {results.length > 0 ? <ResultList figures={report} /> : <Details report={report} />}
     </Panel>
   );
 }
