@@ -105,15 +105,16 @@ test('the numbers of two bars at one time both stand above the taller', () => {
   expect(labels.map(({ y }) => y < layout.y(75))).toEqual([true, true]);
 });
 
-test('the number of a dot near the bottom stays off the dates', () => {
+test('the lowest dot’s number stands beneath it, off the line and off the dates', () => {
   for (const low of upTo(30, 70)) {
     const lane = aLane(
       onDays([3, 6], (day) => (day === 3 ? 160 : low)),
       { numbered: true },
     );
-    const layout = laneLayout(lane, MONTH, FRAME);
+    const layout = laneLayout(lane, MONTH, { ...FRAME, plotHeight: 168 });
     const { labels } = drawLane(lane, MONTH, [], layout);
     const number = labels.find(({ text, anchor }) => text === String(low) && anchor === 'middle');
+    expect(number.y).toBeGreaterThan(layout.y(low));
     expect(number.y).toBeLessThanOrEqual(layout.plot.bottom);
   }
 });

@@ -41,5 +41,7 @@ export function valueAxis(lane: Lane): ValueAxis {
     highest / 100,
     10 ** -(lane.scale?.decimals ?? 0),
   );
-  return { bottom: Math.max(0, lowest - margin), top: highest + margin };
+  // The lowest dot's number goes beneath it, clear of the line.
+  const below = lane.numbered ? 2 * margin : margin;
+  return { bottom: Math.max(0, lowest - below), top: highest + margin };
 }
