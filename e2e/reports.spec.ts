@@ -1,3 +1,4 @@
+import { unevenReadings } from '@test/chartLogbooks';
 import { testLogbook } from '@test/database';
 import { aReading, daysAgo, randomReadings } from '@test/logbooks';
 import { aDoseEvent, aMedicine, randomMedicines, withMedicines } from '@test/medicines';
@@ -87,4 +88,20 @@ test('a full month’s summary, grid and diary each fit one A4 page, and the doc
     ]);
   }
   expect(requests).toEqual([]);
+});
+
+test('a month whose columns are unevenly filled still fits one page', async ({ page }) => {
+  const month = periodEnding('month', localDay());
+  const options = { includeNotes: true, leaveOutFirstDay: true };
+  for (const seed of [1, 3, 5, 7]) {
+    const readings = Object.entries({ glucose: 119, bp: 140, insulin: 84, meal: 56 }).flatMap(
+      ([type, count]) => unevenReadings({ type, count, days: 60, seed }),
+    );
+    const { db, profile } = await testLogbook({ readings });
+    for (const sheet of ['logbook', 'diary']) {
+      await page.setContent(await sheetHtml(db, profile, sheet, month, options));
+      const pdf = (await page.pdf({ preferCSSPageSize: true })).toString('latin1');
+      expect(pdf.match(/\/MediaBox/g), `${sheet}, seed ${seed}`).toHaveLength(1);
+    }
+  }
 });

@@ -10,7 +10,7 @@ import type { Printing } from './contents';
 import { header } from './frame';
 import { aside, markup, row, table, type Content, type Markup } from './markup';
 import { foodsOf, noteAndTags } from './remarks';
-import { fittingSize, remarksWidth, OVERFLOW_SIZE } from './sheetSize';
+import { columnWidths, fittingSize, OVERFLOW_SIZE } from './sheetSize';
 
 /** "207↑ 14:30", or with a pulse "136/83↑ (72) 07:00". */
 export function entry(reading: LoggedReading, { profile }: Printing): Markup {
@@ -74,7 +74,8 @@ export function sheet(printing: Printing, contents: Sheet): Markup {
       leftOut ? 'left-out' : '',
     ),
   );
-  const style = `font-size: ${notedSize ?? bareSize ?? OVERFLOW_SIZE}pt; --remarks: ${remarksWidth(columns.length)}pt`;
+  const widths = columnWidths(days, columns.length);
+  const style = `font-size: ${notedSize ?? bareSize ?? OVERFLOW_SIZE}pt; --cell: ${widths.cell}pt; --remarks: ${widths.remarks}pt`;
   return markup`<div class="sheet">${header(printing, title, facts)}
     <div style="${style}">${table({
       className: `grid ${hasRemarks ? 'with-remarks' : ''}`,

@@ -58,7 +58,9 @@ svg { display: block; width: 100%; }
 .entry small { white-space: nowrap; }
 .grid i { font-size: 90%; }
 sup { line-height: 0; }
+.sheet th + th { width: var(--cell); }
 .with-remarks tr > :last-child { width: var(--remarks); text-align: left; }
+.sheet .note { white-space: normal; }
 .sheet header { margin-bottom: 4pt; }
 .sheet > .period { margin-top: 6pt; }
 .left-out { font-style: italic; }
