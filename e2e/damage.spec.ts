@@ -1,4 +1,5 @@
 import { aReading, daysAgo, randomReadings } from '@test/logbooks';
+import { openInMemory } from '@test/stand-ins/expo-sqlite';
 
 import { checkAccess } from './support/access';
 import { chooseBackup, downloadBackup } from './support/backups';
@@ -73,6 +74,22 @@ test('a file that was cut short opens with what is left, also after a reload mid
   await button(page, 'Continue').click();
   await expect(button(page, 'Add reading')).toBeVisible();
   expect(await readingCount(page)).toBeGreaterThan(250);
+});
+
+test('damage to the settings alone is found by a write, and costs no reading', async ({ page }) => {
+  const sound = await databaseFile({ readings });
+  const { getAllAsync } = await openInMemory(Buffer.from(sound));
+  const [{ rootpage }] = await getAllAsync(
+    "select rootpage from sqlite_master where name = 'localState'",
+  );
+  await installDatabase(page, zeroed(sound, rootpage - 1));
+  await page.goto('/');
+  await button(page, 'Not now').first().click();
+  await saveWhatCanBeRead(page);
+  expect(await shown(page, 'can no longer be read').count()).toBe(0);
+  await expect(shown(page, 'Your whole logbook was saved.')).toBeVisible();
+  await expect(shown(page, 'Some settings could not be read.')).toBeVisible();
+  expect(await readingCount(page)).toBe(301);
 });
 
 test('a file of which nothing can be read leads to a new start', async ({ page }) => {

@@ -7,6 +7,7 @@ import { InsetRow } from '@/shared/ui/InsetRow';
 import { Notice, Problem } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
 import { Panel } from '@/shared/ui/Panel';
+import { hideMessage } from '@/shared/ui/snackbar';
 
 interface Props {
   onRescued: () => void;
@@ -14,7 +15,8 @@ interface Props {
 }
 
 export function DamagePage({ onRescued, onRetry }: Props): ReactElement {
-  const save = useAction(() => rescueLogbook().then(onRescued));
+  // The failure that found the damage may still be on screen, and no longer holds afterwards.
+  const save = useAction(() => rescueLogbook().finally(hideMessage).then(onRescued));
   return (
     <Page title="The logbook is damaged">
       <Notice tone="red" text="Part of the file that holds your logbook can no longer be read." />
