@@ -33,6 +33,7 @@ const PAGES = (Object.keys(PAGE_PATHS) as (keyof PageRoutes)[]).map((name) => (
 ));
 
 const OWNER = <OwnerButton />;
+const CRITICAL_NOTICE = <CriticalReadingNotice />;
 const TITLE = { formatter: () => 'BP Sugar Logbook' };
 
 // In a browser a covered page would lose its size, and a long list on it its place. Under a
@@ -54,7 +55,7 @@ function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   // A browser would let the keyboard wander into a tab that is out of sight.
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View className="flex-1" style={hidden && { visibility: 'hidden' }}>
+    <View className={hidden ? 'flex-1 [content-visibility:hidden]' : 'flex-1'}>
       <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
         {children}
       </CrashBoundary>
@@ -71,8 +72,7 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => (
         <>
-          <CriticalReadingNotice />
-
+          {CRITICAL_NOTICE}
           <TabBar {...props} />
         </>
       )}
