@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import {
+  memo,
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 
 import { PressureDiary } from '@/features/pressure/ui/components/PressureDiary';
@@ -53,13 +60,13 @@ export function ChartSections({ type, choices, onChange }: Props): ReactElement 
     [onChange, days, today],
   );
 
-  // What is deferred, React draws in slices, and stays ready for a tap meanwhile.
-  const sheet = sheetOf(type, { wantsSheet: useDeferredValue(choices.wantsSheet) });
+  const sheet = sheetOf(type, choices);
   const request = sheet ? null : { type, filter, withPulse };
   const query = useProfileQuery(
     ['chart', request],
     async (db, profile) => request && loadChartView(db, profile, request),
   );
+  // What is deferred, React draws in slices, and stays ready for a tap meanwhile.
   const loaded = useDeferredValue(query.data);
   // While one type loads, the last type's figures must not stand under its name.
   const view = !sheet && !query.error && loaded?.type === type ? loaded : undefined;
@@ -71,7 +78,7 @@ export function ChartSections({ type, choices, onChange }: Props): ReactElement 
           <ViewTabs
             sheetLabel={capitalise(offered)}
             showsSheet={choices.wantsSheet}
-            onChange={(wantsSheet) => onChange({ wantsSheet })}
+            onChange={(wantsSheet) => startTransition(() => onChange({ wantsSheet }))}
           />
         )}
         <PeriodStepper

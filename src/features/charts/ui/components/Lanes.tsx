@@ -1,6 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
+import { useGradualCount } from '@/shared/hooks/useGradualCount';
 import { TEXT_SIZES } from '@/shared/ui/theme/tokens';
 import { useTextScale } from '@/shared/ui/theme/useTextScale';
 import { ThemedText } from '@/shared/ui/ThemedText';
@@ -43,6 +44,8 @@ interface LaneProps {
   dated: boolean;
   namesMarks: boolean;
   titled: boolean;
+  /** Until then its place is kept empty. */
+  drawn: boolean;
 }
 
 const TappableLane = memo(function TappableLane({
@@ -50,6 +53,7 @@ const TappableLane = memo(function TappableLane({
   axis,
   marks,
   titled,
+  drawn,
   ...frame
 }: LaneProps): ReactElement {
   const scale = Math.min(useTextScale(), MOST_LABEL_SCALE);
@@ -101,8 +105,8 @@ const TappableLane = memo(function TappableLane({
           </ThemedText>
         </View>
       )}
-      <View className="min-h-12">
-        <LanePicture {...{ lane, axis, marks, layout }} />
+      <View className="min-h-12" style={{ height: layout.height }}>
+        {drawn && <LanePicture {...{ lane, axis, marks, layout }} />}
         {picked && (
           <View
             className="absolute rounded-full border-2 border-ink"
@@ -140,13 +144,14 @@ interface Props {
   titled?: boolean;
 }
 
-/** A chart's lanes. A tap anywhere in one picks its nearest point. */
+/** A chart's lanes, drawn one in each frame. A tap anywhere in one picks its nearest point. */
 export function Lanes({
   chart: { axis, lanes },
   width,
   marks = NO_MARKS,
   titled = true,
 }: Props): ReactElement[] {
+  const drawnCount = useGradualCount(lanes.length, 1);
   return lanes.map((lane, index) => (
     <TappableLane
       key={lane.key}
@@ -154,6 +159,7 @@ export function Lanes({
       plotHeight={plotHeightOf(lane, lanes)}
       dated={isDated(lanes.length - 1 - index, axis)}
       namesMarks={index === 0 && marks.length > 0}
+      drawn={index < drawnCount}
     />
   ));
 }
