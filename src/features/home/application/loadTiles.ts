@@ -1,17 +1,15 @@
-import { sql } from 'kysely';
-
 import type { Profile } from '@/features/profiles/domain/profile';
 import { eachDayOf, periodEnding } from '@/features/readings/domain/period';
 import type { LoggedReading } from '@/features/readings/domain/reading';
-import type { Amounts, Summary } from '@/features/readings/domain/summary';
-import { summariseBy } from '@/features/readings/infrastructure/summaryQueries';
+import type { Amounts, PlainSummary } from '@/features/readings/domain/summary';
+import { summarisePlainly } from '@/features/readings/infrastructure/summaryQueries';
 import type { Db } from '@/shared/db/tables';
 import type { Day } from '@/shared/utils/days';
 
 export interface Tile {
   reading: LoggedReading;
   /** The week's readings of the same type and context. */
-  week: Summary;
+  week: PlainSummary;
   /** Their average on each of the seven days. */
   trend: (Amounts | null)[];
 }
@@ -25,7 +23,7 @@ async function loadTile(
   const contexts = reading.type === 'glucose' ? [reading.context ?? 'random'] : [];
   const days = periodEnding('week', today);
   const filter = { ...days, contexts };
-  const { overall, groups } = await summariseBy(db, profile, reading.type, filter, sql<Day>`day`);
+  const { overall, groups } = await summarisePlainly(db, profile, reading.type, filter);
   const trend = eachDayOf(days).map((day) => groups.get(day)?.numbers?.average ?? null);
   return { reading, week: overall, trend };
 }

@@ -7,8 +7,8 @@ export interface Amounts {
   secondAmount?: number;
 }
 
-/** The figures of some readings of one type. */
-export interface Summary {
+/** The figures of some readings of one type that hold whatever the targets are. */
+export interface PlainSummary {
   /** HI and LO are counted here and in the categories, and in none of the numbers. */
   count: number;
   /** How many of the readings have a number. */
@@ -24,6 +24,9 @@ export interface Summary {
     /** The sample standard deviation; 0 for one reading. */
     deviation: number;
   };
+}
+
+export interface Summary extends PlainSummary {
   categories: Partial<Record<Category, number>>;
   standings: Record<Standing, number>;
   /** How many readings called for the critical banner, at either end. */
@@ -50,11 +53,8 @@ export interface Breakdown {
 
 export const ALL = { key: 'all', label: 'All' };
 
-/** What SQLite adds up for the readings that share a category and a standing. */
-export interface Subtotal {
-  category: Category;
-  standing: Standing | null;
-  danger: Danger | null;
+/** What SQLite adds up for some readings. */
+export interface PlainSubtotal {
   offScale: 'HI' | 'LO' | null;
   count: number;
   measured: number;
@@ -66,6 +66,13 @@ export interface Subtotal {
   highest: number | null;
 }
 
+/** Of readings that share a category and a standing. */
+export interface Subtotal extends PlainSubtotal {
+  category: Category;
+  standing: Standing | null;
+  danger: Danger | null;
+}
+
 /** A pair travels through min and max as amount × PAIR_BASE + second, which keeps it together. */
 export const PAIR_BASE = 1000;
 
@@ -74,27 +81,23 @@ export const unpackAmounts = (packed: number, paired: boolean): Amounts =>
     ? { amount: Math.floor(packed / PAIR_BASE), secondAmount: packed % PAIR_BASE }
     : { amount: packed };
 
-export function summaryOf(subtotals: readonly Subtotal[]): Summary {
-  const total = (of: (subtotal: Subtotal) => number | null): number =>
-    subtotals.reduce((sum, subtotal) => sum + (of(subtotal) ?? 0), 0);
-  const countWhere = (key: 'standing' | 'danger' | 'offScale', value: string): number =>
-    total((subtotal) => (subtotal[key] === value ? subtotal.count : 0));
+const countWhere = <Row extends PlainSubtotal, Key extends keyof Row>(
+  subtotals: readonly Row[],
+  key: Key,
+  value: Row[Key],
+): number => subtotals.reduce((sum, row) => sum + (row[key] === value ? row.count : 0), 0);
 
-  const categories: Summary['categories'] = {};
-  for (const { category, count } of subtotals)
-    categories[category] = (categories[category] ?? 0) + count;
+export function plainSummaryOf(subtotals: readonly PlainSubtotal[]): PlainSummary {
+  const total = (of: (subtotal: PlainSubtotal) => number | null): number =>
+    subtotals.reduce((sum, subtotal) => sum + (of(subtotal) ?? 0), 0);
   const measured = total((subtotal) => subtotal.measured);
-  const summary: Summary = {
+  const summary: PlainSummary = {
     count: total((subtotal) => subtotal.count),
     measured,
-    offScale: { HI: countWhere('offScale', 'HI'), LO: countWhere('offScale', 'LO') },
-    categories,
-    standings: {
-      below: countWhere('standing', 'below'),
-      within: countWhere('standing', 'within'),
-      above: countWhere('standing', 'above'),
+    offScale: {
+      HI: countWhere(subtotals, 'offScale', 'HI'),
+      LO: countWhere(subtotals, 'offScale', 'LO'),
     },
-    dangers: { low: countWhere('danger', 'low'), high: countWhere('danger', 'high') },
   };
   if (measured === 0) return summary;
 
@@ -113,4 +116,23 @@ export function summaryOf(subtotals: readonly Subtotal[]): Summary {
     deviation: measured > 1 ? Math.sqrt(spread / (measured - 1)) : 0,
   };
   return summary;
+}
+
+export function summaryOf(subtotals: readonly Subtotal[]): Summary {
+  const categories: Summary['categories'] = {};
+  for (const { category, count } of subtotals)
+    categories[category] = (categories[category] ?? 0) + count;
+  return {
+    ...plainSummaryOf(subtotals),
+    categories,
+    standings: {
+      below: countWhere(subtotals, 'standing', 'below'),
+      within: countWhere(subtotals, 'standing', 'within'),
+      above: countWhere(subtotals, 'standing', 'above'),
+    },
+    dangers: {
+      low: countWhere(subtotals, 'danger', 'low'),
+      high: countWhere(subtotals, 'danger', 'high'),
+    },
+  };
 }

@@ -1,6 +1,6 @@
 import type { OffScale, ReadingType } from './reading';
 import type { Units } from './scale';
-import type { Amounts, Summary } from './summary';
+import type { Amounts, PlainSummary } from './summary';
 import { formatAmounts, mainScale } from './wording';
 
 interface Shown {
@@ -12,7 +12,7 @@ interface Shown {
 export function summaryFigures(
   type: ReadingType,
   units: Units,
-  { numbers, offScale }: Summary,
+  { numbers, offScale }: PlainSummary,
 ): Record<'average' | 'lowest' | 'highest', Shown> {
   const number = (amounts?: Amounts): Shown | undefined =>
     amounts && {

@@ -1,17 +1,37 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Db } from '@/shared/db/tables';
+import type { Day } from '@/shared/utils/days';
 
 import type { ReadingFilter } from '../domain/filter';
 import type { ReadingType } from '../domain/reading';
-import { summaryOf, type Subtotal, type Summary } from '../domain/summary';
+import {
+  plainSummaryOf,
+  summaryOf,
+  type PlainSubtotal,
+  type PlainSummary,
+  type Subtotal,
+  type Summary,
+} from '../domain/summary';
 import type { Owner } from './filterSql';
 import { subtotalsSql, totalsSql } from './subtotalsSql';
 
-interface Summaries<Group> {
-  overall: Summary;
+interface Summaries<Group, Each = Summary> {
+  overall: Each;
   /** Only the groups that have readings. */
-  groups: Map<Group, Summary>;
+  groups: Map<Group, Each>;
+}
+
+const SUMS = totalsSql(['count', 'measured', 'sum', 'squares', 'secondSum', 'lowest', 'highest']);
+
+function inGroups<Group, Row, Each>(
+  rows: (Row & { grouping: Group })[],
+  addUp: (subtotals: readonly Row[]) => Each,
+): Summaries<Group, Each> {
+  const grouped = new Map<Group, Row[]>();
+  for (const row of rows) grouped.set(row.grouping, [...(grouped.get(row.grouping) ?? []), row]);
+  const groups = new Map([...grouped].map(([name, subtotals]) => [name, addUp(subtotals)]));
+  return { overall: addUp(rows), groups };
 }
 
 /** One type's figures, overall and for each value of an expression over its subtotals, in one pass. */
@@ -24,15 +44,23 @@ export async function summariseBy<Group>(
   { hours }: { hours?: number } = {},
 ): Promise<Summaries<Group>> {
   const { rows } = await sql<Subtotal & { grouping: Group }>`
-    select ${group} as grouping, category, standing, danger, offScale,
-      ${totalsSql(['count', 'measured', 'sum', 'squares', 'secondSum', 'lowest', 'highest'])}
+    select ${group} as grouping, category, standing, danger, offScale, ${SUMS}
     from ${subtotalsSql(db, owner, type, filter, { judged: true, hours })}
     group by 1, 2, 3, 4, 5`.execute(db);
+  return inGroups(rows, summaryOf);
+}
 
-  const grouped = new Map<Group, Subtotal[]>();
-  for (const row of rows) grouped.set(row.grouping, [...(grouped.get(row.grouping) ?? []), row]);
-  const groups = new Map([...grouped].map(([name, subtotals]) => [name, summaryOf(subtotals)]));
-  return { overall: summaryOf(rows), groups };
+/** Overall and for each day. Without the categories, the query is far quicker to build and prepare. */
+export async function summarisePlainly(
+  db: Db,
+  owner: Owner,
+  type: ReadingType,
+  filter: ReadingFilter,
+): Promise<Summaries<Day, PlainSummary>> {
+  const { rows } = await sql<PlainSubtotal & { grouping: Day }>`
+    select day as grouping, offScale, ${SUMS}
+    from ${subtotalsSql(db, owner, type, filter)} group by 1, 2`.execute(db);
+  return inGroups(rows, plainSummaryOf);
 }
 
 export async function summarise(
