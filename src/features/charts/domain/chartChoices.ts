@@ -21,7 +21,5 @@ export const FIRST_CHOICES: ChartChoices = {
   leaveOutFirstDay: true,
 };
 
-export const sheetOf = (
-  type: ReadingType,
-  { wantsSheet }: Pick<ChartChoices, 'wantsSheet'>,
-): Sheet | undefined => (wantsSheet ? SHEETS[type] : undefined);
+export const sheetOf = (type: ReadingType, { wantsSheet }: ChartChoices): Sheet | undefined =>
+  wantsSheet ? SHEETS[type] : undefined;

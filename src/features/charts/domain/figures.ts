@@ -40,3 +40,7 @@ export const comparedRows = ({ type, all, rows }: Figures): FigureRow[] =>
 /** How many of a laboratory type's results in the period are too old for its list. */
 export const unlistedResults = ({ all, results }: Figures): number =>
   all.summary.count - results.length;
+
+/** The last result before the period. It heads the list only if no result is missing in between. */
+export const resultBeforePeriod = (figures: Figures): LoggedReading | undefined =>
+  unlistedResults(figures) === 0 ? figures.earlierResult : undefined;

@@ -13,7 +13,7 @@ import { ThemedText } from '@/shared/ui/ThemedText';
 import { withCommas } from '@/shared/utils/numbers';
 
 import { figureColumns, type ColumnName } from '../../domain/figureColumns';
-import { comparedRows, tableRows, unlistedResults, type Figures } from '../../domain/figures';
+import { comparedRows, resultBeforePeriod, tableRows, type Figures } from '../../domain/figures';
 import {
   describeChange,
   deviationSentence,
@@ -125,7 +125,8 @@ function Standings({ figures: { type, all, rows } }: { figures: Figures }): Reac
 
 /** The period's figures, and how they differ from the period before. */
 export function FiguresPanel({ figures }: { figures: Figures }): ReactElement | null {
-  const { type, all, results, earlierResult } = figures;
+  const { type, all, results } = figures;
+  const before = resultBeforePeriod(figures);
   if (all.summary.count === 0) return null;
   return (
     <>
@@ -145,9 +146,7 @@ export function FiguresPanel({ figures }: { figures: Figures }): ReactElement | 
       </Panel>
       {results.length > 0 && (
         <Panel title="Results, oldest first">
-          {earlierResult && unlistedResults(figures) === 0 && (
-            <NotedReading reading={earlierResult} />
-          )}
+          {before && <NotedReading reading={before} />}
           <ResultList figures={figures} />
         </Panel>
       )}

@@ -1,5 +1,6 @@
 import { figureColumns, type ColumnName } from '@/features/charts/domain/figureColumns';
 import {
+  resultBeforePeriod,
   tableRows,
   unlistedResults,
   type FigureRow,
@@ -127,10 +128,10 @@ export function resultsSection(page: DoctorPage): Content {
   const lines = page.figures
     .filter(({ results }) => results.length > 0)
     .map((figures) => {
-      const { type, results, earlierResult } = figures;
+      const { type, results } = figures;
       const { target } = figures.all;
       const unlisted = unlistedResults(figures);
-      const listed = unlisted > 0 || !earlierResult ? results : [earlierResult, ...results];
+      const listed = [resultBeforePeriod(figures) ?? [], results].flat();
       return row([
         [
           markup`<b>${KINDS[type].label}</b>`,
