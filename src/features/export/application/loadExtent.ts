@@ -1,7 +1,7 @@
 import type { Profile } from '@/features/profiles/domain/profile';
 import type { ReadingFilter } from '@/features/readings/domain/filter';
 import { countReadings } from '@/features/readings/infrastructure/readingQueries';
-import { summarise } from '@/features/readings/infrastructure/summaryQueries';
+import { summarisePlainly } from '@/features/readings/infrastructure/summaryQueries';
 import type { Db } from '@/shared/db/tables';
 
 /** What a file would hold. */
@@ -14,6 +14,6 @@ export interface Extent {
 export async function loadExtent(db: Db, profile: Profile, filter: ReadingFilter): Promise<Extent> {
   const count = await countReadings(db, profile, filter);
   if (count === 0 || !filter.contexts?.length) return { count };
-  const { numbers } = await summarise(db, profile, 'glucose', filter);
-  return { count, averageSugar: numbers?.average.amount };
+  const { overall } = await summarisePlainly(db, profile, 'glucose', filter);
+  return { count, averageSugar: overall.numbers?.average.amount };
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Profile } from '@/features/profiles/domain/profile';
 import { eachDayOf, periodEnding } from '@/features/readings/domain/period';
 import type { LoggedReading } from '@/features/readings/domain/reading';
@@ -23,7 +25,13 @@ async function loadTile(
   const contexts = reading.type === 'glucose' ? [reading.context ?? 'random'] : [];
   const days = periodEnding('week', today);
   const filter = { ...days, contexts };
-  const { overall, groups } = await summarisePlainly(db, profile, reading.type, filter);
+  const { overall, groups } = await summarisePlainly(
+    db,
+    profile,
+    reading.type,
+    filter,
+    sql<Day>`day`,
+  );
   const trend = eachDayOf(days).map((day) => groups.get(day)?.numbers?.average ?? null);
   return { reading, week: overall, trend };
 }

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Db } from '@/shared/db/tables';
-import type { Day } from '@/shared/utils/days';
+import { groupBy } from '@/shared/utils/groupBy';
 
 import type { ReadingFilter } from '../domain/filter';
 import type { ReadingType } from '../domain/reading';
@@ -28,8 +28,7 @@ function inGroups<Group, Row, Each>(
   rows: (Row & { grouping: Group })[],
   addUp: (subtotals: readonly Row[]) => Each,
 ): Summaries<Group, Each> {
-  const grouped = new Map<Group, Row[]>();
-  for (const row of rows) grouped.set(row.grouping, [...(grouped.get(row.grouping) ?? []), row]);
+  const grouped = groupBy(rows, ({ grouping }) => grouping);
   const groups = new Map([...grouped].map(([name, subtotals]) => [name, addUp(subtotals)]));
   return { overall: addUp(rows), groups };
 }
@@ -50,15 +49,16 @@ export async function summariseBy<Group>(
   return inGroups(rows, summaryOf);
 }
 
-/** Overall and for each day. Without the categories, the query is far quicker to build and prepare. */
-export async function summarisePlainly(
+/** The same without the categories, which is far quicker to build and prepare. */
+export async function summarisePlainly<Group = null>(
   db: Db,
   owner: Owner,
   type: ReadingType,
   filter: ReadingFilter,
-): Promise<Summaries<Day, PlainSummary>> {
-  const { rows } = await sql<PlainSubtotal & { grouping: Day }>`
-    select day as grouping, offScale, ${SUMS}
+  group: RawBuilder<Group> = sql`null`,
+): Promise<Summaries<Group, PlainSummary>> {
+  const { rows } = await sql<PlainSubtotal & { grouping: Group }>`
+    select ${group} as grouping, offScale, ${SUMS}
     from ${subtotalsSql(db, owner, type, filter)} group by 1, 2`.execute(db);
   return inGroups(rows, plainSummaryOf);
 }

@@ -11,7 +11,7 @@ import { typedReading } from '../../domain/checkDraft';
 import { KINDS } from '../../domain/kinds';
 import { hintsWhileTyping } from '../../domain/typingHints';
 import { mainScale } from '../../domain/wording';
-import { summarise } from '../../infrastructure/summaryQueries';
+import { summarisePlainly } from '../../infrastructure/summaryQueries';
 import { CategoryChip } from '../components/CategoryChip';
 import { NumberFaults } from './NumberBox';
 import { NumberInputs } from './NumberInputs';
@@ -21,10 +21,11 @@ import type { PartProps } from './partProps';
 function useRestOfDay({ draft: { type }, stored }: PartProps, day: Day): number {
   const { data = 0 } = useProfileQuery(
     ['dayTotal', type, KINDS[type].perDay && day],
-    async (db, profile) =>
-      KINDS[type].perDay
-        ? ((await summarise(db, profile, type, { from: day, to: day })).numbers?.sum ?? 0)
-        : 0,
+    async (db, profile) => {
+      if (!KINDS[type].perDay) return 0;
+      const { overall } = await summarisePlainly(db, profile, type, { from: day, to: day });
+      return overall.numbers?.sum ?? 0;
+    },
   );
   const own = stored && dayOf(stored.takenAt) === day ? (factsOf(stored).amount ?? 0) : 0;
   return Math.max(0, data - own);
